@@ -1,0 +1,76 @@
+import { DAY, HOUR, MINUTE, SECOND } from "./days";
+import { TRACKS, type Track } from "./tracks";
+
+export const ROLES = ["student", "teacher", "moderator"] as const;
+export const TEACHER_STATUSES = ["none", "pending", "approved"] as const;
+export const USER_STATUSES = ["active", "suspended"] as const;
+export const REPORT_TARGETS = ["post", "comment", "message", "user"] as const;
+export const REPORT_REASONS = ["spam", "abuse", "harmful", "other"] as const;
+/** Preset lines: "Kolay gelsin", "Yapabilirsin", "Yanındayım", "Eline sağlık". */
+export const CHEER_KINDS = ["kolay-gelsin", "yapabilirsin", "yanindayim", "eline-saglik"] as const;
+
+export type Role = (typeof ROLES)[number];
+export type TeacherStatus = (typeof TEACHER_STATUSES)[number];
+export type UserStatus = (typeof USER_STATUSES)[number];
+export type ReportTarget = (typeof REPORT_TARGETS)[number];
+export type ReportReason = (typeof REPORT_REASONS)[number];
+export type CheerKind = (typeof CHEER_KINDS)[number];
+
+export const PAGE_SIZE = 20;
+export const MESSAGE_PAGE_SIZE = 50;
+export const REPORTS_TO_HIDE = 3;
+/** How many earlier messages a moderator sees beside a reported one, if its reporter agrees. */
+export const REPORT_CONTEXT_MESSAGES = 10;
+export const MAX_PENDING_CONTACT_REQUESTS = 3;
+export const CONTACT_REQUEST_LIFETIME = 14 * DAY;
+/** How long someone whose friend request was declined waits before asking that person again. */
+export const DECLINED_FRIEND_WAIT = 7 * DAY;
+export const FEATURED_TEACHERS = 10;
+export const FEATURED_WINDOW = 30 * DAY;
+export const ANSWERS_ON_HOME = 2;
+
+/** At most `max` in a window that opens with the first use, or in one Istanbul day. */
+export type RateLimit = { max: number; per: number | "day" };
+
+/** Keyed by the error code with which the server refuses. */
+export const RATE_LIMITS = {
+  code_address_limit: { max: 10, per: HOUR },
+  // A whole school can share one IP address.
+  code_network_limit: { max: 1000, per: HOUR },
+  verify_network_limit: { max: 3000, per: HOUR },
+  post_too_soon: { max: 1, per: 30 * SECOND },
+  post_daily_limit: { max: 30, per: "day" },
+  comment_limit: { max: 20, per: MINUTE },
+  like_limit: { max: 120, per: MINUTE },
+  message_limit: { max: 60, per: MINUTE },
+  report_limit: { max: 15, per: MINUTE },
+  friend_request_limit: { max: 15, per: MINUTE },
+  contact_request_limit: { max: 10, per: MINUTE },
+} as const satisfies Record<string, RateLimit>;
+
+export type RateLimitName = keyof typeof RATE_LIMITS;
+
+type Membership = {
+  role: Role;
+  teacherStatus: TeacherStatus;
+  track: Track;
+  teacherTracks: readonly Track[];
+};
+
+/** The feeds that someone can read and write in. */
+export function tracksOf(member: Membership): Track[] {
+  if (member.role === "moderator") return [...TRACKS];
+  if (member.teacherStatus !== "approved") return [member.track];
+  return TRACKS.filter((track) => track === member.track || member.teacherTracks.includes(track));
+}
+
+/** Without the look-alikes 0, O, 1, I and L, since a code is read aloud and copied by hand. */
+export const FRIEND_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+export const FRIEND_CODE_LENGTH = 8;
+
+/** A friend code as it is stored, from one typed with spaces, a dash or in lower case. */
+export const cleanFriendCode = (raw: string): string =>
+  raw
+    .normalize("NFKD")
+    .toUpperCase()
+    .replace(/[^0-9A-Z]/g, "");
