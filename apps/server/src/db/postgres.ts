@@ -1,0 +1,69 @@
+import { SECOND } from "@gunbegun/domain/days";
+import { sql } from "drizzle-orm";
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { Client, Pool, type PoolClient } from "pg";
+import { OperatorError } from "../operator-error";
+import type { OpenDatabase } from "./database";
+import { MIGRATIONS, refuseNewerSchema } from "./release";
+
+const POOL_SIZE = 20;
+const CONNECT_TIMEOUT = 5 * SECOND;
+
+// A query that a lost connection cuts short fails on its own, and its caller reports that.
+const ignore = () => {};
+
+export async function openPostgres(url: string): Promise<OpenDatabase> {
+  await migrateAlone(url);
+  const pool = new Pool({
+    connectionString: url,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT,
+    keepAlive: true,
+  });
+  dropLostConnections(pool);
+  return { db: drizzle(pool, { casing: "snake_case" }), pool, close: () => pool.end() };
+}
+
+/** Processes that start together take turns. The lock ends with its connection. */
+async function migrateAlone(url: string): Promise<void> {
+  const client = await connect(url);
+  const db = drizzle(client);
+  try {
+    await db.execute(sql`select pg_advisory_lock(hashtext('migrations'))`);
+    await migrate(db, MIGRATIONS);
+    await refuseNewerSchema(db);
+  } finally {
+    await client.end();
+  }
+}
+
+async function connect(url: string): Promise<Client> {
+  try {
+    const client = new Client({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT });
+    client.on("error", ignore);
+    await client.connect();
+    return client;
+  } catch (error) {
+    const reason = error instanceof Error ? error.message : String(error);
+    throw new OperatorError(`Cannot connect to DATABASE_URL: ${reason || "nothing answers there"}`);
+  }
+}
+
+/**
+ * An `error` event that nobody hears ends the process. And Drizzle never hands back a connection
+ * on which BEGIN failed, so without this each restart of PostgreSQL could shrink the pool for good.
+ */
+function dropLostConnections(pool: Pool): void {
+  const lent = new WeakSet<PoolClient>();
+  pool.on("error", ignore);
+  pool.on("acquire", (client) => lent.add(client));
+  pool.on("release", (_error, client) => lent.delete(client));
+  pool.on("connect", (client) => {
+    client.on("error", (error) => {
+      if (!lent.has(client)) return;
+      client.release(error);
+      client.release = ignore;
+    });
+  });
+}

@@ -1,0 +1,11 @@
+import { SECOND } from "@gunbegun/domain/days";
+import type { FastifyServerOptions } from "fastify";
+import type { Settings } from "../settings";
+import { loggerOptions } from "./logging";
+
+export const serverOptions = (settings: Settings) =>
+  ({
+    logger: loggerOptions(settings),
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    requestTimeout: 30 * SECOND,
+  }) satisfies FastifyServerOptions;
