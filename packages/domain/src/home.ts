@@ -1,0 +1,115 @@
+import { countdownTo, type Countdown } from "./countdown";
+import { addDays, type Day } from "./days";
+import { hasLowStretch, type Mood } from "./diary";
+import { leftovers, tasksOn, type Plan } from "./plan";
+import type { Quote } from "./quote";
+import { findStep, stepState, type StepState } from "./step";
+import { summariseDay, type StudyLog } from "./study-log";
+import { isOpen, nextTask, progressOf, type Progress, type Task } from "./task";
+import { isFocusing, type Timer } from "./timer";
+import { visit, type Visits } from "./visits";
+
+export type HomeFacts = {
+  today: Day;
+  hour: number;
+  examDate: Day;
+  quote: Quote;
+  /** Must reach back over the days from which tasks are carried over. */
+  study: Plan & StudyLog;
+  timer: Timer;
+  visits: Visits;
+  /** The moods written within `moodWindow`. */
+  moods: readonly Mood[];
+};
+
+export type MainAction = "round" | "return" | "step" | "task" | "close" | "rest";
+
+export type HomeView = {
+  /** The one thing that Home suggests. All else that is set here is offered more quietly. */
+  main: MainAction;
+  countdown: Countdown;
+  progress: Progress | null;
+  step: StepState;
+  next: Task | undefined;
+  /** Yesterday's open tasks, for a student who is still up. */
+  lateTasks: Task[];
+  leftovers: Task[];
+  dayToClose: Day | null;
+  isClosed: boolean;
+  showsQuietCard: boolean;
+};
+
+const NIGHT_ENDS = 4;
+const NOON = 12;
+const EVENING = 19;
+
+export type PartOfDay = "night" | "morning" | "day" | "evening";
+
+export function partOfDay(hour: number): PartOfDay {
+  if (hour < NIGHT_ENDS) return "night";
+  if (hour < NOON) return "morning";
+  return hour < EVENING ? "day" : "evening";
+}
+
+function dayFacts({ study, visits }: HomeFacts, day: Day) {
+  const summary = summariseDay(study, day);
+  return {
+    day,
+    tasks: tasksOn(study, day),
+    hasBegun: summary.counts || summary.minutes > 0,
+    isClosed: visits.closedDays.includes(day),
+  };
+}
+
+type DayFacts = ReturnType<typeof dayFacts>;
+
+function findDayToClose(today: DayFacts, yesterday: DayFacts, hour: number): Day | null {
+  const hasOwnTasks = today.tasks.some((task) => task.quoteId === undefined);
+  const isPlanDone = hasOwnTasks && today.tasks.every((task) => task.done);
+  if (!today.isClosed && (hour >= EVENING || isPlanDone)) return today.day;
+  const hadPlan = yesterday.tasks.some((task) => !task.repeatId);
+  const wasLived = yesterday.hasBegun || hadPlan;
+  return hour < NOON && wasLived && !yesterday.isClosed ? yesterday.day : null;
+}
+
+/** Everything that Home shows of the student's day. */
+export function viewHome(facts: HomeFacts): HomeView {
+  const { hour, study, timer, visits } = facts;
+  const today = dayFacts(facts, facts.today);
+  const yesterday = dayFacts(facts, addDays(today.day, -1));
+  const countdown = countdownTo(facts.examDate, today.day);
+  const isExamDay = countdown.season === "exam";
+  const isReturn = visit(visits, today.day).returnedOn === today.day;
+  const isNight = partOfDay(hour) === "night";
+
+  const step = findStep(today.tasks, facts.quote);
+  const lateTasks = isNight && !isExamDay ? yesterday.tasks.filter(isOpen) : [];
+  const otherTasks = today.tasks.filter((task) => task !== step || stepState(step) === "done");
+  const next = isExamDay ? undefined : nextTask([...lateTasks, ...otherTasks]);
+  const dayToClose = isExamDay ? null : findDayToClose(today, yesterday, hour);
+  // Until the night ends, a student who studied yesterday is still living that day.
+  const lived =
+    isNight && !today.hasBegun && (yesterday.hasBegun || yesterday.isClosed) ? yesterday : today;
+
+  const candidates: [MainAction, boolean][] = [
+    ["round", isFocusing(timer)],
+    ["rest", isExamDay || lived.isClosed],
+    ["return", isReturn && !lived.hasBegun],
+    ["step", !lived.hasBegun],
+    ["task", next !== undefined && next.date <= lived.day],
+    ["close", dayToClose === lived.day],
+  ];
+
+  return {
+    main: candidates.find(([, applies]) => applies)?.[0] ?? "rest",
+    countdown,
+    progress: progressOf(today.tasks),
+    step: stepState(step),
+    next,
+    lateTasks,
+    leftovers: isExamDay || isNight || isReturn ? [] : leftovers(study, today.day),
+    dayToClose,
+    isClosed: lived.isClosed,
+    showsQuietCard: hasLowStretch(facts.moods, visits.quietCardDismissedOn, today.day),
+  };
+}

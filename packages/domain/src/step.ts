@@ -1,0 +1,33 @@
+import type { Day } from "./days";
+import type { Quote } from "./quote";
+import { hasMetTarget, newTask, type Stamp, type Task } from "./task";
+
+export type StepState = "waiting" | "begun" | "done";
+
+export const GENTLE_START_MINUTES = 5;
+
+/** A task that is done in one round of a length of its own. */
+export const oneRoundTask = (title: string, minutes: number, day: Day, stamp: Stamp): Task => ({
+  ...newTask({ title, subject: null, pomodoroTarget: 1 }, day, stamp),
+  roundMinutes: minutes,
+});
+
+/** A quote's small step as a task. A care step runs no round. */
+export function stepTask({ id, step }: Quote, day: Day, stamp: Stamp): Task {
+  const task =
+    step.kind === "study"
+      ? oneRoundTask(step.text, step.minutes, day, stamp)
+      : newTask({ title: step.text, subject: null, pomodoroTarget: 0 }, day, stamp);
+  return { ...task, quoteId: id };
+}
+
+export const findStep = (dayTasks: readonly Task[], quote: Quote): Task | undefined =>
+  dayTasks.find((task) => task.quoteId === quote.id);
+
+export const isCareStep = (task: Task): boolean =>
+  task.quoteId !== undefined && task.roundMinutes === undefined;
+
+export function stepState(task: Task | undefined): StepState {
+  if (!task) return "waiting";
+  return task.done || hasMetTarget(task) ? "done" : "begun";
+}

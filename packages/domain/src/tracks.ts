@@ -1,0 +1,23 @@
+import * as z from "zod/mini";
+
+export const TRACKS = ["YKS", "LGS"] as const;
+export const trackSchema = z.enum(TRACKS);
+export type Track = z.infer<typeof trackSchema>;
+
+export const SUBJECTS: Record<Track, readonly string[]> = {
+  YKS: [
+    "Türkçe",
+    "Edebiyat",
+    "Matematik",
+    "Geometri",
+    "Fizik",
+    "Kimya",
+    "Biyoloji",
+    "Tarih",
+    "Coğrafya",
+    "Felsefe",
+    "Din Kültürü",
+    "İngilizce",
+  ],
+  LGS: ["Türkçe", "Matematik", "Fen Bilimleri", "İnkılap Tarihi", "Din Kültürü", "İngilizce"],
+};
