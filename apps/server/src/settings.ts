@@ -34,12 +34,16 @@ const LOOPBACK = "127.0.0.1";
 
 const list = z.string().transform((text) => text.split(/[\s,;]+/).filter(Boolean));
 const folder = z.string().transform((path) => resolve(path));
-const isAddressRange = (text: string) => isIP(text) > 0 || z.cidrv4().or(z.cidrv6()).safeParse(text).success;
+const isAddressRange = (text: string) =>
+  isIP(text) > 0 || z.cidrv4().or(z.cidrv6()).safeParse(text).success;
 const isLocal = (url: URL) => ["localhost", LOOPBACK, "[::1]"].includes(url.hostname);
 
 const port = z
   .string()
-  .refine((text) => /^\d+$/.test(text) && Number(text) <= 65_535, "must be a number from 0 to 65535")
+  .refine(
+    (text) => /^\d+$/.test(text) && Number(text) <= 65_535,
+    "must be a number from 0 to 65535",
+  )
   .transform(Number);
 
 const publicUrl = z

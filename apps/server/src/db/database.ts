@@ -1,11 +1,14 @@
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 import type { Pool } from "pg";
 import { openEmbedded, openInMemory } from "./embedded";
+import type { SchemaVersion } from "./migrate";
 import { openPostgres } from "./postgres";
 
 /** The part of a raw query's result that both drivers give. */
+type Result<Row> = { rows: Row[] };
+
 interface Rows extends PgQueryResultHKT {
-  type: { rows: (this["row"] extends Record<string, unknown> ? this["row"] : never)[] };
+  type: Result<this["row"]>;
 }
 
 /** Either driver, or a transaction on it. */
@@ -23,14 +26,17 @@ export interface OpenDatabase {
   close(): Promise<void>;
 }
 
-/** Opens the database and brings it up to this release's schema. */
-export function openDatabase(location: DatabaseLocation): Promise<OpenDatabase> {
+/** Opens the database and brings it up to this release's schema, or only as far as `upTo`. */
+export function openDatabase(
+  location: DatabaseLocation,
+  upTo?: SchemaVersion,
+): Promise<OpenDatabase> {
   switch (location.kind) {
     case "memory":
-      return openInMemory();
+      return openInMemory(upTo);
     case "folder":
-      return openEmbedded(location.dir);
+      return openEmbedded(location.dir, upTo);
     case "postgres":
-      return openPostgres(location.url);
+      return openPostgres(location.url, upTo);
   }
 }

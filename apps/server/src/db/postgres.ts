@@ -1,11 +1,21 @@
 import { SECOND } from "@gunbegun/domain/days";
 import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
-import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { Client, Pool, type PoolClient } from "pg";
 import { OperatorError } from "../operator-error";
 import type { OpenDatabase } from "./database";
-import { MIGRATIONS, refuseNewerSchema } from "./release";
+import { migrate, type SchemaVersion } from "./migrate";
+
+/** Where a socket event that is too large for NOTIFY waits, for a minute at most. */
+export const RELAY_TABLE = "relay.attachments";
+
+const CREATE_RELAY_TABLE = `
+  create schema if not exists relay;
+  create table if not exists ${RELAY_TABLE} (
+    id bigserial primary key,
+    created_at timestamptz not null default now(),
+    payload bytea
+  )`;
 
 const POOL_SIZE = 20;
 const CONNECT_TIMEOUT = 5 * SECOND;
@@ -13,8 +23,8 @@ const CONNECT_TIMEOUT = 5 * SECOND;
 // A query that a lost connection cuts short fails on its own, and its caller reports that.
 const ignore = () => {};
 
-export async function openPostgres(url: string): Promise<OpenDatabase> {
-  await migrateAlone(url);
+export async function openPostgres(url: string, upTo?: SchemaVersion): Promise<OpenDatabase> {
+  await migrateAlone(url, upTo);
   const pool = new Pool({
     connectionString: url,
     max: POOL_SIZE,
@@ -26,13 +36,13 @@ export async function openPostgres(url: string): Promise<OpenDatabase> {
 }
 
 /** Processes that start together take turns. The lock ends with its connection. */
-async function migrateAlone(url: string): Promise<void> {
+async function migrateAlone(url: string, upTo?: SchemaVersion): Promise<void> {
   const client = await connect(url);
   const db = drizzle(client);
   try {
     await db.execute(sql`select pg_advisory_lock(hashtext('migrations'))`);
-    await migrate(db, MIGRATIONS);
-    await refuseNewerSchema(db);
+    await migrate(db, upTo);
+    await client.query(CREATE_RELAY_TABLE);
   } finally {
     await client.end();
   }

@@ -1,0 +1,41 @@
+import { once } from "node:events";
+import { buffer } from "node:stream/consumers";
+import PostalMime, { type Email } from "postal-mime";
+import { SMTPServer } from "smtp-server";
+import { portOf } from "./ports";
+
+export type Mailbox = Awaited<ReturnType<typeof openMailbox>>;
+
+/** A real SMTP server on loopback. It refuses every recipient whose name begins with `unknown`. */
+export async function openMailbox(port = 0) {
+  const mails: (Email & { recipients: string[] })[] = [];
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onRcptTo({ address }, _session, done) {
+      done(address.startsWith("unknown") ? new Error(`No such user: ${address}`) : undefined);
+    },
+    async onData(stream, { envelope }, done) {
+      const recipients = envelope.rcptTo.map(({ address }) => address);
+      mails.push({ ...(await PostalMime.parse(await buffer(stream))), recipients });
+      done();
+    },
+  });
+  // A sender that is killed in mid-mail is no fault of the mailbox.
+  smtp.on("error", () => {});
+  await once(smtp.listen(port, "127.0.0.1"), "listening");
+
+  return {
+    url: `smtp://127.0.0.1:${portOf(smtp.server)}`,
+    mails,
+    codeFor(address: string): string {
+      const mail = mails.findLast(({ recipients }) => recipients.includes(address));
+      const [code] = mail?.text?.match(/\d{6}/) ?? [];
+      if (!code) throw new Error(`No code has come for ${address}.`);
+      return code;
+    },
+    close: () => new Promise<void>((resolve) => smtp.close(resolve)),
+  };
+}
