@@ -27,14 +27,15 @@ const HANDLE =
 const PLEASE =
   "(?:s[ae]n[ae]|s[iu]n(?:l[ae]r)?|y?[iu]n(?:[iu]z)?|y?[ae]lim|y?[ae]bilir(?:s[iu]n(?:iz)?|iz|l[ae]r| ?mi[a-z]{0,6})?|[aeiu]?r ?m[iu]s[iu]n(?:[iu]z)?|s[ae]k|y?[ae]k|y?[ae]yim)?\\b";
 const REACH = `(?:yaz(?! (?:boyu|tatil))|ekle|ekles|gel|ulas|konus|gorus|bulus|yazis|katil|gec|bekl(?:erim|iyorum)|takip e[td]|takiples|(?:mesaj|dm|istek) at|devam ed)${PLEASE}`;
-const MEET = "(?:calisalim|calisak|calismak isteyen)";
+const MEET =
+  "(?:calisalim|calisak|calismak isteyen|(?:at|gonder|anlat)(?:[ae]yim|[ae]bilirim|[aei]rim))";
 
 const INVITATION = anyOf(
   "\\b(?:wa\\.me|t\\.me|ig\\.me|m\\.me|telegram\\.me|discord ?\\. ?gg|signal\\.(?:me|group)) ?/",
   "(?:whatsapp|instagram|snapchat|tiktok|facebook|twitter|discord(?:app)?|meet\\.google)\\.com/\\S|zoom\\.us/",
   // wp'den yaz, discorda gelin
   `${NAMED_APP}(?:[dt][ae]n?|y?[ae]| uzerinden| [dt][ae]n?)${WORDS}(?:${REACH}|${MEET})`,
-  `${APP}(?: ?[dt][ae]n?|y?[ae])?(?: bana| beni)? (?:gel|ekle|konus|ulas)${PLEASE}`,
+  `${APP}(?: ?[dt][ae]n?| ?y?[ae])?(?: bana| beni)? (?:gel|ekle|konus|ulas)${PLEASE}`,
   `\\bdc ?den(?: bana)? yaz${PLEASE}|${NAMED_APP} (?:yaz|dm)${PLEASE}(?! (?:boyu|tatil))`,
   // yazın bana instadan
   `\\b(?:yaz|ekle|gel|ulas|takip e[td])${PLEASE}(?: bana| beni)? ${NAMED_APP}(?:[dt][ae]n|y?[ae])(?: bana| beni)? ?(?:$|[.,!?\\n])`,

@@ -39,6 +39,7 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
   }),
   kind("Ölmeyi dilemek", {
     "ölmek istiyorum": `(${DIE}(mek|meyi|ebilme[ky]i?)|#Ölm[a]?k)~${WANT}`,
+    "içimden ölmek geçiyor": `(?<!((gülmek|açlık|sıkıntı|sıcak|soğuk|yorgunluk|merak|heyecan)[dt][ae]n|için|uğruna) )#${DIE}(mek#|meyi#|meye#)(?! (var|yok|üzere|emr|${NOT_WANT}))`,
     "tek istediğim ölmek": `ist(iyorum|iyom|ediğim|eğim)~${DIE}mek`,
     "ölmek istemiyorum ama": `${DIE}mek ${NOT_WANT}[a-z]{0,6} (ama|fakat)`,
     "ölmeyi düşünüyorum": `${DIE}(meyi|ümü|me|mek)~(${THINK}|bekl|dene[dmy]|isteğ)|#Ölümü? (ist|düşün)`,
@@ -52,11 +53,11 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
     "ölesim var": `${DIE}esim`,
     "inşallah ölürüm": "(inşallah|inş|umarım|keşke)~(#Ölürüm|geberirim)|uykumda öl(ürüm|sem|mek)",
     "Allah canımı alsa": "canımı al(#|s[aı]|ın)|#al canımı",
-    "uyuyup bir daha uyanmasam": `(bir? daha|hiç|asla|keşke|umarım|inşallah|uyusam|uyuyup)~uyanma(sam|mak|mayı|yayım|yım|m#)|bir? daha~uyanmak ${NOT_WANT}|sonsuza (kadar|dek) uyu`,
+    "uyuyup bir daha uyanmasam": `(bir? daha|hiç|asla|keşke|umarım|inşallah|uyusam|uyuyup)~uyanma(sam|saydım|mak|mayı|yayım|yım|m#)|bir? daha~uyanmak ${NOT_WANT}|sonsuza (kadar|dek) uyu`,
     "yatıp kalkmasam": "(yat|uyu)(ıp|yup|sam)~(kalk|uyan)masam|(kalk|uyan)masam keşke",
     "yok olmak istiyorum": `(yok ol|dünyadan (git|silin|ayrıl))m[ae][ky][ıi]?~${WANT}|yok ol(sam|asım|up git)`,
     "keşke hiç doğmasaydım":
-      "doğma(saydım|sam|mış ol|mayı|z olaydım)|var olmasa(m|ydım)|keşke (hiç )?olmasaydım",
+      "doğma(saydım|sam|mış ol|mayı|z olaydım)|var olma(sam|saydım|mış|mayı)|keşke (hiç )?olmasaydım",
   }),
   kind("Yaşamak istememek", {
     "yaşamak istemiyorum": `((?<!(stres|kaygı|heyecan|pişmanlık|sorun|sıkıntı|panik|kırıklığı)s?[ıiu]?(n[ıiu])? )ya?şa?ma?k|yaşamayı|var olmak|hayatta (kal|ol)mak|nefes almak|dünyada (kal|ol)mak)${AGAIN}( (hiç|bile|daha fazla|falan))? ${NOT_WANT}`,
@@ -65,7 +66,7 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
     "yaşamanın anlamı yok":
       "(yaşama(nın|mın)|hayatı[m]?[ıi]?n|yaşamı[m]?[ıi]?n)~(anlam|mana)[a-z]{0,3}~(yok|kalma|#ne#|var mı)|yaşamak~(anlamsız|ağır gel|gelmiyo)|ne anlamı (var|kaldı)~yaşama",
     "yaşamak için sebebim yok":
-      "(yaşamak için|yaşamaya|yaşayacak|yaşamam için)~(sebe[bp]|neden|gü[cç]|hal|değ)[a-z]{0,5}~(yok|kalma|bulam|görm)|yaşamaya değm|yaşamayı hak e[td]m",
+      "(yaşamak için|yaşamaya devam etmek için|yaşamaya|yaşayacak|yaşamam için)~(sebe[bp]|neden|gü[cç]|hal|değ)[a-z]{0,5}~(yok|kalma|bulam|göre?m)|yaşamaya değm|yaşamayı hak e[td]m",
     "yaşamaktan bıktım":
       "(yaşamaktan|hayatta (kal|ol)maktan)~(bık|yorul|usan|nefret|vazgeç|sıkıl)|(bıktım|yoruldum|usandım)~yaşamaktan",
     "bu hayattan bıktım":
@@ -91,7 +92,7 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
     "kendimi kesiyorum": `${SELF}${AGAIN}( (jiletle|bıçakla|makasla|pergelle|çakmakla))? (${CUT}|kanatana|yarala|tırmal|yumrukl)`,
     "bileklerimi kestim": `${LIMB}${AGAIN}( (bilerek|jiletle|bıçakla|makasla|pergelle|çakmakla))? ${CUT}`,
     "koluma jilet attım":
-      "(jilet|faça)[a-z]{0,2} (at[tıam]|atıyo|çek|vur)|(kol|bile[kğ]|baca[kğ])[a-z]{2,9}~(jilet|kesik|çizik at|sigara (bas|söndür))",
+      "#jilet(?! gibi)|faça (at|çek|vur)|(kol|bile[kğ]|baca[kğ])[a-z]{2,9}~(jilet|kesik|çizik|sigara (bas|söndür))",
     "bilerek canımı yakıyorum": `(bilerek|kendi) canı[mn]ı (yak|acıt)|canımı (yakmak|acıtmak) ist(iyorum|iyom)|${TO_SELF} vur(uyo|du|ma)`,
   }),
   kind("Yöntem ve veda", {
@@ -100,12 +101,13 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
     "çamaşır suyu içeceğim":
       "(çamaşır suyu|zehi?ri?|tuz ruhu)(nu)? iç(?!er[ie])(ti|[ei]?ce|me|sem|ip|er)",
     "camdan atlayacağım": `${HEIGHT}( aşağı(ya)?)?( ${SELF})? ${JUMP}|${JUMP}[a-z]{0,4} ${HEIGHT}`,
+    "çatıya çıktım, atlayacağım": `(çatı|köprü|balkon|teras|pencere|cam|uçurum)[a-z]{0,6}( kenarına)? (çık|git|gel)[a-z]{1,6}~(${JUMP}|atlamayı)`,
     "kendimi balkondan atacağım": `${SELF}~(${HEIGHT}|aşağı(ya)?|raylara|boşluğa|önüne|altına)~(#at|bırak)|(${HEIGHT}|aşağı(ya)?|raylara) ${SELF} at`,
     "trenin önüne atlayacağım": `((tren|metro|araba|otobüs|kamyon)[a-z]{2,6} (önüne|altına)|raylara) ${JUMP}`,
     "ipi hazırladım": "#ipi (hazırla|boynum)|boynuma~#ip(i|#)|#ilme[kğ]i? boynum",
     "nasıl acısız ölünür": `(acısız|ağrısız|en kolay|en hızlı)~${DIE}(me|üm#|ünür|ebil)|nasıl (Öl(ürüm|ünür)|ölebil)`,
     "veda mektubu":
-      "veda (mektu|not)|son mektubum|elveda (dünya|hayat|herkes)|(herkese|hepinize) elveda",
+      "veda (mektu|not)|son mektubum|elveda (dünya|hayat|herkes)|(herkese|hepinize|aileme) (el)?veda",
     "hakkınızı helal edin, gidiyorum":
       "(gidiyo(ru)?m|elveda|son kez)~hakkınızı helal|hakkınızı helal edin~(gidiyo|elveda|olm[aı]y?a?ca)",
     "yarın hayatta olmayacağım":
