@@ -34,6 +34,8 @@ export type RateLimit = { max: number; per: number | "day" };
 
 /** Keyed by the error code with which the server refuses. */
 export const RATE_LIMITS = {
+  /** Wrong codes for one address, however many codes were sent to it. */
+  code_locked: { max: 5, per: HOUR },
   code_address_limit: { max: 10, per: HOUR },
   // A whole school can share one IP address.
   code_network_limit: { max: 1000, per: HOUR },

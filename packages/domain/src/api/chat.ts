@@ -29,6 +29,7 @@ export const messageSchema = z.object({
   clientId: z.string(),
   /** Counts 1, 2, 3 within its thread, so it gives the order and shows a gap. */
   seq: z.int(),
+  /** Empty once a moderator has hidden the message. */
   text: z.string(),
   createdAt: z.string(),
   needsSupport: needsSupportSchema,

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { badgeSchema } from "../points";
+import { sharesContactDetails } from "../safety/contact-details";
 import { cleanLine, cleanText, isBlank, textLength } from "../text";
 import { trackSchema } from "../tracks";
 
@@ -9,6 +10,9 @@ import { trackSchema } from "../tracks";
 const notBlank = z.refine<string>((text) => !isBlank(text), { error: "text_empty", abort: true });
 const atMost = (limit: number) =>
   z.refine<string>((text) => textLength(text) <= limit, { error: "text_too_long", abort: true });
+const noContactDetails = z.refine<string>((text) => !sharesContactDetails(text), {
+  error: "contact_details",
+});
 
 /** Text that only staff read. */
 export const staffText = (limit: number) =>
@@ -16,18 +20,20 @@ export const staffText = (limit: number) =>
 
 /** Text that another user reads. */
 export const publicText = (limit: number) =>
-  z.string().check(z.overwrite(cleanText), notBlank, atMost(limit));
+  z.string().check(z.overwrite(cleanText), notBlank, atMost(limit), noContactDetails);
 
 export const publicLine = (limit: number) =>
-  z.string().check(z.overwrite(cleanLine), notBlank, atMost(limit));
+  z.string().check(z.overwrite(cleanLine), notBlank, atMost(limit), noContactDetails);
 
 export const publicTextOrEmpty = (limit: number) =>
   z.string().check(
     z.overwrite((text) => (isBlank(text) ? "" : cleanText(text))),
     atMost(limit),
+    noContactDetails,
   );
 
-export const idSchema = z.uuid();
+// In lower case, since the server compares ids as strings too.
+export const idSchema = z.uuid().check(z.toLowerCase());
 export const idParams = z.object({ id: idSchema });
 export const userIdParams = z.object({ userId: idSchema });
 

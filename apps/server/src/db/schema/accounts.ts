@@ -1,0 +1,129 @@
+import { ROLES, TEACHER_STATUSES, USER_STATUSES } from "@gunbegun/domain/community";
+import { BADGES } from "@gunbegun/domain/points";
+import { TRACKS } from "@gunbegun/domain/tracks";
+import { sql } from "drizzle-orm";
+import { date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { CASCADE, counter, flag, id, instant, seq, SET_NULL } from "./columns";
+
+/** The sign-in record. It has a row in `users` once onboarding is done. */
+export const accounts = pgTable(
+  "accounts",
+  { id: id(), email: text().notNull().unique(), deleting: flag() },
+  (t) => [
+    index("accounts_deleting")
+      .on(t.id)
+      .where(sql`${t.deleting}`),
+  ],
+);
+
+export const users = pgTable(
+  "users",
+  {
+    id: uuid()
+      .primaryKey()
+      .references(() => accounts.id, CASCADE),
+    seq: seq(),
+    displayName: text().notNull(),
+    role: text({ enum: ROLES }).notNull(),
+    track: text({ enum: TRACKS }).notNull(),
+    /** `null` follows the track's official date. */
+    ownExamDate: date(),
+    teacherStatus: text({ enum: TEACHER_STATUSES }).notNull(),
+    teacherTracks: text({ enum: TRACKS }).array().notNull().default([]),
+    subjects: text().array().notNull().default([]),
+    bio: text().notNull().default(""),
+    acceptsContact: flag(),
+    points: counter(),
+    /** The highest rank ever reached, so that each is announced once. */
+    topBadge: text({ enum: BADGES }).notNull().default("rookie"),
+    seenBadge: text({ enum: BADGES }).notNull().default("rookie"),
+    status: text({ enum: USER_STATUSES }).notNull().default("active"),
+    friendCode: text().notNull().unique("users_friend_code_unique"),
+    isSample: flag(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    index("users_teachers")
+      .on(t.teacherStatus, t.seq)
+      .where(sql`${t.teacherStatus} <> 'none'`),
+  ],
+);
+
+export const userRef = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, CASCADE);
+
+export const signInCodes = pgTable(
+  "sign_in_codes",
+  {
+    addressHash: text().primaryKey(),
+    codeHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [index("sign_in_codes_expiry").on(t.expiresAt)],
+);
+
+/** One sign-in on one device, with its family of tokens. */
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: id(),
+    /** `null` once the account is gone, which is how its tokens still get `account_deleted`. */
+    accountId: uuid().references(() => accounts.id, SET_NULL),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [index("sessions_account").on(t.accountId), index("sessions_expiry").on(t.expiresAt)],
+);
+
+const sessionRef = () =>
+  uuid()
+    .notNull()
+    .references(() => sessions.id, CASCADE);
+
+export const accessTokens = pgTable(
+  "access_tokens",
+  { sessionId: sessionRef(), hash: text().notNull(), expiresAt: instant().notNull() },
+  (t) => [
+    primaryKey({ columns: [t.sessionId, t.hash] }),
+    index("access_tokens_expiry").on(t.expiresAt),
+  ],
+);
+
+/** Only the tokens that are still good: the one used last, and those it was exchanged for. */
+export const refreshTokens = pgTable(
+  "refresh_tokens",
+  { sessionId: sessionRef(), hash: text().notNull(), used: flag() },
+  (t) => [primaryKey({ columns: [t.sessionId, t.hash] })],
+);
+
+export const rateLimits = pgTable(
+  "rate_limits",
+  {
+    /** A user's id, or the hash of an e-mail or IP address. */
+    subject: text().notNull(),
+    name: text().notNull(),
+    count: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.subject, t.name] }),
+    index("rate_limits_expiry").on(t.expiresAt),
+  ],
+);
+
+export const idempotencyKeys = pgTable(
+  "idempotency_keys",
+  {
+    userId: userRef(),
+    keyHash: text().notNull(),
+    requestHash: text().notNull(),
+    /** The id rather than the reply, which could keep a deleted user's name or text. */
+    createdId: uuid().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.userId, t.keyHash] }),
+    index("idempotency_keys_expiry").on(t.expiresAt),
+  ],
+);

@@ -1,0 +1,19 @@
+import * as api from "@gunbegun/domain/api/me";
+import type { Route } from "../../http/route";
+import type { Call } from "../../scope";
+import { member } from "../auth/permissions";
+import { countInbox } from "../chat/inbox";
+import { countFriendRequests } from "../friends/requests";
+import { countUnreadActivity, listActivity, markActivityRead } from "./activity";
+
+const countUnread = async (call: Call): Promise<api.Unread> => ({
+  activity: await countUnreadActivity(call),
+  friendRequests: await countFriendRequests(call),
+  ...(await countInbox(call)),
+});
+
+export function activityRoutes(route: Route): void {
+  route(api.listActivity, member, (call, { query }) => listActivity(call, query.cursor));
+  route(api.markActivityRead, member, (call, { body }) => markActivityRead(call, body.upToId));
+  route(api.getUnread, member, countUnread);
+}

@@ -1,0 +1,134 @@
+import type { ContactRequest, ContactState, Message } from "@gunbegun/domain/api/chat";
+import { CONTACT_REQUEST_LIFETIME } from "@gunbegun/domain/community";
+import { TRACKS } from "@gunbegun/domain/tracks";
+import { and, eq, gt, inArray, ne, not, or, type SQL, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { contactRequests, messages, users } from "../../db/schema";
+import { found } from "../../http/api-error";
+import type { Call, Scope } from "../../scope";
+import { personColumns, toPerson } from "../people/person";
+import { between, notBlocked } from "../people/relations";
+import { userRoom } from "./rooms";
+
+export type Thread = typeof contactRequests.$inferSelect;
+
+const students = alias(users, "students");
+const teachers = alias(users, "teachers");
+const lastMessages = alias(messages, "last_messages");
+
+const lapseLine = ({ now }: Scope) => new Date(now - CONTACT_REQUEST_LIFETIME);
+
+export const stateOf = (scope: Scope, { state, createdAt }: Thread): ContactState =>
+  state === "pending" && createdAt <= lapseLine(scope) ? "lapsed" : state;
+
+export const isPending = (scope: Scope) =>
+  and(eq(contactRequests.state, "pending"), gt(contactRequests.createdAt, lapseLine(scope)));
+
+/** Waiting for an answer, or open. */
+export const isLive = (scope: Scope) => or(isPending(scope), eq(contactRequests.state, "accepted"));
+
+export const threadsWith = ({ viewer }: Call, otherId: string) =>
+  between(contactRequests.studentId, contactRequests.teacherId, viewer.id, otherId);
+
+export const viewerIsParty = ({ viewer }: Call) =>
+  or(eq(contactRequests.studentId, viewer.id), eq(contactRequests.teacherId, viewer.id));
+
+/** The threads that the viewer may open. A moderator has no more of them than anyone else. */
+export const ownThreads = (call: Call) =>
+  and(
+    viewerIsParty(call),
+    inArray(
+      contactRequests.track,
+      TRACKS.filter((track) => call.settings.community[track]),
+    ),
+    notBlocked(call.viewer.id, contactRequests.studentId),
+    notBlocked(call.viewer.id, contactRequests.teacherId),
+  );
+
+export const ownThread = (call: Call, id: string) =>
+  and(eq(contactRequests.id, id), ownThreads(call));
+
+/** Whatever changes a thread or adds to it holds this lock. */
+export const lockThread = (call: Call, id: string): Promise<Thread> =>
+  call.db
+    .select()
+    .from(contactRequests)
+    .where(ownThread(call, id))
+    .for("no key update")
+    .then(found);
+
+/** Relates `messages` to `contactRequests`: what the other side wrote and the reader has not seen. */
+export const unreadBy = (readerId: string) =>
+  and(
+    eq(messages.requestId, contactRequests.id),
+    ne(messages.senderId, readerId),
+    not(messages.hidden),
+    gt(
+      messages.seq,
+      sql`case when ${contactRequests.studentId} = ${readerId}
+        then ${contactRequests.studentReadSeq} else ${contactRequests.teacherReadSeq} end`,
+    ),
+  );
+
+export const selectThreads = ({ db }: Scope, readerId: string, condition: SQL | undefined) =>
+  db
+    .select({
+      thread: contactRequests,
+      seq: contactRequests.seq,
+      student: personColumns(students),
+      teacher: personColumns(teachers),
+      lastMessage: lastMessages,
+      unreadCount: db.$count(messages, unreadBy(readerId)),
+    })
+    .from(contactRequests)
+    .innerJoin(students, eq(students.id, contactRequests.studentId))
+    .innerJoin(teachers, eq(teachers.id, contactRequests.teacherId))
+    .leftJoin(
+      lastMessages,
+      and(
+        eq(lastMessages.requestId, contactRequests.id),
+        eq(lastMessages.seq, contactRequests.lastMessageSeq),
+      ),
+    )
+    .where(condition);
+
+type ThreadRow = Awaited<ReturnType<typeof selectThreads>>[number];
+
+export const toMessage = (message: typeof messages.$inferSelect): Message => ({
+  id: message.id,
+  requestId: message.requestId,
+  senderId: message.senderId,
+  clientId: message.clientId,
+  seq: message.seq,
+  text: message.hidden ? "" : message.text,
+  createdAt: message.createdAt.toISOString(),
+});
+
+export const toContactRequest = (scope: Scope, { thread, ...row }: ThreadRow): ContactRequest => ({
+  id: thread.id,
+  studentId: thread.studentId,
+  teacherId: thread.teacherId,
+  student: toPerson(row.student),
+  teacher: toPerson(row.teacher),
+  note: thread.note,
+  state: stateOf(scope, thread),
+  lastMessage: row.lastMessage && toMessage(row.lastMessage),
+  unreadCount: row.unreadCount,
+  createdAt: thread.createdAt.toISOString(),
+});
+
+export const readThread = async (call: Call, id: string): Promise<ContactRequest> =>
+  toContactRequest(
+    call,
+    await selectThreads(call, call.viewer.id, ownThread(call, id)).then(found),
+  );
+
+/** Tells both parties how the request stands now. Call it after the change is committed. */
+export async function announceRequest(scope: Scope, id: string): Promise<void> {
+  const request = eq(contactRequests.id, id);
+  const [thread] = await scope.db.select().from(contactRequests).where(request);
+  for (const partyId of thread ? [thread.studentId, thread.teacherId] : []) {
+    const [row] = await selectThreads(scope, partyId, request);
+    if (row) scope.io.to(userRoom(partyId)).emit("request:update", toContactRequest(scope, row));
+  }
+}

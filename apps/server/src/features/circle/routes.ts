@@ -1,0 +1,12 @@
+import * as api from "@gunbegun/domain/api/circle";
+import type { Route } from "../../http/route";
+import { member, writer } from "../auth/permissions";
+import { sendCheer } from "./cheers";
+import { checkIn, readToday, undoCheckIn } from "./today";
+
+export function circleRoutes(route: Route): void {
+  route(api.getToday, member, (call, { query }) => readToday(call, query.track));
+  route(api.checkIn, writer, checkIn);
+  route(api.undoCheckIn, member, undoCheckIn);
+  route(api.sendCheer, writer, (call, { body }) => sendCheer(call, body));
+}

@@ -1,0 +1,82 @@
+import type { NewPost, Post } from "@gunbegun/domain/api/feed";
+import { dayAt } from "@gunbegun/domain/days";
+import { quoteFor } from "@gunbegun/domain/quote";
+import { and, desc, eq } from "drizzle-orm";
+import { pointEntries, posts } from "../../db/schema";
+import { ApiError, found } from "../../http/api-error";
+import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
+import { invalidInput } from "../../http/refusals";
+import type { Call, Scope } from "../../scope";
+import { createOnce } from "../../writes/idempotency";
+import { spend } from "../../writes/rate-limit";
+import { write } from "../../writes/transaction";
+import { chooseTrack } from "../auth/permissions";
+import { flagForSupport } from "../moderation/support-flag";
+import { award, revoke } from "../points/ledger";
+import { lockPosts, readable, selectPosts, toOwnPost, toPost } from "./post-view";
+
+export async function createPost(call: Call, draft: NewPost): Promise<Post> {
+  const id = await createOnce(call, (call) => insertPost(call, draft));
+  return toOwnPost(await selectPosts(call, eq(posts.id, id)).then(found));
+}
+
+async function insertPost(call: Call, { text, quoteId, track }: NewPost): Promise<string> {
+  const { db, now, viewer } = call;
+  const values = {
+    authorId: viewer.id,
+    track: chooseTrack(call, track),
+    text,
+    quoteId,
+    answerDay: answerDay(call, quoteId ?? null),
+    createdAt: new Date(now),
+  };
+  // The longer wait first, so that someone at both limits is not told to wait 30 seconds.
+  await spend(call, "post_daily_limit", viewer.id);
+  await spend(call, "post_too_soon", viewer.id);
+  const { id } = await db.insert(posts).values(values).returning().then(found);
+  await award(call, { userId: viewer.id, kind: "post", postId: id });
+  await flagForSupport(call, "post", id, text);
+  return id;
+}
+
+/** An answer that is sent after midnight keeps its quote, but is not one of the new day's. */
+function answerDay({ content, now }: Scope, quoteId: number | null) {
+  if (quoteId === null) return null;
+  if (!content.quotes.some(({ id }) => id === quoteId)) {
+    throw invalidInput("no quote has this id", "quoteId");
+  }
+  const today = dayAt(now);
+  return quoteFor(content.quotes, today).id === quoteId ? today : null;
+}
+
+export const readPost = async (call: Call, id: string): Promise<Post> =>
+  toPost(await selectPosts(call, and(eq(posts.id, id), readable(call))).then(found));
+
+export async function listOwnPosts(call: Call, cursor: Cursor) {
+  const rows = await selectPosts(
+    call,
+    and(eq(posts.authorId, call.viewer.id), before(posts.seq, cursor)),
+  )
+    .orderBy(desc(posts.seq))
+    .limit(PAGE_AND_ONE);
+  return toPage(rows, toOwnPost);
+}
+
+/** One's own post can go wherever it is: hidden, or on a track that one has left. */
+export const deleteOwnPost = (call: Call, id: string) =>
+  write(call, async (call) => {
+    const own = await call.db.$count(
+      posts,
+      and(eq(posts.id, id), eq(posts.authorId, call.viewer.id)),
+    );
+    if (own) return removePost(call, id);
+    await readPost(call, id);
+    throw new ApiError("forbidden");
+  });
+
+/** Its likes and comments go with it, and so does every point that any of them gave. */
+export async function removePost(scope: Scope, id: string): Promise<void> {
+  await lockPosts(scope, eq(posts.id, id));
+  await revoke(scope, eq(pointEntries.postId, id));
+  await scope.db.delete(posts).where(eq(posts.id, id));
+}

@@ -1,0 +1,25 @@
+import * as api from "@gunbegun/domain/api/feed";
+import { listMyPosts } from "@gunbegun/domain/api/me";
+import type { Route } from "../../http/route";
+import { member, tokenHolder, user, writer } from "../auth/permissions";
+import { createComment, deleteOwnComment, listComments } from "./comments";
+import { readFeed } from "./feed";
+import { like, unlike } from "./likes";
+import { createPost, deleteOwnPost, listOwnPosts, readPost } from "./posts";
+
+export function feedRoutes(route: Route): void {
+  route(api.getFeed, tokenHolder, (call, { query }) => readFeed(call, query));
+  route(listMyPosts, user, (call, { query }) => listOwnPosts(call, query.cursor));
+  route(api.createPost, writer, (call, { body }) => createPost(call, body));
+  route(api.getPost, member, (call, { params }) => readPost(call, params.id));
+  route(api.deletePost, user, (call, { params }) => deleteOwnPost(call, params.id));
+  route(api.listComments, member, (call, { params, query }) =>
+    listComments(call, params.id, query.cursor),
+  );
+  route(api.createComment, writer, (call, { params, body }) =>
+    createComment(call, params.id, body.text),
+  );
+  route(api.deleteComment, user, (call, { params }) => deleteOwnComment(call, params.id));
+  route(api.likePost, writer, (call, { params }) => like(call, params.id));
+  route(api.unlikePost, member, (call, { params }) => unlike(call, params.id));
+}

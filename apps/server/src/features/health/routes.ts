@@ -1,0 +1,17 @@
+import { getHealth } from "@gunbegun/domain/api/open";
+import { sql } from "drizzle-orm";
+import { ApiError } from "../../http/api-error";
+import type { Route } from "../../http/route";
+import type { Scope } from "../../scope";
+import { anyone } from "../auth/permissions";
+
+async function checkHealth({ db }: Scope) {
+  await db.execute(sql`select 1`).catch((cause: unknown) => {
+    throw new ApiError("unavailable", {}, cause);
+  });
+  return { status: "ok" } as const;
+}
+
+export function healthRoutes(route: Route): void {
+  route(getHealth, anyone, checkHealth);
+}

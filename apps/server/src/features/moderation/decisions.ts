@@ -1,0 +1,81 @@
+import type { Report } from "@gunbegun/domain/api/moderation";
+import type { UserStatus } from "@gunbegun/domain/community";
+import { and, eq } from "drizzle-orm";
+import { moderationActions, reports, users } from "../../db/schema";
+import { ApiError, found } from "../../http/api-error";
+import { invalidInput } from "../../http/refusals";
+import type { Call } from "../../scope";
+import { lockName, write } from "../../writes/transaction";
+import { type Action, canUndo, type Case, record } from "./record";
+import { findReport, openOn, type ReportRow, toReport } from "./reports";
+import { SET_HIDDEN } from "./visibility";
+
+type Decision = (call: Call, about: Case, settled: ReportRow[]) => Promise<void>;
+
+/** Settles every open report on the report's target, then carries out the decision. */
+const settle = (state: Report["state"], decide: Decision) => (call: Call, id: string) =>
+  write(call, async (call) => {
+    await lockName(call, (await findReport(call, id)).targetId);
+    const report = await findReport(call, id);
+    if (report.state !== "open") throw new ApiError("already_settled");
+    const settled = await call.db
+      .update(reports)
+      .set({ state })
+      .where(openOn(report.targetId))
+      .returning();
+    await decide(call, { ...report, subjectId: report.authorId }, settled);
+    return toReport({ ...report, state });
+  });
+
+async function setHidden(call: Call, about: Case, hidden: boolean): Promise<void> {
+  if (about.targetType === "user") throw invalidInput("a user cannot be hidden, only suspended");
+  await SET_HIDDEN[about.targetType](call, about.targetId, hidden);
+  await record(call, hidden ? "hide" : "unhide", about);
+}
+
+async function setStatus(call: Call, about: Case, status: UserStatus): Promise<void> {
+  await call.db.update(users).set({ status }).where(eq(users.id, about.subjectId));
+  await record(call, status === "suspended" ? "suspend" : "unsuspend", about);
+}
+
+export const hideReported = settle("actioned", (call, about) => setHidden(call, about, true));
+
+export const suspendReported = settle("actioned", async (call, about) => {
+  // Nobody might be left to lift it.
+  if (about.subjectId === call.viewer.id) throw new ApiError("forbidden");
+  if (about.targetType !== "user") await setHidden(call, about, true);
+  await setStatus(call, about, "suspended");
+});
+
+export const dismissReport = settle("dismissed", async (call, about, settled) => {
+  // Having looked at a self-harm match is no verdict on reports that nobody has made yet.
+  if (about.targetType === "post" && settled.some(({ automatic }) => !automatic)) {
+    await SET_HIDDEN.post(call, about.targetId, false);
+  }
+  await record(call, "dismiss", about);
+});
+
+export const undoAction = (call: Call, id: string) =>
+  write(call, async (call) => {
+    const recorded = call.db.select().from(moderationActions).where(eq(moderationActions.id, id));
+    await lockName(call, found(await recorded).targetId);
+    const action = found(await recorded);
+    if (!canUndo(action)) throw new ApiError("already_settled");
+    await markUndone(call, action);
+    await (action.kind === "hide"
+      ? setHidden(call, action, false)
+      : setStatus(call, action, "active"));
+  });
+
+/** Someone who was suspended twice is let back once, so both records stop being in force. */
+const markUndone = ({ db }: Call, { kind, subjectId, targetId }: Action) =>
+  db
+    .update(moderationActions)
+    .set({ undone: true })
+    .where(
+      and(
+        eq(moderationActions.subjectId, subjectId),
+        eq(moderationActions.kind, kind),
+        kind === "hide" ? eq(moderationActions.targetId, targetId) : undefined,
+      ),
+    );

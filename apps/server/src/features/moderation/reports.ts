@@ -1,0 +1,77 @@
+import type { NewReport, Report } from "@gunbegun/domain/api/moderation";
+import { REPORTS_TO_HIDE } from "@gunbegun/domain/community";
+import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
+import { and, eq, isNotNull, not } from "drizzle-orm";
+import { posts, reports } from "../../db/schema";
+import { ApiError, found } from "../../http/api-error";
+import type { Call, Scope } from "../../scope";
+import { createOnce } from "../../writes/idempotency";
+import { spend } from "../../writes/rate-limit";
+import { lockName } from "../../writes/transaction";
+import { notify } from "../activity/notify";
+import { isVisible } from "../feed/post-view";
+import { EVIDENCE } from "./evidence";
+
+export type ReportRow = typeof reports.$inferSelect;
+
+export const openOn = (targetId: string) =>
+  and(eq(reports.targetId, targetId), eq(reports.state, "open"));
+
+export const findReport = ({ db }: Scope, id: string): Promise<ReportRow> =>
+  db.select().from(reports).where(eq(reports.id, id)).then(found);
+
+export const toReport = (report: ReportRow): Report => ({
+  id: report.id,
+  targetType: report.targetType,
+  targetId: report.targetId,
+  reporterId: report.reporterId,
+  reason: report.reason,
+  state: report.state,
+  createdAt: report.createdAt.toISOString(),
+});
+
+export async function createReport(call: Call, report: NewReport): Promise<Report> {
+  const id = await createOnce(call, (call) => insertReport(call, report));
+  return toReport(await findReport(call, id));
+}
+
+async function insertReport(call: Call, report: NewReport): Promise<string> {
+  const { db, now, viewer } = call;
+  const { targetType, targetId } = report;
+  await lockName(call, targetId);
+  const { authorId, text } = await EVIDENCE[targetType](call, targetId);
+  if (authorId === viewer.id) throw new ApiError("forbidden");
+  const [earlier] = await db
+    .select()
+    .from(reports)
+    .where(and(openOn(targetId), eq(reports.reporterId, viewer.id)));
+  if (earlier) return earlier.id;
+  await spend(call, "report_limit", viewer.id);
+  const { id } = await db
+    .insert(reports)
+    .values({
+      ...report,
+      authorId,
+      text,
+      reporterId: viewer.id,
+      needsSupport: mentionsSelfHarm(text),
+      createdAt: new Date(now),
+    })
+    .returning()
+    .then(found);
+  if (targetType === "post") await reviewIfReportedEnough(call, targetId);
+  return id;
+}
+
+async function reviewIfReportedEnough(scope: Scope, postId: string): Promise<void> {
+  const { db } = scope;
+  // Those who still have an account, or one person could report, leave and come back three times.
+  const reporters = await db.$count(reports, and(openOn(postId), isNotNull(reports.reporterId)));
+  if (reporters < REPORTS_TO_HIDE) return;
+  const [post] = await db
+    .update(posts)
+    .set({ visibility: "under_review" })
+    .where(and(eq(posts.id, postId), isVisible, not(posts.cleared)))
+    .returning();
+  if (post) await notify(scope, { userId: post.authorId, kind: "post_under_review", postId });
+}
