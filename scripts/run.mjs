@@ -28,4 +28,10 @@ const [task, ...args] = process.argv.slice(2);
 const { register } = await import("tsx/esm/api");
 register();
 const { run } = await import(`./tasks/${task}.ts`);
-await run(args);
+try {
+  await run(args);
+} catch (error) {
+  const { ToolFailure } = await import("./tools.ts");
+  console.error(error instanceof ToolFailure ? error.message : error);
+  process.exit(1);
+}

@@ -22,7 +22,10 @@ export const scriptOf = (tool: keyof typeof SCRIPTS) => join(ROOT, "node_modules
 
 export const announce = (step: string) => console.log(`\n> ${step}`);
 
-/** Runs a tool in the user's terminal. If it fails it has said why, and the command ends too. */
+/** A tool has failed, and has said why. */
+export class ToolFailure extends Error {}
+
+/** Runs a tool in the user's terminal. */
 export async function runTool(
   tool: keyof typeof SCRIPTS,
   args: string[],
@@ -34,5 +37,5 @@ export async function runTool(
     stdio: "inherit",
   });
   await once(child, "exit");
-  if (child.exitCode !== 0) process.exit(child.exitCode ?? 1);
+  if (child.exitCode !== 0) throw new ToolFailure(`${tool} failed.`);
 }

@@ -1,0 +1,61 @@
+import { existsSync } from "node:fs";
+import * as z from "zod";
+import { backUp } from "../backup/backup";
+import { type Database, type DatabaseLocation, openDatabase } from "../db/database";
+import { clusterIn } from "../db/embedded";
+import { FolderInUseError } from "../db/folder-lock";
+import { NO_SCHEMA, schemaVersionOf } from "../db/migrate";
+import { makeModerator } from "../features/moderation/make-moderator";
+import { OperatorError } from "../operator-error";
+import { askServer, offerDesk } from "./desk";
+
+const jobSchema = z.discriminatedUnion("kind", [
+  z.object({ kind: z.literal("backup"), file: z.string() }),
+  z.object({ kind: z.literal("moderator"), email: z.string() }),
+]);
+
+/** Work that an operator asks of the database, whether or not a server is running on it. */
+export type Job = z.infer<typeof jobSchema>;
+
+async function perform(db: Database, job: Job): Promise<string> {
+  switch (job.kind) {
+    case "backup":
+      return `Saved ${await backUp(db, job.file)} rows to ${job.file}`;
+    case "moderator":
+      await makeModerator(db, job.email);
+      return `${job.email} is now a moderator.`;
+  }
+}
+
+async function performAlone(location: DatabaseLocation, job: Job): Promise<string> {
+  // A backup saves the database as it stands, even when this is a later release.
+  const upTo = job.kind === "backup" ? NO_SCHEMA : undefined;
+  const { db, close } = await openDatabase(location, upTo);
+  try {
+    if ((await schemaVersionOf(db)) === NO_SCHEMA) {
+      throw new OperatorError("No server has used this database. Check DATABASE_URL.");
+    }
+    return await perform(db, job);
+  } finally {
+    await close();
+  }
+}
+
+/** Does the job and returns what to tell the operator. */
+export async function runJob(location: DatabaseLocation, job: Job): Promise<string> {
+  if (location.kind !== "folder") return performAlone(location, job);
+  if (!existsSync(clusterIn(location.dir))) {
+    throw new OperatorError(`There is no database in ${location.dir}. Check DATA_DIR.`);
+  }
+  try {
+    return await performAlone(location, job);
+  } catch (error) {
+    const answer = error instanceof FolderInUseError && (await askServer(location.dir, job));
+    if (answer) return answer;
+    throw error;
+  }
+}
+
+/** Lets `runJob` reach an embedded database that this process holds. */
+export const acceptJobs = (dir: string, db: Database) =>
+  offerDesk(dir, (job) => perform(db, jobSchema.parse(job)));

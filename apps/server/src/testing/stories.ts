@@ -1,0 +1,67 @@
+import {
+  acceptContactRequest,
+  type NewMessage,
+  sendContactRequest,
+} from "@gunbegun/domain/api/chat";
+import { checkIn, sendCheer } from "@gunbegun/domain/api/circle";
+import { createComment, createPost, likePost } from "@gunbegun/domain/api/feed";
+import { updateMe } from "@gunbegun/domain/api/me";
+import { approveTeacher, createReport } from "@gunbegun/domain/api/moderation";
+import { acceptFriendRequest, blockUser, sendFriendRequest } from "@gunbegun/domain/api/people";
+import type { Site } from "./site";
+import { type Member, signUp, type Visitor } from "./visitor";
+
+/** Text with all that a careless copy would break. */
+export const AWKWARD_TEXT = `Örnek: İĞÜŞÇÖ ığüşçö 📚 "tırnak" 'kesme' \\ters\nikinci satır`;
+
+export async function appointModerator(site: Site, url: string): Promise<Member> {
+  const moderator = await signUp(url, site.mailbox);
+  const { status, output } = await site.run(["moderator", moderator.email]);
+  if (status !== 0) throw new Error(output);
+  return moderator;
+}
+
+/** A new student and a new approved teacher, with an open thread between them. */
+export async function openThread(site: Site, moderator: Member) {
+  const student = await signUp(moderator.url, site.mailbox);
+  const teacher = await signUp(moderator.url, site.mailbox, { role: "teacher" });
+  await moderator.send(approveTeacher, { params: { id: teacher.id }, body: { note: "Örnek" } });
+  await teacher.send(updateMe, { body: { acceptsContact: true, subjects: ["Fizik", "Türkçe"] } });
+  const { id } = await student.call(sendContactRequest, {
+    body: { teacherId: teacher.id, note: "Bir sorum var." },
+  });
+  await teacher.send(acceptContactRequest, { params: { id } });
+  return { student, teacher, requestId: id };
+}
+
+export async function sendMessage(sender: Visitor, message: NewMessage) {
+  const socket = sender.connect();
+  try {
+    return await socket.emitWithAck("message:send", message);
+  } finally {
+    socket.close();
+  }
+}
+
+/** A day in a small community, through the public API, that leaves rows in every table. */
+export async function liveOneDay(site: Site, url: string) {
+  const moderator = await appointModerator(site, url);
+  const { student, teacher, requestId } = await openThread(site, moderator);
+  const friend = await signUp(url, site.mailbox);
+
+  const request = await student.call(sendFriendRequest, { body: { toId: friend.id } });
+  await friend.send(acceptFriendRequest, { params: { id: request.id } });
+  const { quoteId } = await student.call(checkIn);
+  await friend.send(sendCheer, { body: { toId: student.id, kind: "yapabilirsin" } });
+
+  const post = await student.call(createPost, { body: { text: AWKWARD_TEXT, quoteId } });
+  const params = { id: post.id };
+  await friend.send(likePost, { params });
+  const comment = await teacher.call(createComment, { params, body: { text: "Güzel soru." } });
+  await friend.send(createReport, {
+    body: { targetType: "comment", targetId: comment.id, reason: "other" },
+  });
+  await friend.send(blockUser, { params: { userId: teacher.id } });
+  await sendMessage(student, { requestId, text: AWKWARD_TEXT });
+  return { student, post };
+}

@@ -1,0 +1,1 @@
+export { runCli as run } from "../../apps/server/src/commands/program";
