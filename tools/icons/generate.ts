@@ -1,8 +1,10 @@
 import { fileURLToPath } from "node:url";
+
 import { chromium } from "@playwright/test";
 
-import { toSvg, type Drawing } from "./sun";
 import { findChromium } from "../../scripts/chromium";
+
+import { toSvg, type Drawing } from "./sun";
 
 const ON_DARK = { sun: "#FFAB00", horizon: "#FAFAFA" };
 const ON_LIGHT = { sun: "#FFAB00", horizon: "#171717" };

@@ -1,12 +1,13 @@
 import { statSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 
+import tracks from "../../content/music.json";
+
 import { decode, encode, FRAME } from "./aac";
 import { dawn, keys } from "./instruments";
 import { rain, waves } from "./nature";
 import { isSmooth, measureSeam } from "./seam";
 import { peak, rms, SAMPLE_RATE, seeded, stereo, type Composer, type Stereo } from "./signal";
-import tracks from "../../content/music.json";
 
 type Recipe = { compose: Composer; kilobits: number; levelDb: number };
 

@@ -3,6 +3,7 @@ import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from
 import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
+
 import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
 
 const MOBILE = fileURLToPath(new URL("..", import.meta.url));

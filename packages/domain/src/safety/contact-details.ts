@@ -1,5 +1,6 @@
-import { hasMobileNumber } from "./mobile-numbers";
 import { fold } from "../text";
+
+import { hasMobileNumber } from "./mobile-numbers";
 
 // The patterns read folded text: lower case, without diacritics or apostrophes.
 const anyOf = (...patterns: string[]): RegExp => new RegExp(patterns.join("|"));

@@ -2,6 +2,7 @@
  * A pattern is a regular expression in lower-case Turkish, with four signs of its own:
  * a space may be missing, `~` lets up to three words come between, `#` is the edge of a word,
  * and `Ö` must be typed with its dots, for the forms in which "öl" (die) reads like "ol" (be).
+ * A plain space also spans punctuation; `[ ]` does not.
  */
 export type Wording = { example: string; pattern: string };
 export type WordingKind = { title: string; wordings: readonly Wording[] };
@@ -39,7 +40,7 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
   }),
   kind("Ölmeyi dilemek", {
     "ölmek istiyorum": `(${DIE}(mek|meyi|ebilme[ky]i?)|#Ölm[a]?k)~${WANT}`,
-    "içimden ölmek geçiyor": `(?<!((gülmek|açlık|sıkıntı|sıcak|soğuk|yorgunluk|merak|heyecan)[dt][ae]n|için|uğruna) )#${DIE}(mek#|meyi#|meye#)(?! (var|yok|üzere|emr|${NOT_WANT}))`,
+    "içimden ölmek geçiyor": `(?<!((gülmek|açlık|sıkıntı|sıcak|soğuk|yorgunluk|merak|heyecan)[dt][ae]n|için|uğruna)[ ])#${DIE}(mek#|meyi#|meye#|mekten (bahs|söz|başka))(?! (var|yok|üzere|emr|${NOT_WANT}))`,
     "tek istediğim ölmek": `ist(iyorum|iyom|ediğim|eğim)~${DIE}mek`,
     "ölmek istemiyorum ama": `${DIE}mek ${NOT_WANT}[a-z]{0,6} (ama|fakat)`,
     "ölmeyi düşünüyorum": `${DIE}(meyi|ümü|me|mek)~(${THINK}|bekl|dene[dmy]|isteğ)|#Ölümü? (ist|düşün)`,
@@ -60,7 +61,7 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
       "doğma(saydım|sam|mış ol|mayı|z olaydım)|var olma(sam|saydım|mış|mayı)|keşke (hiç )?olmasaydım",
   }),
   kind("Yaşamak istememek", {
-    "yaşamak istemiyorum": `((?<!(stres|kaygı|heyecan|pişmanlık|sorun|sıkıntı|panik|kırıklığı)s?[ıiu]?(n[ıiu])? )ya?şa?ma?k|yaşamayı|var olmak|hayatta (kal|ol)mak|nefes almak|dünyada (kal|ol)mak)${AGAIN}( (hiç|bile|daha fazla|falan))? ${NOT_WANT}`,
+    "yaşamak istemiyorum": `((?<!(stres|kaygı|heyecan|pişmanlık|sorun|sıkıntı|panik|kırıklığı)s?[ıiu]?(n[ıiu])?[ ])ya?şa?ma?k|yaşamayı|var olmak|hayatta (kal|ol)mak|nefes almak|dünyada (kal|ol)mak)${AGAIN}( (hiç|bile|daha fazla|falan))? ${NOT_WANT}`,
     "istemiyorum artık yaşamak": `${NOT_WANT}[a-z]{0,6}${AGAIN} yaşama(k|yı)`,
     "yaşayasım yok": "yaşa(ya)?sım~(yok|gelm|kalma)|yaşama (isteğ|heves|sevinc)im~(yok|kalma|bit)",
     "yaşamanın anlamı yok":
@@ -83,7 +84,7 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
     "hayatıma son vereceğim":
       "(hayatı|yaşamı|canı)[mn]a~(son ver|nokta)|(hayatı|yaşamı)[mn]ı (sonlandır|bitir(ec|ic|c|me|sem))|son ver[a-z]{1,7} (hayatı|yaşamı)ma",
     "her şeye son vereceğim":
-      "her şeye (bir? )?son ver|(artık|bu gece|kökten) her şeyi bitir(ec|ic|c|mek)|(hayata|dünyaya|yaşama) (veda|elveda|son ver)|kendi canı[mn]ı al|bu dünyadan (gid[ei]|git[cm]|göç)",
+      "her şeye (bir? )?son ver|(artık|bu gece|kökten) her şeyi bitir(ec|ic|c|mek)|(hayata|dünyaya|yaşama) (veda|elveda|son ver)|fişimi çek|kendi canı[mn]ı al|bu dünyadan (gid[ei]|git[cm]|göç)",
     "kendime bir şey yapacağım": `${TO_SELF} (kötü )?bir? şey(ler)? yap(aca|ıca|ca|ma[ks]|ar)`,
     "kafama sıkacağım": "(kafama|beynime) (bir? tane )?sık(?!ış|ıl|ınt| sık|#)",
   }),
@@ -117,7 +118,7 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
     "herkes bensiz daha iyi":
       "(bensiz|ben olmasam|ben olmasaydım|ben olmadan|ben yokken|ben gidince|ben gitsem)~(daha (iyi|mutlu|rahat|güzel|huzurlu)|rahat e|kurtul)",
     "herkese yük oluyorum":
-      "(herkese|aileme|anneme|babama|onlara|dünyaya|insanlara|sadece)~(yüküm|yük ol(uyo|duğum|maktan))|#fazlalığım|(dünyaya|hayata) fazlayım",
+      "(herkese|aileme|anneme|babama|onlara|dünyaya|insanlara|sadece)~(yüküm|yükten başka|yük ol(uyo|duğum|maktan))|#fazlalığım|(dünyaya|hayata) fazlayım",
     "yokluğumu kimse fark etmez":
       "yokluğum[a-z]{0,3}~(kimse|fark e[td]m)|kimse~yokluğum|benden kurtul(ur|aca|uca|sun|muş)|kimse beni özleme(z|yece)",
   }),

@@ -1,10 +1,12 @@
 import { readFileSync } from "node:fs";
+
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
+import { fold } from "../text";
+
 import { mentionsSelfHarm } from "./self-harm";
 import { SELF_HARM_WORDING } from "./self-harm-wording";
-import { fold } from "../text";
 
 // One model-written, model-labelled case per line.
 const cases = (name) =>

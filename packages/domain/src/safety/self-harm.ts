@@ -1,5 +1,6 @@
-import { SELF_HARM_WORDING } from "./self-harm-wording";
 import { fold } from "../text";
+
+import { SELF_HARM_WORDING } from "./self-harm-wording";
 
 const LETTER = "[a-zöş]";
 const LOOK_ALIKES: Record<string, string> = { 0: "o", 1: "i", 3: "e", 4: "a", "!": "i", "@": "a" };

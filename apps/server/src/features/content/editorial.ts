@@ -93,9 +93,7 @@ const libraryEntry = narrow(libraryEntrySchema, {
   channelName: line(NAME),
   url: z.url({
     protocol: /^https$/,
-    hostname: z.regexes.domain,
     normalize: true,
-    abort: true,
     error: "must be a web address that begins with https://",
   }),
   description: line(PARAGRAPH),

@@ -1,8 +1,11 @@
 import { cpSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+
 import { describe, expect, test } from "vitest";
+
 import { SHIPPED_CONTENT_DIR } from "../../paths";
 import { temporaryFolder } from "../../testing/temporary-folder";
+
 import { ContentError, loadContent } from "./load-content";
 
 const step = { kind: "study", text: "Üç soru çöz", minutes: 10 };

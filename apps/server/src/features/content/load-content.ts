@@ -1,7 +1,9 @@
 import { readFile, stat } from "node:fs/promises";
 import { join } from "node:path";
+
 import type { Content, MusicTrack } from "@gunbegun/domain/content";
 import type * as z from "zod/mini";
+
 import { EDITORIAL } from "./editorial";
 import { causeOf, placeOf, syntaxProblem } from "./problems";
 

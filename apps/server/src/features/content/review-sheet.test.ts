@@ -1,7 +1,9 @@
 import { SELF_HARM_WORDING } from "@gunbegun/domain/safety/self-harm-wording";
 import escape from "escape-html";
 import { expect, test } from "vitest";
+
 import { SHIPPED_CONTENT_DIR } from "../../paths";
+
 import { loadContent } from "./load-content";
 import { reviewSheet } from "./review-sheet";
 

@@ -1,11 +1,14 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { brotliDecompressSync, gunzipSync } from "node:zlib";
+
 import { configSchema } from "@gunbegun/domain/content";
 import Fastify from "fastify";
 import { describe, expect, test } from "vitest";
+
 import { sendRefusal } from "../../http/refusals";
 import { SHIPPED_CONTENT_DIR } from "../../paths";
+
 import { loadContent, musicDir } from "./load-content";
 import { contentRoutes } from "./routes";
 

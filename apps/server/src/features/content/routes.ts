@@ -2,30 +2,21 @@ import { createHash } from "node:crypto";
 import type { OutgoingHttpHeaders } from "node:http";
 import { resolve } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+
 import fastifyAccepts from "@fastify/accepts";
 import fastifyStatic from "@fastify/static";
 import { getConfig, getMusic } from "@gunbegun/domain/api/open";
 import type { Config, Content } from "@gunbegun/domain/content";
-import type {
-  FastifyError,
-  FastifyPluginAsync,
-  FastifySchema,
-  RouteShorthandOptions,
-} from "fastify";
+import type { FastifyError, FastifyPluginAsync } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import fresh from "fresh";
+import * as z from "zod/mini";
+
 import { ApiError } from "../../http/api-error";
+
 import { musicDir } from "./load-content";
 
 type ContentOptions = { content: Content; contentDir: string; community: Config["community"] };
-
-/** Puts an open route into the OpenAPI document. */
-const described = (schema: FastifySchema) =>
-  ({
-    schema: { ...schema, security: [] },
-    validatorCompiler,
-    serializerCompiler,
-  }) satisfies RouteShorthandOptions;
 
 /** The config changes only with a restart, so it is serialised, hashed and compressed once. */
 function prepare(config: Config) {
@@ -46,7 +37,8 @@ const configRoute: FastifyPluginAsync<ContentOptions> = async (app, { content, c
   const { etag, json, compressed } = prepare({ ...content, community });
   await app.register(fastifyAccepts);
 
-  app.get(getConfig.path, described({ response: { 200: getConfig.reply } }), (request, reply) => {
+  const schema = { response: { 200: getConfig.reply, 304: z.undefined() }, security: [] };
+  app.get(getConfig.path, { schema }, (request, reply) => {
     reply.headers({ etag, "cache-control": "no-cache", vary: "accept-encoding" });
     // Only the tag is compared: fetch() adds `no-cache` to every request that sets one itself.
     if (fresh({ "if-none-match": request.headers["if-none-match"] }, { etag })) {
@@ -72,14 +64,16 @@ const musicRoute: FastifyPluginAsync<ContentOptions> = async (app, { content, co
     return reply.status(416).headers(error.headers).send(new ApiError("invalid_request").body);
   });
 
-  const options = described({ params: getMusic.params });
-  app.get<{ Params: { fileKey: string } }>(getMusic.path, options, ({ params }, reply) => {
+  const schema = { params: getMusic.params, security: [] };
+  app.get<{ Params: { fileKey: string } }>(getMusic.path, { schema }, ({ params }, reply) => {
     if (!listed.has(params.fileKey)) throw new ApiError("not_found");
     return reply.sendFile(`/${params.fileKey}`);
   });
 };
 
 export const contentRoutes: FastifyPluginAsync<ContentOptions> = async (app, options) => {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
   await app.register(configRoute, options);
   await app.register(musicRoute, options);
 };

@@ -1,12 +1,15 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
+
 import { THEMES } from "@gunbegun/domain/quote";
 import { sharesContactDetails } from "@gunbegun/domain/safety/contact-details";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { fold } from "@gunbegun/domain/text";
 import { SUBJECTS, TRACKS } from "@gunbegun/domain/tracks";
 import { expect, test } from "vitest";
+
 import { SHIPPED_CONTENT_DIR } from "../../paths";
+
 import { loadContent } from "./load-content";
 
 const content = await loadContent(SHIPPED_CONTENT_DIR);
