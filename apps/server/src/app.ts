@@ -85,7 +85,9 @@ export async function buildApp({
     throw new ApiError("not_found");
   });
   // Drops the transports, which clients take as a reason to reconnect, to this process or another.
-  app.addHook("preClose", async () => io.engine.close());
+  app.addHook("preClose", async () => {
+    io.engine.close();
+  });
 
   await serveOpenApi(app);
   app.register(contentRoutes, {
