@@ -1,6 +1,8 @@
 import * as z from "zod/mini";
 
 import { dayAt, type Day } from "./days";
+import { findTask, patchTask, type Plan } from "./plan";
+import type { TaskRef } from "./task";
 
 /** A focus round that is over: the data model's PomodoroSession. */
 export const roundSchema = z.object({
@@ -14,6 +16,19 @@ export const roundSchema = z.object({
 });
 
 export type Round = z.infer<typeof roundSchema>;
+export type EndedRound = Omit<Round, "subject">;
 
 /** A round belongs to the day on which it began. */
-export const dayOfRound = (round: Round): Day => dayAt(Date.parse(round.startedAt));
+export const dayOfRound = (round: EndedRound): Day => dayAt(Date.parse(round.startedAt));
+
+type Records = Plan & { rounds: readonly Round[] };
+
+/** Keeps a round and, if it was completed, counts it for its task. The task may be gone by now. */
+export function recordRound(records: Records, ended: EndedRound, link: TaskRef | null): Records {
+  const task = link && findTask(records, link);
+  const plan =
+    task && ended.completed
+      ? patchTask(records, task, ({ pomodoroDone }) => ({ pomodoroDone: pomodoroDone + 1 }))
+      : records;
+  return { ...plan, rounds: [...records.rounds, { ...ended, subject: task?.subject ?? null }] };
+}

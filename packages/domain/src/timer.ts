@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 import { daySchema, HOUR, MINUTE, type Instant } from "./days";
-import type { Round } from "./round";
+import type { EndedRound } from "./round";
 import type { Stamp, Task } from "./task";
 import type { TimerSettings } from "./timer-settings";
 
@@ -42,7 +42,7 @@ export type TimerEvent =
   | { type: "prepare"; task: Task };
 
 /** The timer after an event, and the focus round that the event brought to an end. */
-export type Outcome = { timer: Timer; ended?: Omit<Round, "subject"> };
+export type Outcome = { timer: Timer; ended?: EndedRound };
 
 export const IDLE_TIMER: Timer = {
   phase: "focus",

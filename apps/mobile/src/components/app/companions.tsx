@@ -1,0 +1,7 @@
+import { useTimerKeeping } from "@/hooks/use-time-keeping";
+
+/** What keeps running beside every screen while someone is signed in. */
+export function Companions() {
+  useTimerKeeping();
+  return null;
+}

@@ -1,0 +1,29 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { ThemeScope } from "@/components/ui/theme-scope";
+import { ToastHost } from "@/components/ui/toast-host";
+import { useChosenScheme } from "@/hooks/use-chosen-scheme";
+
+import { ErrorBoundary } from "./error-boundary";
+import { StorageBanner } from "./storage-banner";
+
+/** What every screen stands in: the theme, a phone-width column, toasts and the storage banner. */
+export function Frame({ children }: { children: ReactNode }) {
+  const scheme = useChosenScheme();
+  return (
+    <ThemeScope scheme={scheme}>
+      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <View role="main" className="flex-1 bg-page">
+        <View className="w-full max-w-phone flex-1 self-center">
+          <ErrorBoundary>
+            <View className="flex-1">{children}</View>
+            <StorageBanner />
+          </ErrorBoundary>
+        </View>
+        <ToastHost />
+      </View>
+    </ThemeScope>
+  );
+}

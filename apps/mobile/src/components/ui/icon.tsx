@@ -1,0 +1,20 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { View } from "react-native";
+
+import type { ColorRole, Tone } from "@/constants/theme";
+import { useColors, useTone } from "@/hooks/use-theme";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: IconName; size?: number; color?: ColorRole; tone?: Tone };
+
+/** Decoration only: the control around it carries the label. */
+export function Icon({ name, size = 22, color = "ink", tone }: Props) {
+  const colors = useColors();
+  const { ink } = useTone(tone ?? "grey");
+  return (
+    <View aria-hidden style={{ width: size, height: size }} className="items-center justify-center">
+      <Ionicons name={name} size={size} color={tone ? ink : colors[color]} />
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+
+import { useOnline } from "@/hooks/use-server";
+import { useColors } from "@/hooks/use-theme";
+import { describeFailure } from "@/services/failure";
+
+import { Button } from "./button";
+import type { IconName } from "./icon";
+import { IconChip } from "./icon-chip";
+import { Text } from "./text";
+
+type Props = { icon: IconName; title: string; body?: string; children?: ReactNode };
+
+/** Stands where there is nothing to show, and says what to do next. */
+export function Notice({ icon, title, body, children }: Props) {
+  return (
+    <View className="items-center gap-3 px-4 py-8">
+      <IconChip icon={icon} tone="grey" size={48} />
+      <Text variant="strong" className="text-center">
+        {title}
+      </Text>
+      {body ? (
+        <Text variant="detail" color="quiet" className="text-center">
+          {body}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+export function Spinner() {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      aria-label={t("common.loading")}
+      color={useColors().quiet}
+      className="py-8"
+    />
+  );
+}
+
+/** Stands in for server data that has not come: loading, offline or failed. */
+export function Pending({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  if (!useOnline()) return <Notice icon="cloud-offline-outline" title={t("common.offlineHint")} />;
+  if (!error) return <Spinner />;
+  return (
+    <Notice
+      icon="alert-circle-outline"
+      title={t("common.loadFailed")}
+      body={describeFailure(error)}
+    >
+      <Button small variant="outline" label={t("common.retry")} onPress={onRetry} />
+    </Notice>
+  );
+}

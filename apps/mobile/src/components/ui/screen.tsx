@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "./icon-button";
+import { KeyboardAvoidingView } from "./keyboard";
+import { Text } from "./text";
+
+type Props = {
+  title: string;
+  /** Icon buttons for the right of the header. */
+  actions?: ReactNode;
+  children: ReactNode;
+};
+
+/** One of the five tabs, with a large title. Its child is a `Body` or a list. */
+export function TabScreen({ title, actions, children }: Props) {
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
+      <View className="flex-row items-center pb-2 pl-4 pr-1.5 pt-4">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} className="flex-1">
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A page that fills the display, and keeps its fields above the keyboard. */
+export function Page({ children }: { children: ReactNode }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** A screen above the tabs, with a way back. A child after the `Body` or list stays at the bottom. */
+export function StackScreen({ title, actions, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Page>
+      <View className="flex-row items-center px-1.5 py-2">
+        <IconButton
+          icon="chevron-back"
+          label={t("common.back")}
+          onPress={() => navigation.goBack()}
+        />
+        <Text role="heading" variant="section" numberOfLines={2} className="flex-1">
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </Page>
+  );
+}
+
+/** A screen's scrolling content, with the gutters and the gap between cards. */
+export function Body({ children, className = "" }: { children: ReactNode; className?: string }) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName={`grow gap-3 px-4 pb-6 ${className}`}
+    >
+      {children}
+    </ScrollView>
+  );
+}

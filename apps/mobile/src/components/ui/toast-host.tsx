@@ -1,0 +1,41 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfigParams } from "react-native-toast-message";
+
+import type { ToastProps } from "@/services/toast";
+
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+function ToastBody({ text1, isVisible, hide, props: { action } }: ToastConfigParams<ToastProps>) {
+  if (!isVisible) return null;
+  return (
+    <View className="w-full max-w-phone px-4">
+      <View role="alert" className="min-h-13 flex-row items-center gap-2 rounded-2xl bg-ink px-4">
+        <Text variant="label" color="inverse" aria-live="polite" className="flex-1 py-3">
+          {text1}
+        </Text>
+        {action && (
+          <Touchable
+            className="min-h-11 max-w-[40%] justify-center"
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          >
+            <Text variant="label" color="inverse" className="underline">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const CONFIG = { info: (params: ToastConfigParams<ToastProps>) => <ToastBody {...params} /> };
+
+/** Toasts are drawn under a native modal, so each sheet has a host of its own. */
+export function ToastHost() {
+  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 60} />;
+}

@@ -1,0 +1,23 @@
+import { useEffect } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/shallow";
+
+import type { Shelf } from "@/stores/shelf";
+
+/** One part of a shelf, or `undefined` until it has been read. */
+export function useStored<T>(shelf: Shelf<T>, part?: string): T | undefined {
+  useEffect(() => void shelf.load(part), [shelf, part]);
+  return useStore(shelf.store, (values) => values[shelf.keyOf(part)]);
+}
+
+/** Several parts, in an array that keeps its identity until one of them changes. */
+export function useStoredParts<T>(shelf: Shelf<T>, parts: readonly string[]): (T | undefined)[] {
+  const wanted = parts.join();
+  useEffect(() => {
+    if (wanted) for (const part of wanted.split(",")) void shelf.load(part);
+  }, [shelf, wanted]);
+  return useStore(
+    shelf.store,
+    useShallow((values) => parts.map((part) => values[shelf.keyOf(part)])),
+  );
+}

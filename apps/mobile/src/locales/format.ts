@@ -1,0 +1,71 @@
+import type { ExamDate } from "@gunbegun/domain/content";
+import {
+  addDays,
+  dayAt,
+  HOUR,
+  MINUTE,
+  weekdayOf,
+  type Day,
+  type Instant,
+  type Weekday,
+} from "@gunbegun/domain/days";
+import { tr } from "date-fns/locale/tr";
+
+import { t } from ".";
+
+const { localize } = tr;
+
+type Width = "abbreviated" | "wide";
+
+export const monthName = (month: number, width: Width = "wide"): string =>
+  localize.month((month - 1) as Parameters<typeof localize.month>[0], { width });
+
+export const weekdayName = (weekday: Weekday, width: Width = "wide"): string =>
+  localize.day((weekday % 7) as Parameters<typeof localize.day>[0], { width });
+
+/** 6 Ocak */
+export const formatDay = (day: Day): string =>
+  `${Number(day.slice(8))} ${monthName(Number(day.slice(5, 7)))}`;
+
+/** 6 Ocak 2027 */
+export const formatFullDate = (day: Day): string => `${formatDay(day)} ${day.slice(0, 4)}`;
+
+/** 6 Ocak Çarşamba */
+export const formatDayAndWeekday = (day: Day): string =>
+  `${formatDay(day)} ${weekdayName(weekdayOf(day))}`;
+
+/** Bugün, Dün or Yarın; otherwise the date, with its year only when that is another. */
+export function formatNearDay(day: Day, today: Day): string {
+  if (day === today) return t("common.today");
+  if (day === addDays(today, -1)) return t("common.yesterday");
+  if (day === addDays(today, 1)) return t("common.tomorrow");
+  return day.slice(0, 4) === today.slice(0, 4) ? formatDayAndWeekday(day) : formatFullDate(day);
+}
+
+/** 1 sa 15 dk */
+export function formatMinutes(total: number): string {
+  const hours = t("common.hoursShort", { value: Math.floor(total / 60) });
+  const minutes = t("common.minutesShort", { value: total % 60 });
+  if (total < 60) return minutes;
+  return total % 60 === 0 ? hours : `${hours} ${minutes}`;
+}
+
+/** A wait, rounded up so that it is over when the student is told that it is. */
+export function formatWait(seconds: number): string {
+  if (seconds <= 60) return t("common.seconds", { value: seconds });
+  if (seconds <= 3600) return t("common.minutes", { value: Math.ceil(seconds / 60) });
+  return t("common.hours", { value: Math.ceil(seconds / 3600) });
+}
+
+/** The age of a post: şimdi, 12 dk, 3 sa, then its date. */
+export function formatAge(time: string, now: Instant): string {
+  const age = now - Date.parse(time);
+  if (age < MINUTE) return t("common.justNow");
+  if (age < HOUR) return t("common.minutesShort", { value: Math.floor(age / MINUTE) });
+  if (age < 24 * HOUR) return t("common.hoursShort", { value: Math.floor(age / HOUR) });
+  return formatDay(dayAt(Date.parse(time)));
+}
+
+/** 13 Haziran 2027 (tahmini) */
+export const formatExamDate = ({ date, estimated }: ExamDate, format = formatFullDate): string =>
+  estimated ? t("entry.examDate.estimated", { date: format(date) }) : format(date);

@@ -1,0 +1,37 @@
+export const entry = {
+  tagline: "Her sabah bir söz, her gün küçük bir adım.",
+  pitch: "YKS ve LGS yolunda planın, odak sayacın ve yol arkadaşların bir arada. Ücretsiz.",
+  email: "E-posta",
+  emailHint: "Şifre yok. Adresine altı haneli bir kod göndereceğiz.",
+  sendCode: "Kod gönder",
+  code: "Giriş kodu",
+  codeSent:
+    "{{email}} adresine altı haneli bir kod gönderdik. Göremiyorsan gereksiz klasörüne de bak.",
+  verify: "Giriş yap",
+  resend: "Yeni kod iste",
+  resent: "Yeni kod yolda.",
+  changeEmail: "Adresi değiştir",
+  privacy: "Gizlilik",
+  onboarding: {
+    title: "Tanışalım",
+    name: "Adın",
+    nameHint: "Toplulukta bu ad görünür. Takma ad da olur; soyadını yazman gerekmiyor.",
+    nameEmpty: "Sana nasıl seslenelim? Bir ad yaz.",
+    role: "Rolün",
+    roles: { student: "Öğrenciyim", teacher: "Öğretmenim" },
+    teacherHint: "Öğretmen işaretin, bir moderatör hesabını onaylayınca görünür.",
+    track: "Sınavın",
+    quoteTime: "Günün sözü kaçta gelsin?",
+    beforeSchool: "{{time}} · okuldan önce",
+    permissionHint:
+      "Birazdan bildirim izni isteyeceğiz. Vermesen de her şey çalışır, yalnızca hatırlatma gelmez.",
+    submit: "Başlayalım",
+    otherAccount: "Başka bir adresle gir",
+  },
+  examDate: {
+    label: "Sınav tarihi",
+    estimated: "{{date}} (tahmini)",
+    official: "Resmî tarihi kullan: {{date}}",
+    nextYear: "Bir sonraki yıl gireceğim",
+  },
+} as const;

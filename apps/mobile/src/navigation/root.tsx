@@ -1,0 +1,54 @@
+import { APP_NAME } from "@gunbegun/domain/brand";
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+
+import { PALETTES, type Scheme } from "@/constants/theme";
+import { useServerSync } from "@/hooks/use-server-sync";
+import { useStored } from "@/hooks/use-stored";
+import { useScheme } from "@/hooks/use-theme";
+import { useClockKeeping } from "@/hooks/use-time-keeping";
+import { UserContext } from "@/hooks/use-user";
+import { configShelf } from "@/stores/config-store";
+import { sessionShelf, userOf, type Session } from "@/stores/session-store";
+import { useStorageHealth } from "@/stores/storage-health";
+
+import { linkingFor } from "./linking";
+import { EntryStack, SignedInStack } from "./stacks";
+
+const DOCUMENT_TITLE = { formatter: () => APP_NAME };
+
+function navigationTheme(scheme: Scheme): Theme {
+  const base = scheme === "dark" ? DarkTheme : DefaultTheme;
+  const { page, ink, line } = PALETTES[scheme];
+  return {
+    ...base,
+    colors: { ...base.colors, background: page, card: page, text: ink, border: line },
+  };
+}
+
+function Navigation({ session }: { session: Session }) {
+  const user = userOf(session);
+  const theme = navigationTheme(useScheme());
+  useClockKeeping();
+  useServerSync(user !== null);
+  return (
+    <UserContext value={user}>
+      <NavigationContainer
+        key={user?.id ?? session.status}
+        theme={theme}
+        linking={linkingFor(session.status)}
+        documentTitle={DOCUMENT_TITLE}
+      >
+        {user ? <SignedInStack /> : <EntryStack status={session.status} />}
+      </NavigationContainer>
+    </UserContext>
+  );
+}
+
+/** Waits for the cached config, so that a changed list never flashes the wrong quote. */
+export function Root() {
+  const session = useStored(sessionShelf);
+  const hasConfig = useStored(configShelf) !== undefined;
+  const isConfigUnreadable = useStorageHealth((problems) => configShelf.keyOf() in problems);
+  if (!session || session.status === "first-launch") return null;
+  return hasConfig || isConfigUnreadable ? <Navigation session={session} /> : null;
+}

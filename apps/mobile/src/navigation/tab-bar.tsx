@@ -1,0 +1,45 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon, type IconName } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { TabParams } from "@/types/navigation";
+
+const TABS: { name: keyof TabParams; icon: IconName; chosenIcon: IconName }[] = [
+  { name: "Home", icon: "sunny-outline", chosenIcon: "sunny" },
+  { name: "Plan", icon: "calendar-outline", chosenIcon: "calendar" },
+  { name: "Study", icon: "timer-outline", chosenIcon: "timer" },
+  { name: "Community", icon: "people-outline", chosenIcon: "people" },
+  { name: "Profile", icon: "person-outline", chosenIcon: "person" },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const current = state.routes[state.index]?.name;
+  return (
+    <View className="bg-page" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="flex-row border-t border-line">
+        {TABS.map(({ name, icon, chosenIcon }) => {
+          const isChosen = name === current;
+          const color = isChosen ? "ink" : "quiet";
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isChosen}
+              onPress={() => navigation.navigate(name)}
+              className="min-h-14 flex-1 items-center justify-center gap-0.5"
+            >
+              <Icon name={isChosen ? chosenIcon : icon} color={color} />
+              <Text variant="fixed" color={color}>
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

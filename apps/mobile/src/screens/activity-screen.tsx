@@ -1,0 +1,5 @@
+import { StackScreen } from "@/components/ui/screen";
+
+export function ActivityScreen() {
+  return <StackScreen title="STUB Activity">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from "@/components/ui/screen";
+
+export function MusicScreen() {
+  return <StackScreen title="STUB Music">{null}</StackScreen>;
+}

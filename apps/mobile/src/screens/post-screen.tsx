@@ -1,0 +1,5 @@
+import { StackScreen } from "@/components/ui/screen";
+
+export function PostScreen() {
+  return <StackScreen title="STUB Post">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from "@/components/ui/screen";
+
+export function ProfileScreen() {
+  return <TabScreen title="STUB Profile">{null}</TabScreen>;
+}

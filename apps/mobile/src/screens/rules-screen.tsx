@@ -1,0 +1,5 @@
+import { StackScreen } from "@/components/ui/screen";
+
+export function RulesScreen() {
+  return <StackScreen title="STUB Rules">{null}</StackScreen>;
+}

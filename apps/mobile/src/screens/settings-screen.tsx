@@ -1,0 +1,5 @@
+import { StackScreen } from "@/components/ui/screen";
+
+export function SettingsScreen() {
+  return <StackScreen title="STUB Settings">{null}</StackScreen>;
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+
+import { GuidanceCard } from "@/components/support/guidance-card";
+import { HelpNumbers } from "@/components/support/help-numbers";
+import { Card } from "@/components/ui/card";
+import { Body, StackScreen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { useConfig } from "@/hooks/use-config";
+import { formatFullDate } from "@/locales/format";
+import type { ScreenProps } from "@/types/navigation";
+
+export function SupportScreen({ route }: ScreenProps<"Support">) {
+  const { t } = useTranslation();
+  const { guidance, review } = useConfig();
+  const asked = guidance.find(({ id }) => id === route.params?.card);
+  return (
+    <StackScreen title={t("support.title")}>
+      <Body>
+        {route.params?.care && (
+          <Card tone="blue" washed className="gap-2">
+            <Text variant="section">{t("support.care.title")}</Text>
+            <Text>{t("support.care.body")}</Text>
+          </Card>
+        )}
+        {asked && <GuidanceCard card={asked} startsOpen />}
+        <Section title={t("support.helpNow")}>
+          <HelpNumbers />
+          <Text color="quiet">{t("support.trustedAdult")}</Text>
+          <Text variant="detail" color="quiet">
+            {t("support.notWatched")}
+          </Text>
+        </Section>
+        <Section title={t("support.guidance")}>
+          {guidance.map((card) => card !== asked && <GuidanceCard key={card.id} card={card} />)}
+          <Text variant="detail" color="quiet">
+            {t("support.notCare")}
+            {review &&
+              ` ${t("support.reviewed", { ...review, date: formatFullDate(review.date) })}`}
+          </Text>
+        </Section>
+      </Body>
+    </StackScreen>
+  );
+}

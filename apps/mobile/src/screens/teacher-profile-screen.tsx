@@ -1,0 +1,5 @@
+import { StackScreen } from "@/components/ui/screen";
+
+export function TeacherProfileScreen() {
+  return <StackScreen title="STUB TeacherProfile">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from "@/components/ui/screen";
+
+export function WeekScreen() {
+  return <StackScreen title="STUB Week">{null}</StackScreen>;
+}

@@ -1,0 +1,44 @@
+import { refreshTokens } from "@gunbegun/domain/api/auth";
+import { IDEMPOTENCY_HEADER, pathOf, type Endpoint } from "@gunbegun/domain/api/endpoint";
+import { SECOND } from "@gunbegun/domain/days";
+import { create, isAxiosError } from "axios";
+import axiosRetry, { exponentialDelay } from "axios-retry";
+
+import { API_URL } from "./address";
+import { ApiError } from "./api-error";
+
+export type Input = { params?: Record<string, string>; query?: unknown; body?: unknown };
+export type Credentials = { accessToken?: string; key?: string };
+
+const GATEWAY_STATUSES = [502, 503, 504];
+
+export const http = create({ baseURL: API_URL, timeout: 10 * SECOND });
+
+axiosRetry(http, {
+  retryDelay: exponentialDelay,
+  shouldResetTimeout: true,
+  retryCondition: ({ response }) => !response || GATEWAY_STATUSES.includes(response.status),
+});
+
+// A refresh token stays good until its successor is used, so asking twice costs nothing.
+const isSafeToRepeat = (endpoint: Endpoint, key: string | undefined): boolean =>
+  endpoint.method !== "POST" || key !== undefined || endpoint === refreshTokens;
+
+/** One call, repeated where that is safe. Resolves to the reply, checked against its schema. */
+export async function send(endpoint: Endpoint, input: Input, { accessToken, key }: Credentials) {
+  try {
+    const { data } = await http.request<unknown>({
+      method: endpoint.method,
+      url: pathOf(endpoint, input.params),
+      params: input.query,
+      data:
+        input.body ?? (endpoint.method === "GET" || endpoint.method === "DELETE" ? undefined : {}),
+      headers: { authorization: accessToken && `Bearer ${accessToken}`, [IDEMPOTENCY_HEADER]: key },
+      "axios-retry": { retries: isSafeToRepeat(endpoint, key) ? 2 : 0 },
+    });
+    return endpoint.reply?.parse(data);
+  } catch (error) {
+    if (!isAxiosError(error)) throw new ApiError("internal");
+    throw error.response ? ApiError.fromBody(error.response.data) : new ApiError("offline");
+  }
+}

@@ -1,0 +1,36 @@
+import { create } from "zustand";
+
+import { disk } from "@/services/storage/records";
+
+export type StorageTrouble = "write" | "read" | "newer" | "set-aside";
+
+type Problem = { trouble: StorageTrouble; retry?: () => Promise<unknown> };
+
+/** What is wrong with the storage right now, by the key that it concerns. */
+export const useStorageHealth = create<Record<string, Problem>>(() => ({}));
+
+export const reportTrouble = (key: string, problem: Problem): void =>
+  useStorageHealth.setState({ [key]: problem });
+
+export function clearTrouble(key: string): void {
+  const { [key]: cleared, ...rest } = useStorageHealth.getState();
+  if (cleared) useStorageHealth.setState(rest, true);
+}
+
+/** A write that fails is kept in memory and shown, until a later one carries it to the disk. */
+export const watchWrite = (write: Promise<void>): Promise<void> =>
+  write.then(
+    () => clearTrouble("write"),
+    () => reportTrouble("write", { trouble: "write", retry: () => watchWrite(disk.flush()) }),
+  );
+
+export async function retryStorage(): Promise<void> {
+  await Promise.all(Object.values(useStorageHealth.getState()).map(({ retry }) => retry?.()));
+}
+
+/** Dismisses the notices that trying again cannot change. */
+export function dismissNotices(): void {
+  for (const [key, { retry }] of Object.entries(useStorageHealth.getState())) {
+    if (!retry) clearTrouble(key);
+  }
+}

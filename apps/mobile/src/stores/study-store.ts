@@ -1,0 +1,93 @@
+import { monthOf, type Day, type Month } from "@gunbegun/domain/days";
+import type { Plan } from "@gunbegun/domain/plan";
+import { repeatSchema, type Repeat } from "@gunbegun/domain/repeat";
+import { dayOfRound, roundSchema, type Round } from "@gunbegun/domain/round";
+import { totalOf, totalSchema, type StudyLog, type Total } from "@gunbegun/domain/study-log";
+import { taskSchema, type Task } from "@gunbegun/domain/task";
+import * as z from "zod/mini";
+import { shallow } from "zustand/shallow";
+
+import { createShelf, type Shelf } from "./shelf";
+
+/** The tasks and rounds of some months, and every routine. */
+export type Study = Plan & StudyLog;
+
+export const taskShelf = createShelf<readonly Task[]>({
+  name: "tasks",
+  schema: z.array(taskSchema),
+  empty: [],
+});
+
+export const roundShelf = createShelf<readonly Round[]>({
+  name: "rounds",
+  schema: z.array(roundSchema),
+  empty: [],
+});
+
+export const repeatShelf = createShelf<readonly Repeat[]>({
+  name: "repeats",
+  schema: z.array(repeatSchema),
+  empty: [],
+});
+
+export const totalShelf = createShelf<Record<Month, Total>>({
+  name: "totals",
+  schema: z.record(z.string(), totalSchema),
+  empty: {},
+});
+
+export const monthsOf = (days: readonly Day[]): Month[] => [...new Set(days.map(monthOf))];
+
+/** The parts as one list, or `undefined` while any of them is unread. */
+export const joinParts = <T>(parts: readonly (readonly T[] | undefined)[]): T[] | undefined =>
+  parts.includes(undefined) ? undefined : parts.flatMap((part) => part ?? []);
+
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** Runs one change at a time, so that none acts on what another is about to replace. */
+export function inTurn<T>(change: () => Promise<T>): Promise<T> {
+  const result = lastChange.then(change, change);
+  lastChange = result;
+  return result;
+}
+
+function setIfChanged<T>(shelf: Shelf<readonly T[]>, items: readonly T[], month: Month) {
+  if (!shallow(shelf.peek(month), items)) shelf.set(items, month);
+}
+
+/**
+ * Reads the months of `days`, and stores what `change` makes of them, all or nothing. So does any
+ * other shelf that `change` sets. Resolves to `false` when they could not be read. Call `inTurn`.
+ */
+export async function rewriteStudy(
+  days: readonly Day[],
+  change: (study: Study) => Partial<Study>,
+): Promise<boolean> {
+  const months = monthsOf(days);
+  const [taskParts, roundParts, repeats, totals] = await Promise.all([
+    Promise.all(months.map((month) => taskShelf.load(month))),
+    Promise.all(months.map((month) => roundShelf.load(month))),
+    repeatShelf.load(),
+    totalShelf.load(),
+  ]);
+  const [tasks, rounds] = [joinParts(taskParts), joinParts(roundParts)];
+  if (!tasks || !rounds || !repeats || !totals) return false;
+
+  const study = { tasks, rounds, repeats, ...change({ tasks, rounds, repeats }) };
+  repeatShelf.set(study.repeats);
+  for (const month of months) {
+    const log = {
+      tasks: study.tasks.filter((task) => monthOf(task.date) === month),
+      rounds: study.rounds.filter((round) => monthOf(dayOfRound(round)) === month),
+    };
+    setIfChanged(taskShelf, log.tasks, month);
+    setIfChanged(roundShelf, log.rounds, month);
+    const total = totalOf(log);
+    if (!shallow(totals[month], total))
+      void totalShelf.update((all) => ({ ...all, [month]: total }));
+  }
+  return true;
+}
+
+export const changeStudy: typeof rewriteStudy = (days, change) =>
+  inTurn(() => rewriteStudy(days, change));

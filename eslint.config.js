@@ -1,0 +1,132 @@
+import { defineConfig, globalIgnores } from "eslint/config";
+import expo from "eslint-config-expo/flat.js";
+
+const APP = "apps/mobile/src";
+const TESTS = ["**/*.test.{ts,tsx}"];
+
+/** An import goes down this list, never up. */
+const LAYERS = [
+  "navigation",
+  "screens",
+  "components",
+  "hooks",
+  "background",
+  "stores",
+  "services",
+  "locales",
+  "constants",
+  "types",
+];
+
+const layering = LAYERS.slice(1).map((layer, index) => ({
+  target: `${APP}/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((above) => `${APP}/${above}`),
+  message: "An import goes down the list of layers in docs/architecture.md, never up.",
+}));
+
+const NETWORK = [`${APP}/services/api`, `${APP}/services/realtime`];
+
+const privacy = [
+  {
+    target: NETWORK,
+    from: `${APP}/services/storage`,
+    message: "What talks to the server is handed its tokens, and cannot read the phone's storage.",
+  },
+  {
+    target: [`${APP}/stores`, `${APP}/services/storage`],
+    from: NETWORK,
+    message: "What keeps the student's records cannot reach the server.",
+  },
+];
+
+const workspaces = [
+  { target: "packages", from: "apps", message: "The domain depends on neither app." },
+  { target: APP, from: ["apps/server", "apps/mobile/test"] },
+  { target: "apps/server", from: "apps/mobile" },
+];
+
+const banImports = (group, message) => ["error", { patterns: [{ group, message }] }];
+
+export default defineConfig([
+  globalIgnores(["**/dist", "**/.expo", "**/.cache", "data", "playwright-report", "test-results"]),
+  expo,
+  {
+    linterOptions: { reportUnusedDisableDirectives: "error" },
+    settings: {
+      "import/resolver": {
+        typescript: {
+          project: ["apps/*/tsconfig.json", "packages/*/tsconfig.json"],
+          noWarnOnMultipleProjects: true,
+        },
+      },
+    },
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", "parent", ["sibling", "index"]],
+          pathGroups: [
+            { pattern: "@{gunbegun,content}/**", group: "external" },
+            { pattern: "@{,test}/**", group: "internal" },
+          ],
+          pathGroupsExcludedImportTypes: ["builtin"],
+          "newlines-between": "always",
+          alphabetize: { order: "asc" },
+        },
+      ],
+      // The type checker does these, and in a fraction of the time.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TESTS,
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "import/no-restricted-paths": [
+        "error",
+        { basePath: import.meta.dirname, zones: [...layering, ...privacy, ...workspaces] },
+      ],
+    },
+  },
+  {
+    files: ["packages/domain/**/*.ts"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-imports": banImports(
+        ["react*", "expo*", "node:*"],
+        "The domain is pure: no React, storage or network.",
+      ),
+      "no-restricted-properties": [
+        "error",
+        { object: "Date", property: "now", message: "A rule is given the time." },
+      ],
+    },
+  },
+  {
+    files: [`${APP}/services/**`],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-imports": ["error", { name: "react", message: "Services hold no React." }],
+    },
+  },
+  {
+    files: [`${APP}/{screens,components}/**`],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-imports": banImports(
+        ["@/services/api/client", "@/services/api/transport"],
+        "Screens call named hooks, never the HTTP client.",
+      ),
+    },
+  },
+  {
+    // Playwright's fixtures take a function named `use`, which is no React hook.
+    files: ["e2e/**"],
+    rules: { "react-hooks/rules-of-hooks": "off" },
+  },
+]);
