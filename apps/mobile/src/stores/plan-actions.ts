@@ -24,8 +24,13 @@ import { timerShelf } from "./timer-store";
 
 export const planTask = (task: Task) => changeStudy([task.date], (plan) => addTask(plan, task));
 
-export const editTask = (ref: TaskRef, patch: TaskPatch) =>
-  changeStudy([ref.date], (plan) => patchTask(plan, ref, () => patch));
+export const editTasks = (refs: readonly TaskRef[], patch: TaskPatch) =>
+  changeStudy(
+    refs.map((ref) => ref.date),
+    (study) => refs.reduce<Plan>((plan, ref) => patchTask(plan, ref, () => patch), study),
+  );
+
+export const editTask = (ref: TaskRef, patch: TaskPatch) => editTasks([ref], patch);
 
 export const deleteTask = (ref: TaskRef) =>
   changeStudy([ref.date], (plan) => removeTask(plan, ref));
