@@ -1,6 +1,7 @@
 import type { Content } from "@gunbegun/domain/content";
 import Fastify, { type FastifyInstance } from "fastify";
 import { Server } from "socket.io";
+
 import type { Database } from "./db/database";
 import { activityRoutes } from "./features/activity/routes";
 import { authRoutes } from "./features/auth/routes";

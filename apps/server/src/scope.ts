@@ -4,6 +4,7 @@ import type { Content } from "@gunbegun/domain/content";
 import type { Instant } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
 import type { Server, Socket } from "socket.io";
+
 import type { Database } from "./db/database";
 import type { Mailer } from "./mailer";
 import type { Settings } from "./settings";

@@ -1,4 +1,5 @@
 import { ERROR_STATUS, type ErrorBody, type ErrorCode } from "@gunbegun/domain/api/errors";
+
 import { ERROR_MESSAGES } from "./error-messages";
 
 /** A refusal that the caller is meant to see. */

@@ -1,4 +1,5 @@
 import { parse } from "node:querystring";
+
 import type { FastifyInstance } from "fastify";
 
 /** `?cursor=` with nothing after it means no cursor. */

@@ -1,17 +1,20 @@
 import type { Page } from "@gunbegun/domain/api/fields";
 import { PAGE_SIZE } from "@gunbegun/domain/community";
-import { type Column, gt, lt, type SQLWrapper } from "drizzle-orm";
+import { gt, lt, sql, type SQLWrapper } from "drizzle-orm";
 
 export type Cursor = string | undefined;
 
 /** One row more than a page, which tells whether another page follows. */
 export const PAGE_AND_ONE = PAGE_SIZE + 1;
 
-export const before = (seq: Column, cursor: Cursor) =>
-  cursor === undefined ? undefined : lt(seq, Number(cursor));
+// Typed outright, or a large cursor would overflow a narrower column's type.
+const position = (cursor: string) => sql`${cursor}::bigint`;
+
+export const before = (seq: SQLWrapper, cursor: Cursor) =>
+  cursor === undefined ? undefined : lt(seq, position(cursor));
 
 export const after = (seq: SQLWrapper, cursor: Cursor) =>
-  cursor === undefined ? undefined : gt(seq, Number(cursor));
+  cursor === undefined ? undefined : gt(seq, position(cursor));
 
 export function toPage<Row extends { seq: number }, Item>(
   rows: Row[],

@@ -1,7 +1,9 @@
 import { isErrorCode } from "@gunbegun/domain/api/errors";
 import { DrizzleQueryError } from "drizzle-orm";
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from "fastify";
+
 import { errorCodeOf } from "../db/error-code";
+
 import { ApiError } from "./api-error";
 
 /** Lost connections, a server that is starting or stopping, and one with no room left. */

@@ -3,6 +3,7 @@ import { errorBodySchema } from "@gunbegun/domain/api/errors";
 import type { FastifyInstance, FastifyRequest, FastifySchema } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import * as z from "zod/mini";
+
 import type { Scope } from "../scope";
 
 /** A reply that is JSON text already. */

@@ -2,10 +2,12 @@ import { IDEMPOTENCY_HEADER } from "@gunbegun/domain/api/endpoint";
 import { DAY } from "@gunbegun/domain/days";
 import { and, eq } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
+
 import { idempotencyKeys } from "../db/schema";
 import { sha256 } from "../hash";
 import { ApiError } from "../http/api-error";
 import type { Call, Idempotency } from "../scope";
+
 import { write } from "./transaction";
 
 /** Long enough for a draft whose reply was lost just before a week without data. */

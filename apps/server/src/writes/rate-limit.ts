@@ -1,6 +1,7 @@
 import { RATE_LIMITS, type RateLimit, type RateLimitName } from "@gunbegun/domain/community";
 import { addDays, dayAt, type Instant, SECOND, startOfDay } from "@gunbegun/domain/days";
 import { and, eq, lte, sql } from "drizzle-orm";
+
 import { rateLimits } from "../db/schema";
 import { ApiError, found } from "../http/api-error";
 import type { Scope } from "../scope";

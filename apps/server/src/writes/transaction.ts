@@ -1,4 +1,5 @@
 import { and, eq, not, sql } from "drizzle-orm";
+
 import { DEADLOCK, errorCodeOf, FOREIGN_KEY_VIOLATION } from "../db/error-code";
 import { accounts } from "../db/schema";
 import { ApiError } from "../http/api-error";

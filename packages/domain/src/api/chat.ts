@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { TEXT_LIMITS } from "../text";
+
 import { endpoint } from "./endpoint";
 import { errorBodySchema } from "./errors";
 import {

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { CHEER_KINDS } from "../community";
+
 import { endpoint } from "./endpoint";
 import { postSchema } from "./feed";
 import { idSchema, personSchema, trackQuery } from "./fields";

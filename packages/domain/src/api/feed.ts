@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 
 import { TEXT_LIMITS } from "../text";
 import { trackSchema } from "../tracks";
+
 import { endpoint } from "./endpoint";
 import {
   cursorSchema,

@@ -5,6 +5,7 @@ import { daySchema } from "../days";
 import { badgeSchema } from "../points";
 import { TEXT_LIMITS } from "../text";
 import { SUBJECTS, TRACKS, trackSchema } from "../tracks";
+
 import { endpoint } from "./endpoint";
 import { postSchema } from "./feed";
 import { idSchema, pageOf, pageQuery, personSchema, publicLine, publicTextOrEmpty } from "./fields";

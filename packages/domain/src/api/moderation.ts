@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 
 import { REPORT_REASONS, REPORT_TARGETS, USER_STATUSES } from "../community";
 import { TEXT_LIMITS } from "../text";
+
 import { endpoint } from "./endpoint";
 import { idParams, idSchema, pageOf, pageQuery, personSchema, staffText } from "./fields";
 import { teacherSchema } from "./teachers";

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { configSchema } from "../content";
+
 import { endpoint } from "./endpoint";
 
 export const getHealth = endpoint({

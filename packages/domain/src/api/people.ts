@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { cleanFriendCode } from "../community";
+
 import { endpoint } from "./endpoint";
 import { idParams, idSchema, pageOf, pageQuery, personSchema, userIdParams } from "./fields";
 import { teacherProfileSchema } from "./teachers";

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { trackSchema } from "../tracks";
+
 import { endpoint } from "./endpoint";
 import { pageOf, personSchema, trackQuery } from "./fields";
 

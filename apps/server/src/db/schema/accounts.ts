@@ -3,6 +3,7 @@ import { BADGES } from "@gunbegun/domain/points";
 import { TRACKS } from "@gunbegun/domain/tracks";
 import { sql } from "drizzle-orm";
 import { date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+
 import { CASCADE, counter, flag, id, instant, seq, SET_NULL } from "./columns";
 
 /** The sign-in record. It has a row in `users` once onboarding is done. */

@@ -3,6 +3,7 @@ import { CHEER_KINDS } from "@gunbegun/domain/community";
 import { BADGES } from "@gunbegun/domain/points";
 import { sql } from "drizzle-orm";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
 import { userRef, users } from "./accounts";
 import { contactRequests } from "./chat";
 import { CASCADE, flag, id, instant, seq } from "./columns";

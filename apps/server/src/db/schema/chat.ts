@@ -1,6 +1,7 @@
 import { CONTACT_STATES } from "@gunbegun/domain/api/chat";
 import { TRACKS } from "@gunbegun/domain/tracks";
 import { index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+
 import { userRef } from "./accounts";
 import { CASCADE, counter, flag, id, instant, seq } from "./columns";
 

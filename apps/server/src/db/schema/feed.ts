@@ -1,6 +1,7 @@
 import { TRACKS } from "@gunbegun/domain/tracks";
 import { sql } from "drizzle-orm";
 import { date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+
 import { userRef, users } from "./accounts";
 import { CASCADE, counter, flag, id, instant, seq, SET_NULL } from "./columns";
 

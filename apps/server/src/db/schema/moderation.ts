@@ -2,6 +2,7 @@ import { MODERATION_ACTIONS, REPORT_STATES } from "@gunbegun/domain/api/moderati
 import { REPORT_REASONS, REPORT_TARGETS } from "@gunbegun/domain/community";
 import { sql } from "drizzle-orm";
 import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+
 import { userRef, users } from "./accounts";
 import { flag, id, instant, seq, SET_NULL } from "./columns";
 

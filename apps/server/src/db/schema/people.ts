@@ -3,6 +3,7 @@ import { CHEER_KINDS } from "@gunbegun/domain/community";
 import { TRACKS } from "@gunbegun/domain/tracks";
 import { sql } from "drizzle-orm";
 import { date, index, pgTable, primaryKey, text, uniqueIndex } from "drizzle-orm/pg-core";
+
 import { userRef } from "./accounts";
 import { id, instant, seq } from "./columns";
 

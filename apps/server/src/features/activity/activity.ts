@@ -1,6 +1,7 @@
 import type { Activity } from "@gunbegun/domain/api/me";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { and, desc, eq, inArray, isNull, lte, not, or, type SQL, sql } from "drizzle-orm";
+
 import { activities, comments, posts, users } from "../../db/schema";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Call } from "../../scope";

@@ -1,9 +1,11 @@
 import * as api from "@gunbegun/domain/api/me";
+
 import type { Route } from "../../http/route";
 import type { Call } from "../../scope";
 import { member } from "../auth/permissions";
 import { countInbox } from "../chat/inbox";
 import { countFriendRequests } from "../friends/requests";
+
 import { countUnreadActivity, listActivity, markActivityRead } from "./activity";
 
 const countUnread = async (call: Call): Promise<api.Unread> => ({

@@ -1,7 +1,9 @@
 import { randomInt } from "node:crypto";
+
 import { CODE_LENGTH } from "@gunbegun/domain/api/auth";
 import { MINUTE, SECOND } from "@gunbegun/domain/days";
 import { and, eq, gt } from "drizzle-orm";
+
 import { signInCodes } from "../../db/schema";
 import { sha256 } from "../../hash";
 import { ApiError } from "../../http/api-error";

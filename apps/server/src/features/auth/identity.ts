@@ -1,11 +1,13 @@
 import { tracksOf } from "@gunbegun/domain/community";
 import type { Instant } from "@gunbegun/domain/days";
 import { and, eq, type SQL, sql } from "drizzle-orm";
+
 import type { Database } from "../../db/database";
 import { perDatabase } from "../../db/per-database";
 import { accessTokens, accounts, sessions, users } from "../../db/schema";
 import { ApiError } from "../../http/api-error";
 import type { Scope, Viewer } from "../../scope";
+
 import { readToken, type StoredToken } from "./tokens";
 
 export interface Identity {

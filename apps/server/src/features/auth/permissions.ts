@@ -1,8 +1,10 @@
 import type { Track } from "@gunbegun/domain/tracks";
+
 import { ApiError } from "../../http/api-error";
 import type { Permission } from "../../http/route";
 import type { Call, Scope, Viewer } from "../../scope";
 import { idempotencyOf } from "../../writes/idempotency";
+
 import { accessTokenIn, identify, type Identity } from "./identity";
 import type { StoredToken } from "./tokens";
 

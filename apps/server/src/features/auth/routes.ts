@@ -1,5 +1,7 @@
 import * as api from "@gunbegun/domain/api/auth";
+
 import type { Route } from "../../http/route";
+
 import { sendCode } from "./codes";
 import { anyone } from "./permissions";
 import { endSession, refreshSession } from "./sessions";

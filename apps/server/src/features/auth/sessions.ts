@@ -1,11 +1,13 @@
 import type { Tokens } from "@gunbegun/domain/api/auth";
 import { DAY, MINUTE } from "@gunbegun/domain/days";
 import { and, eq, gt, ne } from "drizzle-orm";
+
 import { accessTokens, accounts, refreshTokens, sessions } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import type { Scope } from "../../scope";
 import { transact } from "../../writes/transaction";
 import { sessionRoom } from "../chat/rooms";
+
 import { mintToken, readToken, type StoredToken } from "./tokens";
 
 const ACCESS_LIFETIME = 15 * MINUTE;

@@ -1,11 +1,13 @@
 import type { SignIn } from "@gunbegun/domain/api/auth";
 import { eq } from "drizzle-orm";
+
 import { accounts } from "../../db/schema";
 import { found } from "../../http/api-error";
 import type { Scope } from "../../scope";
 import { transact } from "../../writes/transaction";
 import { finishDeletions } from "../deletion/delete-account";
 import { findProfile } from "../profile/profile";
+
 import { redeemCode } from "./codes";
 import { startSession } from "./sessions";
 

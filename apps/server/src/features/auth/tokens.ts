@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+
 import { sha256 } from "../../hash";
 
 type Kind = "access" | "refresh";

@@ -1,9 +1,11 @@
 import { and, count, desc, eq } from "drizzle-orm";
+
 import { contactRequests, messages } from "../../db/schema";
 import { found } from "../../http/api-error";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Call } from "../../scope";
 import { write } from "../../writes/transaction";
+
 import {
   isPending,
   lockThread,

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
+
 import type { Message, NewMessage } from "@gunbegun/domain/api/chat";
 import type { Page } from "@gunbegun/domain/api/fields";
 import { MESSAGE_PAGE_SIZE } from "@gunbegun/domain/community";
 import { and, desc, eq, sql } from "drizzle-orm";
+
 import { contactRequests, messages } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, toPage } from "../../http/paging";
@@ -10,6 +12,7 @@ import type { Call } from "../../scope";
 import { spend } from "../../writes/rate-limit";
 import { write } from "../../writes/transaction";
 import { supportFor } from "../feed/post-view";
+
 import { userRoom } from "./rooms";
 import { lockThread, ownThread, type Thread, toMessage } from "./thread";
 

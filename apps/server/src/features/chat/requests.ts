@@ -1,6 +1,7 @@
 import type { ContactRequest, ContactState, NewContactRequest } from "@gunbegun/domain/api/chat";
 import { MAX_PENDING_CONTACT_REQUESTS } from "@gunbegun/domain/community";
 import { and, eq } from "drizzle-orm";
+
 import { contactRequests, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import type { Call } from "../../scope";
@@ -10,6 +11,7 @@ import { lockPair, write } from "../../writes/transaction";
 import { notify } from "../activity/notify";
 import { supportFor } from "../feed/post-view";
 import { availableTeacher } from "../teachers/teachers";
+
 import {
   announceRequest,
   isLive,

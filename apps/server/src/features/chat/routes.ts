@@ -1,6 +1,8 @@
 import * as api from "@gunbegun/domain/api/chat";
+
 import type { Route } from "../../http/route";
 import { member, writer } from "../auth/permissions";
+
 import { listInbox, markThreadRead } from "./inbox";
 import { listMessages } from "./messages";
 import { answerContactRequest, closeContactRequest, sendContactRequest } from "./requests";

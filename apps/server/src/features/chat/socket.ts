@@ -1,10 +1,12 @@
 import { joinThreadSchema, newMessageSchema } from "@gunbegun/domain/api/chat";
 import type { FastifyBaseLogger } from "fastify";
 import type * as z from "zod/mini";
+
 import { invalidInput, toRefusal } from "../../http/refusals";
 import type { Call, Connection, Realtime, Scope } from "../../scope";
 import { accessTokenIn, identify } from "../auth/identity";
 import { inCommunity, notSuspended, viewerOf } from "../auth/permissions";
+
 import { sendMessage } from "./messages";
 import { sessionRoom, userRoom } from "./rooms";
 import { readThread } from "./thread";

@@ -1,6 +1,8 @@
 import * as api from "@gunbegun/domain/api/circle";
+
 import type { Route } from "../../http/route";
 import { member, writer } from "../auth/permissions";
+
 import { sendCheer } from "./cheers";
 import { checkIn, readToday, undoCheckIn } from "./today";
 

@@ -4,12 +4,14 @@ import { dayAt } from "@gunbegun/domain/days";
 import { quoteFor } from "@gunbegun/domain/quote";
 import type { Track } from "@gunbegun/domain/tracks";
 import { and, desc, eq, type SQL } from "drizzle-orm";
+
 import { checkIns, posts } from "../../db/schema";
 import type { Call } from "../../scope";
 import { chooseTrack } from "../auth/permissions";
 import { authors, isVisible, selectPosts, toPost } from "../feed/post-view";
 import { selectFriends, toFriend } from "../friends/friends";
 import { notBlocked } from "../people/relations";
+
 import { todaysCheers } from "./cheers";
 
 export async function readToday(call: Call, wanted?: Track): Promise<Today> {

@@ -1,5 +1,6 @@
 import type { Comment } from "@gunbegun/domain/api/feed";
 import { and, eq, inArray, not, type SQL, sql } from "drizzle-orm";
+
 import { comments, pointEntries, posts, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
@@ -12,6 +13,7 @@ import { flagForSupport } from "../moderation/support-flag";
 import { personColumns, toPerson } from "../people/person";
 import { notBlocked } from "../people/relations";
 import { award, awardCapped, revoke, withhold } from "../points/ledger";
+
 import { lockOpenPost, lockPosts, supportFor } from "./post-view";
 import { readPost } from "./posts";
 

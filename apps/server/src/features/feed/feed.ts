@@ -3,6 +3,7 @@ import { dayAt } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
 import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
+
 import type { Database } from "../../db/database";
 import { perDatabase } from "../../db/per-database";
 import { posts, users } from "../../db/schema";
@@ -12,6 +13,7 @@ import type { Call } from "../../scope";
 import { selectIdentity, toIdentity } from "../auth/identity";
 import { chooseTrack, type TokenCall, viewerOf } from "../auth/permissions";
 import { friendIds, notBlocked } from "../people/relations";
+
 import { authors, readable, selectPosts, stampFor, toPost } from "./post-view";
 
 // The busiest call takes one trip to the database. It checks the token and decides afresh which

@@ -1,11 +1,13 @@
 import type { LikeState } from "@gunbegun/domain/api/feed";
 import { and, eq, sql } from "drizzle-orm";
+
 import { activities, likes, pointEntries, posts } from "../../db/schema";
 import type { Call, Scope } from "../../scope";
 import { spend } from "../../writes/rate-limit";
 import { write } from "../../writes/transaction";
 import { notify } from "../activity/notify";
 import { awardCapped, revoke } from "../points/ledger";
+
 import { lockOpenPost, lockPosts } from "./post-view";
 
 export const like = (call: Call, id: string): Promise<LikeState> =>

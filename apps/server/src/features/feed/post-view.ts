@@ -2,6 +2,7 @@ import type { Post } from "@gunbegun/domain/api/feed";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
+
 import { likes, posts, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import type { Call } from "../../scope";

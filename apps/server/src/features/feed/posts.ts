@@ -2,6 +2,7 @@ import type { NewPost, Post } from "@gunbegun/domain/api/feed";
 import { dayAt } from "@gunbegun/domain/days";
 import { quoteFor } from "@gunbegun/domain/quote";
 import { and, desc, eq } from "drizzle-orm";
+
 import { pointEntries, posts } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
@@ -13,6 +14,7 @@ import { write } from "../../writes/transaction";
 import { chooseTrack } from "../auth/permissions";
 import { flagForSupport } from "../moderation/support-flag";
 import { award, revoke } from "../points/ledger";
+
 import { lockPosts, readable, selectPosts, toOwnPost, toPost } from "./post-view";
 
 export async function createPost(call: Call, draft: NewPost): Promise<Post> {

@@ -1,7 +1,9 @@
 import * as api from "@gunbegun/domain/api/feed";
 import { listMyPosts } from "@gunbegun/domain/api/me";
+
 import type { Route } from "../../http/route";
 import { member, tokenHolder, user, writer } from "../auth/permissions";
+
 import { createComment, deleteOwnComment, listComments } from "./comments";
 import { readFeed } from "./feed";
 import { like, unlike } from "./likes";

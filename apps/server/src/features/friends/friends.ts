@@ -1,6 +1,7 @@
 import type { Friend } from "@gunbegun/domain/api/people";
 import { dayAt } from "@gunbegun/domain/days";
 import { and, eq, or, type SQL, sql } from "drizzle-orm";
+
 import { checkIns, cheers, friendships, users } from "../../db/schema";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Call } from "../../scope";

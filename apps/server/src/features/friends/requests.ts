@@ -1,6 +1,7 @@
 import type { FriendRequest, NewFriendRequest } from "@gunbegun/domain/api/people";
 import { DECLINED_FRIEND_WAIT } from "@gunbegun/domain/community";
 import { and, desc, eq, type SQL } from "drizzle-orm";
+
 import { activities, friendships, pointEntries, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
@@ -13,6 +14,7 @@ import { openTracks } from "../auth/permissions";
 import { personColumns, toPerson } from "../people/person";
 import { friendshipBetween, notBlocked, onTracks } from "../people/relations";
 import { award } from "../points/ledger";
+
 import { involvesViewer, otherSide } from "./friends";
 
 type Friendship = typeof friendships.$inferSelect;

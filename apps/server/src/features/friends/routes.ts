@@ -1,6 +1,8 @@
 import * as api from "@gunbegun/domain/api/people";
+
 import type { Route } from "../../http/route";
 import { member, writer } from "../auth/permissions";
+
 import { listFriends, removeFriend } from "./friends";
 import { answerFriendRequest, listFriendRequests, sendFriendRequest } from "./requests";
 

@@ -1,5 +1,6 @@
 import { getHealth } from "@gunbegun/domain/api/open";
 import { sql } from "drizzle-orm";
+
 import { ApiError } from "../../http/api-error";
 import type { Route } from "../../http/route";
 import type { Scope } from "../../scope";

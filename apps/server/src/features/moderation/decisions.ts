@@ -1,11 +1,13 @@
 import type { Report } from "@gunbegun/domain/api/moderation";
 import type { UserStatus } from "@gunbegun/domain/community";
 import { and, eq } from "drizzle-orm";
+
 import { moderationActions, reports, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { invalidInput } from "../../http/refusals";
 import type { Call } from "../../scope";
 import { lockName, write } from "../../writes/transaction";
+
 import { type Action, canUndo, type Case, record } from "./record";
 import { findReport, openOn, type ReportRow, toReport } from "./reports";
 import { SET_HIDDEN } from "./visibility";

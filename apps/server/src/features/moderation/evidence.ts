@@ -1,5 +1,6 @@
 import type { ReportTarget } from "@gunbegun/domain/community";
 import { and, desc, eq, ne } from "drizzle-orm";
+
 import { contactRequests, messages, posts, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import type { Call } from "../../scope";

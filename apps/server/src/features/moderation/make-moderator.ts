@@ -1,5 +1,6 @@
 import { cleanEmail } from "@gunbegun/domain/api/auth";
 import { eq, inArray } from "drizzle-orm";
+
 import type { Database } from "../../db/database";
 import { accounts, users } from "../../db/schema";
 import { OperatorError } from "../../operator-error";

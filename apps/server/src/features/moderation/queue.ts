@@ -1,10 +1,12 @@
 import type { ContextMessage, QueueItem } from "@gunbegun/domain/api/moderation";
 import { REPORT_CONTEXT_MESSAGES, type ReportReason } from "@gunbegun/domain/community";
 import { and, desc, eq, lt, min, sql } from "drizzle-orm";
+
 import { comments, messages, posts, reports, users } from "../../db/schema";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Scope } from "../../scope";
 import { toPerson } from "../people/person";
+
 import { toReport } from "./reports";
 
 /** Added to the place of every target that needs no support, so that one number pages the queue. */

@@ -1,6 +1,7 @@
 import type { ModerationAction } from "@gunbegun/domain/api/moderation";
 import { desc, eq } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
+
 import { moderationActions, users } from "../../db/schema";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Call, Scope } from "../../scope";

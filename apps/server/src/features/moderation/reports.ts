@@ -2,6 +2,7 @@ import type { NewReport, Report } from "@gunbegun/domain/api/moderation";
 import { REPORTS_TO_HIDE } from "@gunbegun/domain/community";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { and, eq, isNotNull, not } from "drizzle-orm";
+
 import { posts, reports } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import type { Call, Scope } from "../../scope";
@@ -10,6 +11,7 @@ import { spend } from "../../writes/rate-limit";
 import { lockName } from "../../writes/transaction";
 import { notify } from "../activity/notify";
 import { isVisible } from "../feed/post-view";
+
 import { EVIDENCE } from "./evidence";
 
 export type ReportRow = typeof reports.$inferSelect;

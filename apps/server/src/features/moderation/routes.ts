@@ -1,6 +1,8 @@
 import * as api from "@gunbegun/domain/api/moderation";
+
 import type { Route } from "../../http/route";
 import { member, moderator } from "../auth/permissions";
+
 import { dismissReport, hideReported, suspendReported, undoAction } from "./decisions";
 import { listQueue } from "./queue";
 import { listActions } from "./record";

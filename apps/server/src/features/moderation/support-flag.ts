@@ -1,4 +1,5 @@
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
+
 import { reports } from "../../db/schema";
 import type { Call } from "../../scope";
 

@@ -1,6 +1,7 @@
 import type { PendingTeacher } from "@gunbegun/domain/api/moderation";
 import type { Teacher } from "@gunbegun/domain/api/teachers";
 import { and, eq } from "drizzle-orm";
+
 import { users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
@@ -8,6 +9,7 @@ import type { Call, Scope } from "../../scope";
 import { write } from "../../writes/transaction";
 import { notify } from "../activity/notify";
 import { toTeacher } from "../teachers/teachers";
+
 import { record } from "./record";
 
 const isPending = eq(users.teacherStatus, "pending");

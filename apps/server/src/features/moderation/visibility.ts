@@ -1,5 +1,6 @@
 import type { ReportTarget } from "@gunbegun/domain/community";
 import { and, eq, ne } from "drizzle-orm";
+
 import { activities, messages, pointEntries, posts } from "../../db/schema";
 import type { Scope } from "../../scope";
 import { setCommentHidden } from "../feed/comments";

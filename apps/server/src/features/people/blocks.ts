@@ -1,4 +1,5 @@
 import { and, desc, eq, ne } from "drizzle-orm";
+
 import { blocks, friendships, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
@@ -6,6 +7,7 @@ import type { Call } from "../../scope";
 import { lockPair, write } from "../../writes/transaction";
 import { closeThreadsWith } from "../chat/requests";
 import { announceRequest } from "../chat/thread";
+
 import { knownUser } from "./people";
 import { personColumns, toPerson } from "./person";
 import { friendshipBetween } from "./relations";

@@ -1,11 +1,13 @@
 import type { PersonCard } from "@gunbegun/domain/api/people";
 import { and, eq, exists, inArray, or } from "drizzle-orm";
+
 import { comments, contactRequests, friendships, posts, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import type { Call } from "../../scope";
 import { openTracks } from "../auth/permissions";
 import { isLive, threadsWith } from "../chat/thread";
 import { toTeacherProfile } from "../teachers/teachers";
+
 import { toPerson } from "./person";
 import { friendshipBetween, notBlocked, onTracks } from "./relations";
 

@@ -1,5 +1,6 @@
 import type { Person } from "@gunbegun/domain/api/fields";
 import { badgeFor } from "@gunbegun/domain/points";
+
 import type { users } from "../../db/schema";
 
 type Field = "id" | "displayName" | "points" | "teacherStatus" | "isSample";

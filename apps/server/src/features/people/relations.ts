@@ -1,5 +1,6 @@
-import { and, arrayOverlaps, type Column, eq, inArray, or, type SQL, sql } from "drizzle-orm";
 import type { Track } from "@gunbegun/domain/tracks";
+import { and, arrayOverlaps, type Column, eq, inArray, or, type SQL, sql } from "drizzle-orm";
+
 import { blocks, friendships, users } from "../../db/schema";
 
 /** A user's id, or the column that holds one. */

@@ -1,6 +1,8 @@
 import * as api from "@gunbegun/domain/api/people";
+
 import type { Route } from "../../http/route";
 import { member } from "../auth/permissions";
+
 import { block, listBlocked, unblock } from "./blocks";
 import { readPersonCard } from "./people";
 

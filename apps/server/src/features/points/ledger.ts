@@ -1,6 +1,7 @@
 import { dayAt } from "@gunbegun/domain/days";
 import { badgeFor, POINTS, RANKS, withinCap } from "@gunbegun/domain/points";
 import { and, eq, type SQL, sql, sum } from "drizzle-orm";
+
 import { pointEntries, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import type { Scope } from "../../scope";

@@ -1,4 +1,5 @@
 import { randomInt } from "node:crypto";
+
 import type { Onboarding, ProfileChange, User } from "@gunbegun/domain/api/me";
 import { FRIEND_CODE_ALPHABET, FRIEND_CODE_LENGTH, tracksOf } from "@gunbegun/domain/community";
 import type { Day } from "@gunbegun/domain/days";
@@ -6,6 +7,7 @@ import { badgeFor, RANKS } from "@gunbegun/domain/points";
 import type { Track } from "@gunbegun/domain/tracks";
 import { eq } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
+
 import { accounts, users } from "../../db/schema";
 import { ApiError } from "../../http/api-error";
 import type { Call, Scope } from "../../scope";

@@ -1,7 +1,9 @@
 import * as api from "@gunbegun/domain/api/me";
+
 import type { Route } from "../../http/route";
 import { accountHolder, user } from "../auth/permissions";
 import { deleteAccount } from "../deletion/delete-account";
+
 import {
   changeProfile,
   createProfile,

@@ -1,5 +1,6 @@
 import { dayAt } from "@gunbegun/domain/days";
 import { lt, lte } from "drizzle-orm";
+
 import {
   accessTokens,
   checkIns,

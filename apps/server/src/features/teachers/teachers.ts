@@ -3,6 +3,7 @@ import type { Teacher, TeacherProfile } from "@gunbegun/domain/api/teachers";
 import { FEATURED_TEACHERS, FEATURED_WINDOW, tracksOf } from "@gunbegun/domain/community";
 import type { Track } from "@gunbegun/domain/tracks";
 import { and, count, desc, eq, gt, ne, not, sql } from "drizzle-orm";
+
 import { comments, likes, posts, users } from "../../db/schema";
 import type { Call } from "../../scope";
 import { chooseTrack } from "../auth/permissions";

@@ -1,0 +1,119 @@
+import { checkIn, getToday, sendCheer, undoCheckIn } from "@gunbegun/domain/api/circle";
+import { deleteComment, likePost, unlikePost } from "@gunbegun/domain/api/feed";
+import { getUnread, listActivity, markActivityRead } from "@gunbegun/domain/api/me";
+import { listFriends } from "@gunbegun/domain/api/people";
+import { HOUR } from "@gunbegun/domain/days";
+import { describe, expect, test } from "vitest";
+
+import { on, tally, times } from "../../../test/client";
+import { onEachDatabase } from "../../../test/world";
+
+const cheer = ({ id }) => ({ body: { toId: id, kind: "kolay-gelsin" } });
+
+onEachDatabase(() => {
+  describe("today", () => {
+    test("an empty community invents nobody", async ({ world }) => {
+      expect(await (await world.join()).call(getToday)).toEqual({
+        day: "2027-03-10",
+        quoteId: world.todaysQuoteId(),
+        checkInCount: 0,
+        checkedIn: false,
+        friends: [],
+        answers: [],
+        answerCount: 0,
+        cheers: [],
+      });
+    });
+
+    test("a check-in counts once on its track, names only friends, and ends at midnight", async ({
+      world,
+    }) => {
+      const [user, friend, stranger] = await world.crowd(3);
+      const lgs = await world.join({ track: "LGS" });
+      await world.befriend(user, friend);
+      await Promise.all([user, user, friend, stranger, lgs].map((one) => one.call(checkIn)));
+      expect(await user.call(getToday)).toMatchObject({
+        checkInCount: 3,
+        checkedIn: true,
+        friends: [{ id: friend.id, checkedIn: true }],
+      });
+      expect(await stranger.points()).toBe(0);
+      expect(await stranger.call(undoCheckIn)).toMatchObject({ checkInCount: 2, checkedIn: false });
+      world.now += 12 * HOUR;
+      expect(await user.call(getToday)).toMatchObject({
+        day: "2027-03-11",
+        checkInCount: 0,
+        checkedIn: false,
+        friends: [],
+      });
+    });
+
+    test("Home gets two answers, an approved teacher's first, and the count of all", async ({
+      world,
+    }) => {
+      const [teacher, pending] = [await world.teacher(), await world.join({ role: "teacher" })];
+      const [one, other] = await world.crowd(2);
+      const answers = [];
+      for (const author of [teacher, pending, one, other])
+        answers.push(await world.post(author, { quoteId: world.todaysQuoteId() }));
+      await world.post(one);
+      expect(await one.call(getToday)).toMatchObject({
+        answers: [answers[0], answers[3]],
+        answerCount: 4,
+      });
+    });
+
+    test("a friend gets one cheer a day", async ({ world }) => {
+      const [user, friend] = await world.crowd(2);
+      await world.befriend(user, friend);
+      expect(await tally(times(4, () => user.outcome(sendCheer, cheer(friend))))).toEqual({
+        ok: 1,
+        already_cheered: 3,
+      });
+      expect((await friend.call(getToday)).cheers).toMatchObject([
+        { from: { id: user.id }, kind: "kolay-gelsin" },
+      ]);
+      expect((await user.call(listFriends)).items).toMatchObject([
+        { cheered: true, checkedIn: false },
+      ]);
+      world.now += 12 * HOUR;
+      expect((await friend.call(getToday)).cheers).toEqual([]);
+      expect(await user.outcome(sendCheer, cheer(friend))).toBe("ok");
+    });
+  });
+
+  describe("activity", () => {
+    test("tells what others did, and forgets what they took back", async ({ world }) => {
+      const [user, other] = await world.crowd(2);
+      const post = await world.post(user);
+      await user.call(likePost, on(post));
+      await world.befriend(user, other);
+      await other.call(likePost, on(post));
+      const comment = await world.comment(other, post);
+      expect((await user.call(listActivity)).items).toMatchObject([
+        { kind: "comment", actor: { id: other.id }, postId: post.id, text: comment.text },
+        { kind: "like", text: post.text },
+        { kind: "friend_accepted" },
+      ]);
+      await other.call(unlikePost, on(post));
+      await other.call(deleteComment, on(comment));
+      expect((await user.call(listActivity)).items).toMatchObject([{ kind: "friend_accepted" }]);
+    });
+
+    test("marking read leaves unread what came in after the list was shown", async ({ world }) => {
+      const [user, other] = await world.crowd(2);
+      const post = await world.post(user);
+      await world.comment(other, post);
+      const [shown] = (await user.call(listActivity)).items;
+      await other.call(likePost, on(post));
+      await other.call(markActivityRead, { body: { upToId: shown.id } });
+      expect((await user.call(getUnread)).activity).toBe(2);
+      await user.call(markActivityRead, { body: { upToId: shown.id } });
+      expect((await user.call(getUnread)).activity).toBe(1);
+      expect((await user.call(listActivity)).items).toMatchObject([
+        { read: false },
+        { read: true },
+      ]);
+    });
+  });
+});
