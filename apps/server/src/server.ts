@@ -10,6 +10,7 @@ import { sweep } from "./features/sweep/sweep";
 import { accountDeletion } from "./features/web/account-deletion";
 import { webApp } from "./features/web/web-app";
 import { type Chore, startHousekeeping } from "./housekeeping";
+import { closeConnectionsOnStop } from "./http/draining";
 import { addSecurityHeaders } from "./http/security-headers";
 import { createMailer } from "./mailer";
 import { OperatorError } from "./operator-error";
@@ -45,6 +46,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   const app = await buildApp({ settings, db, clock: Date.now, mailer, content });
 
   addSecurityHeaders(app, settings);
+  closeConnectionsOnStop(app);
   await app.register(webApp, { webDir: settings.webDir });
   await app.register(accountDeletion);
   if (pool) await relaySockets(app, pool);

@@ -17,10 +17,12 @@ export async function openMailbox(port = 0) {
     onRcptTo({ address }, _session, done) {
       done(address.startsWith("unknown") ? new Error(`No such user: ${address}`) : undefined);
     },
-    async onData(stream, { envelope }, done) {
+    onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      mails.push({ ...(await PostalMime.parse(await buffer(stream))), recipients });
-      done();
+      buffer(stream)
+        .then((bytes) => PostalMime.parse(bytes))
+        .then((mail) => mails.push({ ...mail, recipients }))
+        .then(() => done(), done);
     },
   });
   // A sender that is killed in mid-mail is no fault of the mailbox.

@@ -38,6 +38,12 @@ export async function openSite(settings: Environment = {}, program = FROM_SOURCE
     ...settings,
   };
 
+  function killAll() {
+    for (const child of running.keys()) child.kill("SIGKILL");
+  }
+  // Also when whatever opened the site crashes.
+  process.on("exit", killAll);
+
   function launch(args: string[], more: Environment) {
     const options = { cwd: dir, env: { ...env, ...more } };
     const child = spawn(process.execPath, [...program, ...args], options);
@@ -65,7 +71,7 @@ export async function openSite(settings: Environment = {}, program = FROM_SOURCE
       child.kill(signal);
       return ended;
     }
-    return { url, port: new URL(url).port, output, kill, isRunning: () => child.exitCode === null };
+    return { url, port: new URL(url).port, output, kill };
   }
 
   return {
@@ -75,7 +81,8 @@ export async function openSite(settings: Environment = {}, program = FROM_SOURCE
     /** Runs one of the operator's commands to its end. */
     run: (args: string[], more: Environment = {}) => launch(args, more).ended,
     async close() {
-      for (const child of running.keys()) child.kill("SIGKILL");
+      process.off("exit", killAll);
+      killAll();
       await Promise.all([...running.values(), mailbox.close()]);
       await rm(dir, { recursive: true, force: true });
     },

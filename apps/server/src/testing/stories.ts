@@ -1,3 +1,4 @@
+import { requestCode } from "@gunbegun/domain/api/auth";
 import {
   acceptContactRequest,
   type NewMessage,
@@ -63,5 +64,6 @@ export async function liveOneDay(site: Site, url: string) {
   });
   await friend.send(blockUser, { params: { userId: teacher.id } });
   await sendMessage(student, { requestId, text: AWKWARD_TEXT });
+  await student.send(requestCode, { body: { email: student.email } });
   return { student, post };
 }
