@@ -1,6 +1,8 @@
 import { execFileSync } from "node:child_process";
 import { existsSync } from "node:fs";
+
 import { chromium } from "@playwright/test";
+
 import { findProgram } from "./programs";
 import { announce, scriptOf } from "./tools";
 

@@ -1,6 +1,9 @@
 import { join } from "node:path";
+
 import { build } from "esbuild";
+
 import manifest from "../package.json";
+
 import { ROOT } from "./tools";
 
 export const SERVER_BUNDLE = join(ROOT, manifest.bin["exam-planner"]);

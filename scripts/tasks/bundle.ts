@@ -1,4 +1,5 @@
 import { join, resolve } from "node:path";
+
 import { exportRelease } from "../expo";
 import { MOBILE } from "../tools";
 

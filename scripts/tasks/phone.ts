@@ -1,4 +1,5 @@
 import { networkInterfaces } from "node:os";
+
 import { runCli } from "../../apps/server/src/commands/program";
 import { readEnvironment } from "../../apps/server/src/environment";
 import { runExpo } from "../expo";

@@ -1,4 +1,5 @@
 import { mkdir } from "node:fs/promises";
+
 import { SAMPLE_FILE, SAMPLES_DIR } from "../../apps/server/src/testing/sample";
 import { openSite } from "../../apps/server/src/testing/site";
 import { liveOneDay } from "../../apps/server/src/testing/stories";

@@ -4,8 +4,10 @@ import { mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
+
 import { getPost } from "@gunbegun/domain/api/feed";
 import { getConfig, getMusic } from "@gunbegun/domain/api/open";
+
 import { openSite, type Site } from "../../apps/server/src/testing/site";
 import { liveOneDay } from "../../apps/server/src/testing/stories";
 import { bin, name, version } from "../../package.json";

@@ -1,5 +1,6 @@
 import { freePort } from "../../apps/server/src/testing/ports";
 import { startPostgres } from "../postgres";
+
 import { run as test } from "./test";
 
 /** `npm test`, with a throwaway PostgreSQL for the server's tests. */

@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from "node:fs";
 import { parseEnv } from "node:util";
+
 import type { Environment } from "./settings";
 
 const FILE = ".env";

@@ -1,4 +1,5 @@
 import { expect, test, vi } from "vitest";
+
 import { startHousekeeping } from "./housekeeping";
 
 test("a chore that fails is logged and runs again", async () => {

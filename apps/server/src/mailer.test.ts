@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test, vi } from "vitest";
+
 import { createMailer } from "./mailer";
 import { readSettings } from "./settings";
 import { openMailbox } from "./testing/mailbox";

@@ -1,5 +1,6 @@
 import { SECOND } from "@gunbegun/domain/days";
 import { createTransport } from "nodemailer";
+
 import type { Settings } from "./settings";
 import { signInMail } from "./sign-in-mail";
 

@@ -1,8 +1,10 @@
 import { once } from "node:events";
 import { request } from "node:http";
+
 import { requestCode, verifyCode } from "@gunbegun/domain/api/auth";
 import { createPost, getFeed } from "@gunbegun/domain/api/feed";
 import { expect, onTestFinished, test, vi } from "vitest";
+
 import { emptyDatabase, KINDS } from "./testing/empty-database";
 import { liveOneDay } from "./testing/stories";
 import { allowSlowTests, testSite } from "./testing/test-site";

@@ -1,5 +1,6 @@
 import { MINUTE } from "@gunbegun/domain/days";
 import type { FastifyInstance } from "fastify";
+
 import { buildApp } from "./app";
 import { readContent } from "./commands/content";
 import { acceptJobs } from "./commands/jobs";

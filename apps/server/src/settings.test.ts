@@ -1,5 +1,7 @@
 import { resolve } from "node:path";
+
 import { describe, expect, test } from "vitest";
+
 import { demoSettings, readSettings } from "./settings";
 
 const PUBLIC = {

@@ -1,8 +1,10 @@
 import { isIP } from "node:net";
 import { resolve } from "node:path";
+
 import { APP_NAME } from "@gunbegun/domain/brand";
 import { type Track, TRACKS } from "@gunbegun/domain/tracks";
 import * as z from "zod";
+
 import type { DatabaseLocation } from "./db/database";
 import { OperatorError } from "./operator-error";
 import { SHIPPED_CONTENT_DIR, SHIPPED_WEB_DIR } from "./paths";

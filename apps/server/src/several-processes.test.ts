@@ -6,6 +6,7 @@ import { createReport, suspendReported } from "@gunbegun/domain/api/moderation";
 import { RATE_LIMITS } from "@gunbegun/domain/community";
 import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { describe, expect, onTestFinished, test } from "vitest";
+
 import { cutConnections, emptyPostgres, hasPostgres } from "./testing/empty-database";
 import { appointModerator, openThread, sendMessage } from "./testing/stories";
 import { allowSlowTests, testSite } from "./testing/test-site";

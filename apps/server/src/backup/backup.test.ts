@@ -1,8 +1,10 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gunzipSync, gzipSync } from "node:zlib";
+
 import { createComment } from "@gunbegun/domain/api/feed";
 import { describe, expect, test } from "vitest";
+
 import { readSettings } from "../settings";
 import { emptyDatabase, KINDS } from "../testing/empty-database";
 import { readEveryTable } from "../testing/every-table";
@@ -10,6 +12,7 @@ import { SAMPLE_FILE } from "../testing/sample";
 import { liveOneDay } from "../testing/stories";
 import { temporaryFolder } from "../testing/temporary-folder";
 import { allowSlowTests, testSite } from "../testing/test-site";
+
 import { restore } from "./restore";
 
 allowSlowTests();

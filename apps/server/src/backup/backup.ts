@@ -3,9 +3,12 @@ import { createWriteStream } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
+
 import { sql } from "drizzle-orm";
+
 import type { Database } from "../db/database";
 import { schemaVersionOf } from "../db/migrate";
+
 import { FORMAT } from "./format";
 import { listSequences, listTables } from "./tables";
 

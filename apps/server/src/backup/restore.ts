@@ -2,10 +2,13 @@ import { createReadStream } from "node:fs";
 import { createInterface } from "node:readline";
 import { pipeline } from "node:stream";
 import { createGunzip } from "node:zlib";
+
 import { sql } from "drizzle-orm";
+
 import { type Database, type DatabaseLocation, openDatabase } from "../db/database";
 import { type SchemaVersion, schemaVersionOf, shippedVersions } from "../db/migrate";
 import { OperatorError } from "../operator-error";
+
 import { headerSchema, lineSchema } from "./format";
 import { listTables, type Table } from "./tables";
 

@@ -1,8 +1,10 @@
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
+
 import { getFeed } from "@gunbegun/domain/api/feed";
 import { sql } from "drizzle-orm";
 import { describe, expect, onTestFinished, test } from "vitest";
+
 import { openDatabase } from "../db/database";
 import { readSettings } from "../settings";
 import { emptyDatabase, KINDS } from "../testing/empty-database";
@@ -12,6 +14,7 @@ import { AWKWARD_TEXT } from "../testing/stories";
 import { temporaryFolder } from "../testing/temporary-folder";
 import { allowSlowTests, testSite } from "../testing/test-site";
 import { signUp } from "../testing/visitor";
+
 import { restore } from "./restore";
 
 allowSlowTests();

@@ -1,4 +1,5 @@
 import { sql } from "drizzle-orm";
+
 import type { Database } from "../db/database";
 
 export type Table = { name: string; columns: string[]; parents: string[] };

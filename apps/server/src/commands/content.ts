@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import { cp, writeFile } from "node:fs/promises";
+
 import { ContentError, loadContent } from "../features/content/load-content";
 import { reviewSheet } from "../features/content/review-sheet";
 import { OperatorError } from "../operator-error";

@@ -1,8 +1,10 @@
 import { createHash, randomUUID, timingSafeEqual } from "node:crypto";
 import { readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
+
 import Fastify from "fastify";
 import * as z from "zod";
+
 import { OperatorError } from "../operator-error";
 
 // Only one process can open an embedded database, so a running server does the operator's jobs

@@ -1,5 +1,7 @@
 import { existsSync } from "node:fs";
+
 import * as z from "zod";
+
 import { backUp } from "../backup/backup";
 import { type Database, type DatabaseLocation, openDatabase } from "../db/database";
 import { clusterIn } from "../db/embedded";
@@ -7,6 +9,7 @@ import { FolderInUseError } from "../db/folder-lock";
 import { NO_SCHEMA, schemaVersionOf } from "../db/migrate";
 import { makeModerator } from "../features/moderation/make-moderator";
 import { OperatorError } from "../operator-error";
+
 import { askServer, offerDesk } from "./desk";
 
 const jobSchema = z.discriminatedUnion("kind", [

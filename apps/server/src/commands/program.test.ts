@@ -1,7 +1,9 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+
 import { getMe } from "@gunbegun/domain/api/me";
 import { expect, test } from "vitest";
+
 import { allowSlowTests, testSite } from "../testing/test-site";
 import { signUp } from "../testing/visitor";
 

@@ -1,13 +1,16 @@
 import { statSync } from "node:fs";
 import { dirname, resolve } from "node:path";
+
 import { emailSchema } from "@gunbegun/domain/api/auth";
 import { APP_NAME } from "@gunbegun/domain/brand";
 import { Command, InvalidArgumentError } from "commander";
+
 import { version } from "../../../../package.json";
 import { restore } from "../backup/restore";
 import { readEnvironment } from "../environment";
 import { OperatorError } from "../operator-error";
 import { demoSettings, readSettings, VARIABLES } from "../settings";
+
 import { checkContent, copyContent, writeReviewSheet } from "./content";
 import { runJob } from "./jobs";
 import { serve } from "./serve";

@@ -1,5 +1,6 @@
 import { APP_NAME } from "@gunbegun/domain/brand";
 import { SECOND } from "@gunbegun/domain/days";
+
 import { hasWebBuild } from "../features/web/web-app";
 import { type RunningServer, startServer } from "../server";
 import type { Settings } from "../settings";

@@ -1,5 +1,6 @@
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 import type { Pool } from "pg";
+
 import { openEmbedded, openInMemory } from "./embedded";
 import type { SchemaVersion } from "./migrate";
 import { openPostgres } from "./postgres";

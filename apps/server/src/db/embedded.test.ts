@@ -1,9 +1,12 @@
 import fs from "node:fs";
 import { join } from "node:path";
+
 import { sql } from "drizzle-orm";
 import { expect, onTestFinished, test, vi } from "vitest";
+
 import { temporaryFolder } from "../testing/temporary-folder";
 import { allowSlowTests } from "../testing/test-site";
+
 import { clusterIn, openEmbedded } from "./embedded";
 
 allowSlowTests();

@@ -1,5 +1,6 @@
 import { closeSync, openSync } from "node:fs";
 import { join } from "node:path";
+
 import { OperatorError } from "../operator-error";
 
 export class FolderInUseError extends OperatorError {}

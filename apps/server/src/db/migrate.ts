@@ -1,7 +1,9 @@
 import { sql } from "drizzle-orm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
+
 import { OperatorError } from "../operator-error";
 import { MIGRATIONS_DIR } from "../paths";
+
 import type { Database } from "./database";
 
 /** The time stamp of a schema's last migration. */

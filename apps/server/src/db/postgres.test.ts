@@ -1,8 +1,10 @@
 import { sql } from "drizzle-orm";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
+
 import { cutConnections, emptyPostgres, hasPostgres } from "../testing/empty-database";
 import { freePort } from "../testing/ports";
 import { allowSlowTests } from "../testing/test-site";
+
 import { shippedVersions } from "./migrate";
 import { openPostgres } from "./postgres";
 

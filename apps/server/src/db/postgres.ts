@@ -2,7 +2,9 @@ import { SECOND } from "@gunbegun/domain/days";
 import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { Client, Pool, type PoolClient } from "pg";
+
 import { OperatorError } from "../operator-error";
+
 import type { OpenDatabase } from "./database";
 import { migrate, type SchemaVersion } from "./migrate";
 

@@ -1,7 +1,9 @@
 import type { EventEmitter } from "node:events";
+
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type { FastifyInstance } from "fastify";
 import type { Pool } from "pg";
+
 import { RELAY_TABLE } from "./postgres";
 
 /** Calls back whenever the adapter begins to listen: at the start, and after a lost connection. */

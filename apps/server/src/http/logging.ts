@@ -1,4 +1,5 @@
 import type { FastifyRequest } from "fastify";
+
 import type { Settings } from "../settings";
 
 type LoggedError = { type: string; message: string; stack: string; causes?: unknown[] };

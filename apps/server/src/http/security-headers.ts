@@ -1,5 +1,6 @@
 import type { FastifyInstance } from "fastify";
 import helmet from "helmet";
+
 import type { Settings } from "../settings";
 
 const SELF = "'self'";

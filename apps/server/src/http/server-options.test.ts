@@ -1,6 +1,8 @@
 import Fastify from "fastify";
 import { describe, expect, test } from "vitest";
+
 import { readSettings } from "../settings";
+
 import { serverOptions } from "./server-options";
 
 describe("the caller's address", () => {

@@ -1,6 +1,8 @@
 import { SECOND } from "@gunbegun/domain/days";
 import type { FastifyServerOptions } from "fastify";
+
 import type { Settings } from "../settings";
+
 import { loggerOptions } from "./logging";
 
 export const serverOptions = (settings: Settings) =>

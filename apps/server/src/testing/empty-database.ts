@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto";
+
 import { Client } from "pg";
 import { onTestFinished } from "vitest";
+
 import type { Environment } from "../settings";
+
 import { temporaryFolder } from "./temporary-folder";
 
 export type Kind = "embedded" | "PostgreSQL";

@@ -1,4 +1,5 @@
 import { sql } from "drizzle-orm";
+
 import { type DatabaseLocation, openDatabase } from "../db/database";
 
 /** Every row of every table and the state of every sequence, in PostgreSQL's own text form. */

@@ -1,7 +1,9 @@
 import { once } from "node:events";
 import { buffer } from "node:stream/consumers";
+
 import PostalMime, { type Email } from "postal-mime";
 import { SMTPServer } from "smtp-server";
+
 import { portOf } from "./ports";
 
 export type Mailbox = Awaited<ReturnType<typeof openMailbox>>;

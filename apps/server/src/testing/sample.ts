@@ -1,4 +1,5 @@
 import { fileURLToPath } from "node:url";
+
 import { version } from "../../../../package.json";
 
 /** One backup for each release. `npm run sample` makes this release's. */

@@ -5,7 +5,9 @@ import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
+
 import { type Environment, VARIABLES } from "../settings";
+
 import { openMailbox } from "./mailbox";
 
 export type Site = Awaited<ReturnType<typeof openSite>>;

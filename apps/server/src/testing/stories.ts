@@ -9,6 +9,7 @@ import { createComment, createPost, likePost } from "@gunbegun/domain/api/feed";
 import { updateMe } from "@gunbegun/domain/api/me";
 import { approveTeacher, createReport } from "@gunbegun/domain/api/moderation";
 import { acceptFriendRequest, blockUser, sendFriendRequest } from "@gunbegun/domain/api/people";
+
 import type { Site } from "./site";
 import { type Member, signUp, type Visitor } from "./visitor";
 

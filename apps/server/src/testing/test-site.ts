@@ -1,5 +1,7 @@
 import { onTestFinished, vi } from "vitest";
+
 import type { Environment } from "../settings";
+
 import { openSite } from "./site";
 
 /** For a file whose tests start real processes and real databases, which take their time. */

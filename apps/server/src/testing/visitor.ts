@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
+
 import { requestCode, verifyCode } from "@gunbegun/domain/api/auth";
 import type { ClientEvents, ServerEvents } from "@gunbegun/domain/api/chat";
 import { type Endpoint, IDEMPOTENCY_HEADER, pathOf } from "@gunbegun/domain/api/endpoint";
 import { onboard, type Onboarding } from "@gunbegun/domain/api/me";
 import { io, type Socket } from "socket.io-client";
 import * as z from "zod/mini";
+
 import type { Mailbox } from "./mailbox";
 
 export interface Input {

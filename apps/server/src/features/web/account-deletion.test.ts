@@ -2,9 +2,11 @@ import { createPost, getFeed } from "@gunbegun/domain/api/feed";
 import { getMe } from "@gunbegun/domain/api/me";
 import { RATE_LIMITS } from "@gunbegun/domain/community";
 import { afterAll, beforeAll, expect, test } from "vitest";
+
 import { openSite, type Site } from "../../testing/site";
 import { allowSlowTests } from "../../testing/test-site";
 import { signUp } from "../../testing/visitor";
+
 import { CODE_PATH, DELETION_PATH } from "./deletion-page";
 
 allowSlowTests();

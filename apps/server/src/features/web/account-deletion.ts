@@ -10,6 +10,7 @@ import type {
   LightMyRequestResponse,
 } from "fastify";
 import * as z from "zod";
+
 import { addressPage, CODE_PATH, confirmPage, DELETION_PATH, donePage } from "./deletion-page";
 
 const text = z.string().catch("");

@@ -1,11 +1,14 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gunzipSync, gzipSync } from "node:zlib";
+
 import Fastify from "fastify";
 import { expect, test } from "vitest";
+
 import { addSecurityHeaders } from "../../http/security-headers";
 import { readSettings } from "../../settings";
 import { temporaryFolder } from "../../testing/temporary-folder";
+
 import { webApp } from "./web-app";
 
 const SCRIPT = `index-${"0a".repeat(16)}.js`;
