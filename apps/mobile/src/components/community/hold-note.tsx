@@ -1,0 +1,19 @@
+import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
+import { View } from "react-native";
+
+import { SupportButton } from "@/components/support/support-button";
+import { Text } from "@/components/ui/text";
+
+type Props = { hold: string; text: string };
+
+/** Says why `text` cannot be sent. Sending is what opens Support, so help is offered here instead. */
+export function HoldNote({ hold, text }: Props) {
+  return (
+    <View className="items-start">
+      <Text role="status" variant="detail" color="quiet">
+        {hold}
+      </Text>
+      {mentionsSelfHarm(text) && <SupportButton />}
+    </View>
+  );
+}

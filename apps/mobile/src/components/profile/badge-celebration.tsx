@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { IconChip } from "@/components/ui/icon-chip";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { BADGE_MARKS } from "@/constants/badges";
+import { useNewBadge } from "@/hooks/use-new-badge";
+
+export function BadgeCelebration() {
+  const { t } = useTranslation();
+  const { badge, dismiss } = useNewBadge();
+  if (!badge) return null;
+  return (
+    <Sheet title={t("community.celebration.title")} onClose={dismiss}>
+      <View className="items-center gap-3 py-4">
+        <IconChip {...BADGE_MARKS[badge]} size={96} />
+        <Text variant="title" className="text-center">
+          {t(`community.badges.${badge}`)}
+        </Text>
+        <Text color="quiet" className="text-center">
+          {t("community.celebration.body")}
+        </Text>
+      </View>
+      <Button label={t("common.ok")} onPress={dismiss} />
+    </Sheet>
+  );
+}
