@@ -7,6 +7,7 @@ import { and, desc, eq, type SQL } from "drizzle-orm";
 
 import { checkIns, posts } from "../../db/schema";
 import type { Call } from "../../scope";
+import { write } from "../../writes/transaction";
 import { chooseTrack } from "../auth/permissions";
 import { authors, isVisible, selectPosts, toPost } from "../feed/post-view";
 import { selectFriends, toFriend } from "../friends/friends";
@@ -59,10 +60,12 @@ async function pickAnswers(call: Call, answering: SQL | undefined) {
 
 export async function checkIn(call: Call): Promise<Today> {
   const track = chooseTrack(call);
-  await call.db
-    .insert(checkIns)
-    .values({ userId: call.viewer.id, day: dayAt(call.now), track })
-    .onConflictDoUpdate({ target: [checkIns.userId, checkIns.day], set: { track } });
+  await write(call, ({ db }) =>
+    db
+      .insert(checkIns)
+      .values({ userId: call.viewer.id, day: dayAt(call.now), track })
+      .onConflictDoUpdate({ target: [checkIns.userId, checkIns.day], set: { track } }),
+  );
   return readToday(call);
 }
 

@@ -96,7 +96,11 @@ onEachDatabase(() => {
   }) => {
     const student = await world.join();
     expect(await student.outcome(updateMe, { body: { tracks: ["YKS", "LGS"] } })).toBe("forbidden");
-    expect(await student.outcome(updateMe, { body: await student.call(getMe) })).toBe("ok");
+    const body = { ...(await student.call(getMe)), track: "LGS" };
+    expect(await student.call(updateMe, { body })).toMatchObject({
+      tracks: ["LGS"],
+      examDateIsOfficial: true,
+    });
   });
 
   test("a suspended user changes their exam date, but not the name that others see", async ({

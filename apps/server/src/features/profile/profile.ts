@@ -1,4 +1,5 @@
 import { randomInt } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
 
 import type { Onboarding, ProfileChange, User } from "@gunbegun/domain/api/me";
 import { FRIEND_CODE_ALPHABET, FRIEND_CODE_LENGTH, tracksOf } from "@gunbegun/domain/community";
@@ -86,9 +87,10 @@ export const createProfile = (scope: Scope, id: string, { role, ...answers }: On
 export const changeProfile = (call: Call, change: ProfileChange) =>
   write(call, (call) => applyChange(call, change));
 
-async function applyChange(call: Call, change: ProfileChange): Promise<User> {
+async function applyChange(call: Call, wanted: ProfileChange): Promise<User> {
   const current = await readProfile(call, call.viewer.id);
-  checkAllowed(call, current, change);
+  const change = withoutEchoes(wanted, current);
+  checkAllowed(call, change);
   const { tracks, examDate, subjects, ...plain } = change;
   const preferred = change.track ?? current.track;
   // A teacher who gives up their own track moves to the one that they kept.
@@ -103,15 +105,18 @@ async function applyChange(call: Call, change: ProfileChange): Promise<User> {
   });
 }
 
-/** Only a real change is refused, so a form may send back every field that it shows. */
-function checkAllowed(call: Call, current: User, change: ProfileChange): void {
-  const changes = (field: keyof ProfileChange) =>
-    change[field] !== undefined && String(change[field]) !== String(current[field]);
-  const changesTeacherProfile = (["acceptsContact", "subjects", "bio", "tracks"] as const).some(
-    changes,
+/** A form may send back every field that it shows. Only those that differ are a change. */
+function withoutEchoes(wanted: ProfileChange, current: Record<string, unknown>): ProfileChange {
+  return Object.fromEntries(
+    Object.entries(wanted).filter(([field, value]) => !isDeepStrictEqual(value, current[field])),
   );
-  if (changesTeacherProfile && current.role !== "teacher") throw new ApiError("forbidden");
-  if (changesTeacherProfile || changes("displayName")) notSuspended(call);
+}
+
+function checkAllowed(call: Call, change: ProfileChange): void {
+  const { acceptsContact, subjects, bio, tracks, displayName } = change;
+  const ofTeacher = [acceptsContact, subjects, bio, tracks].some((value) => value !== undefined);
+  if (ofTeacher && call.viewer.role !== "teacher") throw new ApiError("forbidden");
+  if (ofTeacher || displayName !== undefined) notSuspended(call);
 }
 
 async function save(call: Call, values: PgUpdateSetSource<typeof users>): Promise<User> {
