@@ -1,1 +1,47 @@
-export const teachers = {} as const;
+export const teachers = {
+  featured: "Öne çıkan öğretmenler",
+  title: "Öğretmen",
+  verified: "Öğretmen olduğunu bir moderatör doğruladı.",
+  gone: "Bu öğretmenin profili şu an açık değil.",
+  person: "Arkadaşlık, bildirme ve engelleme",
+  contact: {
+    title: "İletişime geç",
+    note: "Notun",
+    placeholder: "Hangi konuda yardım istediğini kısaca yaz.",
+    hint: "Öğretmen kabul ederse burada bire bir yazışırsınız. Telefonunu, adresini ya da okulunu yazma.",
+    send: "İstek gönder",
+    sent: "İsteğin gönderildi. Yanıt gelince gelen kutunda göreceksin.",
+    existing: "İsteğini ve sohbeti aç",
+    offline: "Çevrimdışısın. Notun burada duruyor; bağlantı gelince gönderebilirsin.",
+    inbox: "Bekleyen isteklerim",
+  },
+  profile: {
+    title: "Öğretmen profilim",
+    bio: "Kendini tanıt",
+    bioPlaceholder: "Öğrencilere hangi konularda yardımcı olabilirsin?",
+    subjects: "Derslerin",
+    tracks: "Yer aldığın topluluklar",
+    both: "İkisi de",
+    tracksLater: "Onaylandıktan sonra YKS ve LGS’nin ikisini birden seçebilirsin.",
+    acceptsContact: "İletişim isteği al",
+    acceptsContactHint: "Öğrenciler sana kısa bir notla ulaşır. Sohbet, sen kabul edersen açılır.",
+    saved: "Profilin kaydedildi.",
+    onlyTeachers: "Bu sayfa öğretmen hesapları için.",
+  },
+  status: {
+    pending: {
+      title: "Hesabın onay bekliyor",
+      body: "Bir moderatör onaylayınca öğretmen işaretin görünür. O zamana kadar profilini doldurabilirsin.",
+    },
+    none: {
+      title: "Öğretmen başvurun onaylanmadı",
+      body: "Toplulukta öğretmen işareti olmadan yazmaya devam edebilirsin.",
+    },
+  },
+  desk: {
+    requests: "{{value}} iletişim isteği yanıtını bekliyor",
+    messages: "{{value}} okunmamış mesajın var",
+    inbox: "Gelen kutusu",
+    contactOff: "İletişim isteklerin kapalı. Buradan açabilirsin.",
+  },
+} as const;
