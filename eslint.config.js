@@ -53,6 +53,7 @@ export default defineConfig([
   {
     linterOptions: { reportUnusedDisableDirectives: "error" },
     settings: {
+      "import/ignore": ["node_modules"],
       "import/resolver": {
         typescript: {
           project: ["apps/*/tsconfig.json", "packages/*/tsconfig.json"],

@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import { PHONE } from "./phone";
 
@@ -33,11 +33,14 @@ const textOffScreen = (page: Page): Promise<string[]> =>
 
 /**
  * Checks what is on screen with axe in light and dark, then at 320px with 200% text. With
- * `SHOTS` set to a folder, it also saves a picture of each there under `name`.
+ * `SHOTS` set to a folder, it also saves a picture of each there under `name`, with `subject` in view.
  */
-export async function checkScreen(page: Page, name: string): Promise<void> {
-  const shoot = (look: string) =>
-    process.env.SHOTS && page.screenshot({ path: `${process.env.SHOTS}/${name}-${look}.png` });
+export async function checkScreen(page: Page, name: string, subject?: Locator): Promise<void> {
+  async function shoot(look: string) {
+    if (!process.env.SHOTS) return;
+    await subject?.scrollIntoViewIfNeeded();
+    await page.screenshot({ path: `${process.env.SHOTS}/${name}-${look}.png`, scale: "css" });
+  }
 
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });

@@ -1,10 +1,10 @@
-import { countdownTo, type Countdown } from "./countdown";
+import { countdownTo } from "./countdown";
 import { addDays, type Day } from "./days";
 import { hasLowStretch, type Mood } from "./diary";
 import { leftovers, tasksOn, type Plan } from "./plan";
 import type { Quote } from "./quote";
-import { findStep, stepState, type StepState } from "./step";
-import { summariseDay, type StudyLog } from "./study-log";
+import { findGentleStart, findStep } from "./step";
+import { summariseDay, type DaySummary, type StudyLog } from "./study-log";
 import { isOpen, nextTask, progressOf, type Progress, type Task } from "./task";
 import { isFocusing, type Timer } from "./timer";
 import { visit, type Visits } from "./visits";
@@ -27,11 +27,10 @@ export type MainAction = "round" | "return" | "step" | "task" | "close" | "rest"
 export type HomeView = {
   /** The one thing that Home suggests. All else that is set here is offered more quietly. */
   main: MainAction;
-  countdown: Countdown;
   progress: Progress | null;
-  step: StepState;
+  gentleStart: Task | undefined;
   next: Task | undefined;
-  /** Yesterday's open tasks, for a student who is still up. */
+  /** Yesterday's open tasks besides `next`, for a student who is still up. */
   lateTasks: Task[];
   leftovers: Task[];
   dayToClose: Day | null;
@@ -82,34 +81,47 @@ export function viewHome(facts: HomeFacts): HomeView {
   const isReturn = visit(visits, today.day).returnedOn === today.day;
   const isNight = partOfDay(hour) === "night";
 
-  const step = findStep(today.tasks, facts.quote);
-  const lateTasks = isNight && !isExamDay ? yesterday.tasks.filter(isOpen) : [];
-  const otherTasks = today.tasks.filter((task) => task !== step || stepState(step) === "done");
-  const next = isExamDay ? undefined : nextTask([...lateTasks, ...otherTasks]);
-  const dayToClose = isExamDay ? null : findDayToClose(today, yesterday, hour);
   // Until the night ends, a student who studied yesterday is still living that day.
-  const lived =
-    isNight && !today.hasBegun && (yesterday.hasBegun || yesterday.isClosed) ? yesterday : today;
+  const wasUpLate = isNight && !today.hasBegun && (yesterday.hasBegun || yesterday.isClosed);
+  const lived = wasUpLate ? yesterday : today;
+  // On the exam's eve, the guidance is to begin nothing new.
+  const suggestsStep = !lived.hasBegun && countdown.days !== 1;
+
+  const lateTasks = isNight && !yesterday.isClosed ? yesterday.tasks.filter(isOpen) : [];
+  const step = findStep(today.tasks, facts.quote);
+  const ownTasks = today.tasks.filter((task) => task !== step || !suggestsStep);
+  const isOver = isExamDay || lived.isClosed;
+  const next = isOver ? undefined : nextTask([...lateTasks, ...ownTasks]);
+  const dayToClose = isExamDay ? null : findDayToClose(today, yesterday, hour);
 
   const candidates: [MainAction, boolean][] = [
     ["round", isFocusing(timer)],
-    ["rest", isExamDay || lived.isClosed],
+    ["rest", isOver],
     ["return", isReturn && !lived.hasBegun],
-    ["step", !lived.hasBegun],
+    ["step", suggestsStep],
     ["task", next !== undefined && next.date <= lived.day],
     ["close", dayToClose === lived.day],
   ];
 
   return {
     main: candidates.find(([, applies]) => applies)?.[0] ?? "rest",
-    countdown,
     progress: progressOf(today.tasks),
-    step: stepState(step),
+    gentleStart: findGentleStart(today.tasks),
     next,
-    lateTasks,
+    lateTasks: lateTasks.filter((task) => task !== next),
     leftovers: isExamDay || isNight || isReturn ? [] : leftovers(study, today.day),
     dayToClose,
     isClosed: lived.isClosed,
     showsQuietCard: hasLowStretch(facts.moods, visits.quietCardDismissedOn, today.day),
   };
+}
+
+/** What is offered once the day's sheet is gone: Support after a bad day, or else its summary. */
+export function afterClosing(
+  summary: DaySummary,
+  mood: Mood | null,
+  isCommunityOn: boolean,
+): "support" | "share" | null {
+  if (mood === "bad") return "support";
+  return isCommunityOn && summary.counts ? "share" : null;
 }

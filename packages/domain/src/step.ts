@@ -1,8 +1,9 @@
 import type { Day } from "./days";
 import type { Quote } from "./quote";
 import { hasMetTarget, newTask, type Stamp, type Task } from "./task";
+import { isFocusing, type Timer } from "./timer";
 
-export type StepState = "waiting" | "begun" | "done";
+export type StepState = "waiting" | "planned" | "running" | "done";
 
 export const GENTLE_START_MINUTES = 5;
 
@@ -27,7 +28,15 @@ export const findStep = (dayTasks: readonly Task[], quote: Quote): Task | undefi
 export const isCareStep = (task: Task): boolean =>
   task.quoteId !== undefined && task.roundMinutes === undefined;
 
-export function stepState(task: Task | undefined): StepState {
+/** A study step is done with its one round, ticked or not. */
+export const isStepDone = (task: Task): boolean => task.done || hasMetTarget(task);
+
+export function stepState(task: Task | undefined, timer: Timer): StepState {
   if (!task) return "waiting";
-  return task.done || hasMetTarget(task) ? "done" : "begun";
+  if (isStepDone(task)) return "done";
+  return isFocusing(timer) && timer.task?.id === task.id ? "running" : "planned";
 }
+
+/** The five-minute start of a student who is back, if it is already in the day's plan. */
+export const findGentleStart = (dayTasks: readonly Task[]): Task | undefined =>
+  dayTasks.find((task) => task.roundMinutes !== undefined && task.quoteId === undefined);

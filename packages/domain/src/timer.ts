@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { daySchema, HOUR, MINUTE, type Instant } from "./days";
+import { dayAt, daySchema, HOUR, MINUTE, type Instant } from "./days";
 import type { EndedRound } from "./round";
 import type { Stamp, Task } from "./task";
 import type { TimerSettings } from "./timer-settings";
@@ -25,8 +25,8 @@ export const timerSchema = z.object({
   /** The length of the next focus round, when its task asks for one of its own. */
   ownMinutes: z.nullable(z.int()),
   run: z.nullable(runSchema),
-  /** The minutes of the round just completed, until the next phase is started or chosen. */
-  justCompleted: z.nullable(z.int()),
+  /** The day of the round just completed, until the next phase is started or chosen. */
+  justCompleted: z.nullable(daySchema),
   touchedAt: z.number(),
 });
 
@@ -93,7 +93,7 @@ function complete(timer: Timer, run: Run, settings: TimerSettings): Partial<Time
     phase: isLong ? "long" : "short",
     roundsDone: isLong ? 0 : roundsDone,
     ownMinutes: null,
-    justCompleted: run.lengthMs / MINUTE,
+    justCompleted: dayAt(run.startedAt),
   };
 }
 

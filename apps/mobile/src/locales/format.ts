@@ -69,3 +69,7 @@ export function formatAge(time: string, now: Instant): string {
 /** 13 Haziran 2027 (tahmini) */
 export const formatExamDate = ({ date, estimated }: ExamDate, format = formatFullDate): string =>
   estimated ? t("entry.examDate.estimated", { date: format(date) }) : format(date);
+
+/** 06:24 */
+export const formatClock = (seconds: number): string =>
+  [Math.floor(seconds / 60), seconds % 60].map((part) => String(part).padStart(2, "0")).join(":");

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { TimerBar } from "@/components/timer/timer-bar";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -20,6 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const current = state.routes[state.index]?.name;
   return (
     <View className="bg-page" style={{ paddingBottom: insets.bottom }}>
+      <TimerBar />
       <View role="tablist" className="flex-row border-t border-line">
         {TABS.map(({ name, icon, chosenIcon }) => {
           const isChosen = name === current;

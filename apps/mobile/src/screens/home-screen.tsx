@@ -1,5 +1,64 @@
-import { TabScreen } from "@/components/ui/screen";
+import { countdownTo } from "@gunbegun/domain/countdown";
+import { partOfDay } from "@gunbegun/domain/home";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ActivityBell } from "@/components/community/activity-bell";
+import { StudentDay } from "@/components/home/student-day";
+import { TeacherDay } from "@/components/home/teacher-day";
+import { SupportButton } from "@/components/support/support-button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Pill } from "@/components/ui/pill";
+import { Body, TabScreen } from "@/components/ui/screen";
+import { useScheme } from "@/hooks/use-theme";
+import { useExamDate, useUser } from "@/hooks/use-user";
+import { formatDayAndWeekday } from "@/locales/format";
+import { useClock, useToday } from "@/stores/clock-store";
+import { chooseTheme } from "@/stores/theme-store";
+
+const OTHER_SCHEME = {
+  light: { scheme: "dark", icon: "moon-outline" },
+  dark: { scheme: "light", icon: "sunny-outline" },
+} as const;
+
+function HeaderActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const scheme = useScheme();
+  const other = OTHER_SCHEME[scheme];
+  return (
+    <>
+      <IconButton
+        icon="bookmarks-outline"
+        label={t("quote.archive.open")}
+        onPress={() => navigation.navigate("Quotes")}
+      />
+      <IconButton
+        icon={other.icon}
+        label={t(`home.theme.${scheme}`)}
+        onPress={() => chooseTheme(other.scheme)}
+      />
+      <ActivityBell />
+    </>
+  );
+}
 
 export function HomeScreen() {
-  return <TabScreen title="STUB Home">{null}</TabScreen>;
+  const { t } = useTranslation();
+  const today = useToday();
+  const part = useClock(({ hour }) => partOfDay(hour));
+  const countdown = countdownTo(useExamDate().date, today);
+  const Day = useUser().role === "teacher" ? TeacherDay : StudentDay;
+  return (
+    <TabScreen title={t(`home.greeting.${part}`)} actions={<HeaderActions />}>
+      <Body>
+        <View className="-mb-1.5 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Pill label={formatDayAndWeekday(today)} />
+          <SupportButton />
+        </View>
+        <Day countdown={countdown} />
+      </Body>
+    </TabScreen>
+  );
 }

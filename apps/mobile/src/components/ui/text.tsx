@@ -1,6 +1,8 @@
 import { Text as NativeText, type TextProps } from "react-native";
 
 const VARIANTS = {
+  /** The timer's digits, which are large already. */
+  clock: "text-[56px] font-bold leading-[64px]",
   title: "text-title font-bold",
   quote: "text-quote font-bold",
   section: "text-section font-bold",
@@ -30,7 +32,7 @@ type Props = TextProps & { variant?: keyof typeof VARIANTS; color?: TextColor };
 export function Text({ variant = "body", color = "ink", className = "", ...props }: Props) {
   return (
     <NativeText
-      allowFontScaling={variant !== "fixed"}
+      allowFontScaling={variant !== "fixed" && variant !== "clock"}
       className={`${VARIANTS[variant]} ${COLORS[color]} ${className}`}
       {...props}
     />

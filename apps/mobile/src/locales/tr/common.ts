@@ -14,6 +14,7 @@ export const common = {
   offline: "Çevrimdışısın",
   offlineHint: "Bağlantı gelince burası kendiliğinden dolacak.",
   profileNeedsConnection: "Profilini değiştirmek için internet bağlantısı gerekiyor.",
+  copied: "Panoya kopyalandı.",
   loadFailed: "Yüklenemedi",
   privateNote: "Yalnızca bu telefonda",
   tooLong: "En fazla {{limit}} karakter olabilir. {{over}} karakter kısaltman yeterli.",

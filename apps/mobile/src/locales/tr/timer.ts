@@ -1,1 +1,36 @@
-export const timer = {} as const;
+export const timer = {
+  title: "Pomodoro",
+  phase: "Aşama",
+  phases: { focus: "Odak", short: "Kısa mola", long: "Uzun mola" },
+  round: "Tur {{round}}/{{rounds}}",
+  resting: "Kalk, su iç, uzağa bak",
+  paused: "Duraklatıldı",
+  start: "Başlat",
+  pause: "Duraklat",
+  skip: "Atla",
+  reset: "Sıfırla",
+  busy: "Süren bir turun var. Bu görev planında seni bekliyor.",
+  finished: {
+    title: "Tur bitti, eline sağlık",
+    today: "Bugün {{rounds}} tur, {{minutes}} dakika çalıştın.",
+    earlier: "Bu tur başladığı güne yazıldı: {{rounds}} tur, {{minutes}} dakika.",
+    tick: "Görevi tamamla",
+    dismiss: "Tur bildirimini kapat",
+  },
+  task: {
+    link: "Bir göreve bağla",
+    pick: "Hangi görev için?",
+    none: "Görevsiz çalış",
+    empty: "Bugün açık görevin yok. Görevsiz çalıştığın turlar da sayılır.",
+    done: "Tamamlandı",
+    rounds: "{{done}} tur",
+  },
+  settings: {
+    title: "Süre ayarları",
+    focusMin: "Odak (dakika)",
+    shortMin: "Kısa mola (dakika)",
+    longMin: "Uzun mola (dakika)",
+    roundsBeforeLong: "Uzun moladan önceki tur",
+    nextRound: "Süren tur değişmez; yeni süreler sıradakinde başlar.",
+  },
+} as const;

@@ -1,0 +1,25 @@
+import type { Countdown } from "@gunbegun/domain/countdown";
+import { View } from "react-native";
+
+import { HomeCircle } from "@/components/community/home-circle";
+import { QuoteCard } from "@/components/quote/quote-card";
+import { TeacherDesk } from "@/components/teachers/teacher-desk";
+import { useTodaysQuote } from "@/hooks/use-config";
+
+import { CountdownGlance } from "./glance-cards";
+import { SeasonCard } from "./season-card";
+
+/** A teacher's Home leads with what waits for them. */
+export function TeacherDay({ countdown }: { countdown: Countdown }) {
+  return (
+    <>
+      <TeacherDesk />
+      <HomeCircle />
+      <QuoteCard featured quote={useTodaysQuote()} />
+      <View className="flex-row">
+        <CountdownGlance countdown={countdown} />
+      </View>
+      {countdown.season === "passed" && <SeasonCard season="passed" />}
+    </>
+  );
+}

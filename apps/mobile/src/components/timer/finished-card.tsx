@@ -1,0 +1,46 @@
+import type { Day } from "@gunbegun/domain/days";
+import { summariseDay } from "@gunbegun/domain/study-log";
+import { hasMetTarget, type Task } from "@gunbegun/domain/task";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { useStudy } from "@/hooks/use-study";
+import { haptics } from "@/services/haptics";
+import { useToday } from "@/stores/clock-store";
+import { editTask } from "@/stores/plan-actions";
+
+type Props = { day: Day; task: Task | undefined };
+
+/** How a finished round answers back. */
+export function FinishedCard({ day, task }: Props) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const study = useStudy([day]);
+  if (!study) return null;
+  const { rounds, minutes } = summariseDay(study, day);
+  return (
+    <Card tone="green" washed className="gap-1">
+      <Text variant="strong" aria-live="polite">
+        {t("timer.finished.title")}
+      </Text>
+      <Text color="quiet">
+        {t(day === today ? "timer.finished.today" : "timer.finished.earlier", { rounds, minutes })}
+      </Text>
+      {task && !task.done && hasMetTarget(task) && (
+        <Button
+          small
+          variant="outline"
+          icon="checkmark"
+          label={t("timer.finished.tick")}
+          className="mt-2 self-start"
+          onPress={() => {
+            haptics.success();
+            void editTask(task, { done: true });
+          }}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { addDays } from "@gunbegun/domain/days";
+import { moodWindow } from "@gunbegun/domain/diary";
+import { viewHome, type HomeView } from "@gunbegun/domain/home";
+import { CARRY_OVER_DAYS } from "@gunbegun/domain/plan";
+import { useEffect } from "react";
+
+import { useClock } from "@/stores/clock-store";
+import { diaryShelf } from "@/stores/diary-store";
+import { timerShelf } from "@/stores/timer-store";
+import { noteVisit, visitsShelf } from "@/stores/visits-store";
+
+import { useTodaysQuote } from "./use-config";
+import { useStored, useStoredParts } from "./use-stored";
+import { useStudy } from "./use-study";
+import { useExamDate } from "./use-user";
+
+/** `undefined` until the phone's records have been read. The quote and countdown don't wait. */
+export function useHome(): HomeView | undefined {
+  const today = useClock((clock) => clock.today);
+  const hour = useClock((clock) => clock.hour);
+  const examDate = useExamDate().date;
+  const quote = useTodaysQuote();
+  const study = useStudy([addDays(today, -CARRY_OVER_DAYS), today]);
+  const timer = useStored(timerShelf);
+  const visits = useStored(visitsShelf);
+  const moods = useStoredParts(diaryShelf, moodWindow(today)).flatMap((entry) => entry?.mood ?? []);
+
+  useEffect(() => void noteVisit(today), [today]);
+
+  return (
+    study &&
+    timer &&
+    visits &&
+    viewHome({ today, hour, examDate, quote, study, timer, visits, moods })
+  );
+}
