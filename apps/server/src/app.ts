@@ -95,6 +95,7 @@ export async function buildApp({
     content,
     contentDir: settings.contentDir,
     community: settings.community,
+    operator: settings.operator,
   });
   app.register(async (api) => {
     acceptEmptyBodies(api);

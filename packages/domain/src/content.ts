@@ -52,9 +52,12 @@ export const contentSchema = z.object({
   review: reviewSchema,
 });
 
-/** What `GET /config` answers: the content, and the tracks whose community is switched on. */
+/** What `GET /config` answers: the content, and what the server's own settings add to it. */
 export const configSchema = z.extend(contentSchema, {
+  /** Whether each track's community is switched on. */
   community: z.record(trackSchema, z.boolean()),
+  /** Who runs the server, for the privacy notice. Absent until they have named themselves. */
+  operator: z.optional(z.object({ name: z.string(), contact: z.string() })),
 });
 
 export type LibraryEntry = z.infer<typeof libraryEntrySchema>;

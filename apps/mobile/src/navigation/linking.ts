@@ -40,9 +40,14 @@ const SIGNED_IN_PATHS: PathConfigMap<StackParams> = {
   DeleteAccount: "delete-account",
 };
 
+const ENTRIES: Partial<Record<Session["status"], keyof StackParams>> = {
+  onboarding: "Onboarding",
+  deleting: "DeletionPending",
+};
+
 /** Every screen has an address, so that a reload of the web build stays where it was. */
 export function linkingFor(status: Session["status"]): LinkingOptions<StackParams> {
-  const entry = status === "onboarding" ? "Onboarding" : "Welcome";
+  const entry = ENTRIES[status] ?? "Welcome";
   const isSignedIn = status === "signed-in";
   return {
     prefixes: ["gunbegun://"],

@@ -6,6 +6,7 @@ import { BlockedScreen } from "@/screens/blocked-screen";
 import { BreathingScreen } from "@/screens/breathing-screen";
 import { ComposeScreen } from "@/screens/compose-screen";
 import { DeleteAccountScreen } from "@/screens/delete-account-screen";
+import { DeletionPendingScreen } from "@/screens/deletion-pending-screen";
 import { DiaryEntryScreen } from "@/screens/diary-entry-screen";
 import { DiaryScreen } from "@/screens/diary-screen";
 import { FriendsScreen } from "@/screens/friends-screen";
@@ -49,10 +50,14 @@ const openScreens = (
 export function EntryStack({ status }: { status: Session["status"] }) {
   return (
     <Stack.Navigator screenOptions={OPTIONS}>
-      {status === "onboarding" ? (
-        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
-      ) : (
+      {status === "signed-out" && (
         <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+      )}
+      {status === "onboarding" && (
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+      )}
+      {status === "deleting" && (
+        <Stack.Screen name="DeletionPending" getComponent={() => DeletionPendingScreen} />
       )}
       {openScreens}
     </Stack.Navigator>

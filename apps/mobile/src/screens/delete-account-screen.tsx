@@ -1,5 +1,51 @@
-import { StackScreen } from "@/components/ui/screen";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Field } from "@/components/ui/field";
+import { Body, StackScreen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { useDeletionForm } from "@/hooks/use-deletion";
+import { useUser } from "@/hooks/use-user";
 
 export function DeleteAccountScreen() {
-  return <StackScreen title="STUB DeleteAccount">{null}</StackScreen>;
+  const { t } = useTranslation();
+  const { email } = useUser();
+  const { word, type, error, submit } = useDeletionForm();
+  return (
+    <StackScreen title={t("account.deletion.title")}>
+      <Body>
+        <Card className="gap-3">
+          <View>
+            <Text variant="section">{t("account.deletion.warning")}</Text>
+            <Text variant="detail" color="quiet">
+              {email}
+            </Text>
+          </View>
+          <View>
+            <Text variant="strong">{t("account.deletion.fromPhone")}</Text>
+            <Text color="quiet">{t("account.deletion.phoneList")}</Text>
+          </View>
+          <View>
+            <Text variant="strong">{t("account.deletion.fromServer")}</Text>
+            <Text color="quiet">{t("account.deletion.serverList")}</Text>
+          </View>
+        </Card>
+        <Text color="quiet">{t("account.deletion.justABreak")}</Text>
+      </Body>
+      <View className="gap-3 px-4 pb-4 pt-2">
+        <Field
+          label={t("account.deletion.word")}
+          value={word}
+          onChangeText={type}
+          error={error}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <Button variant="danger" label={t("account.deletion.submit")} onPress={submit} />
+      </View>
+    </StackScreen>
+  );
 }

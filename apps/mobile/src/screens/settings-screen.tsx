@@ -1,5 +1,23 @@
-import { StackScreen } from "@/components/ui/screen";
+import { useTranslation } from "react-i18next";
+
+import { AccountSection } from "@/components/settings/account-section";
+import { ProfileSection } from "@/components/settings/profile-section";
+import { ReminderSection } from "@/components/settings/reminder-section";
+import { SafetySection } from "@/components/settings/safety-section";
+import { ThemeSection } from "@/components/settings/theme-section";
+import { Body, StackScreen } from "@/components/ui/screen";
 
 export function SettingsScreen() {
-  return <StackScreen title="STUB Settings">{null}</StackScreen>;
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t("settings.title")}>
+      <Body>
+        <ProfileSection />
+        <ReminderSection />
+        <ThemeSection />
+        <SafetySection />
+        <AccountSection />
+      </Body>
+    </StackScreen>
+  );
 }

@@ -4,7 +4,7 @@ import * as z from "zod/mini";
 import { createShelf, openAccount } from "./shelf";
 
 const sessionSchema = z.union([
-  z.object({ status: z.enum(["first-launch", "signed-out", "onboarding"]) }),
+  z.object({ status: z.enum(["first-launch", "signed-out", "onboarding", "deleting"]) }),
   z.object({ status: z.literal("signed-in"), user: userSchema }),
 ]);
 

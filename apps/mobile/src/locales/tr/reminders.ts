@@ -1,1 +1,18 @@
-export const reminders = {} as const;
+export const reminders = {
+  channels: { quote: "Günün sözü", evening: "Akşam hatırlatması", round: "Tur ve mola sonu" },
+  quote: "Günün sözü",
+  evening: {
+    title: "Günü bitirelim mi?",
+    body: "Nasıl geçmiş olursa olsun, bugünü kapatıp dinlenebilirsin. Yarım dakika sürer.",
+  },
+  focus: { title: "Tur bitti", body: "Eline sağlık. Şimdi biraz ara ver." },
+  break: { title: "Mola bitti", body: "Hazır olduğunda yeni tura başlayabilirsin." },
+  exact: {
+    title: "Tur bitince tam vaktinde haber verelim mi?",
+    body: "Telefonun, pil için bildirimi birkaç dakika geciktirebiliyor. Açılacak sayfada “Alarmlar ve hatırlatıcılar” iznini verirsen gecikmez.",
+    accept: "İzin ver",
+    decline: "Gerek yok",
+  },
+  systemPageFailed:
+    "Telefonun ayarları açılamadı. Ayarlar’dan bu uygulamayı bulup izin verebilirsin.",
+} as const;

@@ -1,1 +1,37 @@
-export const settings = {} as const;
+export const settings = {
+  title: "Ayarlar",
+  profile: {
+    title: "Profil",
+    trackHint: "Topluluk ve kütüphane, seçtiğin sınava göre değişir.",
+    contact: "Öğrenciler bana yazabilsin",
+    contactHint: "Gelen her isteği kabul edip etmemek sana kalır.",
+    contactPending: "Hesabın onaylanınca istek almaya başlarsın.",
+  },
+  reminders: {
+    title: "Hatırlatmalar",
+    quoteTime: "Günün sözünün saati",
+    evening: "Akşam hatırlatması",
+    eveningHint: "Günü bitirdiysen gelmez.",
+    eveningTime: "Akşam hatırlatmasının saati",
+    off: "Bildirimler kapalı",
+    offBody: "Günün sözü ve tur sonu bildirimi gelmiyor. Geri kalan her şey çalışıyor.",
+    askable: "Bildirimlere izin ver",
+    refused: "Telefonun ayarlarını aç",
+    exact: "Tam vaktinde bildir",
+    exactHint: "Telefonun bildirimleri geciktirebiliyor. İzin vermek için dokun.",
+    unsupported: "Hatırlatmalar telefon uygulamasında gelir. Tarayıcıda bildirim gönderilmez.",
+  },
+  time: { hour: "Saat", minute: "Dakika" },
+  theme: { title: "Görünüm", system: "Sistem", light: "Açık", dark: "Koyu" },
+  safety: {
+    title: "Güvenlik ve yardım",
+    blocked: "Engellediklerin",
+    rules: "Topluluk kuralları",
+    support: "Destek",
+  },
+  account: {
+    title: "Hesap",
+    signOut: "Çıkış yap",
+    signOutHint: "Planın ve günlüğün bu telefonda kalır.",
+  },
+} as const;

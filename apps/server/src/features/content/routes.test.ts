@@ -54,6 +54,7 @@ describe("GET /config", () => {
   test.each([
     ["content", { content: { ...content, quotes: content.quotes.slice(1) } }],
     ["community switch", { community: { YKS: true, LGS: true } }],
+    ["operator", { operator: { name: "Örnek Dernek", contact: "veri@example.org" } }],
   ])("sends everything again after a change of %s", async (_, change) => {
     const { etag } = (await get("/config")).headers;
     expect((await serve(change)("/config", { "if-none-match": etag })).statusCode).toBe(200);

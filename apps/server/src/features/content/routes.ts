@@ -16,7 +16,7 @@ import { ApiError } from "../../http/api-error";
 
 import { musicDir } from "./load-content";
 
-type ContentOptions = { content: Content; contentDir: string; community: Config["community"] };
+type ContentOptions = Omit<Config, keyof Content> & { content: Content; contentDir: string };
 
 /** The config changes only with a restart, so it is serialised, hashed and compressed once. */
 function prepare(config: Config) {
@@ -33,8 +33,9 @@ function prepare(config: Config) {
   };
 }
 
-const configRoute: FastifyPluginAsync<ContentOptions> = async (app, { content, community }) => {
-  const { etag, json, compressed } = prepare({ ...content, community });
+const configRoute: FastifyPluginAsync<ContentOptions> = async (app, options) => {
+  const { content, community, operator } = options;
+  const { etag, json, compressed } = prepare({ ...content, community, operator });
   await app.register(fastifyAccepts);
 
   const schema = { response: { 200: getConfig.reply, 304: z.undefined() }, security: [] };

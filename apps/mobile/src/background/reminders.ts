@@ -1,0 +1,109 @@
+import { occasions, type Occasion } from "@gunbegun/domain/reminders";
+import { EMPTY_LEDGER, reminderChanges, type Reminder } from "@gunbegun/domain/reminders-ledger";
+import { replaceEqualDeep } from "@tanstack/react-query";
+
+import { t } from "@/locales";
+import {
+  cancelNotification,
+  dismissNotifications,
+  makeChannels,
+  notificationAccess,
+  pendingNotifications,
+  scheduleNotification,
+} from "@/services/notifications";
+import { wallClock } from "@/services/wall-clock";
+import { configShelf, loadConfig } from "@/stores/config-store";
+import { ledgerShelf } from "@/stores/reminder-store";
+import { sessionShelf } from "@/stores/session-store";
+import { settingsShelf } from "@/stores/settings-store";
+import { timerShelf } from "@/stores/timer-store";
+import { visitsShelf } from "@/stores/visits-store";
+
+type Options = {
+  /**
+   * Schedules everything again. Android drops its alarms on a force stop and still lists them,
+   * and keeps them inexact after exact ones are allowed. iOS counts seconds, blind to a clock change.
+   */
+  renew?: boolean;
+};
+
+/** Others can read a locked screen, so no reminder names a task. */
+function wordsFor(occasion: Occasion): Pick<Reminder, "title" | "body"> {
+  if (occasion.kind === "quote") return { title: t("reminders.quote"), body: occasion.quote.text };
+  const key = occasion.kind === "round" ? occasion.ends : occasion.kind;
+  return { title: t(`reminders.${key}.title`), body: t(`reminders.${key}.body`) };
+}
+
+/** Rejects when a record cannot be read, so that what is scheduled then stays as it is. */
+async function wantedReminders(): Promise<Reminder[]> {
+  const session = await sessionShelf.load();
+  if (!session) throw new Error("The session could not be read");
+  if (session.status !== "signed-in" || (await notificationAccess()) !== "granted") return [];
+
+  const [settings, timer, visits, { quotes }] = await Promise.all([
+    settingsShelf.load(),
+    timerShelf.load(),
+    visitsShelf.load(),
+    loadConfig(),
+  ]);
+  if (!settings || !timer || !visits) throw new Error("The reminders' records could not be read");
+  const { closedDays } = visits;
+  return occasions({ now: Date.now(), wallClock, settings, quotes, closedDays, timer }).map(
+    (occasion) => ({
+      id: occasion.id,
+      kind: occasion.kind,
+      at: occasion.at,
+      ...wordsFor(occasion),
+    }),
+  );
+}
+
+async function reconcile({ renew = false }: Options): Promise<void> {
+  const wanted = await wantedReminders();
+  const ledger = (await ledgerShelf.load()) ?? EMPTY_LEDGER;
+  const pending = await pendingNotifications();
+  const { cancel, schedule, spent } = reminderChanges({
+    now: Date.now(),
+    wanted,
+    pending,
+    ledger,
+    renew,
+  });
+
+  const armed = new Set(pending.map(({ id }) => id));
+  try {
+    // Cancelling comes first, to make room under the limit of iOS.
+    for (const id of cancel) await cancelNotification(id).then(() => armed.delete(id));
+    if (schedule.length > 0) await makeChannels();
+    for (const one of schedule) await scheduleNotification(one).then(() => armed.add(one.id));
+  } finally {
+    await ledgerShelf.update((old) => replaceEqualDeep(old, { armed: [...armed].sort(), spent }));
+  }
+}
+
+let lastRun: Promise<unknown> = Promise.resolve();
+
+/** Makes the system's notifications agree with the phone's records. Calls take turns. */
+export function reconcileReminders(options: Options = {}): Promise<void> {
+  const run = lastRun.then(() => reconcile(options));
+  lastRun = run.catch(() => undefined);
+  return run;
+}
+
+/** For callers that cannot act on a failure: the next start, change or background run tries again. */
+export const keepReminders = (options?: Options): Promise<void> =>
+  reconcileReminders(options).catch(() => undefined);
+
+/** After the account has left: nothing stays scheduled, and nothing in the tray. */
+export async function clearReminders(): Promise<void> {
+  await reconcileReminders();
+  await dismissNotifications();
+}
+
+/** Reconciles after each change of what reminders depend on. Returns the way to stop. */
+export function followRecords(): () => void {
+  const stops = [settingsShelf, timerShelf, visitsShelf, configShelf].map(({ store }) =>
+    store.subscribe(() => void keepReminders()),
+  );
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,29 @@
+import { getConfig } from "@gunbegun/domain/api/open";
+import { replaceEqualDeep } from "@tanstack/react-query";
+
+import { call } from "@/services/api/client";
+import { defineBackgroundTask } from "@/services/background-task";
+import { disk } from "@/services/storage/records";
+import { configShelf } from "@/stores/config-store";
+import { sessionShelf } from "@/stores/session-store";
+
+import { continueDeletion } from "./deletion";
+import { reconcileReminders } from "./reminders";
+
+/** Tops up before asking the server, so that the reminders never depend on its answer. */
+async function upkeep(): Promise<void> {
+  const session = await sessionShelf.load();
+  if (session?.status === "deleting") return continueDeletion();
+  await reconcileReminders({ renew: true });
+
+  const config = session?.status === "signed-in" && (await call(getConfig, {}).catch(() => null));
+  if (config) {
+    await configShelf.update((cached) => replaceEqualDeep(cached, config));
+    await reconcileReminders();
+  }
+  // The system may end the process as soon as the task is done.
+  await disk.flush();
+}
+
+/** What the app does while it is closed, whenever the system lets it. */
+export const defineUpkeep = (): void => defineBackgroundTask(upkeep);

@@ -1,0 +1,36 @@
+import { TEXT_LIMITS } from "@gunbegun/domain/text";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import { Field } from "@/components/ui/field";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { useNameForm } from "@/hooks/use-name-form";
+
+export function NameSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { name, type, error, submit, isPending } = useNameForm(onClose);
+  return (
+    <Sheet
+      title={t("entry.onboarding.name")}
+      onClose={onClose}
+      footer={<Button label={t("common.save")} busy={isPending} onPress={submit} />}
+    >
+      <Field
+        hideLabel
+        label={t("entry.onboarding.name")}
+        value={name}
+        onChangeText={type}
+        onSubmitEditing={submit}
+        limit={TEXT_LIMITS.displayName}
+        error={error}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus
+      />
+      <Text variant="detail" color="quiet">
+        {t("entry.onboarding.nameHint")}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ExamDateSheet } from "@/components/account/exam-date-sheet";
+import { Choice } from "@/components/ui/choice";
+import { Row, RowGroup, SwitchRow } from "@/components/ui/row";
+import { Section } from "@/components/ui/section";
+import { TRACK_OPTIONS } from "@/constants/tracks";
+import { useProfileChange } from "@/hooks/use-profile-change";
+import { useExamDate, useUser } from "@/hooks/use-user";
+import { formatExamDate } from "@/locales/format";
+
+import { NameSheet } from "./name-sheet";
+
+export function ProfileSection() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const exam = useExamDate();
+  const [sheet, setSheet] = useState<"name" | "date" | null>(null);
+  const close = () => setSheet(null);
+  const { change } = useProfileChange(close);
+  const contactHint = user.teacherStatus === "approved" ? "contactHint" : "contactPending";
+  return (
+    <Section title={t("settings.profile.title")}>
+      <RowGroup>
+        <Row
+          icon="person-outline"
+          tone="violet"
+          label={t("entry.onboarding.name")}
+          detail={user.displayName}
+          onPress={() => setSheet("name")}
+        />
+        <Row
+          icon="hourglass-outline"
+          tone="blue"
+          label={t("entry.examDate.label")}
+          detail={formatExamDate(exam)}
+          onPress={() => setSheet("date")}
+        />
+        {user.role === "teacher" && (
+          <SwitchRow
+            icon="chatbubbles-outline"
+            tone="green"
+            label={t("settings.profile.contact")}
+            detail={t(`settings.profile.${contactHint}`)}
+            value={user.acceptsContact}
+            onChange={(acceptsContact) => change({ acceptsContact })}
+          />
+        )}
+      </RowGroup>
+      <Choice
+        label={t("entry.onboarding.track")}
+        options={TRACK_OPTIONS}
+        value={user.track}
+        onChange={(track) => change({ track })}
+        hint={t("settings.profile.trackHint")}
+      />
+      {sheet === "name" && <NameSheet onClose={close} />}
+      {sheet === "date" && (
+        <ExamDateSheet
+          track={user.track}
+          chosen={exam.date}
+          onChoose={(examDate) => change({ examDate })}
+          onClose={close}
+        />
+      )}
+    </Section>
+  );
+}
