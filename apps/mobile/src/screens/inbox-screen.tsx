@@ -1,5 +1,27 @@
+import { listContactRequests } from "@gunbegun/domain/api/chat";
+import { useTranslation } from "react-i18next";
+
+import { InboxCard } from "@/components/chat/inbox-card";
+import { PagedList } from "@/components/ui/list";
+import { Notice } from "@/components/ui/notice";
+import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
+import { useServerList } from "@/hooks/use-server-list";
+import { useUser } from "@/hooks/use-user";
 
 export function InboxScreen() {
-  return <StackScreen title="STUB Inbox">{null}</StackScreen>;
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const list = useServerList(listContactRequests, { query: {} });
+  const hint = role === "moderator" ? undefined : t(`chat.empty.${role}`);
+  return (
+    <StackScreen title={t("chat.inbox")}>
+      <PagedList
+        list={list}
+        renderItem={({ item }) => <InboxCard key={item.id} request={item} />}
+        empty={<Notice icon="chatbubbles-outline" title={t("chat.empty.title")} body={hint} />}
+      />
+      <OfflinePill />
+    </StackScreen>
+  );
 }

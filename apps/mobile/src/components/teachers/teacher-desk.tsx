@@ -1,9 +1,8 @@
-import { getUnread } from "@gunbegun/domain/api/me";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Row, RowGroup } from "@/components/ui/row";
-import { useServerQuery } from "@/hooks/use-server";
+import { useUnread } from "@/hooks/use-unread";
 import { useCommunityIsOn, useUser } from "@/hooks/use-user";
 
 function ApprovalRow({ status }: { status: "pending" | "none" }) {
@@ -23,7 +22,7 @@ function ApprovalRow({ status }: { status: "pending" | "none" }) {
 function InboxRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unread = useServerQuery(getUnread, {}).data ?? { contactRequests: 0, messages: 0 };
+  const unread = useUnread();
   const waiting = [
     unread.contactRequests > 0 && t("teachers.desk.requests", { value: unread.contactRequests }),
     unread.messages > 0 && t("teachers.desk.messages", { value: unread.messages }),

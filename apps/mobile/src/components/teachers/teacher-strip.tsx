@@ -4,21 +4,20 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
-import { IconChip } from "@/components/ui/icon-chip";
+import { Avatar } from "@/components/community/avatar";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { subjectTone } from "@/constants/subjects";
 import { useServerQuery } from "@/hooks/use-server";
 
 function TeacherChip({ teacher }: { teacher: Teacher }) {
   const navigation = useNavigation();
-  const [subject = null] = teacher.subjects;
+  const [subject] = teacher.subjects;
   return (
     <Touchable
       onPress={() => navigation.navigate("Teacher", { id: teacher.id })}
       className="min-h-11 flex-row items-center gap-2 rounded-3xl border border-line bg-card py-1 pl-1.5 pr-4"
     >
-      <IconChip icon="school" tone={subjectTone(subject)} />
+      <Avatar person={teacher} size={32} />
       <View>
         <Text variant="label">{teacher.displayName}</Text>
         {subject && (

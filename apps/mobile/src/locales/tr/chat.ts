@@ -1,1 +1,47 @@
-export const chat = {} as const;
+export const chat = {
+  inbox: "Gelen kutusu",
+  thread: "Sohbet",
+  empty: {
+    title: "Henüz bir yazışman yok",
+    student: "Topluluk sekmesinde bir öğretmene dokun ve ona kısa bir not gönder.",
+    teacher: "Öğrencilerin sana gönderdiği iletişim istekleri burada görünür.",
+  },
+  states: {
+    pending: "Yanıt bekliyor",
+    declined: "Kabul edilmedi",
+    cancelled: "Geri çekildi",
+    lapsed: "Süresi doldu",
+    closed: "Kapatıldı",
+  },
+  explained: {
+    toAnswer: "Kabul edersen bire bir sohbet açılır.",
+    pending: "Öğretmen kabul edince burada yazışabilirsiniz.",
+    declined: "Bu istek kabul edilmedi. Öğretmenlerin her isteğe vakti yetmeyebiliyor.",
+    cancelled: "Bu istek geri çekildi.",
+    lapsed: "Bu istek yanıtlanmadığı için süresi doldu.",
+    closed: "Bu sohbet kapatıldı. Eski mesajları okuyabilirsin.",
+  },
+  unread: "{{value}} yeni mesaj",
+  own: "Sen: {{text}}",
+  you: "Sen",
+  accept: "Kabul et",
+  decline: "Reddet",
+  cancel: "İsteği geri çek",
+  person: "Profili aç: bildir ya da engelle",
+  close: {
+    action: "Sohbeti kapat",
+    title: "Sohbet kapatılsın mı?",
+    body: "İkiniz de eski mesajları okuyabilirsiniz ama buraya yeni mesaj yazılamaz.",
+  },
+  note: "İstek notu",
+  safety:
+    "Bu sohbeti yalnızca ikiniz görürsünüz. Rahatsız eden bir mesajı yanındaki bayrakla bildirebilirsin.",
+  message: "Mesajın",
+  report: "Bu mesajı bildir",
+  hidden: "Bu mesajı bir moderatör gizledi.",
+  earlier: "Önceki mesajlar",
+  connecting: "Bağlanıyor…",
+  behind: "Yeni mesajlar yüklenemedi. Yeniden dene",
+  unsent: "Gönderilmeyen mesajın: {{text}}",
+  gone: "Bu sohbet artık burada değil.",
+} as const;

@@ -2,6 +2,7 @@ export const teachers = {
   featured: "Öne çıkan öğretmenler",
   title: "Öğretmen",
   verified: "Öğretmen olduğunu bir moderatör doğruladı.",
+  edit: "Profilimi düzenle",
   gone: "Bu öğretmenin profili şu an açık değil.",
   person: "Arkadaşlık, bildirme ve engelleme",
   contact: {
@@ -11,8 +12,8 @@ export const teachers = {
     hint: "Öğretmen kabul ederse burada bire bir yazışırsınız. Telefonunu, adresini ya da okulunu yazma.",
     send: "İstek gönder",
     sent: "İsteğin gönderildi. Yanıt gelince gelen kutunda göreceksin.",
-    existing: "İsteğini ve sohbeti aç",
-    offline: "Çevrimdışısın. Notun burada duruyor; bağlantı gelince gönderebilirsin.",
+    existing: "Yazışmayı aç",
+    askInFeed: "Sorunu toplulukta sorabilirsin; öğretmenler orada da yanıt veriyor.",
     inbox: "Bekleyen isteklerim",
   },
   profile: {

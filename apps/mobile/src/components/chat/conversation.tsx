@@ -1,0 +1,64 @@
+import type { ContactRequest } from "@gunbegun/domain/api/chat";
+import { TEXT_LIMITS } from "@gunbegun/domain/text";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useChatConnected } from "@/background/chat";
+import { ReplyBox } from "@/components/community/reply-box";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useOnline } from "@/hooks/use-server";
+import { useThread } from "@/hooks/use-thread";
+import { useThreadComposer } from "@/hooks/use-thread-composer";
+import { useUser } from "@/hooks/use-user";
+
+import { MessageList } from "./message-list";
+import { RequestActions } from "./request-actions";
+
+/** Says when the messages on screen may be behind. Being offline is said by the reply box. */
+function LagNote({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  const isConnected = useChatConnected();
+  if (!useOnline()) return null;
+  if (isConnected) {
+    return error ? (
+      <Button small variant="ghost" label={t("chat.behind")} onPress={onRetry} />
+    ) : null;
+  }
+  return (
+    <Text role="status" variant="caption" color="quiet" className="pb-1 text-center">
+      {t("chat.connecting")}
+    </Text>
+  );
+}
+
+export function Conversation({ request }: { request: ContactRequest }) {
+  const { t } = useTranslation();
+  const { id, state, teacherId } = request;
+  const messages = useThread(id);
+  const composer = useThreadComposer(id, messages.items);
+  const isToAnswer = useUser().id === teacherId && state === "pending";
+  return (
+    <>
+      <MessageList request={request} messages={messages} />
+      {state === "accepted" ? (
+        <>
+          <LagNote error={messages.items && messages.error} onRetry={messages.refresh} />
+          <ReplyBox label={t("chat.message")} limit={TEXT_LIMITS.message} {...composer} />
+        </>
+      ) : (
+        <View className="gap-3 border-t border-line p-4">
+          <Text role="status" variant="detail" color="quiet" className="text-center">
+            {t(`chat.explained.${isToAnswer ? "toAnswer" : state}`)}
+          </Text>
+          {state === "pending" && <RequestActions request={request} />}
+          {composer.value !== "" && (
+            <Text selectable variant="detail" numberOfLines={6}>
+              {t("chat.unsent", { text: composer.value })}
+            </Text>
+          )}
+        </View>
+      )}
+    </>
+  );
+}

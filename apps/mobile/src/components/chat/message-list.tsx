@@ -1,0 +1,82 @@
+import type { ContactRequest, Message } from "@gunbegun/domain/api/chat";
+import { otherParty } from "@gunbegun/domain/thread";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, View } from "react-native";
+
+import { PersonLink } from "@/components/community/person-line";
+import { ReportSheet } from "@/components/community/report-sheet";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Pending } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import type { ServerList } from "@/hooks/use-server-list";
+import { useUser } from "@/hooks/use-user";
+
+import { MessageBubble } from "./message-bubble";
+
+type Props = { request: ContactRequest; messages: ServerList<Message> };
+
+/** What stands above the earliest message that is held: a way further back, or how it all began. */
+function ThreadStart({ request, messages }: Props) {
+  const { t } = useTranslation();
+  const other = otherParty(request, useUser().id);
+  const { items, error, refresh, loadMore, isLoadingMore } = messages;
+  if (!items) return <Pending error={error} onRetry={refresh} />;
+  if ((items.at(-1)?.seq ?? 1) > 1) {
+    return (
+      <Button variant="ghost" label={t("chat.earlier")} busy={isLoadingMore} onPress={loadMore} />
+    );
+  }
+  return (
+    <View className="gap-3 pb-2">
+      <Card tone="blue" className="gap-2">
+        <PersonLink person={other} />
+        <Text variant="caption" color="quiet">
+          {t("chat.note")}
+        </Text>
+        <Text>{request.note}</Text>
+      </Card>
+      {request.state === "accepted" && (
+        <Text variant="detail" color="quiet" className="text-center">
+          {t("chat.safety")}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Inverted, so that the latest message stays in view as messages come and the keyboard opens. */
+export function MessageList({ request, messages }: Props) {
+  const userId = useUser().id;
+  const [reported, setReported] = useState<string>();
+  const { displayName } = otherParty(request, userId);
+  return (
+    <>
+      <FlatList
+        inverted
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow justify-end px-4 py-2"
+        data={messages.items}
+        keyExtractor={({ id }) => id}
+        initialNumToRender={20}
+        renderItem={({ item }) => (
+          <MessageBubble
+            message={item}
+            sender={item.senderId === userId ? null : displayName}
+            onReport={() => setReported(item.id)}
+          />
+        )}
+        ListFooterComponent={<ThreadStart request={request} messages={messages} />}
+      />
+      {reported && (
+        <ReportSheet
+          targetType="message"
+          targetId={reported}
+          onClose={() => setReported(undefined)}
+        />
+      )}
+    </>
+  );
+}

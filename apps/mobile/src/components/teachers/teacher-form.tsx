@@ -1,0 +1,87 @@
+import { TEXT_LIMITS } from "@gunbegun/domain/text";
+import { TRACKS } from "@gunbegun/domain/tracks";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Chip } from "@/components/ui/chip";
+import { Choice } from "@/components/ui/choice";
+import { Field } from "@/components/ui/field";
+import { RowGroup, SwitchRow } from "@/components/ui/row";
+import { Body } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { subjectTone } from "@/constants/subjects";
+import { TRACK_OPTIONS } from "@/constants/tracks";
+import { useTeacherProfile } from "@/hooks/use-teacher-profile";
+import { useUser } from "@/hooks/use-user";
+
+export function TeacherForm() {
+  const { t } = useTranslation();
+  const { teacherStatus } = useUser();
+  const form = useTeacherProfile();
+  const { profile, edit } = form;
+  const isApproved = teacherStatus === "approved";
+  const both = { value: "both", label: t("teachers.profile.both") };
+  return (
+    <>
+      <Body className="gap-5">
+        {!isApproved && (
+          <Card tone="blue" className="gap-1">
+            <Text variant="strong">{t(`teachers.status.${teacherStatus}.title`)}</Text>
+            <Text variant="detail" color="quiet">
+              {t(`teachers.status.${teacherStatus}.body`)}
+            </Text>
+          </Card>
+        )}
+        <Field
+          multiline
+          label={t("teachers.profile.bio")}
+          placeholder={t("teachers.profile.bioPlaceholder")}
+          limit={TEXT_LIMITS.teacherBio}
+          editable={form.isReady}
+          value={profile.bio}
+          onChangeText={(bio) => edit({ bio })}
+          error={form.problem}
+          className="min-h-24"
+        />
+        <Choice
+          label={t("teachers.profile.tracks")}
+          hint={teacherStatus === "pending" ? t("teachers.profile.tracksLater") : undefined}
+          options={isApproved ? [...TRACK_OPTIONS, both] : TRACK_OPTIONS}
+          value={profile.tracks.length > 1 ? both.value : profile.tracks[0]}
+          onChange={(chosen) =>
+            edit({ tracks: TRACKS.filter((track) => chosen === both.value || chosen === track) })
+          }
+        />
+        <View role="group" aria-label={t("teachers.profile.subjects")} className="gap-1.5">
+          <Text variant="label" aria-hidden>
+            {t("teachers.profile.subjects")}
+          </Text>
+          <View className="flex-row flex-wrap gap-2">
+            {form.offered.map((subject) => (
+              <Chip
+                key={subject}
+                label={subject}
+                tone={subjectTone(subject)}
+                chosen={profile.subjects.includes(subject)}
+                onPress={() => form.toggleSubject(subject)}
+              />
+            ))}
+          </View>
+        </View>
+        <RowGroup>
+          <SwitchRow
+            label={t("teachers.profile.acceptsContact")}
+            detail={t("teachers.profile.acceptsContactHint")}
+            value={profile.acceptsContact}
+            onChange={(acceptsContact) => edit({ acceptsContact })}
+          />
+        </RowGroup>
+      </Body>
+      <View className="border-t border-line px-4 py-2">
+        <Button label={t("common.save")} busy={form.isPending} onPress={form.save} />
+      </View>
+    </>
+  );
+}
