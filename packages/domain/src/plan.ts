@@ -1,7 +1,7 @@
 import { addDays, type Day } from "./days";
 import { occurrence, occursOn, skipOccurrence, type Repeat } from "./repeat";
 import { isOpen, type Task, type TaskRef } from "./task";
-import { fold } from "./text";
+import { cleanLine, fold } from "./text";
 
 /** The stored tasks of some months, and every routine. Each change returns a new plan. */
 export type Plan = { tasks: readonly Task[]; repeats: readonly Repeat[] };
@@ -19,6 +19,12 @@ export function tasksOn(plan: Plan, day: Day): Task[] {
     .filter((repeat) => !stored.some((task) => task.repeatId === repeat.id))
     .map((repeat) => occurrence(repeat, day));
   return [...repeated, ...stored].sort(inPlanOrder);
+}
+
+/** Those of `days` that have a task: the calendar's dots. */
+export function plannedDays(plan: Plan, days: readonly Day[]): Day[] {
+  const stored = new Set(plan.tasks.map((task) => task.date));
+  return days.filter((day) => stored.has(day) || plan.repeats.some((each) => occursOn(each, day)));
 }
 
 export const findTask = (plan: Plan, ref: TaskRef): Task | undefined =>
@@ -82,7 +88,7 @@ export function leftovers(plan: Plan, today: Day): Task[] {
 
 /** The latest tasks that the student wrote whose titles hold what has been typed, one per title. */
 export function suggestTasks(tasks: readonly Task[], typed: string, count: number): Task[] {
-  const wanted = fold(typed.trim());
+  const wanted = fold(cleanLine(typed));
   const byTitle = new Map<string, Task>();
   for (const task of [...tasks].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1))) {
     if (byTitle.size === count) break;

@@ -43,9 +43,10 @@ export const occurrence = (repeat: Repeat, date: Day): Task => ({
 export const repeatOf = (repeats: readonly Repeat[], task: Task, day = task.date) =>
   repeats.find((repeat) => repeat.id === task.repeatId && covers(repeat, day));
 
+/** Earlier stretches remember it too, since a later one may be ended and the routine resumed. */
 export const skipOccurrence = (repeats: readonly Repeat[], task: Task): Repeat[] =>
   repeats.map((repeat) =>
-    repeat.id === task.repeatId && covers(repeat, task.date)
+    repeat.id === task.repeatId && repeat.from <= task.date
       ? { ...repeat, skipped: [...repeat.skipped, task.date] }
       : repeat,
   );

@@ -101,3 +101,17 @@ export function summariseWeek(log: StudyLog, day: Day): WeekSummary {
     minutes: sum(days, ({ minutes }) => minutes),
   };
 }
+
+export type SubjectPair = { subject: string | null; minutes: number; before: number };
+
+/** Each subject of either week with its minutes in both, this week's first. */
+export function pairSubjects(week: WeekSummary, before: WeekSummary): SubjectPair[] {
+  const minutesIn = ({ subjects }: WeekSummary, wanted: string | null) =>
+    subjects.find(({ subject }) => subject === wanted)?.minutes ?? 0;
+  const subjects = new Set([...week.subjects, ...before.subjects].map(({ subject }) => subject));
+  return [...subjects].map((subject) => ({
+    subject,
+    minutes: minutesIn(week, subject),
+    before: minutesIn(before, subject),
+  }));
+}

@@ -1,4 +1,4 @@
-import type { Day } from "@gunbegun/domain/days";
+import type { Day, Weekday } from "@gunbegun/domain/days";
 import {
   addTask,
   moveTask,
@@ -11,7 +11,7 @@ import {
   type TaskPatch,
 } from "@gunbegun/domain/plan";
 import type { Quote } from "@gunbegun/domain/quote";
-import { setRoutine, type Routine } from "@gunbegun/domain/routine";
+import { repeatTask, setRoutine, type Routine } from "@gunbegun/domain/routine";
 import { findStep, stepTask } from "@gunbegun/domain/step";
 import type { Task, TaskRef } from "@gunbegun/domain/task";
 
@@ -63,6 +63,9 @@ export const saveRoutine = (routine: Routine, from: Day, id?: string) =>
       setRoutine(plan, routine, from, { ...at, id: id ?? at.id }),
     );
   });
+
+export const makeRoutine = (ref: TaskRef, weekdays: Weekday[], today: Day) =>
+  changeStudy([ref.date], (plan) => repeatTask(plan, ref, weekdays, today, stamp()));
 
 /** Adds a quote's step to a day, once, and resolves to its task. */
 export async function planStep(quote: Quote, day: Day): Promise<Task | undefined> {

@@ -1,38 +1,55 @@
+import type { Day } from "@gunbegun/domain/days";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { DayProps } from "react-native-calendars/src/calendar/day";
-import type { DateData } from "react-native-calendars/src/types";
 
-import { formatFullDate } from "@/locales/format";
+import { formatFullDate, weekdayName } from "@/locales/format";
 import { useToday } from "@/stores/clock-store";
 
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-type Props = Pick<DayProps, "marking" | "state" | "onPress"> & { date?: DateData };
+type Props = {
+  day: Day;
+  chosen?: boolean;
+  dotted?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+};
 
-export function CalendarDay({ date, marking, state, onPress }: Props) {
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export function CalendarDay({ day, chosen, dotted, disabled, onPress }: Props) {
   const { t } = useTranslation();
-  const today = useToday();
-  if (!date) return null;
-  const { selected = false, marked } = marking ?? {};
+  const ring = day === useToday() ? "border-ink" : "border-transparent";
   const label = [
-    formatFullDate(date.dateString),
-    marked && t("common.calendar.hasTasks"),
-    selected && t("common.calendar.chosen"),
+    formatFullDate(day),
+    dotted && t("common.calendar.hasTasks"),
+    chosen && t("common.calendar.chosen"),
   ];
-  const ring = date.dateString === today ? "border-ink" : "border-transparent";
   return (
     <Touchable
       aria-label={label.filter(Boolean).join(", ")}
-      disabled={state === "disabled"}
-      onPress={() => onPress?.(date)}
-      className={`h-11 w-full max-w-11 items-center justify-center rounded-xl border ${ring} ${selected ? "bg-ink" : "bg-transparent"}`}
+      disabled={disabled}
+      onPress={onPress}
+      className={`h-11 w-full max-w-11 items-center justify-center rounded-xl border ${ring} ${chosen ? "bg-ink" : "bg-transparent"}`}
     >
-      <Text variant="label" color={selected ? "inverse" : "ink"} maxFontSizeMultiplier={1.6}>
-        {date.day}
+      <Text variant="label" color={chosen ? "inverse" : "ink"} maxFontSizeMultiplier={1.6}>
+        {Number(day.slice(8))}
       </Text>
-      {marked && <View className="absolute bottom-1 h-1.5 w-1.5 rounded-full bg-accent" />}
+      {dotted && <View className="absolute bottom-1 h-1.5 w-1.5 rounded-full bg-accent" />}
     </Touchable>
+  );
+}
+
+/** The heads of seven columns of days. */
+export function WeekdayNames() {
+  return (
+    <View aria-hidden className="flex-row pb-1">
+      {WEEKDAYS.map((weekday) => (
+        <Text key={weekday} variant="fixed" color="quiet" className="flex-1 text-center">
+          {weekdayName(weekday, "abbreviated")}
+        </Text>
+      ))}
+    </View>
   );
 }

@@ -1,6 +1,9 @@
 import type { ReactNode } from "react";
 import { PanResponder, View } from "react-native";
 
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
 type Props = {
   /** `1` for a swipe to the left, which brings what comes next. */
   onSwipe: (direction: 1 | -1) => void;
@@ -10,8 +13,8 @@ type Props = {
 const SLOP = 16;
 const DISTANCE = 48;
 
-/** Turns a page sideways, and leaves vertical drags to the scroll view. Give it buttons as well. */
-export function SwipeArea({ onSwipe, children }: Props) {
+/** Turns a page sideways, and leaves vertical drags to the scroll view. */
+function SwipeArea({ onSwipe, children }: Props) {
   const { panHandlers } = PanResponder.create({
     onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => Math.abs(dx) > SLOP + Math.abs(dy),
     onPanResponderTerminationRequest: () => false,
@@ -23,5 +26,39 @@ export function SwipeArea({ onSwipe, children }: Props) {
     <View className="select-none" {...panHandlers}>
       {children}
     </View>
+  );
+}
+
+type PagerProps = {
+  title: string;
+  previousLabel: string;
+  nextLabel: string;
+  /** There is no next page. */
+  isLast?: boolean;
+  onTurn: Props["onSwipe"];
+  children: ReactNode;
+};
+
+/** A page that is turned by a swipe, or by the arrows beside its title. */
+export function Pager({ title, previousLabel, nextLabel, isLast, onTurn, children }: PagerProps) {
+  const turn = (direction: 1 | -1) => {
+    if (direction === -1 || !isLast) onTurn(direction);
+  };
+  return (
+    <SwipeArea onSwipe={turn}>
+      <View className="flex-row items-center">
+        <IconButton icon="chevron-back" label={previousLabel} onPress={() => turn(-1)} />
+        <Text variant="strong" aria-live="polite" className="flex-1 text-center">
+          {title}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={nextLabel}
+          disabled={isLast}
+          onPress={() => turn(1)}
+        />
+      </View>
+      {children}
+    </SwipeArea>
   );
 }

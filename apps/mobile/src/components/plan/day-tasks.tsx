@@ -1,0 +1,42 @@
+import type { Day } from "@gunbegun/domain/days";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { Notice, Spinner } from "@/components/ui/notice";
+import { useLeftovers, useTasksOn } from "@/hooks/use-plan";
+import { useToday } from "@/stores/clock-store";
+
+import { DayHeading } from "./day-heading";
+import { LeftoversCard } from "./leftovers-card";
+import type { OpenSheet } from "./plan-sheet";
+import { TaskRow } from "./task-row";
+
+type Props = { day: Day; onOpen: (sheet: OpenSheet) => void; onSort: () => void };
+
+function Leftovers({ today }: { today: Day }) {
+  return <LeftoversCard tasks={useLeftovers(today)} />;
+}
+
+export function DayTasks({ day, onOpen, onSort }: Props) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const tasks = useTasksOn(day);
+  if (!tasks) return <Spinner />;
+  const tense = day === today ? "today" : day < today ? "past" : "future";
+  const sortButton = tasks.length > 1 && (
+    <IconButton icon="swap-vertical-outline" label={t("plan.sort.begin")} onPress={onSort} />
+  );
+  return (
+    <>
+      <View className="gap-2">
+        <DayHeading day={day} tasks={tasks} action={sortButton} />
+        {tasks.map((task) => (
+          <TaskRow key={task.id} task={task} onOpen={onOpen} onSort={onSort} />
+        ))}
+        {tasks.length === 0 && <Notice icon="leaf-outline" title={t(`plan.empty.${tense}`)} />}
+      </View>
+      {tense === "today" && <Leftovers today={today} />}
+    </>
+  );
+}

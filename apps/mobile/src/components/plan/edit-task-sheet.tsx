@@ -1,0 +1,69 @@
+import type { Task } from "@gunbegun/domain/task";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import { Choice } from "@/components/ui/choice";
+import { useTaskForm } from "@/hooks/use-task-form";
+import { formatDay } from "@/locales/format";
+
+import { deleteWithUndo } from "./delete-with-undo";
+import { FormSheet } from "./form-sheet";
+import { DayField, TargetField, WeekdaysField } from "./schedule-fields";
+import { SubjectField, TitleField } from "./task-fields";
+
+export function EditTaskSheet({ task, onClose }: { task: Task; onClose: () => void }) {
+  const { t } = useTranslation();
+  const form = useTaskForm(task.date, task);
+  const { routine } = form;
+  const isFromNowOn = routine?.isFromNowOn;
+
+  async function save() {
+    if (await form.save()) onClose();
+  }
+  async function remove() {
+    if (await (isFromNowOn ? form.endRepeat() : deleteWithUndo(task))) onClose();
+  }
+
+  const buttons = (
+    <>
+      <Button
+        variant="danger"
+        label={t(isFromNowOn ? "plan.form.endRepeat" : "plan.form.delete")}
+        onPress={remove}
+        className="shrink grow"
+      />
+      <Button label={t("common.save")} onPress={save} className="grow-[2]" />
+    </>
+  );
+  return (
+    <FormSheet
+      title={t("plan.form.editTitle")}
+      isDirty={form.isDirty}
+      error={form.error}
+      buttons={buttons}
+      onClose={onClose}
+    >
+      <TitleField form={form} onSubmit={save} />
+      {routine && (
+        <Choice
+          label={t("plan.form.scope")}
+          hint={
+            isFromNowOn
+              ? t("plan.form.fromNowOnHint", { date: formatDay(routine.from) })
+              : undefined
+          }
+          options={[
+            { value: false, label: t("plan.form.thisDay") },
+            { value: true, label: t("plan.form.fromNowOn") },
+          ]}
+          value={routine.isFromNowOn}
+          onChange={routine.setFromNowOn}
+        />
+      )}
+      {!isFromNowOn && <DayField form={form} />}
+      <TargetField form={form} />
+      {form.hasWeekdays && <WeekdaysField form={form} />}
+      <SubjectField form={form} />
+    </FormSheet>
+  );
+}

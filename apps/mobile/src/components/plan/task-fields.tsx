@@ -1,0 +1,80 @@
+import type { Task } from "@gunbegun/domain/task";
+import { isBlank, TEXT_LIMITS } from "@gunbegun/domain/text";
+import { SUBJECTS } from "@gunbegun/domain/tracks";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+
+import { Chip } from "@/components/ui/chip";
+import { Field } from "@/components/ui/field";
+import { subjectTone } from "@/constants/subjects";
+import { useSuggestions } from "@/hooks/use-plan";
+import type { TaskForm } from "@/hooks/use-task-form";
+import { useUser } from "@/hooks/use-user";
+
+import { ChipGroup } from "./chip-group";
+
+type TitleProps = { form: TaskForm; autoFocus?: boolean; onSubmit: () => void };
+
+export function TitleField({ form, autoFocus, onSubmit }: TitleProps) {
+  const { t } = useTranslation();
+  const isMissing = form.isRefused && isBlank(form.values.title);
+  return (
+    <Field
+      label={t("plan.form.title")}
+      hideLabel
+      placeholder={t("plan.form.placeholder")}
+      autoFocus={autoFocus}
+      enterKeyHint="done"
+      limit={TEXT_LIMITS.taskTitle}
+      error={isMissing ? t("plan.form.emptyTitle") : null}
+      value={form.values.title}
+      onChangeText={(title) => form.change({ title })}
+      onSubmitEditing={onSubmit}
+    />
+  );
+}
+
+/** A recent title brings its subject and its target along. */
+export function Suggestions({ form }: { form: TaskForm }) {
+  const { t } = useTranslation();
+  const recent = useSuggestions(form.values.title);
+  if (recent.length === 0) return null;
+  const copy = ({ title, subject, pomodoroTarget }: Task) =>
+    form.change({ title, subject, target: String(pomodoroTarget) });
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t("plan.form.recent")}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4"
+      contentContainerClassName="gap-1.5 px-4"
+    >
+      {recent.map((task) => (
+        <Chip key={task.id} label={task.title} onPress={() => copy(task)} />
+      ))}
+    </ScrollView>
+  );
+}
+
+export function SubjectField({ form }: { form: TaskForm }) {
+  const { t } = useTranslation();
+  const own = SUBJECTS[useUser().track];
+  const chosen = form.values.subject;
+  // A task written before a change of track keeps its subject.
+  const subjects = chosen === null || own.includes(chosen) ? own : [...own, chosen];
+  return (
+    <ChipGroup label={t("plan.form.subject")}>
+      {subjects.map((subject) => (
+        <Chip
+          key={subject}
+          label={subject}
+          tone={subjectTone(subject)}
+          chosen={subject === chosen}
+          onPress={() => form.change({ subject: subject === chosen ? null : subject })}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,84 @@
+import { isCareStep } from "@gunbegun/domain/step";
+import { isOpen, type Task } from "@gunbegun/domain/task";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { shallow } from "zustand/shallow";
+
+import { Card } from "@/components/ui/card";
+import { Checkbox } from "@/components/ui/checkbox";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { subjectTone } from "@/constants/subjects";
+import { useStart } from "@/hooks/use-start";
+import { useToday } from "@/stores/clock-store";
+import { editTask } from "@/stores/plan-actions";
+
+import { deleteWithUndo } from "./delete-with-undo";
+import type { OpenSheet } from "./plan-sheet";
+import { SwipeToDelete } from "./swipe-to-delete";
+import { taskDetails } from "./task-details";
+
+type Props = { task: Task; onOpen: (sheet: OpenSheet) => void; onSort: () => void };
+
+function StartButton({ task }: { task: Task }) {
+  const { t } = useTranslation();
+  const { startTask } = useStart();
+  const label = t("plan.task.start", { title: task.title });
+  return <IconButton icon="play-circle-outline" label={label} onPress={() => startTask(task)} />;
+}
+
+function Row({ task, onOpen, onSort }: Props) {
+  const { t } = useTranslation();
+  const isToday = task.date === useToday();
+  const { title, done } = task;
+  const details = taskDetails(task);
+  return (
+    <SwipeToDelete onDelete={() => deleteWithUndo(task)}>
+      <Card bare tone={subjectTone(task.subject)} className="flex-row items-center px-1">
+        <Checkbox
+          label={title}
+          checked={done}
+          onChange={(value) => void editTask(task, { done: value })}
+        />
+        <Touchable
+          aria-label={[t("plan.task.edit", { title }), details].filter(Boolean).join(", ")}
+          accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
+          onAccessibilityAction={() => void deleteWithUndo(task)}
+          onPress={() => onOpen({ kind: "edit", task })}
+          onLongPress={onSort}
+          className="min-h-14 flex-1 justify-center py-2 pr-1"
+        >
+          <Text
+            variant="strong"
+            color={isOpen(task) ? "ink" : "quiet"}
+            className={done ? "line-through" : "no-underline"}
+          >
+            {title}
+          </Text>
+          {details ? (
+            <Text variant="detail" color="quiet">
+              {details}
+            </Text>
+          ) : null}
+        </Touchable>
+        {done && (
+          <IconButton
+            icon="time-outline"
+            color="quiet"
+            label={t("plan.task.minutes", { title })}
+            onPress={() => onOpen({ kind: "minutes", task })}
+          />
+        )}
+        {isToday && isOpen(task) && !isCareStep(task) && <StartButton task={task} />}
+      </Card>
+    </SwipeToDelete>
+  );
+}
+
+/** A routine's task is built anew with each list, so rows compare by value: a tick draws one row. */
+export const TaskRow = memo(
+  Row,
+  ({ task: before, ...handlersBefore }, { task, ...handlers }) =>
+    shallow(before, task) && shallow(handlersBefore, handlers),
+);
