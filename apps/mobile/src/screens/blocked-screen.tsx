@@ -1,5 +1,47 @@
+import { useTranslation } from "react-i18next";
+
+import { PersonLine } from "@/components/community/person-line";
+import { PersonRow } from "@/components/community/person-row";
+import { Button } from "@/components/ui/button";
+import { PagedList } from "@/components/ui/list";
+import { Notice } from "@/components/ui/notice";
+import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
+import { useBlocked } from "@/hooks/use-block";
 
 export function BlockedScreen() {
-  return <StackScreen title="STUB Blocked">{null}</StackScreen>;
+  const { t } = useTranslation();
+  const { list, unblock, isPending } = useBlocked();
+  const label = t("community.block.undo");
+  return (
+    <StackScreen title={t("community.block.title")}>
+      <PagedList
+        list={list}
+        renderItem={({ item }) => (
+          <PersonRow
+            action={
+              <Button
+                small
+                variant="outline"
+                label={label}
+                aria-label={t("community.friends.named", { label, name: item.displayName })}
+                disabled={isPending}
+                onPress={() => unblock(item.id)}
+              />
+            }
+          >
+            <PersonLine person={item} />
+          </PersonRow>
+        )}
+        empty={
+          <Notice
+            icon="ban-outline"
+            title={t("community.block.empty.title")}
+            body={t("community.block.empty.body")}
+          />
+        }
+      />
+      <OfflinePill />
+    </StackScreen>
+  );
 }

@@ -1,5 +1,63 @@
+import { listFriends, type Friend } from "@gunbegun/domain/api/people";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { CheerButton } from "@/components/community/cheer-button";
+import { CheerSheet } from "@/components/community/cheer-sheet";
+import { AddByCode, OwnCode } from "@/components/community/friend-code";
+import { FriendRequests } from "@/components/community/friend-requests";
+import { PersonLink } from "@/components/community/person-line";
+import { PersonRow } from "@/components/community/person-row";
+import { IconButton } from "@/components/ui/icon-button";
+import { PagedList } from "@/components/ui/list";
+import { Notice } from "@/components/ui/notice";
+import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { refreshFriends } from "@/hooks/use-friends";
+import { useServerList } from "@/hooks/use-server-list";
 
 export function FriendsScreen() {
-  return <StackScreen title="STUB Friends">{null}</StackScreen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const friends = useServerList(listFriends, { query: {} });
+  const [cheering, setCheering] = useState<Friend | null>(null);
+  const blocked = (
+    <IconButton
+      icon="ban-outline"
+      label={t("community.block.title")}
+      onPress={() => navigation.navigate("Blocked")}
+    />
+  );
+  return (
+    <StackScreen title={t("community.friends.title")} actions={blocked}>
+      <PagedList
+        list={{ ...friends, refresh: refreshFriends }}
+        renderItem={({ item }) => (
+          <PersonRow action={<CheerButton friend={item} onCheer={setCheering} />}>
+            <PersonLink person={item} detail={item.checkedIn && t("community.friends.isIn")} />
+          </PersonRow>
+        )}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <OwnCode />
+            <AddByCode />
+            <FriendRequests />
+            <Section title={t("community.friends.list")} />
+          </View>
+        }
+        empty={
+          <Notice
+            icon="people-outline"
+            title={t("community.friends.empty.title")}
+            body={t("community.friends.empty.body")}
+          />
+        }
+      />
+      <OfflinePill />
+      {cheering && <CheerSheet friend={cheering} onClose={() => setCheering(null)} />}
+    </StackScreen>
+  );
 }

@@ -1,5 +1,58 @@
-import { StackScreen } from "@/components/ui/screen";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-export function PostScreen() {
-  return <StackScreen title="STUB Post">{null}</StackScreen>;
+import { CommentBox } from "@/components/community/comment-box";
+import { CommentRow } from "@/components/community/comment-row";
+import { PostDetail } from "@/components/community/post-detail";
+import { PagedList } from "@/components/ui/list";
+import { Notice, Pending } from "@/components/ui/notice";
+import { StackScreen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { usePost } from "@/hooks/use-post";
+import type { ScreenProps } from "@/types/navigation";
+
+function Discussion({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const { post, error, isGone, comments } = usePost(id);
+  if (isGone) {
+    return (
+      <Notice
+        icon="eye-off-outline"
+        title={t("community.post.gone.title")}
+        body={t("community.post.gone.body")}
+      />
+    );
+  }
+  if (!post) return <Pending error={error} onRetry={comments.refresh} />;
+  return (
+    <>
+      <PagedList
+        list={comments}
+        renderItem={({ item }) => <CommentRow key={item.id} comment={item} />}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <PostDetail post={post} />
+            <Section title={t("community.comment.title")} />
+          </View>
+        }
+        empty={
+          <Notice
+            icon="chatbubble-outline"
+            title={t("community.comment.empty.title")}
+            body={t("community.comment.empty.body")}
+          />
+        }
+      />
+      {!post.hidden && <CommentBox postId={id} />}
+    </>
+  );
+}
+
+export function PostScreen({ route: { params } }: ScreenProps<"Post">) {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t("community.post.title")}>
+      <Discussion key={params.id} id={params.id} />
+    </StackScreen>
+  );
 }

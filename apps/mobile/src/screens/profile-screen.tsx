@@ -1,5 +1,20 @@
-import { TabScreen } from "@/components/ui/screen";
+import { getMe } from "@gunbegun/domain/api/me";
+import { useTranslation } from "react-i18next";
+
+import { OwnPosts } from "@/components/profile/own-posts";
+import { ProfileHead } from "@/components/profile/profile-head";
+import { Body, TabScreen } from "@/components/ui/screen";
+import { useFeedTrack } from "@/hooks/use-feed-track";
+import { useFreshOnFocus } from "@/hooks/use-fresh-on-focus";
 
 export function ProfileScreen() {
-  return <TabScreen title="STUB Profile">{null}</TabScreen>;
+  const { t } = useTranslation();
+  const hasCommunity = useFeedTrack().track !== undefined;
+  useFreshOnFocus(getMe);
+  const head = <ProfileHead hasCommunity={hasCommunity} />;
+  return (
+    <TabScreen title={t("community.profile.title")}>
+      {hasCommunity ? <OwnPosts head={head} /> : <Body>{head}</Body>}
+    </TabScreen>
+  );
 }

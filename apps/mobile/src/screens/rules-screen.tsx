@@ -1,5 +1,15 @@
-import { StackScreen } from "@/components/ui/screen";
+import { useTranslation } from "react-i18next";
+
+import { RuleList } from "@/components/community/rule-list";
+import { Body, StackScreen } from "@/components/ui/screen";
 
 export function RulesScreen() {
-  return <StackScreen title="STUB Rules">{null}</StackScreen>;
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t("community.rules.title")}>
+      <Body>
+        <RuleList />
+      </Body>
+    </StackScreen>
+  );
 }

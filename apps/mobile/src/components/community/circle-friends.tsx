@@ -29,7 +29,7 @@ export function CircleFriends({ circle: { cheers, friends } }: { circle: Today }
           <IconChip icon="sparkles" tone="violet" />
           <View className="flex-1">
             <Text variant="strong">
-              {t("community.cheer.line", { line: t(`community.cheer.kinds.${kind}`) })}
+              {t("community.quoted", { line: t(`community.cheer.kinds.${kind}`) })}
             </Text>
             <Text variant="detail" color="quiet">
               {t("community.cheer.from", { name: from.displayName })}

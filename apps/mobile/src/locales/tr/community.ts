@@ -5,6 +5,7 @@ export const community = {
   track: "Akış",
   waiting: "{{label}}, {{value}} yeni",
   inbox: "Mesajlar",
+  quoted: "“{{line}}”",
   off: {
     title: "Topluluk şu an kapalı",
     body: "Günün sözü, planın ve zamanlayıcın her zamanki gibi seninle.",
@@ -36,7 +37,6 @@ export const community = {
     hint: "{{name}} seçtiğin sözü ana sayfasında görecek.",
     sent: "Moral verdin",
     from: "{{name}} sana moral verdi",
-    line: "“{{line}}”",
     kinds: {
       "kolay-gelsin": "Kolay gelsin",
       yapabilirsin: "Yapabilirsin",
@@ -98,7 +98,6 @@ export const community = {
     audience: "{{track}} topluluğundaki herkes görebilir. Okulunu, adresini ya da numaranı yazma.",
     send: "Paylaş",
     sent: "Paylaşıldı.",
-    see: "Gör",
   },
   summary: {
     roundsAndMinutes: "{{day}} {{rounds}} tur, {{minutes}} dakika çalıştım.",
@@ -152,8 +151,8 @@ export const community = {
   },
   person: {
     title: "Kişi",
-    gone: { title: "Bu kişi artık görünmüyor", body: "Hesabı kapanmış olabilir." },
-    you: "Bu sensin. Başkaları seni böyle görüyor.",
+    gone: "Bu kişi artık görünmüyor",
+    self: "Bu sensin. Başkaları seni böyle görüyor.",
     add: "Arkadaş ekle",
     sent: "İsteğin yanıt bekliyor.",
     received: "Seninle arkadaş olmak istiyor.",
@@ -182,7 +181,6 @@ export const community = {
     codeHint: "Kodunu yalnızca tanıdığın kişilere ver.",
     share: "Kodu paylaş",
     shareText: "{{app}} arkadaş kodum: {{code}}",
-    shareFailed: "Paylaşım açılamadı. Kodu seçip kopyalayabilirsin.",
     renew: "Kodu yenile",
     renewBody: "Eski kodun artık çalışmaz. Arkadaşların listende kalır.",
     renewed: "Yeni kodun hazır.",
@@ -192,7 +190,6 @@ export const community = {
     sent: "İsteğin gönderildi.",
     made: "{{name}} ile artık arkadaşsınız.",
     requests: "İstekler",
-    moreRequests: "Diğer istekler",
     accept: "Kabul et",
     decline: "Reddet",
     withdraw: "İsteği geri çek",
@@ -246,7 +243,6 @@ export const community = {
     next: "Sıradaki rozet {{badge}}: {{value}} puan kaldı",
     top: "En yüksek rozet sende.",
     ranks: "Rozetler ve puanlar",
-    from: "{{value}} puandan sonra",
     start: "Başlangıç",
     yours: "Senin rozetin",
     earning:

@@ -1,1 +1,51 @@
-export const moderation = {} as const;
+export const moderation = {
+  title: "Moderasyon",
+  forbidden: "Bu sayfa yalnızca moderatörler için",
+  view: "Gösterilen liste",
+  views: { reports: "Bildirilenler", teachers: "Öğretmenler", actions: "Geçmiş" },
+  refresh: "Listeyi yenile",
+  targets: { post: "Paylaşım", comment: "Yorum", message: "Mesaj", user: "Kişi" },
+  reports: {
+    empty: "Bekleyen bildirim yok",
+    needsSupport: "Desteğe ihtiyacı olabilir",
+    supportHint: "Bu bir kural ihlali değil. Uygulama yazana yardım numaralarını gösterir.",
+    reporters: "{{value}} kişi bildirdi: {{reasons}}",
+    suspended: "Askıda",
+    context: "Önceki mesajlar",
+    reporter: "Bildiren kişi",
+    open: "Paylaşımı aç",
+    hide: "Gizle",
+    dismiss: "Sorun yok",
+    suspend: "Askıya al",
+    suspendTitle: "{{name}} askıya alınsın mı?",
+    suspendBody:
+      "Okumaya devam eder ama başkalarının göreceği hiçbir şey yazamaz. Bildirilen yazı da gizlenir. Geçmiş listesinden geri alabilirsin.",
+  },
+  teachers: {
+    empty: "Onay bekleyen öğretmen yok",
+    approve: "Onayla",
+    reject: "Reddet",
+    titles: { approve: "Öğretmeni onayla", reject: "Başvuruyu reddet" },
+    hints: {
+      approve:
+        "Onaylanan öğretmen öğrencilerle bire bir yazışabilir. Kimliğini doğrulamadan onaylama.",
+      reject: "Hesap, öğrenci hesabı olarak sürer.",
+    },
+    notes: { approve: "Nasıl doğruladın?", reject: "Neden reddediyorsun?" },
+  },
+  actions: {
+    empty: "Henüz bir işlem yapılmadı",
+    by: "Moderatör: {{name}}",
+    kinds: {
+      hide: "Gizlendi",
+      unhide: "Yeniden görünür oldu",
+      suspend: "Askıya alındı",
+      unsuspend: "Askı kaldırıldı",
+      dismiss: "Sorun görülmedi",
+      approve: "Öğretmen onaylandı",
+      reject: "Başvuru reddedildi",
+    },
+    undo: { hide: "Yeniden göster", suspend: "Askıyı kaldır" },
+    undone: "Geri alındı.",
+  },
+} as const;

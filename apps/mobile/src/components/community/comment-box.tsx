@@ -1,0 +1,20 @@
+import { TEXT_LIMITS } from "@gunbegun/domain/text";
+import { useTranslation } from "react-i18next";
+
+import { useCommentComposer } from "@/hooks/use-post";
+
+import { ReplyBox } from "./reply-box";
+
+export function CommentBox({ postId }: { postId: string }) {
+  const { t } = useTranslation();
+  const { field, send, isPending } = useCommentComposer(postId);
+  return (
+    <ReplyBox
+      label={t("community.comment.field")}
+      limit={TEXT_LIMITS.comment}
+      busy={isPending}
+      onSend={send}
+      {...field}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ModerationAction } from "@gunbegun/domain/api/moderation";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Age } from "@/components/community/age";
+import { PersonLine } from "@/components/community/person-line";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Pill } from "@/components/ui/pill";
+import { Text } from "@/components/ui/text";
+import { useUndoDecision } from "@/hooks/use-moderation";
+
+export function ActionCard({ action }: { action: ModerationAction }) {
+  const { t } = useTranslation();
+  const { undo, isPending } = useUndoDecision(action.id);
+  const { kind, targetType, subject, moderator, text, canUndo, createdAt } = action;
+  return (
+    <View role="article">
+      <Card className="gap-3">
+        <View className="flex-row flex-wrap gap-1.5">
+          <Pill tone={canUndo ? "orange" : "grey"} label={t(`moderation.actions.kinds.${kind}`)} />
+          <Pill label={t(`moderation.targets.${targetType}`)} />
+        </View>
+        <PersonLine person={subject} detail={<Age time={createdAt} />} />
+        {text ? <Text selectable>{text}</Text> : null}
+        {moderator && (
+          <Text variant="detail" color="quiet">
+            {t("moderation.actions.by", { name: moderator.displayName })}
+          </Text>
+        )}
+        {canUndo && (
+          <Button
+            small
+            variant="outline"
+            label={t(`moderation.actions.undo.${kind === "hide" ? "hide" : "suspend"}`)}
+            busy={isPending}
+            onPress={undo}
+            className="self-start"
+          />
+        )}
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Track } from "@gunbegun/domain/tracks";
+
+import { useTrackChoice } from "@/stores/community-store";
+
+import { useConfig } from "./use-config";
+import { useUser } from "./use-user";
+
+/** The track that the feed and the composer share. It is `undefined` when none is switched on. */
+export function useFeedTrack() {
+  const user = useUser();
+  const { community } = useConfig();
+  const tracks = user.tracks.filter((track) => community[track]);
+  const owner = `${user.id} ${user.track}`;
+  const wanted = useTrackChoice((choice) => (choice.owner === owner ? choice.track : user.track));
+  return {
+    tracks,
+    track: tracks.find((track) => track === wanted) ?? tracks[0],
+    choose: (track: Track) => useTrackChoice.setState({ owner, track }),
+  };
+}
