@@ -1,6 +1,6 @@
 import type { Endpoint, InputOf } from "@gunbegun/domain/api/endpoint";
 import type { Page } from "@gunbegun/domain/api/fields";
-import { useInfiniteQuery } from "@tanstack/react-query";
+import { onlineManager, useInfiniteQuery } from "@tanstack/react-query";
 import type * as z from "zod/mini";
 
 import { call } from "@/services/api/client";
@@ -39,6 +39,7 @@ export function useServerList(endpoint: ListEndpoint, input: { query?: object })
     loadMore: () => {
       if (pages.hasNextPage && !pages.isFetching) void pages.fetchNextPage();
     },
-    refresh: () => pages.refetch(),
+    // Offline, a refetch would wait for the connection, and the pull's spinner with it.
+    refresh: async () => onlineManager.isOnline() && pages.refetch(),
   };
 }

@@ -19,8 +19,12 @@ export const draftShelf = createShelf<Draft | null>({
   empty: null,
 });
 
+/** The server refuses a key that comes with other text, so each change of the text gets its own. */
 export const saveDraft = (place: string, text: string) =>
-  draftShelf.update(() => (text === "" ? null : { text, key: newId() }), place);
+  draftShelf.update((draft) => {
+    if (text === "") return null;
+    return text === draft?.text ? draft : { text, key: newId() };
+  }, place);
 
 /** Clears a draft that was sent, unless the student has typed on since. */
 export const clearSentDraft = (place: string, sent: Draft) =>

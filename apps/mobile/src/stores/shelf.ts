@@ -3,14 +3,16 @@ import { createStore, type StoreApi } from "zustand";
 
 import { onOutsideChange } from "@/services/storage/outside-changes";
 import {
+  disk,
   eraseRecords,
   listRecords,
   ownerPrefix,
   readRecord,
+  setAside,
   writeRecord,
 } from "@/services/storage/records";
 
-import { clearTrouble, reportTrouble, watchWrite } from "./storage-health";
+import { clearTrouble, clearTroublesUnder, reportTrouble, watchWrite } from "./storage-health";
 
 /**
  * Stored records of one kind, split into parts such as months, and kept in memory once read.
@@ -26,7 +28,7 @@ export type Shelf<T> = {
   peek: (part?: string) => T | undefined;
   /** For a part that has been read. Parts set in one tick reach the disk together or not at all. */
   set: (value: T, part?: string) => void;
-  /** Shows at once if the part has been read. Resolves to `false` when it could not be. */
+  /** Shows at once if the part has been read. Resolves to `false` when it could not be changed. */
   update: (change: (value: T) => T, part?: string) => Promise<boolean>;
   /** The stored parts, in order, or `undefined` when they could not be listed. */
   parts: () => Promise<string[] | undefined>;
@@ -41,40 +43,65 @@ type Definition<T> = {
   shared?: true;
 };
 
-const forgetters: ((prefix: string) => void)[] = [];
-let owner = "nobody";
+const PHONE = ownerPrefix("phone");
+const NOBODY = ownerPrefix("nobody");
 
-/** From now on, every shelf reads and writes this account's records. */
+const forgetters: ((prefix: string) => void)[] = [];
+/** Accounts that are being erased, which a late read or write must not bring back. */
+const erased = new Set<string>();
+let owner = NOBODY;
+
+const isErased = (key: string) => [...erased].some((prefix) => key.startsWith(prefix));
+const isWritable = (key: string) => !key.startsWith(NOBODY) && !isErased(key);
+
+function forget(prefix: string): void {
+  clearTroublesUnder(prefix);
+  for (const forgetUnder of forgetters) forgetUnder(prefix);
+}
+
+/** From now on, every shelf keeps this account's records. With nobody, they read as empty. */
 export function openAccount(id: string | null): void {
-  const next = id ?? "nobody";
-  if (next === owner) return;
-  for (const forget of forgetters) forget(ownerPrefix(owner));
-  owner = next;
+  const previous = owner;
+  owner = id === null ? NOBODY : ownerPrefix(id);
+  if (owner === previous) return;
+  erased.delete(owner);
+  forget(previous);
 }
 
 /** Rejects unless every record of the account is gone from the disk. */
 export async function eraseAccount(id: string): Promise<void> {
-  for (const forget of forgetters) forget(ownerPrefix(id));
-  await eraseRecords(ownerPrefix(id));
+  const prefix = ownerPrefix(id);
+  erased.add(prefix);
+  forget(prefix);
+  await eraseRecords(prefix);
+  // The writes that were stuck have gone with the account, or have room now.
+  await watchWrite(disk.flush());
 }
 
 export function createShelf<T>({ name, schema, empty, shared }: Definition<T>): Shelf<T> {
   const store = createStore<Record<string, T>>(() => ({}));
   const reads = new Map<string, Promise<void>>();
-  const keyOf = (part = "") => `${ownerPrefix(shared ? "phone" : owner)}${name}/${part}`;
+  const keyOf = (part = "") => `${shared ? PHONE : owner}${name}/${part}`;
+
+  function drop(isDropped: (key: string) => boolean) {
+    const kept = Object.entries(store.getState()).filter(([key]) => !isDropped(key));
+    store.setState(Object.fromEntries(kept), true);
+  }
 
   async function read(key: string) {
-    try {
-      const reading = await readRecord(key, schema);
-      if (reading.status === "found" || reading.status === "missing") clearTrouble(key);
-      else reportTrouble(key, { trouble: reading.status });
-      if (reading.status === "newer") return;
-      store.setState({ [key]: reading.status === "found" ? reading.value : empty });
-    } catch {
-      reportTrouble(key, { trouble: "read", retry: () => loadKey(key) });
-    } finally {
-      reads.delete(key);
+    const reading = await readRecord(key, schema).catch(() => undefined);
+    reads.delete(key);
+    if (isErased(key)) return;
+    if (!reading) return reportTrouble(key, { trouble: "read", retry: () => loadKey(key) });
+    if (reading.status === "newer") {
+      reportTrouble(key, { trouble: "newer" });
+      return drop((other) => other === key);
     }
+    if (reading.status === "unreadable") {
+      reportTrouble(key, { trouble: "set-aside" });
+      void watchWrite(setAside(key, reading.text));
+    } else clearTrouble(key);
+    store.setState({ [key]: reading.status === "found" ? reading.value : empty });
   }
 
   async function loadKey(key: string) {
@@ -84,24 +111,31 @@ export function createShelf<T>({ name, schema, empty, shared }: Definition<T>): 
   }
 
   function setKey(key: string, value: T) {
+    if (!isWritable(key)) return;
     const before = store.getState()[key];
     if (before === undefined) throw new Error(`${name} was written before it was read`);
     if (before === value) return;
-    store.setState({ [key]: value });
+    // The disk first, so that a listener's own change to this part is the one that stays.
     void watchWrite(writeRecord(key, value));
+    store.setState({ [key]: value });
   }
 
   async function updateKey(key: string, change: (value: T) => T): Promise<boolean> {
     if (!(key in store.getState())) await loadKey(key);
     const value = store.getState()[key];
-    if (value !== undefined) setKey(key, change(value));
-    return value !== undefined;
+    if (value === undefined || !isWritable(key)) return false;
+    setKey(key, change(value));
+    return true;
   }
 
-  forgetters.push((prefix) => {
-    const kept = Object.entries(store.getState()).filter(([key]) => !key.startsWith(prefix));
-    store.setState(Object.fromEntries(kept), true);
-  });
+  async function listParts(prefix: string): Promise<string[] | undefined> {
+    const parts = await listRecords(prefix).catch(() => undefined);
+    if (parts) clearTrouble(`${prefix}*`);
+    else reportTrouble(`${prefix}*`, { trouble: "read", retry: () => listParts(prefix) });
+    return parts;
+  }
+
+  if (!shared) forgetters.push((prefix) => drop((key) => key.startsWith(prefix)));
   onOutsideChange((key) => {
     if (key in store.getState()) void read(key);
   });
@@ -113,6 +147,6 @@ export function createShelf<T>({ name, schema, empty, shared }: Definition<T>): 
     peek: (part) => store.getState()[keyOf(part)],
     set: (value, part) => setKey(keyOf(part), value),
     update: (change, part) => updateKey(keyOf(part), change),
-    parts: () => listRecords(keyOf()).catch(() => undefined),
+    parts: () => listParts(keyOf()),
   };
 }

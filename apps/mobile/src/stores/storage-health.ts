@@ -17,6 +17,13 @@ export function clearTrouble(key: string): void {
   if (cleared) useStorageHealth.setState(rest, true);
 }
 
+/** One account's troubles are no concern of the next. */
+export function clearTroublesUnder(prefix: string): void {
+  for (const key of Object.keys(useStorageHealth.getState())) {
+    if (key.startsWith(prefix)) clearTrouble(key);
+  }
+}
+
 /** A write that fails is kept in memory and shown, until a later one carries it to the disk. */
 export const watchWrite = (write: Promise<void>): Promise<void> =>
   write.then(

@@ -55,6 +55,13 @@ function setIfChanged<T>(shelf: Shelf<readonly T[]>, items: readonly T[], month:
   if (!shallow(shelf.peek(month), items)) shelf.set(items, month);
 }
 
+/** Totals that were lost are counted again, from every month that holds a record. */
+async function monthsWithoutTotals(): Promise<Month[]> {
+  const totals = await totalShelf.load();
+  if (!totals || Object.keys(totals).length > 0) return [];
+  return joinParts(await Promise.all([taskShelf.parts(), roundShelf.parts()])) ?? [];
+}
+
 /**
  * Reads the months of `days`, and stores what `change` makes of them, all or nothing. So does any
  * other shelf that `change` sets. Resolves to `false` when they could not be read. Call `inTurn`.
@@ -63,14 +70,15 @@ export async function rewriteStudy(
   days: readonly Day[],
   change: (study: Study) => Partial<Study>,
 ): Promise<boolean> {
-  const months = monthsOf(days);
-  const [taskParts, roundParts, repeats, totals] = await Promise.all([
-    Promise.all(months.map((month) => taskShelf.load(month))),
-    Promise.all(months.map((month) => roundShelf.load(month))),
+  const months = [...new Set([...monthsOf(days), ...(await monthsWithoutTotals())])];
+  await Promise.all([
     repeatShelf.load(),
-    totalShelf.load(),
+    ...months.flatMap((month) => [taskShelf.load(month), roundShelf.load(month)]),
   ]);
-  const [tasks, rounds] = [joinParts(taskParts), joinParts(roundParts)];
+  // As they are now: while the slowest part was read, the others or the account may have changed.
+  const tasks = joinParts(months.map((month) => taskShelf.peek(month)));
+  const rounds = joinParts(months.map((month) => roundShelf.peek(month)));
+  const [repeats, totals] = [repeatShelf.peek(), totalShelf.peek()];
   if (!tasks || !rounds || !repeats || !totals) return false;
 
   const study = { tasks, rounds, repeats, ...change({ tasks, rounds, repeats }) };

@@ -1,7 +1,7 @@
 import { refreshTokens } from "@gunbegun/domain/api/auth";
 import { IDEMPOTENCY_HEADER, pathOf, type Endpoint } from "@gunbegun/domain/api/endpoint";
 import { SECOND } from "@gunbegun/domain/days";
-import { create, isAxiosError } from "axios";
+import { create, isAxiosError, type AxiosError } from "axios";
 import axiosRetry, { exponentialDelay } from "axios-retry";
 
 import { API_URL } from "./address";
@@ -14,15 +14,26 @@ const GATEWAY_STATUSES = [502, 503, 504];
 
 export const http = create({ baseURL: API_URL, timeout: 10 * SECOND });
 
+/** Whether the server itself said nothing, even if a proxy in front of it did. */
+export const isUnanswered = ({ response }: AxiosError): boolean =>
+  !response || GATEWAY_STATUSES.includes(response.status);
+
 axiosRetry(http, {
   retryDelay: exponentialDelay,
   shouldResetTimeout: true,
-  retryCondition: ({ response }) => !response || GATEWAY_STATUSES.includes(response.status),
+  retryCondition: isUnanswered,
 });
 
 // A refresh token stays good until its successor is used, so asking twice costs nothing.
 const isSafeToRepeat = (endpoint: Endpoint, key: string | undefined): boolean =>
   endpoint.method !== "POST" || key !== undefined || endpoint === refreshTokens;
+
+/** A deletion whose reply was lost finds nothing left when it is repeated. */
+const hasAlreadyDeleted = (endpoint: Endpoint, { response, config }: AxiosError): boolean =>
+  endpoint.method === "DELETE" &&
+  !endpoint.reply &&
+  response?.status === 404 &&
+  Boolean(config?.["axios-retry"]?.retryCount);
 
 /** One call, repeated where that is safe. Resolves to the reply, checked against its schema. */
 export async function send(endpoint: Endpoint, input: Input, { accessToken, key }: Credentials) {
@@ -39,6 +50,7 @@ export async function send(endpoint: Endpoint, input: Input, { accessToken, key 
     return endpoint.reply?.parse(data);
   } catch (error) {
     if (!isAxiosError(error)) throw new ApiError("internal");
+    if (hasAlreadyDeleted(endpoint, error)) return undefined;
     throw error.response ? ApiError.fromBody(error.response.data) : new ApiError("offline");
   }
 }

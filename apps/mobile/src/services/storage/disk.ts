@@ -30,7 +30,7 @@ export function createDisk(backend: Backend) {
   const waiting = new Map<string, string | null>();
   let hasJournal = false;
   let recovery: Promise<void> | undefined;
-  let lastFlush: Promise<void> = Promise.resolve();
+  let lastJob: Promise<void> = Promise.resolve();
 
   async function readJournal() {
     const text = await backend.getItem(JOURNAL_KEY);
@@ -48,7 +48,8 @@ export function createDisk(backend: Backend) {
   async function writeWaiting() {
     await recover();
     const batch = [...waiting];
-    if (batch.length > 1 || hasJournal) {
+    // A journal left by a failure is replaced even for one write, or a restart would undo that write.
+    if (batch.length > (hasJournal ? 0 : 1)) {
       hasJournal = true;
       await backend.setItem(JOURNAL_KEY, JSON.stringify(batch));
     }
@@ -60,11 +61,25 @@ export function createDisk(backend: Backend) {
     for (const [key, text] of batch) if (waiting.get(key) === text) waiting.delete(key);
   }
 
+  async function eraseUnder(prefix: string) {
+    await recover();
+    const isDoomed = (key: string) => key.startsWith(prefix);
+    for (const key of [...waiting.keys()].filter(isDoomed)) waiting.delete(key);
+    for (const key of (await backend.getAllKeys()).filter(isDoomed)) await backend.removeItem(key);
+    // A journal that is still on the disk may hold some of the text.
+    if (hasJournal) await writeWaiting();
+  }
+
+  const inOrder = (job: () => Promise<void>) => (lastJob = lastJob.then(job, job));
+
   /** Resolves once all that was written before this call is on the disk. */
-  const flush = () => (lastFlush = lastFlush.then(writeWaiting, writeWaiting));
+  const flush = () => inOrder(writeWaiting);
 
   return {
     flush,
+
+    /** Key by key and with no journal, so that it works on a full disk. Safe to repeat. */
+    erase: (prefix: string): Promise<void> => inOrder(() => eraseUnder(prefix)),
 
     write(key: string, text: string | null): Promise<void> {
       waiting.set(key, text);

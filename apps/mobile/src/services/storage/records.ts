@@ -7,9 +7,11 @@ import { createDisk } from "./disk";
 export const FORMAT = 1;
 
 export type Reading<T> =
-  { status: "found"; value: T } | { status: "missing" | "set-aside" | "newer" };
+  | { status: "found"; value: T }
+  | { status: "missing" | "newer" }
+  | { status: "unreadable"; text: string };
 
-const envelopeSchema = z.object({ v: z.int(), data: z.unknown() });
+const envelopeSchema = z.object({ v: z.int(), data: z.optional(z.unknown()) });
 
 export const disk = createDisk(AsyncStorage);
 
@@ -21,19 +23,19 @@ function decode<T>(text: string, schema: z.ZodMiniType<T>): Reading<T> {
     const { v, data } = envelopeSchema.parse(JSON.parse(text));
     return v > FORMAT ? { status: "newer" } : { status: "found", value: schema.parse(data) };
   } catch {
-    return { status: "set-aside" };
+    return { status: "unreadable", text };
   }
 }
 
-/** Rejects when the storage itself fails. Text that makes no sense is moved, never replaced. */
+/** Rejects when the storage itself fails. */
 export async function readRecord<T>(key: string, schema: z.ZodMiniType<T>): Promise<Reading<T>> {
   const text = await disk.read(key);
-  if (text === null) return { status: "missing" };
-  const reading = decode(text, schema);
-  if (reading.status === "set-aside") {
-    await Promise.all([disk.write(`${key}#unreadable-${Date.now()}`, text), disk.write(key, null)]);
-  }
-  return reading;
+  return text === null ? { status: "missing" } : decode(text, schema);
+}
+
+/** Text that makes no sense is moved out of the way, never replaced. */
+export async function setAside(key: string, text: string): Promise<void> {
+  await Promise.all([disk.write(`${key}#unreadable-${Date.now()}`, text), disk.write(key, null)]);
 }
 
 /** `null` removes the record. */
@@ -48,6 +50,4 @@ export const listRecords = async (prefix: string): Promise<string[]> =>
     .sort();
 
 /** Removes every record under `prefix`, those set aside too. */
-export async function eraseRecords(prefix: string): Promise<void> {
-  await Promise.all((await disk.keys(prefix)).map((key) => disk.write(key, null)));
-}
+export const eraseRecords = (prefix: string): Promise<void> => disk.erase(prefix);
