@@ -9,19 +9,19 @@ import {
   type Instant,
   type Weekday,
 } from "@gunbegun/domain/days";
+import type { Day as DayIndex, Month as MonthIndex } from "date-fns";
 import { tr } from "date-fns/locale/tr";
 
 import { t } from ".";
 
-const { localize } = tr;
+/** 1 is Ocak. */
+export const monthName = (month: number): string => tr.localize.month((month - 1) as MonthIndex);
 
-type Width = "abbreviated" | "wide";
-
-export const monthName = (month: number, width: Width = "wide"): string =>
-  localize.month((month - 1) as Parameters<typeof localize.month>[0], { width });
-
-export const weekdayName = (weekday: Weekday, width: Width = "wide"): string =>
-  localize.day((weekday % 7) as Parameters<typeof localize.day>[0], { width });
+/** date-fns shortens Cumartesi to "Cts", where Turkish calendars print "Cmt". */
+export function weekdayName(weekday: Weekday, width: "abbreviated" | "wide" = "wide"): string {
+  const name = tr.localize.day((weekday % 7) as DayIndex, { width });
+  return name === "Cts" ? "Cmt" : name;
+}
 
 /** 6 Ocak */
 export const formatDay = (day: Day): string =>

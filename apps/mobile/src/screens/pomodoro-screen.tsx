@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MusicBar } from "@/components/music/music-bar";
+import { ExactAlarmOffer } from "@/components/settings/exact-alarm-offer";
 import { FinishedCard } from "@/components/timer/finished-card";
 import { TaskLink } from "@/components/timer/task-link";
 import { TimerControls } from "@/components/timer/timer-controls";
@@ -41,6 +42,7 @@ function Pomodoro({ timer, settings }: { timer: Timer; settings: TimerSettings }
         {quote.text}
       </Text>
       <MusicBar />
+      <ExactAlarmOffer />
     </Body>
   );
 }
