@@ -26,7 +26,10 @@ export function useOwnCode(onRenewed: () => void) {
       showToast(t("community.friends.renewed"));
     },
   });
-  const share = () => shareText(t("community.friends.shareText", { app: APP_NAME, code }));
+  const share = () =>
+    shareText(t("community.friends.shareText", { app: APP_NAME, code })).catch(() =>
+      showToast(t("community.friends.shareFailed")),
+    );
   return { code, share, renew: () => run({}), isPending };
 }
 

@@ -181,6 +181,7 @@ export const community = {
     codeHint: "Kodunu yalnızca tanıdığın kişilere ver.",
     share: "Kodu paylaş",
     shareText: "{{app}} arkadaş kodum: {{code}}",
+    shareFailed: "Paylaşım açılamadı. Kodu seçip kopyalayabilirsin.",
     renew: "Kodu yenile",
     renewBody: "Eski kodun artık çalışmaz. Arkadaşların listende kalır.",
     renewed: "Yeni kodun hazır.",

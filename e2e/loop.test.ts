@@ -1,0 +1,86 @@
+import { MINUTE } from "@gunbegun/domain/days";
+
+import { button, enter, field, goBack, openTab, sheet, text } from "./support/app";
+import { checkScreen } from "./support/checks";
+import { befriend, card, earn, unique } from "./support/community";
+import { expect, test } from "./support/fixtures";
+import { istanbul } from "./support/phone";
+import { quoteOn, STUDY_DAY } from "./support/quotes";
+
+test("two friends live the whole loop, from the quote to a new badge", async ({
+  page,
+  demo,
+  otherPhone,
+}) => {
+  const { text: quote, step } = quoteOn(STUDY_DAY);
+  const ece = await demo.newAccount({ displayName: "Örnek Ece" });
+  const can = await demo.newAccount({ displayName: "Örnek Can" });
+  // 94 points: her post and his like will make them 100.
+  await earn(demo, ece, 17, 20);
+  await befriend(can, ece);
+  const sent: string[] = [];
+  page.on("request", (request) => sent.push(request.postData() ?? ""));
+
+  await test.step("the quote's step becomes a round, during which the bell is silent", async () => {
+    await page.clock.install({ time: istanbul(`${STUDY_DAY} 19:00`) });
+    await enter(page, ece.email);
+    await expect(text(page, quote)).toBeVisible();
+    await expect(button(page, /^Bildirimler, \d+ yeni/)).toBeVisible();
+    await button(page, "Ben de varım").click();
+    await expect(button(page, "“Varım” demeyi geri al")).toBeVisible();
+    await button(page, "Hadi başla").click();
+    await button(page, "Başlat").click();
+    await goBack(page);
+    await expect(button(page, "Bildirimler")).toBeVisible();
+  });
+
+  const friend = await otherPhone(can.email);
+  await test.step("her friend sees that she is in, and cheers", async () => {
+    await button(friend, "Ben de varım").click();
+    await button(friend, "Moral ver: Örnek Ece").click();
+    await checkScreen(friend, "cheer");
+    await button(sheet(friend), "Kolay gelsin").click();
+    await expect(text(friend, "Moral verdin")).toBeVisible();
+  });
+
+  await test.step("the cheer is on her Home when the round is over", async () => {
+    await page.clock.fastForward(step.minutes * MINUTE);
+    await expect(text(page, "Örnek Can sana moral verdi")).toBeVisible();
+    await expect(button(page, "Moral ver: Örnek Can")).toBeVisible();
+  });
+
+  const begun = unique("Zor bir gündü");
+  await test.step("she closes the day and shares its counts, after a draft of her own", async () => {
+    await button(page, /^(Yanıtla|İlk yanıtı sen yaz)$/).click();
+    await button(page, "Anladım").click();
+    await field(page, "Paylaşımın").fill(begun);
+    await goBack(page);
+
+    await button(page, "Günü bitir").click();
+    await sheet(page).getByRole("radio", { name: "İyi" }).click();
+    await field(page, "Aklında ne kaldı?").fill("Kimse bilmesin");
+    await button(sheet(page), "Bitti").click();
+    await button(page, "Çalışma özetini paylaş").click();
+    await expect(field(page, "Paylaşımın")).toHaveValue(
+      `${begun}\n\nBugün 1 tur, ${step.minutes} dakika çalıştım.`,
+    );
+    expect(sent.join()).not.toContain(begun);
+    await button(page, "Paylaş").click();
+    await expect(text(page, "Paylaşıldı.")).toBeVisible();
+  });
+
+  await test.step("his like brings her the next badge", async () => {
+    await openTab(friend, "Topluluk");
+    await button(card(friend, begun), "Beğen").click();
+    await expect(async () => {
+      await page.clock.fastForward(MINUTE);
+      await expect(text(sheet(page), "Çırak")).toBeVisible({ timeout: 2000 });
+    }).toPass();
+    await button(sheet(page), "Tamam").click();
+    await openTab(page, "Profil");
+    await expect(button(page, /^Çırak 100 puan/)).toBeVisible();
+  });
+
+  expect(sent.join()).not.toContain("Kimse bilmesin");
+  expect(sent.join()).not.toContain(step.text);
+});

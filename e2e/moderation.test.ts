@@ -1,0 +1,129 @@
+import { getMe } from "@gunbegun/domain/api/me";
+import { createReport } from "@gunbegun/domain/api/moderation";
+import type { Page } from "@playwright/test";
+
+import { button, enter, field, goBack, openTab, sheet, text } from "./support/app";
+import { checkScreen } from "./support/checks";
+import { card, openComposer, openPost, publish, unique } from "./support/community";
+import { expect, test } from "./support/fixtures";
+
+const MODERATOR = "moderator@example.com";
+
+const choose = (page: Page, name: string) => page.getByRole("radio", { name }).click();
+
+async function openQueue(page: Page) {
+  await openTab(page, "Profil");
+  await button(page, "Moderasyon").click();
+}
+
+/** The queue is oldest first, so a test's own item is at its end. */
+async function scrollTo(page: Page, words: string) {
+  await page.mouse.move(195, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(card(page, words)).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  return card(page, words);
+}
+
+test("acceptance check 10: three reports hide a post from all but moderators", async ({
+  page,
+  demo,
+  otherPhone,
+}) => {
+  const [author, words] = [await demo.newAccount(), unique("Ucuz kaynak satıyorum")];
+  const { id } = await publish(author, words);
+  const report = { body: { targetType: "post", targetId: id, reason: "spam" } };
+  await (await demo.newAccount()).api.call(createReport, report);
+  await (await demo.newAccount()).api.call(createReport, report);
+
+  await enter(page, (await demo.newAccount()).email);
+  await openTab(page, "Topluluk");
+  await openPost(page, words);
+  await button(page, "Bildir").click();
+  await choose(page, "Reklam ya da spam");
+  await checkScreen(page, "report");
+  await button(page, "Bildirimi gönder").click();
+  await expect(text(page, "Bu paylaşım artık burada değil")).toBeVisible();
+  await goBack(page);
+  await expect(card(page, words)).toHaveCount(0);
+
+  const own = await otherPhone(author.email);
+  await openTab(own, "Topluluk");
+  await expect(own.getByRole("article").first()).toBeVisible();
+  await expect(card(own, words)).toHaveCount(0);
+  await openTab(own, "Profil");
+  await expect(text(own, /^Bu paylaşım bildirildi/)).toBeVisible();
+  await expect(button(own, "Moderasyon")).toHaveCount(0);
+
+  const moderator = await otherPhone(MODERATOR);
+  await openTab(moderator, "Topluluk");
+  await expect(card(moderator, words)).toContainText("İnceleniyor");
+  await choose(moderator, "LGS");
+  await expect(text(moderator, "LGS · Günün sohbeti")).toBeVisible();
+  await expect(card(moderator, words)).toHaveCount(0);
+  await openQueue(moderator);
+  const item = await scrollTo(moderator, words);
+  await expect(item).toContainText("3 kişi bildirdi: Reklam ya da spam");
+  await checkScreen(moderator, "queue", item);
+  await button(await scrollTo(moderator, words), "Sorun yok").click();
+  await expect(item).toHaveCount(0);
+  await button(page, "Akışı yenile").click();
+  await expect(card(page, words)).toBeVisible();
+});
+
+test("a moderator suspends an author, and undoes it", async ({ page, demo, otherPhone }) => {
+  const [author, words] = [await demo.newAccount(), unique("Kırıcı bir söz")];
+  const { id } = await publish(author, words);
+  const body = { targetType: "post", targetId: id, reason: "abuse" };
+  await (await demo.newAccount()).api.call(createReport, { body });
+
+  await enter(page, MODERATOR);
+  await openQueue(page);
+  await button(await scrollTo(page, words), "Askıya al").click();
+  await button(sheet(page), "Askıya al").click();
+  await expect(card(page, words)).toHaveCount(0);
+
+  const own = await otherPhone(author.email);
+  await openTab(own, "Topluluk");
+  await expect(own.getByRole("article").first()).toBeVisible();
+  await openComposer(own);
+  await field(own, "Paylaşımın").fill("Yeniden yazıyorum");
+  await expect(text(own, /^Hesabın askıya alındı/)).toBeVisible();
+  await expect(button(own, "Paylaş")).toBeDisabled();
+
+  await choose(page, "Geçmiş");
+  await expect(card(page, words)).toHaveCount(2);
+  await checkScreen(page, "record");
+  await button(card(page, words), "Askıyı kaldır").click();
+  await expect(card(page, words).first()).toContainText("Askı kaldırıldı");
+  await button(await scrollTo(page, "Yeniden göster"), "Yeniden göster")
+    .first()
+    .click();
+  await expect(button(card(page, words), "Yeniden göster")).toHaveCount(0);
+  await own.reload();
+  await expect(button(own, "Paylaş")).toBeEnabled();
+  await goBack(own);
+  await openTab(own, "Topluluk");
+  await expect(card(own, words)).toBeVisible();
+});
+
+test("a moderator approves a teacher, and records how they were verified", async ({
+  page,
+  demo,
+}) => {
+  const teacher = await demo.newAccount({ role: "teacher", displayName: unique("Örnek Hoca") });
+  await enter(page, MODERATOR);
+  await openQueue(page);
+  await choose(page, "Öğretmenler");
+  await button(await scrollTo(page, teacher.displayName), "Onayla").click();
+  await button(sheet(page), "Onayla").click();
+  await expect(sheet(page).getByRole("alert")).toHaveText("Önce bir şeyler yaz.");
+  await field(page, "Nasıl doğruladın?").fill("Okulunun santralinden teyit ettim.");
+  await checkScreen(page, "approval");
+  await button(sheet(page), "Onayla").click();
+  await expect(card(page, teacher.displayName)).toHaveCount(0);
+  await choose(page, "Geçmiş");
+  await expect(card(page, teacher.displayName)).toContainText("santralinden teyit ettim");
+  expect((await teacher.api.call(getMe)).teacherStatus).toBe("approved");
+});
