@@ -3,6 +3,7 @@ import { request } from "node:http";
 
 import { requestCode, verifyCode } from "@gunbegun/domain/api/auth";
 import { createPost, getFeed } from "@gunbegun/domain/api/feed";
+import { getConfig } from "@gunbegun/domain/api/open";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { emptyDatabase, KINDS } from "./testing/empty-database";
@@ -73,6 +74,15 @@ test("with no settings, the code is printed in the terminal and 000000 is refuse
   const guess = visitor.call(verifyCode, { body: { email, code: "000000" } });
   await expect(guess).rejects.toThrow("code_wrong");
   expect(await visitor.call(verifyCode, { body: { email, code } })).toMatchObject({ user: null });
+});
+
+test("the operator's name and the community switch reach the app", async () => {
+  const settings = { OPERATOR_NAME: "Okul", OPERATOR_CONTACT: email, COMMUNITY_OFF: "LGS" };
+  const { url } = await (await testSite(settings)).start();
+  expect(await new Visitor(url).call(getConfig)).toMatchObject({
+    operator: { name: "Okul", contact: email },
+    community: { YKS: true, LGS: false },
+  });
 });
 
 test("the demo has its sample accounts ready for 000000", async () => {

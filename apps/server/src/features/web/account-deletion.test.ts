@@ -1,13 +1,14 @@
 import { createPost, getFeed } from "@gunbegun/domain/api/feed";
 import { getMe } from "@gunbegun/domain/api/me";
 import { RATE_LIMITS } from "@gunbegun/domain/community";
+import { DELETION_PATH } from "@gunbegun/domain/deletion";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { openSite, type Site } from "../../testing/site";
 import { allowSlowTests } from "../../testing/test-site";
 import { signUp } from "../../testing/visitor";
 
-import { CODE_PATH, DELETION_PATH } from "./deletion-page";
+import { CODE_PATH } from "./deletion-page";
 
 allowSlowTests();
 

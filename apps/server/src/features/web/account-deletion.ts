@@ -2,7 +2,7 @@ import formBody from "@fastify/formbody";
 import { cleanEmail, requestCode, tokensSchema, verifyCode } from "@gunbegun/domain/api/auth";
 import { type ErrorCode, errorBodySchema } from "@gunbegun/domain/api/errors";
 import { deleteMe } from "@gunbegun/domain/api/me";
-import { fold } from "@gunbegun/domain/text";
+import { confirmsDeletion, DELETION_PATH } from "@gunbegun/domain/deletion";
 import type {
   FastifyPluginAsync,
   FastifyReply,
@@ -11,7 +11,7 @@ import type {
 } from "fastify";
 import * as z from "zod";
 
-import { addressPage, CODE_PATH, confirmPage, DELETION_PATH, donePage } from "./deletion-page";
+import { addressPage, CODE_PATH, confirmPage, donePage } from "./deletion-page";
 
 const text = z.string().catch("");
 const formSchema = z.object({ email: text, code: text, confirm: text });
@@ -60,7 +60,7 @@ export const accountDeletion: FastifyPluginAsync = async (app) => {
 
   app.post(DELETION_PATH, async ({ body, ip }, reply) => {
     const form = formSchema.parse({ ...Object(body) });
-    if (fold(form.confirm.trim()) !== "sil") {
+    if (!confirmsDeletion(form.confirm)) {
       const problem = { field: "confirm", text: NOT_CONFIRMED } as const;
       return show(reply, 400, confirmPage({ ...form, problem }));
     }

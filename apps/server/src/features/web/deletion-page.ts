@@ -1,7 +1,7 @@
 import { APP_NAME } from "@gunbegun/domain/brand";
+import { DELETION_PATH } from "@gunbegun/domain/deletion";
 import escape from "escape-html";
 
-export const DELETION_PATH = "/delete-account";
 export const CODE_PATH = `${DELETION_PATH}/code`;
 
 export type Field = "email" | "code" | "confirm";
@@ -54,7 +54,7 @@ export const addressPage = (form: Form = {}) =>
   layout(
     "Hesabını sil",
     `<p>Hesabınla birlikte gönderilerin, yorumların, beğenilerin, arkadaşlıkların ve mesajların kalıcı olarak silinir.</p>
-<p>Günlüğün ve planın bizde değil, yalnızca telefonunda. Onları silmek için uygulamayı kaldırman yeterli.</p>
+<p>Günlüğün ve planın bizde değil, yalnızca telefonunda. Hesabın telefonunda açıksa, uygulama internete bağlandığında onlar da silinir.</p>
 <form method="post" action="${CODE_PATH}">
 ${field(form, "email", "E-posta", 'inputmode="email" autocomplete="email" autocapitalize="none" spellcheck="false"')}
 <button>Kod gönder</button>
