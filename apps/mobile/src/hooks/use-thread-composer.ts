@@ -6,7 +6,7 @@ import { sendMessage } from "@/background/chat";
 import { failureCode, isPassing } from "@/services/api/api-error";
 import { refetch } from "@/services/api/queries";
 import { describeFailure, describeProblem, showFailure } from "@/services/failure";
-import { clearSentDraft, type Draft } from "@/stores/draft-store";
+import { clearSentDraft, draftShelf, type Draft } from "@/stores/draft-store";
 
 import { useCare } from "./use-care";
 import { useDraft } from "./use-draft";
@@ -28,6 +28,8 @@ export function useThreadComposer(requestId: string, messages: readonly Message[
     mutationFn: (sent: Draft) => sendMessage({ requestId, text: sent.text, clientId: sent.key }),
     onSuccess: (_, sent) => clearSentDraft(place, sent),
     onError: (error, sent): void => {
+      // It has arrived after all, or has been rewritten since.
+      if (draftShelf.peek(place)?.key !== sent.key) return;
       if (isPassing(error)) return showFailure(error, () => mutate(sent));
       setProblem(describeFailure(error));
       if (failureCode(error) === "thread_closed") void refetch(getContactRequest);

@@ -58,6 +58,7 @@ export async function openPlayer({ onPlaying, onBroken }: PlayerEvents) {
       player.pause();
       player.clearLockScreenControls();
       player.remove();
+      player.release();
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { ContactRequest, Message } from "@gunbegun/domain/api/chat";
 import { otherParty } from "@gunbegun/domain/thread";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
@@ -51,9 +51,16 @@ export function MessageList({ request, messages }: Props) {
   const userId = useUser().id;
   const [reported, setReported] = useState<string>();
   const { displayName } = otherParty(request, userId);
+  const list = useRef<FlatList<Message>>(null);
+  const [latest] = messages.items ?? [];
+  const justSent = latest?.senderId === userId && latest.id;
+  useEffect(() => {
+    if (justSent) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [justSent]);
   return (
     <>
       <FlatList
+        ref={list}
         inverted
         tabIndex={0}
         keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { IconChip } from "@/components/ui/icon-chip";
@@ -18,12 +18,13 @@ export function StudyTile({ screen }: { screen: keyof typeof LOOKS }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { icon, tone } = LOOKS[screen];
+  const basis = useWindowDimensions().fontScale > 1.2 ? "basis-full" : "basis-[8rem]";
   return (
     <Card
       tone={tone}
       washed={screen === "Pomodoro"}
       onPress={() => navigation.navigate(screen)}
-      className="grow basis-[8rem] gap-6"
+      className={`grow gap-6 ${basis}`}
     >
       <IconChip icon={icon} tone={tone} size={44} />
       <View className="gap-1">

@@ -8,7 +8,7 @@ export const library = {
   cannotOpen: "Kanalı açamadık. Video uygulamasında “{{name}}” diye aratabilirsin.",
   empty: "Bu sınav için henüz kanal eklenmemiş.",
   hub: {
-    Pomodoro: { title: "Pomodoro", detail: "Bir tur çalış, sonra mola ver" },
+    Pomodoro: { title: "Pomodoro", detail: "Bir tur çalış, mola ver" },
     Music: { title: "Müzik", detail: "Çalışırken sakin sesler" },
     Library: { title: "Dersler", detail: "Derse göre video kanalları" },
     Diary: { title: "Günlük", detail: "Yalnızca bu telefonda" },

@@ -9,7 +9,7 @@ export const music = {
   availability: {
     saved: "İnternetsiz de çalar",
     downloading: "İndiriliyor, %{{progress}}",
-    downloadable: "İlk çalışta indirilir",
+    downloadable: "Dokununca indirilir",
     unavailable: "İndirilemedi. Dokunup yeniden dene.",
     offline: "İndirmek için bağlantı gerekiyor",
   },

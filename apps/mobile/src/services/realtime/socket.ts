@@ -4,7 +4,7 @@ import { io } from "socket.io-client";
 
 import { accessToken, withAccess } from "@/services/api/access";
 import { API_URL } from "@/services/api/address";
-import { ApiError, isPassing } from "@/services/api/api-error";
+import { ApiError } from "@/services/api/api-error";
 
 export type SocketListeners = ServerEvents & { connect: () => void; disconnect: () => void };
 
@@ -46,11 +46,11 @@ export function openSocket(listeners: SocketListeners): ChatSocket {
     wait = Math.min(wait * 2, LONGEST_WAIT);
   }
 
-  /** Goes the way of a refused call: the token is renewed, or the session ends. */
+  /** Goes the way of a refused call: the token is renewed, or the session ends and closes this. */
   function onRefused(refusal: ApiError) {
     withAccess(async (token) => {
       if (token === sentToken) throw refusal;
-    }).then(connectLater, (error: unknown) => isPassing(error) && connectLater());
+    }).then(connectLater, connectLater);
   }
 
   for (const [event, listener] of Object.entries(listeners)) socket.on(event, listener);
@@ -60,12 +60,20 @@ export function openSocket(listeners: SocketListeners): ChatSocket {
     if (!socket.active) onRefused(ApiError.fromBody("data" in error && error.data));
   });
 
+  const emit = (event: string, input: unknown): Promise<unknown> =>
+    socket
+      .timeout(ACK_TIMEOUT)
+      .emitWithAck(event, input)
+      .catch(() => Promise.reject(new ApiError("offline")));
+
   return {
-    ask: (event: string, input) =>
-      socket
-        .timeout(ACK_TIMEOUT)
-        .emitWithAck(event, input)
-        .catch(() => Promise.reject(new ApiError("offline"))),
+    async ask(event, input) {
+      const ack = await emit(event, input);
+      if (isClosed || ApiError.fromBody(ack).code !== "unauthorized") return ack;
+      // A token can expire on an open connection. A new handshake is what renews it.
+      socket.disconnect().connect();
+      return emit(event, input);
+    },
     close() {
       isClosed = true;
       clearTimeout(retry);
