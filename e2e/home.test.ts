@@ -1,4 +1,4 @@
-import { addDays } from "@gunbegun/domain/days";
+import { addDays, DAY } from "@gunbegun/domain/days";
 
 import { button, enter, goBack, sheet, text } from "./support/app";
 import { checkScreen } from "./support/checks";
@@ -23,13 +23,13 @@ test("the countdown speaks by season, and a passed date can be changed", async (
   await expect(text(page, /^Yeni konuya başlama/)).toBeVisible();
   await goBack(page);
 
-  await page.clock.fastForward("72:00:00");
+  await page.clock.fastForward(3 * DAY);
   await expect(text(page, "Sınav günü")).toBeVisible();
   await expect(button(page, "Hadi başla")).toBeHidden();
   await expect(text(page, "Bugünkü plan")).toBeHidden();
   await checkScreen(page, "home-exam-day");
 
-  await page.clock.fastForward("24:00:00");
+  await page.clock.fastForward(DAY);
   await expect(text(page, "Sınav günü geçti")).toBeVisible();
   await checkScreen(page, "home-exam-passed");
   await button(page, "Tarihi değiştir").click();

@@ -44,7 +44,7 @@ test("the quote is there on a start that has never reached /config", async ({ pa
   await page.clock.install({ time: istanbul("2027-03-01 08:00") });
   await page.route("**/config", (route) => route.abort());
   await enter(page, (await demo.newAccount()).email);
-  await page.route(/^(?!.*\/app\/)/, (route) => route.abort());
+  await page.route(/^(?!.*\/app\b)/, (route) => route.abort());
   await page.reload();
   await expect(text(page, quoteOn("2027-03-01").text)).toBeVisible();
   expect(await stored(page, "config")).toEqual([]);

@@ -16,19 +16,19 @@ async function violations(page: Page): Promise<string[]> {
   );
 }
 
-/** Text in view that reaches past either side of the display, outside a sideways list. */
+/** Text or a button that reaches past either side of the display, outside a sideways list. */
 const textOffScreen = (page: Page): Promise<string[]> =>
   page.evaluate(() => {
     const scrollsSideways = (node: Element | null): boolean =>
       node !== null &&
       (getComputedStyle(node).overflowX === "auto" || scrollsSideways(node.parentElement));
-    return [...document.querySelectorAll("[dir=auto]")]
+    return [...document.querySelectorAll("[dir=auto], button")]
       .filter((node) => node.checkVisibility() && !node.closest("[aria-hidden]"))
       .filter((node) => {
         const { left, right } = node.getBoundingClientRect();
         return (left < -1 || right > innerWidth + 1) && !scrollsSideways(node);
       })
-      .map((node) => node.textContent);
+      .map((node) => node.ariaLabel ?? node.textContent);
   });
 
 /**

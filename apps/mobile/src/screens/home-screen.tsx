@@ -1,6 +1,5 @@
 import { countdownTo } from "@gunbegun/domain/countdown";
 import { partOfDay } from "@gunbegun/domain/home";
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -24,16 +23,10 @@ const OTHER_SCHEME = {
 
 function HeaderActions() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const scheme = useScheme();
   const other = OTHER_SCHEME[scheme];
   return (
     <>
-      <IconButton
-        icon="bookmarks-outline"
-        label={t("quote.archive.open")}
-        onPress={() => navigation.navigate("Quotes")}
-      />
       <IconButton
         icon={other.icon}
         label={t(`home.theme.${scheme}`)}

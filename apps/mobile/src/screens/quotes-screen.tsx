@@ -29,20 +29,19 @@ export function QuotesScreen() {
   const shown = { past, saved }[source].filter(({ quote }) => !theme || quote.theme === theme);
   return (
     <StackScreen title={t("quote.archive.title")}>
+      <View className="gap-3 px-4 pb-4">
+        <Segmented
+          label={t("quote.archive.title")}
+          options={SOURCES.map((value) => ({ value, label: t(`quote.archive.${value}`) }))}
+          value={source}
+          onChange={setSource}
+        />
+        <ThemeFilter theme={theme} onChange={setTheme} />
+      </View>
       <List
+        key={`${source}:${theme}`}
         data={shown}
         keyExtractor={({ day, quote }) => `${day}:${quote.id}`}
-        ListHeaderComponent={
-          <View className="gap-3 pb-4">
-            <Segmented
-              label={t("quote.archive.title")}
-              options={SOURCES.map((value) => ({ value, label: t(`quote.archive.${value}`) }))}
-              value={source}
-              onChange={setSource}
-            />
-            <ThemeFilter theme={theme} onChange={setTheme} />
-          </View>
-        }
         ListEmptyComponent={
           <Notice
             icon="heart-outline"

@@ -30,7 +30,7 @@ function Glance({ tone, mark, label, value, detail, onPress }: GlanceProps) {
   // Side by side at the usual text size, one under the other at a large one.
   const width = useWindowDimensions().fontScale > 1.3 ? "basis-full" : "basis-[8.5rem]";
   return (
-    <Card bare tone={tone} onPress={onPress} className={`shrink grow gap-1 p-3.5 ${width}`}>
+    <Card bare tone={tone} onPress={onPress} className={`shrink grow gap-1 p-3.5 pb-2 ${width}`}>
       <View className="mb-1 flex-row items-center gap-2">
         {mark}
         <Text variant="detail" color="quiet" className="flex-1">
@@ -38,11 +38,10 @@ function Glance({ tone, mark, label, value, detail, onPress }: GlanceProps) {
         </Text>
       </View>
       <Text variant="section">{value}</Text>
-      {detail ? (
-        <Text variant="detail" color="quiet">
-          {detail}
-        </Text>
-      ) : null}
+      {/* Two lines are kept free, so that the quote below stays put when the records arrive. */}
+      <Text variant="detail" color="quiet" className="min-h-9">
+        {detail}
+      </Text>
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { HomeCircle } from "@/components/community/home-circle";
 import { LeftoversCard } from "@/components/plan/leftovers-card";
+import { ArchiveLink } from "@/components/quote/archive-link";
 import { QuoteCard } from "@/components/quote/quote-card";
 import { QuoteStep } from "@/components/quote/quote-step";
 import { useTodaysQuote } from "@/hooks/use-config";
@@ -56,6 +57,7 @@ export function StudentDay({ countdown }: { countdown: Countdown }) {
       {!seasonLeads && <SeasonCard season={season} />}
       {!isExamDay && <Rhythm />}
       <HomeCircle />
+      <ArchiveLink />
     </>
   );
 }

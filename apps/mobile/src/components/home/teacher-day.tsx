@@ -2,6 +2,7 @@ import type { Countdown } from "@gunbegun/domain/countdown";
 import { View } from "react-native";
 
 import { HomeCircle } from "@/components/community/home-circle";
+import { ArchiveLink } from "@/components/quote/archive-link";
 import { QuoteCard } from "@/components/quote/quote-card";
 import { TeacherDesk } from "@/components/teachers/teacher-desk";
 import { useTodaysQuote } from "@/hooks/use-config";
@@ -20,6 +21,7 @@ export function TeacherDay({ countdown }: { countdown: Countdown }) {
         <CountdownGlance countdown={countdown} />
       </View>
       {countdown.season === "passed" && <SeasonCard season="passed" />}
+      <ArchiveLink />
     </>
   );
 }

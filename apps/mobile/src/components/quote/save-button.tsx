@@ -14,7 +14,7 @@ export function SaveButton({ quote }: { quote: Quote }) {
   return (
     <IconButton
       icon={isSaved ? "heart" : "heart-outline"}
-      tone={isSaved ? "amber" : undefined}
+      color={isSaved ? "accent" : "ink"}
       label={t(isSaved ? "quote.unsave" : "quote.save")}
       onPress={() => {
         haptics.select();

@@ -1,9 +1,8 @@
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, Modal, Platform, Pressable, ScrollView, View } from "react-native";
+import { Modal, Platform, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useReducedMotion } from "@/hooks/use-reduced-motion";
 import { useScheme } from "@/hooks/use-theme";
 
 import { IconButton } from "./icon-button";
@@ -20,24 +19,17 @@ type Props = {
   footer?: ReactNode;
 };
 
-function useRise() {
-  const [offset] = useState(() => new Animated.Value(48));
-  const duration = useReducedMotion() ? 0 : 180;
-  useEffect(() => {
-    const useNativeDriver = Platform.OS !== "web";
-    Animated.timing(offset, { toValue: 0, duration, useNativeDriver }).start();
-  }, [offset, duration]);
-  return { flexShrink: 1, transform: [{ translateY: offset }] };
-}
+// A phone slides the modal itself, and follows the system's motion setting. The web uses CSS.
+const ANIMATION = Platform.OS === "web" ? "none" : "slide";
 
 /** Open for as long as it is rendered. A sheet that opens another renders it among its children. */
 export function Sheet({ title, onClose, children, footer }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const rise = useRise();
   return (
     <Modal
       transparent
+      animationType={ANIMATION}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
@@ -47,26 +39,25 @@ export function Sheet({ title, onClose, children, footer }: Props) {
         <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top }}>
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="min-h-6 grow" />
-            <Animated.View style={rise}>
-              <View
-                className="w-full max-w-phone shrink self-center rounded-t-3xl bg-sheet"
-                style={{ paddingBottom: insets.bottom }}
-              >
-                <View className="flex-row items-center py-3 pl-4 pr-1.5">
-                  <Text role="heading" variant="quote" className="flex-1">
-                    {title}
-                  </Text>
-                  <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-                </View>
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerClassName="gap-4 px-4 pb-4"
-                >
-                  {children}
-                </ScrollView>
-                {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
+
+            <View
+              className="w-full max-w-phone shrink self-center rounded-t-3xl bg-sheet web:motion-safe:animate-rise"
+              style={{ paddingBottom: insets.bottom }}
+            >
+              <View className="flex-row items-center py-3 pl-4 pr-1.5">
+                <Text role="heading" variant="quote" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t("common.close")} onPress={onClose} />
               </View>
-            </Animated.View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-4 px-4 pb-4"
+              >
+                {children}
+              </ScrollView>
+              {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
+            </View>
           </KeyboardAvoidingView>
         </View>
         <ToastHost />
