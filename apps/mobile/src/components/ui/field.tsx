@@ -41,7 +41,7 @@ export function Field({
         aria-label={label}
         placeholderTextColor={colors.quiet}
         textAlignVertical={props.multiline ? "top" : "center"}
-        className={`min-h-13 rounded-xl border bg-card px-4 py-3 text-body text-ink ${problem ? "border-danger" : "border-outline"} ${className}`}
+        className={`min-h-13 rounded-xl border bg-card px-4 py-3 text-body text-ink web:placeholder-shown:text-ink ${problem ? "border-danger" : "border-outline"} ${className}`}
         {...props}
       />
       {length >= limit * COUNTER_FROM && (

@@ -20,7 +20,7 @@ export function TabScreen({ title, actions, children }: Props) {
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
       <View className="flex-row items-center pb-2 pl-4 pr-1.5 pt-4">
-        <Text role="heading" variant="title" className="flex-1">
+        <Text role="heading" variant="title" className="min-w-0 flex-1">
           {title}
         </Text>
         {actions}
