@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { button, enter, openTab, text } from "./support/app";
 import { checkScreen } from "./support/checks";
+import { allButTheApp } from "./support/community";
 import { startDemo } from "./support/demo";
 import { expect, test } from "./support/fixtures";
 import { istanbul } from "./support/phone";
@@ -44,10 +45,7 @@ test("Home is whole in an empty community", async ({ page, demo }) => {
 
 test("Home is whole offline", async ({ page, demo }) => {
   await enter(page, (await demo.newAccount()).email);
-  await page.route(
-    (url) => !url.pathname.startsWith("/app/"),
-    (route) => route.abort(),
-  );
+  await page.route(allButTheApp, (route) => route.abort());
   await page.reload();
   await expect(button(page, "Ben de varım")).toBeDisabled();
   await expect(text(page, quoteOn(STUDY_DAY).question)).toBeVisible();

@@ -1,12 +1,23 @@
+import { EventEmitter, once } from "node:events";
+
 import { createComment, getPost } from "@gunbegun/domain/api/feed";
 import { getMe, listMyPosts } from "@gunbegun/domain/api/me";
 
 import { button, enter, field, goBack, openTab, sheet, text } from "./support/app";
 import { checkScreen } from "./support/checks";
-import { card, earn, openComposer, openPost, publish, unique } from "./support/community";
+import {
+  allButTheApp,
+  card,
+  earn,
+  openComposer,
+  openPost,
+  publish,
+  unique,
+} from "./support/community";
+import type { Account } from "./support/demo";
 import { expect, test } from "./support/fixtures";
 
-const ownPosts = async (account) => (await account.api.call(listMyPosts)).items;
+const ownPosts = async (account: Account) => (await account.api.call(listMyPosts)).items;
 
 test("acceptance check 6: a YKS post is not in the LGS feed", async ({
   page,
@@ -31,7 +42,7 @@ test("acceptance check 6: a YKS post is not in the LGS feed", async ({
   await openTab(other, "Topluluk");
   await expect(card(other, lgsWords)).toBeVisible();
   await expect(card(other, words)).toHaveCount(0);
-  await other.goto(`posts/${(await ownPosts(yks))[0].id}`);
+  await other.goto(`posts/${(await ownPosts(yks))[0]?.id}`);
   await expect(text(other, "Bu paylaşım artık burada değil")).toBeVisible();
 });
 
@@ -80,8 +91,6 @@ test("acceptance check 8: offline, posting waits and the draft stays", async ({
   await field(page, "Paylaşımın").fill(words);
   await expect(button(page, "Paylaş")).toBeDisabled();
 
-  // A phone has its program with it when it restarts without a network; a browser has to fetch it.
-  const allButTheApp = (url: URL) => !url.pathname.startsWith("/app/");
   await page.route(allButTheApp, (route) => route.abort());
   await context.setOffline(false);
   await page.goto("community");
@@ -160,10 +169,11 @@ test("like, unlike, like with slow replies and a refresh between ends as one lik
   const like = button(card(page, words), "Beğen");
   const liked = button(card(page, words), "Beğeniyi geri al, 1 beğeni");
 
-  const reply = Promise.withResolvers<void>();
+  const gate = new EventEmitter();
+  const opened = once(gate, "open");
   await page.route("**/like", async (route) => {
     const response = await route.fetch();
-    await reply.promise;
+    await opened;
     await route.fulfill({ response });
   });
   await like.click();
@@ -172,7 +182,7 @@ test("like, unlike, like with slow replies and a refresh between ends as one lik
   await expect(button(page, "Akışı yenile")).toBeEnabled();
   await like.click();
   await expect(liked).toBeVisible();
-  await Promise.all([page.waitForResponse("**/like"), reply.resolve()]);
+  await Promise.all([page.waitForResponse("**/like"), gate.emit("open")]);
   await expect(liked).toBeVisible();
 
   await page.route("**/like", (route) => route.fulfill({ status: 500 }));
@@ -201,7 +211,7 @@ test("an answer is found under today's filter, commented on and deleted", async 
   await page.getByRole("radio", { name: "Bugün" }).click();
   await expect(card(page, plain)).toHaveCount(0);
 
-  const params = { id: (await ownPosts(student))[0].id };
+  const params = { id: (await ownPosts(student))[0]?.id ?? "" };
   await friend.api.call(createComment, { params, body: { text: "<b>Eline</b> sağlık" } });
   await openPost(page, words);
   await expect(card(page, "<b>Eline</b> sağlık")).toBeVisible();

@@ -96,10 +96,8 @@ test("a moderator suspends an author, and undoes it", async ({ page, demo, other
   await expect(card(page, words)).toHaveCount(2);
   await checkScreen(page, "record");
   await button(card(page, words), "Askıyı kaldır").click();
-  await expect(card(page, words).first()).toContainText("Askı kaldırıldı");
-  await button(await scrollTo(page, "Yeniden göster"), "Yeniden göster")
-    .first()
-    .click();
+  await expect(text(card(page, words), "Askı kaldırıldı")).toBeVisible();
+  await button(card(page, words), "Yeniden göster").click();
   await expect(button(card(page, words), "Yeniden göster")).toHaveCount(0);
   await own.reload();
   await expect(button(own, "Paylaş")).toBeEnabled();

@@ -24,6 +24,9 @@ export async function befriend(one: Account, other: Account): Promise<void> {
   await other.api.call(acceptFriendRequest, { params: { id } });
 }
 
+/** A phone has its program with it when it restarts without a network; a browser has to fetch it. */
+export const allButTheApp = (url: URL): boolean => !url.pathname.startsWith("/app");
+
 /** Opens the composer for the first time, past the rules. */
 export async function openComposer(page: Page): Promise<void> {
   await button(page, "Yeni paylaşım").click();

@@ -1,10 +1,13 @@
 import { checkIn, getToday, sendCheer, undoCheckIn, type Today } from "@gunbegun/domain/api/circle";
+import { getConfig } from "@gunbegun/domain/api/open";
 import { listFriends } from "@gunbegun/domain/api/people";
 import type { CheerKind } from "@gunbegun/domain/community";
 import type { Day } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
 import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 
+import { failureCode } from "@/services/api/api-error";
 import { call } from "@/services/api/client";
 import { keyOf, queryClient, refetch } from "@/services/api/queries";
 import { haptics } from "@/services/haptics";
@@ -20,10 +23,15 @@ const circleKey = (track: Track, day: Day) => [...keyOf(getToday, { query: { tra
 /** `undefined` while it is on its way, or cannot be had. */
 export function useCircle(track: Track): Today | undefined {
   useFreshOnFocus(getToday);
-  return useQuery({
+  const { data, error } = useQuery({
     queryKey: circleKey(track, useToday()),
     queryFn: () => call(getToday, { query: { track } }),
-  }).data;
+  });
+  // The operator has used the switch since the phone last read the config.
+  useEffect(() => {
+    if (failureCode(error) === "community_off") void refetch(getConfig);
+  }, [error]);
+  return data;
 }
 
 export function useCheckIn() {

@@ -2,7 +2,7 @@ import type { Endpoint, InputOf, ReplyOf } from "@gunbegun/domain/api/endpoint";
 import { useRef, useState } from "react";
 import type * as z from "zod/mini";
 
-import { isPassing } from "@/services/api/api-error";
+import { failureCode, isPassing, type FailureCode } from "@/services/api/api-error";
 import { describeFailure, describeProblem } from "@/services/failure";
 import type { Draft } from "@/stores/draft-store";
 
@@ -10,10 +10,13 @@ import { useCare } from "./use-care";
 import { useDraft } from "./use-draft";
 import { useServerAction } from "./use-server";
 
+/** Why the text was not taken, with the server's code when the server said so. */
+type Refusal = { message: string; code?: FailureCode };
+
 type Options<E extends Endpoint> = {
   /** Where the draft is kept. */
   place: string;
-  inputOf: (text: string) => InputOf<E>;
+  inputOf: (text: string) => InputOf<E> & { body: unknown };
   changes: Endpoint[];
   onSent: (reply: ReplyOf<E>) => void;
 };
@@ -27,7 +30,7 @@ export function useDraftSending<E extends Endpoint & { body: z.ZodMiniType }>(
   { place, inputOf, changes, onSent }: Options<E>,
 ) {
   const { draft, text, isReady, setText, clearSent } = useDraft(place);
-  const [error, setError] = useState<string | null>(null);
+  const [refusal, setRefusal] = useState<Refusal>();
   const sent = useRef<Draft>(null);
   const care = useCare();
 
@@ -39,24 +42,26 @@ export function useDraftSending<E extends Endpoint & { body: z.ZodMiniType }>(
     },
     onFailure: (failure) => {
       if (isPassing(failure)) return false;
-      setError(describeFailure(failure));
+      setRefusal({ message: describeFailure(failure), code: failureCode(failure) });
       return true;
     },
   });
 
   function send() {
     care(text);
-    const { error: problem } = endpoint.body.safeParse({ text });
-    setError(problem ? describeProblem(problem) : null);
+    const input = inputOf(text);
+    const { error: problem } = endpoint.body.safeParse(input.body);
+    setRefusal(problem && { message: describeProblem(problem) });
     if (problem || !draft) return;
     sent.current = draft;
-    run(inputOf(text), draft.key);
+    run(input, draft.key);
   }
 
   function onChangeText(typed: string) {
-    setError(null);
+    setRefusal(undefined);
     setText(typed);
   }
 
-  return { field: { value: text, onChangeText, editable: isReady, error }, send, isPending };
+  const field = { value: text, onChangeText, editable: isReady, error: refusal?.message };
+  return { field, send, isPending, refusedAs: refusal?.code };
 }

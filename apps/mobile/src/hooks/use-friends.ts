@@ -1,4 +1,5 @@
 import { getToday } from "@gunbegun/domain/api/circle";
+import { getFeed } from "@gunbegun/domain/api/feed";
 import { getMe, getUnread, listActivity } from "@gunbegun/domain/api/me";
 import {
   acceptFriendRequest,
@@ -11,10 +12,9 @@ import {
   type FriendRequest,
 } from "@gunbegun/domain/api/people";
 
-import { rewindFeeds } from "@/background/post-cache";
 import { t } from "@/locales";
 import { isPassing } from "@/services/api/api-error";
-import { refetch } from "@/services/api/queries";
+import { keyOf, queryClient, refetch } from "@/services/api/queries";
 import { showToast } from "@/services/toast";
 
 import { useServerAction } from "./use-server";
@@ -24,7 +24,9 @@ export const refreshFriends = () => refetch(listFriends, listFriendRequests, get
 /** Resolves once the buttons on screen show the new state, so that none is pressed twice. */
 async function showChange(): Promise<void> {
   void refetch(getToday, getMe, getUnread, listActivity);
-  void rewindFeeds();
+  void queryClient.invalidateQueries({
+    queryKey: keyOf(getFeed, { query: { filter: "friends" } }),
+  });
   await refreshFriends();
 }
 

@@ -62,6 +62,7 @@ export function ActivityRow({ item }: { item: Activity }) {
         {needsSupport && <Text variant="detail">{t("community.activity.care")}</Text>}
         <View className="flex-row flex-wrap items-center gap-2">
           <Age time={createdAt} />
+          {actor?.isSample && <Pill label={t("community.sample")} />}
           {!read && <Pill tone="amber" label={t("community.activity.new")} />}
         </View>
       </View>

@@ -29,7 +29,7 @@ export function CheckIn({ circle }: { circle: Today | undefined }) {
   const button = { small: true, busy: isPending, disabled: useWritingHold() !== null };
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-      <View className="grow basis-32 gap-0.5">
+      <View className="shrink grow basis-[8rem] gap-0.5">
         <Text variant="strong" aria-live="polite">
           {circle ? headline(t, circle) : t("community.circle.nobody")}
         </Text>

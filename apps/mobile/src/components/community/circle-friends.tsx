@@ -40,9 +40,12 @@ export function CircleFriends({ circle: { cheers, friends } }: { circle: Today }
       {friends.slice(0, SHOWN).map((friend) => (
         <View key={friend.id} className="min-h-11 flex-row flex-wrap items-center gap-2.5">
           <Avatar person={friend} size={32} />
-          <Text variant="label" className="grow basis-24">
-            {friend.displayName}
-          </Text>
+          <View className="shrink grow basis-[6rem]">
+            <Text variant="strong">{friend.displayName}</Text>
+            <Text variant="detail" color="quiet">
+              {t(friend.isSample ? "community.sample" : "community.friends.isIn")}
+            </Text>
+          </View>
           <CheerButton friend={friend} onCheer={setCheering} />
         </View>
       ))}

@@ -36,7 +36,7 @@ export function CommentRow({ comment }: { comment: Comment }) {
   const isOwn = useUser().id === comment.authorId;
   const close = () => setOpen(false);
   return (
-    <View role="article" className="gap-1">
+    <View role="article" className="gap-1 pb-2">
       <View className="-mr-2.5 flex-row items-center">
         <PersonLink
           person={comment.author}

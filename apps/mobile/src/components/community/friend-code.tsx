@@ -54,6 +54,8 @@ export function AddByCode() {
     <View className="gap-2">
       <Field
         label={t("community.friends.field")}
+        placeholder={t("community.friends.example")}
+        className="web:placeholder-shown:text-ink"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

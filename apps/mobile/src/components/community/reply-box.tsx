@@ -30,9 +30,15 @@ export function ReplyBox({ onSend, busy, ...field }: Props) {
   return (
     <View className="gap-2 border-t border-line px-4 py-2">
       {hold && <HoldNote hold={hold} text={field.value} />}
-      <View className="flex-row items-start gap-2">
+      <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <Field hideLabel multiline placeholder={field.label} className="max-h-32" {...field} />
+          <Field
+            hideLabel
+            multiline
+            placeholder={field.label}
+            className="max-h-32 web:placeholder-shown:text-ink"
+            {...field}
+          />
         </View>
         <Touchable
           aria-label={t("community.comment.send")}

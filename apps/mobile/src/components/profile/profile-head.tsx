@@ -14,7 +14,7 @@ function Identity() {
   const { t } = useTranslation();
   const user = useUser();
   return (
-    <View className="flex-row items-center gap-3 pb-1">
+    <View className="flex-row items-center gap-3 py-1">
       <Avatar person={user} size={56} />
       <View className="flex-1 gap-1">
         <Text variant="quote">{user.displayName}</Text>

@@ -186,6 +186,7 @@ export const community = {
     renewBody: "Eski kodun artık çalışmaz. Arkadaşların listende kalır.",
     renewed: "Yeni kodun hazır.",
     field: "Arkadaşının kodu",
+    example: "Örneğin ABCD-2345",
     malformed: "Kod {{value}} harf ve rakamdan oluşur. Yalnızca kodu yaz.",
     send: "İstek gönder",
     sent: "İsteğin gönderildi.",

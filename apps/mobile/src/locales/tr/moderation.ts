@@ -35,7 +35,7 @@ export const moderation = {
   },
   actions: {
     empty: "Henüz bir işlem yapılmadı",
-    by: "Moderatör: {{name}}",
+    by: "Kararı veren: {{name}}",
     kinds: {
       hide: "Gizlendi",
       unhide: "Yeniden görünür oldu",
