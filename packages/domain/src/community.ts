@@ -40,6 +40,8 @@ export const RATE_LIMITS = {
   // A whole school can share one IP address.
   code_network_limit: { max: 1000, per: HOUR },
   verify_network_limit: { max: 3000, per: HOUR },
+  /** For one sign-in, which needs four an hour. */
+  refresh_limit: { max: 120, per: HOUR },
   post_too_soon: { max: 1, per: 30 * SECOND },
   post_daily_limit: { max: 30, per: "day" },
   comment_limit: { max: 20, per: MINUTE },

@@ -32,6 +32,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   code_address_limit: "Too many codes for this address.",
   code_network_limit: "Too many codes from this network.",
   verify_network_limit: "Too many sign-in attempts from this network.",
+  refresh_limit: "Too many refreshes of this sign-in.",
   post_too_soon: "Too soon after your last post.",
   post_daily_limit: "Too many posts today.",
   comment_limit: "Too many comments.",

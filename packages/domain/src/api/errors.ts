@@ -47,6 +47,8 @@ export const ERROR_STATUS = {
   code_address_limit: 429,
   code_network_limit: 429,
   verify_network_limit: 429,
+  /** The sign-in stays good: refresh again after `retryAfter`. */
+  refresh_limit: 429,
   post_too_soon: 429,
   post_daily_limit: 429,
   comment_limit: 429,

@@ -48,11 +48,11 @@ export const contextMessageSchema = z.object({
   createdAt: z.string(),
 });
 
-/** One target in the queue, under its first open report. An action settles all its reports. */
+/** One target in the queue, under its foremost open report. An action settles all its reports. */
 export const queueItemSchema = z.extend(reportSchema, {
   author: personSchema,
   authorStatus: z.enum(USER_STATUSES),
-  /** The text as it was when reported. For a user: the name, bio and note to the reporter. */
+  /** The text as it was when reported. For a user: the name, bio and notes to the reporters. */
   text: z.string(),
   context: z.array(contextMessageSchema),
   /** How many people reported it, and why. Both are empty for a self-harm match alone. */
@@ -87,7 +87,7 @@ export type QueueItem = z.infer<typeof queueItemSchema>;
 export type PendingTeacher = z.infer<typeof pendingTeacherSchema>;
 export type ModerationAction = z.infer<typeof moderationActionSchema>;
 
-/** A second report of the same target by the same person gives the first one back. */
+/** A second report of the same target by the same person adds to the first, and gives it back. */
 export const createReport = endpoint({
   method: "POST",
   path: "/reports",

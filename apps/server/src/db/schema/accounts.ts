@@ -101,7 +101,7 @@ export const refreshTokens = pgTable(
 export const rateLimits = pgTable(
   "rate_limits",
   {
-    /** A user's id, or the hash of an e-mail or IP address. */
+    /** A user's or a session's id, or the hash of an e-mail or IP address. */
     subject: text().notNull(),
     name: text().notNull(),
     count: integer().notNull(),

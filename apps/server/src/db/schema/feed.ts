@@ -95,3 +95,20 @@ export const pointEntries = pgTable(
       .where(sql`${t.otherId} is not null`),
   ],
 );
+
+/** What ranks an approved teacher on a track, as it was last counted. */
+export const teacherScores = pgTable(
+  "teacher_scores",
+  {
+    teacherId: userRef(),
+    track: text({ enum: TRACKS }).notNull(),
+    score: counter(),
+    /** From then on the score has to be counted again before it is used. */
+    staleAt: instant(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.teacherId, t.track] }),
+    index("teacher_scores_rank").on(t.track, t.score),
+    index("teacher_scores_stale").on(t.staleAt),
+  ],
+);

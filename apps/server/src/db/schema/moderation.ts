@@ -1,10 +1,14 @@
 import { MODERATION_ACTIONS, REPORT_STATES } from "@gunbegun/domain/api/moderation";
 import { REPORT_REASONS, REPORT_TARGETS } from "@gunbegun/domain/community";
-import { sql } from "drizzle-orm";
+import { sql, type SQLWrapper } from "drizzle-orm";
 import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { userRef, users } from "./accounts";
 import { flag, id, instant, seq, SET_NULL } from "./columns";
+
+/** Those that may need support come first, and then the oldest: one number pages the queue. */
+export const placeInQueue = (report: Record<"seq" | "needsSupport", SQLWrapper>) =>
+  sql`(${report.seq} + case when ${report.needsSupport} then 0 else 100000000000000 end)`;
 
 export const reports = pgTable(
   "reports",
@@ -28,6 +32,9 @@ export const reports = pgTable(
   (t) => [
     uniqueIndex("reports_open")
       .on(t.targetId, t.reporterId)
+      .where(sql`${t.state} = 'open'`),
+    index("reports_queue")
+      .on(placeInQueue(t))
       .where(sql`${t.state} = 'open'`),
     index("reports_author").on(t.authorId),
     index("reports_reporter").on(t.reporterId),

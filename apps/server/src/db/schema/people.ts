@@ -5,7 +5,7 @@ import { sql } from "drizzle-orm";
 import { date, index, pgTable, primaryKey, text, uniqueIndex } from "drizzle-orm/pg-core";
 
 import { userRef } from "./accounts";
-import { id, instant, seq } from "./columns";
+import { counter, id, instant, seq } from "./columns";
 
 export const friendships = pgTable(
   "friendships",
@@ -40,7 +40,14 @@ export const blocks = pgTable(
 export const checkIns = pgTable(
   "check_ins",
   { userId: userRef(), day: date().notNull(), track: text({ enum: TRACKS }).notNull() },
-  (t) => [primaryKey({ columns: [t.userId, t.day] }), index("check_ins_day").on(t.day, t.track)],
+  (t) => [primaryKey({ columns: [t.userId, t.day] }), index("check_ins_day").on(t.day)],
+);
+
+/** How many of `check_ins` each day and track has, which every Home shows. */
+export const checkInCounts = pgTable(
+  "check_in_counts",
+  { day: date().notNull(), track: text({ enum: TRACKS }).notNull(), count: counter() },
+  (t) => [primaryKey({ columns: [t.day, t.track] })],
 );
 
 export const cheers = pgTable(

@@ -6,6 +6,7 @@ import { describe, expect, test } from "vitest";
 import { tally, times } from "../../../test/client";
 import { tablesMentioning } from "../../../test/databases";
 import { onEachDatabase } from "../../../test/world";
+import { rateLimits } from "../../db/schema";
 
 const email = "ali@example.com";
 
@@ -88,6 +89,24 @@ onEachDatabase(() => {
       expect(await ask(world, "10.0.0.2")).toBe("ok");
     });
 
+    test("a network gets 3,000 sign-in attempts an hour, refused ones included", async ({
+      world,
+    }) => {
+      const attempt = (ip, code = "123456") =>
+        world.visitor().outcome(verifyCode, { body: { email, code }, ip });
+      await attempt("10.0.0.1");
+      await world.db.update(rateLimits).set({ count: 2995 });
+      expect(await tally(times(8, () => attempt("10.0.0.1")))).toEqual({
+        code_expired: 5,
+        verify_network_limit: 3,
+      });
+      await ask(world);
+      expect(await attempt("10.0.0.1", world.codes.get(email))).toBe("verify_network_limit");
+      expect(await attempt("10.0.0.2", world.codes.get(email))).toBe("ok");
+      world.now += HOUR;
+      expect(await attempt("10.0.0.1")).toBe("code_expired");
+    });
+
     test("failed mail is told, uses up no limit and leaves the earlier code good", async ({
       world,
     }) => {
@@ -151,6 +170,16 @@ onEachDatabase(() => {
         children.map(async ({ body }) => (await refresh(world, body)).outcome),
       );
       expect(outcomes).toEqual({ ok: 1, session_ended: 1 });
+    });
+
+    test("a sign-in gets 120 refreshes an hour, and outlives that limit", async ({ world }) => {
+      const user = await world.join();
+      const otherPhone = await world.signIn(user.email);
+      const outcomes = times(123, async () => (await refresh(world, user.tokens)).outcome);
+      expect(await tally(outcomes)).toEqual({ ok: 120, refresh_limit: 3 });
+      expect((await refresh(world, otherPhone.tokens)).outcome).toBe("ok");
+      world.now += HOUR;
+      expect((await refresh(world, user.tokens)).outcome).toBe("ok");
     });
 
     test("neither kind of token stands in for the other", async ({ world }) => {

@@ -5,6 +5,7 @@ import { and, eq, gt, ne } from "drizzle-orm";
 import { accessTokens, accounts, refreshTokens, sessions } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import type { Scope } from "../../scope";
+import { spend } from "../../writes/rate-limit";
 import { transact } from "../../writes/transaction";
 import { sessionRoom } from "../chat/rooms";
 
@@ -52,6 +53,7 @@ async function exchange(scope: Scope, { sessionId, hash }: StoredToken) {
   const presented = and(ofSession, eq(refreshTokens.hash, hash));
   const [token] = await db.select().from(refreshTokens).where(presented);
   if (!token) return undefined;
+  await spend(scope, "refresh_limit", sessionId);
   if (!token.used) {
     await db.delete(refreshTokens).where(and(ofSession, ne(refreshTokens.hash, hash)));
     await db.update(refreshTokens).set({ used: true }).where(presented);

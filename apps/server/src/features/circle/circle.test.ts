@@ -1,6 +1,12 @@
 import { checkIn, getToday, sendCheer, undoCheckIn } from "@gunbegun/domain/api/circle";
 import { deleteComment, likePost, unlikePost } from "@gunbegun/domain/api/feed";
-import { getUnread, listActivity, markActivityRead } from "@gunbegun/domain/api/me";
+import {
+  deleteMe,
+  getUnread,
+  listActivity,
+  markActivityRead,
+  updateMe,
+} from "@gunbegun/domain/api/me";
 import { listFriends } from "@gunbegun/domain/api/people";
 import { HOUR } from "@gunbegun/domain/days";
 import { describe, expect, test } from "vitest";
@@ -46,6 +52,21 @@ onEachDatabase(() => {
         checkedIn: false,
         friends: [],
       });
+    });
+
+    test("the count follows a crowd, a change of track and a deleted account", async ({
+      world,
+    }) => {
+      const [reader, mover, leaver, ...others] = await world.crowd(12);
+      const count = async (user) => (await user.call(getToday)).checkInCount;
+      await Promise.all([mover, leaver, ...others].map((one) => one.call(checkIn)));
+      await Promise.all([...others, ...others].map((one) => one.call(undoCheckIn)));
+      expect(await count(reader)).toBe(2);
+      await mover.call(updateMe, { body: { track: "LGS" } });
+      await mover.call(checkIn);
+      expect([await count(reader), await count(mover)]).toEqual([1, 1]);
+      await leaver.call(deleteMe);
+      expect(await count(reader)).toBe(0);
     });
 
     test("Home gets two answers, an approved teacher's first, and the count of all", async ({

@@ -13,6 +13,7 @@ import { authors, isVisible, selectPosts, toPost } from "../feed/post-view";
 import { selectFriends, toFriend } from "../friends/friends";
 import { notBlocked } from "../people/relations";
 
+import { addCheckIn, readCheckIns, removeCheckIn } from "./check-ins";
 import { todaysCheers } from "./cheers";
 
 export async function readToday(call: Call, wanted?: Track): Promise<Today> {
@@ -26,9 +27,8 @@ export async function readToday(call: Call, wanted?: Track): Promise<Today> {
     isVisible,
     notBlocked(viewer.id, posts.authorId),
   );
-  const [checkInCount, ownCheckIns, friends, answers, answerCount, cheers] = await Promise.all([
-    db.$count(checkIns, onTrack),
-    db.$count(checkIns, and(onTrack, eq(checkIns.userId, viewer.id))),
+  const [attendance, friends, answers, answerCount, cheers] = await Promise.all([
+    readCheckIns(call, { day, track }),
     selectFriends(call, onTrack).limit(PAGE_SIZE),
     pickAnswers(call, answering),
     db.$count(posts, answering),
@@ -37,8 +37,7 @@ export async function readToday(call: Call, wanted?: Track): Promise<Today> {
   return {
     day,
     quoteId: quoteFor(content.quotes, day).id,
-    checkInCount,
-    checkedIn: ownCheckIns > 0,
+    ...attendance,
     friends: friends.map(toFriend),
     answers,
     answerCount,
@@ -59,17 +58,11 @@ async function pickAnswers(call: Call, answering: SQL | undefined) {
 }
 
 export async function checkIn(call: Call): Promise<Today> {
-  const track = chooseTrack(call);
-  await write(call, ({ db }) =>
-    db
-      .insert(checkIns)
-      .values({ userId: call.viewer.id, day: dayAt(call.now), track })
-      .onConflictDoUpdate({ target: [checkIns.userId, checkIns.day], set: { track } }),
-  );
+  await write(call, (call) => addCheckIn(call, chooseTrack(call)));
   return readToday(call);
 }
 
 export async function undoCheckIn(call: Call): Promise<Today> {
-  await call.db.delete(checkIns).where(eq(checkIns.userId, call.viewer.id));
+  await write(call, (call) => removeCheckIn(call, call.viewer.id));
   return readToday(call);
 }

@@ -17,6 +17,7 @@ import { sha256 } from "../../hash";
 import type { Scope } from "../../scope";
 import { transact } from "../../writes/transaction";
 import { userRoom } from "../chat/rooms";
+import { removeCheckIn } from "../circle/check-ins";
 import { removeComment } from "../feed/comments";
 import { removeLike } from "../feed/likes";
 import { removePost } from "../feed/posts";
@@ -83,6 +84,8 @@ const deleteThreads: Step = ({ db }, { id }) =>
     .delete(contactRequests)
     .where(or(eq(contactRequests.studentId, id), eq(contactRequests.teacherId, id)));
 
+const deleteCheckIn: Step = (scope, { id }) => transact(scope, (scope) => removeCheckIn(scope, id));
+
 /** The profile and all else that points at it go by cascade. */
 const deleteSignIn: Step = (scope, { id, email }) =>
   transact(scope, async ({ db }) => {
@@ -100,5 +103,6 @@ const STEPS = [
   deleteLikes,
   deleteFriendships,
   deleteThreads,
+  deleteCheckIn,
   deleteSignIn,
 ];

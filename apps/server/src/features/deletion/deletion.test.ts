@@ -19,7 +19,12 @@ import { sweep } from "../sweep/sweep";
 /** In the leaver's name and in all that they write. */
 const MARK = "Gidecek";
 
-/** A user with a row in every table, and a friend whose counts they have touched. */
+/** The others hold only totals, and the scores of teachers. */
+const STUDENT_TABLES = TABLES.filter(
+  (table) => !["check_in_counts", "teacher_scores"].includes(table),
+);
+
+/** A student with a row in each of those tables, and a friend whose counts they have touched. */
 async function livedIn(world) {
   const leaver = await world.join({ displayName: MARK });
   const [friend, foe] = await world.crowd(2);
@@ -77,7 +82,7 @@ const STEP_TABLES = ["posts", "comments", "likes", "friendships", "contact_reque
 onEachDatabase(() => {
   test("no row of any table refers to a deleted user", async ({ world }) => {
     const scene = await livedIn(world);
-    expect(await scene.traces()).toEqual(TABLES);
+    expect(await scene.traces()).toEqual(STUDENT_TABLES);
     await scene.leaver.call(deleteMe);
     await expectGone(world, scene);
   });
@@ -156,7 +161,7 @@ onEachDatabase(() => {
       world.now += days * DAY;
       await sweep(world.app.scope());
       const left = await traces();
-      return TABLES.filter((table) => !left.includes(table)).sort();
+      return STUDENT_TABLES.filter((table) => !left.includes(table)).sort();
     };
     const shortLived = ["access_tokens", "check_ins", "rate_limits", "sign_in_codes"];
     expect(await cleared(0)).toEqual([]);

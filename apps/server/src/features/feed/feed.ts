@@ -1,35 +1,37 @@
 import type { FeedFilter } from "@gunbegun/domain/api/feed";
 import { dayAt } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
-import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
-import { LRUCache } from "lru-cache";
+import { type SQL, sql } from "drizzle-orm";
 
-import type { Database } from "../../db/database";
 import { perDatabase } from "../../db/per-database";
 import { posts, users } from "../../db/schema";
 import { type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import { Serialized } from "../../http/route";
-import type { Call } from "../../scope";
-import { selectIdentity, toIdentity } from "../auth/identity";
+import { asked, toIdentity, tokenLookup } from "../auth/identity";
 import { chooseTrack, type TokenCall, viewerOf } from "../auth/permissions";
+import type { StoredToken } from "../auth/tokens";
 import { friendIds, notBlocked } from "../people/relations";
 
-import { authors, readable, selectPosts, stampFor, toPost } from "./post-view";
+import { readStamp, renderPosts, stampFor } from "./post-cache";
+import { authors } from "./post-view";
 
-// The busiest call takes one trip to the database. It checks the token and decides afresh which
-// posts the viewer may see, but returns only their stamps. The cache turns a stamp into JSON and
-// decides nothing, so it cannot show a post that has been hidden, deleted or blocked.
+// The busiest call takes one trip to the database, which it shares with those that came in with
+// it. The trip checks the token and decides afresh which posts the viewer may see, but returns only
+// their stamps. The cache turns a stamp into JSON and decides nothing, so it cannot show a post
+// that has been hidden, deleted or blocked.
 
 type FeedQuery = { track?: Track; filter?: FeedFilter; cursor?: Cursor };
-type Entry = { id: string; seq: number; stamp: string };
+type PageRequest = StoredToken & { track?: Track; cursor: string; day?: string };
 
-const CACHED_POSTS = 10_000;
+const FIRST_PAGE = String(Number.MAX_SAFE_INTEGER);
 const pageLimit = sql.raw(String(PAGE_AND_ONE));
 
 /** `users` is the viewer's row, from the query around it. */
-const onPage = sql`${posts.track} = coalesce(${sql.placeholder("track")}, ${users.track})
-  and ${posts.seq} < ${sql.placeholder("cursor")}
+const onPage = sql`${posts.track} = coalesce(${asked("track")}, ${users.track})
+  and ${posts.seq} < ${asked("cursor", "bigint")}
   and (${posts.visibility} = 'visible' or ${users.role} = 'moderator')`;
+
+const answersToday = sql`${onPage} and ${posts.answerDay} = ${asked("day", "date")}`;
 
 // Each friend's latest, so that quiet friends don't cost a walk through the whole track.
 const byFriends = sql`${posts.id} = any(array(
@@ -42,7 +44,7 @@ const byFriends = sql`${posts.id} = any(array(
 const pageStamps = (condition: SQL) => sql<string>`array_to_string(array(
   select ${stampFor(users.id)}
   from (
-    select ${posts.id}, ${posts.seq}, ${posts.authorId}, ${posts}.xmin from ${posts}
+    select ${posts.id}, ${posts.seq}, ${posts.authorId}, ${posts.likeCount}, ${posts}.xmin from ${posts}
     where ${condition} and ${notBlocked(users.id, posts.authorId)}
     order by ${posts.seq} desc limit ${pageLimit}
   ) as ${posts}
@@ -50,54 +52,25 @@ const pageStamps = (condition: SQL) => sql<string>`array_to_string(array(
   order by ${posts.seq} desc
 ), ',')`;
 
-const prepare = (db: Database, name: string, condition: SQL) =>
-  selectIdentity(db, pageStamps(condition)).prepare(name);
-
-const queriesOf = perDatabase((db) => ({
-  all: prepare(db, "feed", onPage),
-  today: prepare(
-    db,
-    "feed_today",
-    sql`${onPage} and ${eq(posts.answerDay, sql.placeholder("day"))}`,
-  ),
-  friends: prepare(db, "feed_friends", byFriends),
+const lookupsOf = perDatabase((db) => ({
+  all: tokenLookup<PageRequest>(db, "feed", pageStamps(onPage)),
+  today: tokenLookup<PageRequest>(db, "feed_today", pageStamps(answersToday)),
+  friends: tokenLookup<PageRequest>(db, "feed_friends", pageStamps(byFriends)),
 }));
 
-const cacheOf = perDatabase(() => new LRUCache<string, string>({ max: CACHED_POSTS }));
-
-function toEntry(stamp: string): Entry {
-  const [id = "", seq] = stamp.split(" ", 2);
-  return { id, seq: Number(seq), stamp };
-}
-
-export async function readFeed(scope: TokenCall, { track, filter, cursor }: FeedQuery) {
-  const [row] = await queriesOf(scope.db)[filter ?? "all"].execute({
-    ...scope.token,
-    track: track ?? null,
-    cursor: cursor ?? Number.MAX_SAFE_INTEGER,
-    day: dayAt(scope.now),
-  });
-  const call = { ...scope, viewer: viewerOf(toIdentity(row, scope.now)) };
-  chooseTrack(call, track);
-  const stamps = row?.extra ? row.extra.split(",") : [];
-  const { items, nextCursor } = toPage(stamps.map(toEntry), (entry) => entry);
-  const rendered = await render(call, items);
+export async function readFeed(
+  scope: TokenCall,
+  { track, filter, cursor = FIRST_PAGE }: FeedQuery,
+) {
+  const { db, now, token } = scope;
+  const day = filter && dayAt(now);
+  const row = await lookupsOf(db)[filter ?? "all"]({ ...token, track, cursor, day });
+  const call = { ...scope, viewer: viewerOf(toIdentity(row, now)) };
+  const shownTrack = chooseTrack(call, track);
+  const stamps = row.extra ? row.extra.split(",").map(readStamp) : [];
+  const { items, nextCursor } = toPage(stamps, (stamp) => stamp);
+  const rendered = await renderPosts(db, shownTrack, items);
   return new Serialized(
     `{"items":[${rendered.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`,
   );
-}
-
-async function render(call: Call, entries: Entry[]): Promise<string[]> {
-  const cache = cacheOf(call.db);
-  const page = new Map(entries.map(({ id, stamp }) => [id, cache.get(stamp)]));
-  const missing = entries.map(({ id }) => id).filter((id) => !page.get(id));
-  if (missing.length > 0) {
-    for (const row of await selectPosts(call, and(inArray(posts.id, missing), readable(call)))) {
-      const json = JSON.stringify(toPost(row));
-      cache.set(row.stamp, json);
-      page.set(row.post.id, json);
-    }
-  }
-  // A post that was deleted or hidden between the two queries is still missing.
-  return [...page.values()].filter((json) => json !== undefined);
 }

@@ -5,24 +5,18 @@ import { alias } from "drizzle-orm/pg-core";
 
 import { likes, posts, users } from "../../db/schema";
 import { found } from "../../http/api-error";
-import type { Call } from "../../scope";
+import type { Call, Scope } from "../../scope";
 import { openTracks } from "../auth/permissions";
 import { personColumns, toPerson } from "../people/person";
 import { notBlocked, type UserKey } from "../people/relations";
+import { outdateScores } from "../teachers/scores";
 
 export const authors = alias(users, "authors");
 
 // Not EXISTS, which PostgreSQL may answer by first reading every like that the viewer ever gave.
-const likedBy = (viewer: UserKey) => sql<boolean>`(
+export const likedBy = (viewer: UserKey) => sql<boolean>`(
   select true from ${likes} where ${likes.userId} = ${viewer} and ${likes.postId} = ${posts.id}
 ) is not null`;
-
-/**
- * Changes whenever the post's JSON would. PostgreSQL gives a row a new `xmin` with every update,
- * so no write has to remember to tell a cache.
- */
-export const stampFor = (viewer: UserKey) =>
-  sql<string>`concat_ws(' ', ${posts.id}, ${posts.seq}, ${posts}.xmin, ${authors}.xmin, ${likedBy(viewer)})`;
 
 export const isVisible = eq(posts.visibility, "visible");
 
@@ -40,7 +34,6 @@ export const selectPosts = ({ db, viewer }: Call, condition: SQL | undefined) =>
       seq: posts.seq,
       author: personColumns(authors),
       liked: likedBy(viewer.id),
-      stamp: stampFor(viewer.id),
     })
     .from(posts)
     .innerJoin(authors, eq(authors.id, posts.authorId))
@@ -48,7 +41,7 @@ export const selectPosts = ({ db, viewer }: Call, condition: SQL | undefined) =>
 
 type PostRow = Awaited<ReturnType<typeof selectPosts>>[number];
 
-export const toPost = ({ post, author, liked }: PostRow): Post => ({
+export const toPost = ({ post, author, liked }: Omit<PostRow, "seq">): Post => ({
   id: post.id,
   authorId: post.authorId,
   author: toPerson(author),
@@ -72,9 +65,12 @@ export function toOwnPost(row: PostRow): Post {
 /** Spread into what goes back to a text's own author. */
 export const supportFor = (text: string) => (mentionsSelfHarm(text) ? { needsSupport: true } : {});
 
-/** Whatever changes a post's likes, comments or points holds this lock. */
-export const lockPosts = ({ db }: Pick<Call, "db">, condition: SQL | undefined) =>
-  db.select().from(posts).where(condition).for("no key update");
+/** Whatever changes a post, or its likes, comments or points, begins here. */
+export async function lockPosts(scope: Scope, condition: SQL | undefined) {
+  const locked = await scope.db.select().from(posts).where(condition).for("no key update");
+  await outdateScores(scope, locked);
+  return locked;
+}
 
 /** A post that the viewer may like or comment on. */
 export const lockOpenPost = (call: Call, id: string) =>

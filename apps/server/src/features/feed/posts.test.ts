@@ -1,3 +1,4 @@
+import { logout } from "@gunbegun/domain/api/auth";
 import { createPost, deletePost, getFeed, getPost, likePost } from "@gunbegun/domain/api/feed";
 import { listMyPosts, updateMe } from "@gunbegun/domain/api/me";
 import { hideReported } from "@gunbegun/domain/api/moderation";
@@ -161,6 +162,30 @@ onEachDatabase(() => {
       expect(await reader.outcome(createPost, { body: { text: "Selam", quoteId: 1e6 } })).toBe(
         "invalid_request",
       );
+    });
+
+    test("callers who come in at the same instant each get their own page", async ({ world }) => {
+      const [author, liker, blocker, leaver] = await world.crowd(4);
+      const lgs = await world.join({ track: "LGS" });
+      const [older, newer, other] = [
+        await world.post(author),
+        await world.post(liker),
+        await world.post(lgs),
+      ];
+      await liker.call(likePost, on(older));
+      await blocker.call(blockUser, onUser(author));
+      await leaver.call(logout, { body: leaver.tokens });
+      const page = (...items) => ({ items, nextCursor: null });
+      const expected = [
+        [author, page(newer, { ...older, likeCount: 1 })],
+        [leaver, expect.objectContaining({ code: "unauthorized" })],
+        [liker, page(newer, { ...older, likeCount: 1, liked: true })],
+        [blocker, page(newer)],
+        [lgs, page(other)],
+      ];
+      const calls = times(8, () => expected).flat();
+      const replies = await Promise.all(calls.map(([user]) => user.send(getFeed)));
+      expect(replies.map(({ body }) => body)).toEqual(calls.map(([, body]) => body));
     });
 
     test("a page that was read before shows every change at once", async ({ world }) => {

@@ -11,6 +11,8 @@ import { knownUser } from "../people/people";
 
 export type Evidence = { authorId: string; text: string };
 
+const BREAK = "\n\n";
+
 /** A post under review counts too: it may still be on the reporter's screen. */
 const ofPost = (call: Call, id: string) =>
   call.db
@@ -39,7 +41,14 @@ async function ofUser(call: Call, id: string): Promise<Evidence> {
     .where(and(eq(contactRequests.studentId, id), eq(contactRequests.teacherId, viewer.id)))
     .orderBy(desc(contactRequests.createdAt))
     .limit(1);
-  return { authorId: id, text: [displayName, bio, request?.note].filter(Boolean).join("\n\n") };
+  return { authorId: id, text: [displayName, bio, request?.note].filter(Boolean).join(BREAK) };
+}
+
+/** Reports of one user can hold different names and notes. Later ones add what is new. */
+export function joinEvidence([first = "", ...later]: string[]): string {
+  const known = first.split(BREAK);
+  const added = later.flatMap((text) => text.split(BREAK)).filter((part) => !known.includes(part));
+  return [first, ...new Set(added)].join(BREAK);
 }
 
 /** Each finds only what the reporter could have seen. */

@@ -5,6 +5,7 @@ import * as api from "@gunbegun/domain/api/moderation";
 import { expect, test } from "vitest";
 
 import { on, tally, times } from "../../../test/client";
+import { connect } from "../../../test/socket";
 import { onEachDatabase, SELF_HARM } from "../../../test/world";
 
 async function reported(world, draft?) {
@@ -177,6 +178,38 @@ onEachDatabase(() => {
     await student.call(updateMe, { body: { displayName: "Uslu ad" } });
     expect(await moderator.outcome(api.hideReported, on(report))).toBe("invalid_request");
     expect(await queue(moderator)).toMatchObject([{ text: "Kaba ad\n\nKaba not" }]);
+  });
+
+  test("the moderator sees each reporter's note, and what came after a first report", async ({
+    world,
+  }) => {
+    const [student, classmate] = await world.crowd(2);
+    const [teacher, moderator] = [await world.teacher(), await world.moderator()];
+    await world.report(classmate, "user", student);
+    await world.ask(student, teacher, SELF_HARM);
+    await world.report(teacher, "user", student);
+    await student.call(updateMe, { body: { displayName: "Kaba ad" } });
+    await world.report(classmate, "user", student);
+    expect(await queue(moderator)).toMatchObject([
+      { text: `Ayşe\n\nKaba ad\n\n${SELF_HARM}`, reportCount: 2, needsSupport: true },
+    ]);
+  });
+
+  test("a reporter who at first kept the earlier messages back can still show them", async ({
+    world,
+  }) => {
+    const [student, teacher] = [await world.join(), await world.teacher()];
+    const moderator = await world.moderator();
+    const { id: requestId } = await world.openThread(student, teacher);
+    const { send } = await connect(world, teacher);
+    await send({ requestId, text: "Önceki" });
+    const { message } = await send({ requestId, text: "Kaba söz" });
+    await world.report(student, "message", message, false);
+    expect(await queue(moderator)).toMatchObject([{ context: [] }]);
+    await world.report(student, "message", message, true);
+    expect(await queue(moderator)).toMatchObject([
+      { context: [{ text: "Önceki" }], reportCount: 1 },
+    ]);
   });
 
   test("a moderator cannot suspend themselves", async ({ world }) => {

@@ -1,60 +1,58 @@
 import type { ContextMessage, QueueItem } from "@gunbegun/domain/api/moderation";
 import { REPORT_CONTEXT_MESSAGES, type ReportReason } from "@gunbegun/domain/community";
-import { and, desc, eq, lt, min, sql } from "drizzle-orm";
+import { and, desc, eq, lt, lte, min, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 
-import { comments, messages, posts, reports, users } from "../../db/schema";
+import { comments, messages, placeInQueue, posts, reports, users } from "../../db/schema";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Scope } from "../../scope";
 import { toPerson } from "../people/person";
 
+import { joinEvidence } from "./evidence";
 import { toReport } from "./reports";
 
-/** Added to the place of every target that needs no support, so that one number pages the queue. */
-const AFTER_SUPPORT = sql.raw("100000000000000");
+const siblings = alias(reports, "siblings");
 
-/** The open reports, gathered by target. */
-function openTargets({ db }: Scope) {
-  const byPeople = sql`filter (where not ${reports.automatic})`;
-  const needsSupport = sql<boolean>`bool_or(${reports.needsSupport})`;
+/** The open reports on the target of the report in the query around it. */
+function onSameTarget({ db }: Scope) {
+  const byPeople = sql`filter (where not ${siblings.automatic})`;
   return db
     .select({
-      firstId: sql<string>`(array_agg(${reports.id} order by ${reports.seq}))[1]`.as("first_id"),
-      place: sql`${min(reports.seq)} + case when ${needsSupport} then 0 else ${AFTER_SUPPORT} end`
-        .mapWith(Number)
-        .as("place"),
-      needsSupport: needsSupport.as("any_needs_support"),
+      firstPlace: min(placeInQueue(siblings)).as("first_place"),
+      texts: sql<string[]>`array_agg(${siblings.text} order by ${siblings.seq})`.as("texts"),
       reportCount: sql`count(*) ${byPeople}`.mapWith(Number).as("report_count"),
-      reasons: sql<ReportReason[] | null>`array_agg(distinct ${reports.reason}) ${byPeople}`.as(
+      reasons: sql<ReportReason[] | null>`array_agg(distinct ${siblings.reason}) ${byPeople}`.as(
         "reasons",
       ),
     })
-    .from(reports)
-    .where(eq(reports.state, "open"))
-    .groupBy(reports.targetId)
-    .as("targets");
+    .from(siblings)
+    .where(and(eq(siblings.targetId, reports.targetId), eq(siblings.state, "open")))
+    .as("target");
 }
 
+/** Each target once, under its foremost report. */
 function selectQueue(scope: Scope, cursor: Cursor) {
-  const targets = openTargets(scope);
+  const target = onSameTarget(scope);
+  const place = placeInQueue(reports);
   return scope.db
     .select({
-      seq: targets.place,
-      needsSupport: targets.needsSupport,
-      reportCount: targets.reportCount,
-      reasons: targets.reasons,
+      seq: placeInQueue(reports).mapWith(Number),
+      texts: target.texts,
+      reportCount: target.reportCount,
+      reasons: target.reasons,
       report: reports,
       author: users,
       message: messages,
       hidden: sql<boolean>`coalesce(${posts.visibility} <> 'visible', ${comments.hidden}, ${messages.hidden}, false)`,
     })
-    .from(targets)
-    .innerJoin(reports, eq(reports.id, targets.firstId))
+    .from(reports)
+    .innerJoinLateral(target, lte(place, target.firstPlace))
     .innerJoin(users, eq(users.id, reports.authorId))
     .leftJoin(posts, eq(posts.id, reports.targetId))
     .leftJoin(comments, eq(comments.id, reports.targetId))
     .leftJoin(messages, eq(messages.id, reports.targetId))
-    .where(after(targets.place, cursor))
-    .orderBy(targets.place)
+    .where(and(eq(reports.state, "open"), after(place, cursor)))
+    .orderBy(place)
     .limit(PAGE_AND_ONE);
 }
 
@@ -72,11 +70,11 @@ const toQueueItem = async (
   ...toReport(report),
   author: toPerson(author),
   authorStatus: author.status,
-  text: report.text,
+  text: joinEvidence(row.texts),
   context: message && report.withContext ? await messagesBefore(scope, message) : [],
   reportCount: row.reportCount,
   reasons: row.reasons ?? [],
-  needsSupport: row.needsSupport,
+  needsSupport: report.needsSupport,
   hidden: row.hidden,
 });
 

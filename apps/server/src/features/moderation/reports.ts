@@ -10,9 +10,9 @@ import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
 import { lockName } from "../../writes/transaction";
 import { notify } from "../activity/notify";
-import { isVisible } from "../feed/post-view";
+import { isVisible, lockPosts } from "../feed/post-view";
 
-import { EVIDENCE } from "./evidence";
+import { EVIDENCE, joinEvidence } from "./evidence";
 
 export type ReportRow = typeof reports.$inferSelect;
 
@@ -47,7 +47,7 @@ async function insertReport(call: Call, report: NewReport): Promise<string> {
     .select()
     .from(reports)
     .where(and(openOn(targetId), eq(reports.reporterId, viewer.id)));
-  if (earlier) return earlier.id;
+  if (earlier) return addTo(call, earlier, { text, withContext: report.withContext ?? false });
   await spend(call, "report_limit", viewer.id);
   const { id } = await db
     .insert(reports)
@@ -65,11 +65,29 @@ async function insertReport(call: Call, report: NewReport): Promise<string> {
   return id;
 }
 
+/** A second report is not counted, but it may bring a new note, or the consent that the first lacked. */
+async function addTo(
+  call: Call,
+  earlier: ReportRow,
+  later: Pick<ReportRow, "text" | "withContext">,
+): Promise<string> {
+  const text = joinEvidence([earlier.text, later.text]);
+  const withContext = earlier.withContext || later.withContext;
+  if (text === earlier.text && withContext === earlier.withContext) return earlier.id;
+  await spend(call, "report_limit", call.viewer.id);
+  await call.db
+    .update(reports)
+    .set({ text, withContext, needsSupport: mentionsSelfHarm(text) })
+    .where(eq(reports.id, earlier.id));
+  return earlier.id;
+}
+
 async function reviewIfReportedEnough(scope: Scope, postId: string): Promise<void> {
   const { db } = scope;
   // Those who still have an account, or one person could report, leave and come back three times.
   const reporters = await db.$count(reports, and(openOn(postId), isNotNull(reports.reporterId)));
   if (reporters < REPORTS_TO_HIDE) return;
+  await lockPosts(scope, eq(posts.id, postId));
   const [post] = await db
     .update(posts)
     .set({ visibility: "under_review" })

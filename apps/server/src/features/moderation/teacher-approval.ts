@@ -8,6 +8,7 @@ import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Call, Scope } from "../../scope";
 import { write } from "../../writes/transaction";
 import { notify } from "../activity/notify";
+import { openScores } from "../teachers/scores";
 import { toTeacher } from "../teachers/teachers";
 
 import { record } from "./record";
@@ -46,6 +47,7 @@ const decide = (call: Call, id: string, verdict: keyof typeof OUTCOMES, note: st
       .where(and(eq(users.id, id), isPending))
       .returning();
     if (!user) throw new ApiError("already_settled");
+    if (verdict === "approve") await openScores(call, id);
     await record(call, verdict, { subjectId: id, targetType: "user", targetId: id, text: note });
     await notify(call, { userId: id, kind: notice });
     return user;

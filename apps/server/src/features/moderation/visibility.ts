@@ -4,6 +4,7 @@ import { and, eq, ne } from "drizzle-orm";
 import { activities, messages, pointEntries, posts } from "../../db/schema";
 import type { Scope } from "../../scope";
 import { setCommentHidden } from "../feed/comments";
+import { lockPosts } from "../feed/post-view";
 import { withhold } from "../points/ledger";
 
 type SetHidden = (scope: Scope, id: string, hidden: boolean) => Promise<unknown>;
@@ -11,6 +12,7 @@ type SetHidden = (scope: Scope, id: string, hidden: boolean) => Promise<unknown>
 /** A moderator has decided, so the post is under review no longer, and reports won't hide it. */
 const setPostHidden: SetHidden = async (scope, id, hidden) => {
   const { db } = scope;
+  await lockPosts(scope, eq(posts.id, id));
   await db
     .update(posts)
     .set({ visibility: hidden ? "hidden" : "visible", cleared: !hidden })

@@ -1,16 +1,10 @@
-import { dayAt } from "@gunbegun/domain/days";
-import { lt, lte } from "drizzle-orm";
+import { lte } from "drizzle-orm";
 
-import {
-  accessTokens,
-  checkIns,
-  idempotencyKeys,
-  rateLimits,
-  sessions,
-  signInCodes,
-} from "../../db/schema";
+import { accessTokens, idempotencyKeys, rateLimits, sessions, signInCodes } from "../../db/schema";
 import type { Scope } from "../../scope";
+import { forgetPastCheckIns } from "../circle/check-ins";
 import { finishDeletions } from "../deletion/delete-account";
+import { recountStaleScores } from "../teachers/scores";
 
 const EXPIRING = [signInCodes, accessTokens, sessions, idempotencyKeys, rateLimits];
 
@@ -18,7 +12,8 @@ const EXPIRING = [signInCodes, accessTokens, sessions, idempotencyKeys, rateLimi
 export async function sweep(scope: Scope): Promise<void> {
   const { db, now } = scope;
   for (const table of EXPIRING) await db.delete(table).where(lte(table.expiresAt, new Date(now)));
-  // Kept longer, they would be a record of the days on which a student studied.
-  await db.delete(checkIns).where(lt(checkIns.day, dayAt(now)));
+  await forgetPastCheckIns(scope);
   await finishDeletions(scope);
+  // So that the morning's first reader does not pay for the whole night.
+  await recountStaleScores(scope);
 }

@@ -1,8 +1,9 @@
 import * as chat from "@gunbegun/domain/api/chat";
-import { likePost } from "@gunbegun/domain/api/feed";
-import { getMe, getUnread, listActivity, updateMe } from "@gunbegun/domain/api/me";
+import { deleteComment, deletePost, likePost, unlikePost } from "@gunbegun/domain/api/feed";
+import { deleteMe, getMe, getUnread, listActivity, updateMe } from "@gunbegun/domain/api/me";
 import {
   approveTeacher,
+  dismissReport,
   hideReported,
   listModerationActions,
   listPendingTeachers,
@@ -88,6 +89,46 @@ onEachDatabase(() => {
       expect(await featured(student)).toEqual([hidden.id, helpful.id, old.id, vain.id]);
       await (await world.moderator()).call(hideReported, on(report));
       expect((await featured(student))[0]).toBe(helpful.id);
+    });
+
+    test("the order follows each change, and the passing of time, at once", async ({ world }) => {
+      const [senior, junior] = [await world.teacher(), await world.teacher()];
+      const [reader, ...students] = await world.crowd(4);
+      const [student] = students;
+      const post = await world.post(junior);
+      const moderator = await world.moderator();
+      const leaders = [];
+      const after = async (change) => {
+        const made = await change;
+        leaders.push((await featured(reader))[0]);
+        return made;
+      };
+      await after(student.call(likePost, on(post)));
+      await after(student.call(unlikePost, on(post)));
+      const comment = await after(world.comment(student, post));
+      await after(student.call(deleteComment, on(comment)));
+      await after(students[1].call(likePost, on(post)));
+      const [report] = await after(
+        Promise.all(students.map((one) => world.report(one, "post", post))),
+      );
+      await after(moderator.call(dismissReport, on(report)));
+      await after(students[1].call(deleteMe));
+      await after(student.call(likePost, on(post)));
+      await after((world.now += 30 * DAY));
+      await after(world.comment(student, post));
+      await after(junior.call(deletePost, on(post)));
+      expect(leaders).toEqual(times(6, () => [junior.id, senior.id]).flat());
+    });
+
+    test("no like is missed when the order is read while they come in", async ({ world }) => {
+      const [senior, junior] = [await world.teacher(), await world.teacher()];
+      const [seniors, juniors] = [await world.post(senior), await world.post(junior)];
+      const students = await world.crowd(10);
+      for (const student of students.slice(1)) await student.call(likePost, on(seniors));
+      await Promise.all(
+        students.flatMap((one) => [one.call(likePost, on(juniors)), featured(one)]),
+      );
+      expect(await featured(students[0])).toEqual([junior.id, senior.id]);
     });
 
     test("shows ten of the track, and none who is suspended", async ({ world }) => {

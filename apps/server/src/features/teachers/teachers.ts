@@ -1,15 +1,16 @@
 import type { Page } from "@gunbegun/domain/api/fields";
 import type { Teacher, TeacherProfile } from "@gunbegun/domain/api/teachers";
-import { FEATURED_TEACHERS, FEATURED_WINDOW, tracksOf } from "@gunbegun/domain/community";
+import { FEATURED_TEACHERS, tracksOf } from "@gunbegun/domain/community";
 import type { Track } from "@gunbegun/domain/tracks";
-import { and, count, desc, eq, gt, ne, not, sql } from "drizzle-orm";
+import { and, desc, eq } from "drizzle-orm";
 
-import { comments, likes, posts, users } from "../../db/schema";
+import { teacherScores, users } from "../../db/schema";
 import type { Call } from "../../scope";
 import { chooseTrack } from "../auth/permissions";
-import { isVisible } from "../feed/post-view";
 import { toPerson } from "../people/person";
 import { notBlocked, onTracks } from "../people/relations";
+
+import { recountStaleScores } from "./scores";
 
 type UserRow = typeof users.$inferSelect;
 
@@ -34,30 +35,15 @@ export const availableTeacher = ({ viewer }: Call, track: Track) =>
     notBlocked(viewer.id, users.id),
   );
 
-/** Likes and comments from other people on the teacher's visible posts in the track, of late. */
-function recentResponses({ db, now }: Call, track: Track) {
-  const since = new Date(now - FEATURED_WINDOW);
-  const teachersPosts = and(eq(posts.authorId, users.id), eq(posts.track, track), isVisible);
-  const liked = db
-    .select({ count: count() })
-    .from(posts)
-    .innerJoin(likes, eq(likes.postId, posts.id))
-    .where(and(teachersPosts, ne(likes.userId, users.id), gt(likes.createdAt, since)));
-  const commented = db
-    .select({ count: count() })
-    .from(posts)
-    .innerJoin(comments, and(eq(comments.postId, posts.id), not(comments.hidden)))
-    .where(and(teachersPosts, ne(comments.authorId, users.id), gt(comments.createdAt, since)));
-  return sql`${liked} + ${commented}`;
-}
-
 export async function listFeaturedTeachers(call: Call, wanted?: Track): Promise<Page<Teacher>> {
   const track = chooseTrack(call, wanted);
+  await recountStaleScores(call);
   const rows = await call.db
-    .select()
-    .from(users)
-    .where(availableTeacher(call, track))
-    .orderBy(desc(recentResponses(call, track)), users.seq)
+    .select({ user: users })
+    .from(teacherScores)
+    .innerJoin(users, eq(users.id, teacherScores.teacherId))
+    .where(and(eq(teacherScores.track, track), availableTeacher(call, track)))
+    .orderBy(desc(teacherScores.score), users.seq)
     .limit(FEATURED_TEACHERS);
-  return { items: rows.map(toTeacher), nextCursor: null };
+  return { items: rows.map(({ user }) => toTeacher(user)), nextCursor: null };
 }
