@@ -1,5 +1,5 @@
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
-  test: { projects: ["packages/domain", "apps/server", "apps/mobile/plugins"] },
+  test: { projects: ["packages/domain", "apps/server", "apps/mobile/plugins", "apps/mobile/test"] },
 });

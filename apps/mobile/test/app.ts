@@ -50,7 +50,6 @@ export async function restartModules(at?: string): Promise<void> {
   jest.resetModules();
   isRunning = true;
   if (at) setClock(at);
-  jest.requireActual("@/services/api/transport").http.defaults.adapter = server.adapter;
 }
 
 /** Kills the app if it runs, and starts it from its real entry point on what the phone holds. */

@@ -27,7 +27,7 @@ type Grant = Tokens & {
 };
 
 export class Accounts {
-  readonly users: User[] = [];
+  users: User[] = [];
   config = BUNDLED_CONFIG;
   private readonly grants: Grant[] = [];
 
@@ -90,7 +90,7 @@ export class Accounts {
   }
 
   readonly routes = [
-    route(getHealth, () => ({ status: "ok" })),
+    route(getHealth, () => ({ status: "ok" as const })),
     route(getConfig, () => this.config),
     route(requestCode, () => ({ expiresInSec: 600 })),
     route(verifyCode, ({ body: { email, code } }) =>
@@ -119,9 +119,9 @@ export class Accounts {
       const tracks = tracksOf({ ...user, track, teacherTracks: body.tracks ?? user.tracks });
       return Object.assign(user, body, { tracks }, this.examOf(track, examDate));
     }),
-    route(deleteMe, (_, { user }) => {
-      this.users.splice(this.users.indexOf(user), 1);
-      this.endSessions(user.email, "account_deleted");
+    route(deleteMe, (_, { email }) => {
+      this.users = this.users.filter((user) => user.email !== email);
+      this.endSessions(email, "account_deleted");
     }),
   ];
 }

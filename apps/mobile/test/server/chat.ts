@@ -131,7 +131,7 @@ export class Chat {
       );
       return {
         ...personOf(other),
-        relation: other === user ? "self" : "none",
+        relation: other === user ? ("self" as const) : ("none" as const),
         friendRequestId: null,
         teacher: other.teacherStatus === "approved" ? profileOf(other) : null,
         contactRequestId: shared?.id ?? null,

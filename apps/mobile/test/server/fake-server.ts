@@ -31,7 +31,7 @@ const patternOf = ({ path }: Endpoint) =>
 /** As over a wire: the two sides share no object. */
 export const copy = <T>(value: T): T => value && JSON.parse(JSON.stringify(value));
 
-/** The API in memory, behind an axios adapter. `contract.test.ts` holds it to the real server. */
+/** The API in memory, behind an axios adapter. `test/contract` holds it to the real server. */
 export class FakeServer {
   accounts = new Accounts();
   feed = new Feed(this.accounts);

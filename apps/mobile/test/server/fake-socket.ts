@@ -6,7 +6,7 @@ import { SECOND } from "@gunbegun/domain/days";
 import { copy, type FakeServer } from "./fake-server";
 import { checked, Refusal, refuse } from "./route";
 
-type Listener = (...payload: never[]) => void;
+type Listener = (...payload: unknown[]) => void;
 export type SocketOptions = {
   auth: SocketAuth | ((give: (auth: SocketAuth) => void) => void);
   autoConnect?: boolean;

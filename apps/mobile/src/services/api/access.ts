@@ -9,14 +9,12 @@ export type SessionEnd = "session_ended" | "account_deleted";
 export type TokenKeeper = {
   read: () => Promise<Tokens | null>;
   save: (tokens: Tokens) => Promise<void>;
-  /** The id of the account that the tokens are for. */
-  whose?: () => string | undefined;
   /** The server refused the session for good. A network failure never leads here. */
   onEnded: (reason: SessionEnd) => void;
 };
 
 let keeper: TokenKeeper | undefined;
-let refreshing: Promise<string> | undefined;
+let renewal: { expired: string; renewed: Promise<string> } | undefined;
 
 export function connectApi(tokenKeeper: TokenKeeper): void {
   keeper = tokenKeeper;
@@ -31,18 +29,19 @@ const heldTokens = async (): Promise<Tokens> => (await keeper?.read()) ?? end("s
 
 export const accessToken = async (): Promise<string> => (await heldTokens()).accessToken;
 
+/** A slow call can outlive its session, and must neither act for the next person nor sign them out. */
+const isHeld = async (token: string): Promise<boolean> =>
+  (await keeper?.read())?.accessToken === token;
+
 async function refresh(expired: string): Promise<string> {
-  const held = await heldTokens();
-  if (held.accessToken !== expired) return held.accessToken;
+  const held = await keeper?.read();
+  if (held?.accessToken !== expired) throw new ApiError("unauthorized");
   const body = { refreshToken: held.refreshToken };
   const reply = await send(refreshTokens, { body }, {}).catch((error: unknown) => {
-    if (isPassing(error)) throw error;
+    if (isPassing(error) || failureCode(error) === "refresh_limit") throw error;
     return error;
   });
-  // Whoever signed out or in meanwhile is neither signed in nor out by this reply.
-  const current = await keeper?.read();
-  if (!current) throw new ApiError("unauthorized");
-  if (current.refreshToken !== held.refreshToken) return current.accessToken;
+  if (!(await isHeld(expired))) throw new ApiError("unauthorized");
   if (reply instanceof ApiError)
     end(reply.code === "account_deleted" ? reply.code : "session_ended");
   const tokens = tokensSchema.parse(reply);
@@ -50,20 +49,22 @@ async function refresh(expired: string): Promise<string> {
   return tokens.accessToken;
 }
 
-/** A token in place of one that the server refused. Calls that expire together share one refresh. */
-const renewAccess = (expired: string): Promise<string> =>
-  (refreshing ??= refresh(expired).finally(() => {
-    refreshing = undefined;
-  }));
+/** A token in place of one that the server refused. All calls made with it share one refresh. */
+function renewAccess(expired: string): Promise<string> {
+  if (renewal?.expired === expired) return renewal.renewed;
+  const renewed = refresh(expired).catch((error: unknown) => {
+    if (renewal?.expired === expired) renewal = undefined;
+    throw error;
+  });
+  renewal = { expired, renewed };
+  return renewed;
+}
 
 /** Runs `attempt` with the access token, and once more with a new one if that has expired. */
 export async function withAccess<T>(attempt: (token: string) => Promise<T>): Promise<T> {
-  const caller = keeper?.whose?.();
-  // A slow call can outlive its session, and must not act for the next person on the phone.
-  const isStillTheirs = () => keeper?.whose?.() === caller;
   const tryWith = (token: string) =>
-    attempt(token).catch((error: unknown) => {
-      if (failureCode(error) === "account_deleted" && isStillTheirs()) end("account_deleted");
+    attempt(token).catch(async (error: unknown) => {
+      if (failureCode(error) === "account_deleted" && (await isHeld(token))) end("account_deleted");
       throw error;
     });
 
@@ -71,9 +72,7 @@ export async function withAccess<T>(attempt: (token: string) => Promise<T>): Pro
   try {
     return await tryWith(token);
   } catch (error) {
-    if (failureCode(error) !== "unauthorized" || !isStillTheirs()) throw error;
-    const renewed = await renewAccess(token);
-    if (!isStillTheirs()) throw error;
-    return tryWith(renewed);
+    if (failureCode(error) !== "unauthorized") throw error;
+    return tryWith(await renewAccess(token));
   }
 }

@@ -1,0 +1,136 @@
+import { MINUTE } from "@gunbegun/domain/days";
+import { timeLeft } from "@gunbegun/domain/timer";
+
+import { phone, setClock, wait } from "@test/app";
+import { plan, readStudy, restartStores, taskOn, timer } from "@test/study";
+
+async function send(type) {
+  await timer.sendToTimer({ type });
+  await wait();
+}
+
+const minutesLeft = () => timeLeft(timer.timerShelf.peek().run, Date.now()) / MINUTE;
+
+async function startRound(at) {
+  await restartStores(at);
+  const task = taskOn(at.slice(0, 10));
+  await plan.planTask(task);
+  await timer.sendToTimer({ type: "prepare", task });
+  await send("start");
+  return task;
+}
+
+async function reopen(at) {
+  await restartStores(at);
+  await send("tick");
+}
+
+test("killed at minute 5 and opened at minute 10, the round has 15 left", async () => {
+  await startRound("2027-01-06 09:00");
+  setClock("2027-01-06 09:05");
+  await send("tick");
+  await reopen("2027-01-06 09:10");
+  expect(minutesLeft()).toBe(15);
+});
+
+test("opened twice the next morning, it is one session on the day and month that it began", async () => {
+  const task = await startRound("2027-01-31 23:50");
+  await reopen("2027-02-01 07:00");
+  await reopen("2027-02-01 07:01");
+  expect(await readStudy()).toMatchObject({
+    rounds: [
+      { taskId: task.id, startedAt: "2027-01-31T20:50:00.000Z", minutes: 25, completed: true },
+    ],
+    tasks: [{ pomodoroDone: 1 }],
+    timer: { run: null },
+  });
+  expect((await readStudy()).totals).toEqual({ "2027-01": { days: 1, minutes: 25 } });
+});
+
+test.each([0, 1, 2, 3, 4, 5, 6])(
+  "a death after %d writes of a round's end counts it once",
+  async (writes) => {
+    await startRound("2027-01-06 09:00");
+    setClock("2027-01-06 09:25");
+    phone.storage.writesUntilDeath = writes;
+    await send("tick");
+    await reopen("2027-01-06 09:30");
+    expect(await readStudy()).toMatchObject({
+      rounds: [{ minutes: 25 }],
+      tasks: [{ pomodoroDone: 1 }],
+      totals: { "2027-01": { days: 1, minutes: 25 } },
+      timer: { roundsDone: 1 },
+    });
+  },
+);
+
+test("paused at 23:00 with 15 left and resumed at 07:00, it records 25 minutes", async () => {
+  await startRound("2027-01-06 22:50");
+  setClock("2027-01-06 23:00");
+  await send("pause");
+  await reopen("2027-01-07 07:00");
+  expect([minutesLeft(), (await readStudy()).rounds]).toEqual([15, []]);
+  await send("start");
+  setClock("2027-01-07 07:15");
+  await send("tick");
+  expect((await readStudy()).rounds).toMatchObject([
+    { startedAt: "2027-01-06T19:50:00.000Z", minutes: 25, completed: true },
+  ]);
+});
+
+test("a clock set back an hour leaves no more than the round's length, and no negative minutes", async () => {
+  await startRound("2027-01-06 09:00");
+  setClock("2027-01-06 08:10");
+  await send("tick");
+  expect(minutesLeft()).toBe(25);
+  setClock("2027-01-06 08:13");
+  expect(minutesLeft()).toBe(22);
+  setClock("2027-01-06 07:00");
+  await send("skip");
+  expect((await readStudy()).rounds).toMatchObject([{ minutes: 0, completed: false }]);
+});
+
+test("a round whose task is deleted goes on and is saved", async () => {
+  await plan.deleteTask(await startRound("2027-01-06 09:00"));
+  await wait();
+  await reopen("2027-01-06 09:25");
+  expect(await readStudy()).toMatchObject({
+    tasks: [],
+    rounds: [{ minutes: 25, completed: true }],
+  });
+});
+
+test("a round counts for its task after the task has moved to another month", async () => {
+  await plan.rescheduleTasks([await startRound("2027-01-31 09:00")], "2027-02-01");
+  await wait();
+  await reopen("2027-01-31 09:25");
+  expect((await readStudy()).tasks).toMatchObject([{ date: "2027-02-01", pomodoroDone: 1 }]);
+});
+
+test("a round that ends while its month cannot be read is saved by the next tick", async () => {
+  await startRound("2027-01-06 09:00");
+  await restartStores("2027-01-06 09:25");
+  phone.storage.throwOnce("read", "rounds/");
+  expect(await timer.sendToTimer({ type: "tick" })).toBe(false);
+  await send("tick");
+  expect(await readStudy()).toMatchObject({
+    tasks: [{ pomodoroDone: 1 }],
+    rounds: [{ minutes: 25 }],
+  });
+});
+
+test("ticks that pile up behind a slow disk end the round once", async () => {
+  await startRound("2027-01-06 09:00");
+  await restartStores("2027-01-06 09:25");
+  phone.storage.delayMs = 2000;
+  for (let tick = 0; tick < 60; tick++) {
+    void timer.sendToTimer({ type: "tick" });
+    await wait(500);
+  }
+  phone.storage.delayMs = 0;
+  await restartStores();
+  expect(await readStudy()).toMatchObject({
+    tasks: [{ pomodoroDone: 1 }],
+    rounds: [{ minutes: 25 }],
+  });
+});

@@ -1,0 +1,40 @@
+import { randomUUID } from "node:crypto";
+
+import type { Day } from "@gunbegun/domain/days";
+import { newTask, type Task } from "@gunbegun/domain/task";
+
+import { live, restartModules, wait } from "./app";
+
+const shelves = live<typeof import("@/stores/shelf")>("@/stores/shelf");
+export const study = live<typeof import("@/stores/study-store")>("@/stores/study-store");
+export const plan = live<typeof import("@/stores/plan-actions")>("@/stores/plan-actions");
+export const timer = live<typeof import("@/stores/timer-store")>("@/stores/timer-store");
+
+/** Kills the stores, and starts them on one student's records. */
+export async function restartStores(at?: string): Promise<void> {
+  await restartModules(at);
+  shelves.openAccount("ece");
+}
+
+export const taskOn = (date: Day, title = "Paragraf"): Task =>
+  newTask({ title, subject: "Türkçe", pomodoroTarget: 2 }, date, {
+    id: randomUUID(),
+    now: Date.now(),
+  });
+
+/** Every record of study, once the writes under way have landed. */
+export async function readStudy() {
+  await wait();
+  const { taskShelf, roundShelf, repeatShelf, totalShelf } = study;
+  const [taskMonths = [], roundMonths = []] = await Promise.all([
+    taskShelf.parts(),
+    roundShelf.parts(),
+  ]);
+  return {
+    tasks: (await Promise.all(taskMonths.map(taskShelf.load))).flat(),
+    rounds: (await Promise.all(roundMonths.map(roundShelf.load))).flat(),
+    repeats: await repeatShelf.load(),
+    totals: await totalShelf.load(),
+    timer: await timer.timerShelf.load(),
+  };
+}
