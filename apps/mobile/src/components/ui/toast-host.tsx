@@ -1,8 +1,9 @@
+import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 
-import type { ToastProps } from "@/services/toast";
+import { handOverToast, type ToastProps } from "@/services/toast";
 
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -37,5 +38,6 @@ const CONFIG = { info: (params: ToastConfigParams<ToastProps>) => <ToastBody {..
 
 /** Toasts are drawn under a native modal, so each sheet has a host of its own. */
 export function ToastHost() {
+  useEffect(() => handOverToast, []);
   return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 60} />;
 }
