@@ -60,6 +60,9 @@ function announceRepeat(weekdays: readonly Weekday[]) {
 export function useTaskForm(day: Day, task?: Task) {
   const today = useToday();
   const from = fromNowOn(day, today);
+  // The list behind the sheet follows midnight, while the form keeps its day.
+  const [wasToday] = useState(day === today);
+  const shownDay = wasToday ? today : day;
   const repeats = useStored(repeatShelf);
   const repeat = task && repeatOf(repeats ?? [], task, from);
   const [initial] = useState<TaskValues>({
@@ -86,7 +89,7 @@ export function useTaskForm(day: Day, task?: Task) {
   /** Says where a task went when that is not the list behind the sheet. */
   function announce({ weekdays }: Routine) {
     if (isFromNowOn || weekdays.length > 0) return announceRepeat(weekdays);
-    if (values.date === day) return;
+    if (values.date === shownDay) return;
     const date = formatNearDay(values.date, today);
     showToast(t(task ? "plan.saved.moved" : "plan.saved.addedTo", { date }));
   }

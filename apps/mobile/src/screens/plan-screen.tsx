@@ -35,11 +35,7 @@ export function PlanScreen() {
   ) : (
     <>
       {isAway && (
-        <IconButton
-          icon="today-outline"
-          label={t("plan.backToToday")}
-          onPress={() => choose(today)}
-        />
+        <Button small variant="ghost" label={t("plan.backToToday")} onPress={() => choose(today)} />
       )}
       <IconButton
         icon={showsMonth ? "chevron-collapse-outline" : "calendar-outline"}

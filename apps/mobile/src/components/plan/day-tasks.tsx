@@ -14,16 +14,14 @@ import { TaskRow } from "./task-row";
 
 type Props = { day: Day; onOpen: (sheet: OpenSheet) => void; onSort: () => void };
 
-function Leftovers({ today }: { today: Day }) {
-  return <LeftoversCard tasks={useLeftovers(today)} />;
-}
-
 export function DayTasks({ day, onOpen, onSort }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const tasks = useTasksOn(day);
+  const leftovers = useLeftovers(today);
   if (!tasks) return <Spinner />;
   const tense = day === today ? "today" : day < today ? "past" : "future";
+  const offered = tense === "today" ? leftovers : [];
   const sortButton = tasks.length > 1 && (
     <IconButton icon="swap-vertical-outline" label={t("plan.sort.begin")} onPress={onSort} />
   );
@@ -34,9 +32,15 @@ export function DayTasks({ day, onOpen, onSort }: Props) {
         {tasks.map((task) => (
           <TaskRow key={task.id} task={task} onOpen={onOpen} onSort={onSort} />
         ))}
-        {tasks.length === 0 && <Notice icon="leaf-outline" title={t(`plan.empty.${tense}`)} />}
+        {tasks.length + offered.length === 0 && (
+          <Notice
+            icon="leaf-outline"
+            title={t(`plan.empty.${tense}.title`)}
+            body={t(`plan.empty.${tense}.body`)}
+          />
+        )}
       </View>
-      {tense === "today" && <Leftovers today={today} />}
+      <LeftoversCard tasks={offered} />
     </>
   );
 }

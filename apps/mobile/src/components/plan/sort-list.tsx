@@ -1,7 +1,7 @@
 import type { Day } from "@gunbegun/domain/days";
 import type { Task } from "@gunbegun/domain/task";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import ReorderableList, { useReorderableDrag } from "react-native-reorderable-list";
 
 import { Card } from "@/components/ui/card";
@@ -28,14 +28,13 @@ function SortRow({ task, index, isLast }: { task: Task; index: number; isLast: b
   return (
     <Card bare tone={subjectTone(task.subject)} className="mb-2 flex-row items-center pr-1">
       {/* The arrows do for a screen reader or a keyboard what the handle does for a thumb. */}
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPressIn={lift}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={lift}
         className="min-h-14 w-12 items-center justify-center self-stretch"
       >
         <Icon name="reorder-three-outline" size={26} color="quiet" />
-      </Pressable>
+      </View>
       <Text variant="strong" color={task.done ? "quiet" : "ink"} className="flex-1 py-2">
         {title}
       </Text>

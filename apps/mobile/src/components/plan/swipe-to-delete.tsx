@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { Fragment, useState, type ReactNode } from "react";
 import { Animated, Platform, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
@@ -18,8 +18,11 @@ const useNativeDriver = Platform.OS !== "web";
 export function SwipeToDelete({ onDelete, children }: Props) {
   const [offset] = useState(() => new Animated.Value(0));
   const [isSwiped, setSwiped] = useState(false);
+  const [swipes, setSwipes] = useState(0);
 
   async function release(isFarEnough: boolean) {
+    // A mouse clicks what it has just dragged, unless that has been replaced in the meantime.
+    setSwipes((count) => count + 1);
     if (isFarEnough) haptics.select();
     if (isFarEnough && (await onDelete())) return;
     Animated.timing(offset, { toValue: 0, duration: 150, useNativeDriver }).start(() =>
@@ -45,7 +48,9 @@ export function SwipeToDelete({ onDelete, children }: Props) {
         </View>
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={{ transform: [{ translateX: offset }] }}>{children}</Animated.View>
+        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+          <Fragment key={swipes}>{children}</Fragment>
+        </Animated.View>
       </GestureDetector>
     </View>
   );

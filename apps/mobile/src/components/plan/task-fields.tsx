@@ -6,6 +6,7 @@ import { ScrollView } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
+import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
 import { useSuggestions } from "@/hooks/use-plan";
 import type { TaskForm } from "@/hooks/use-task-form";
@@ -30,6 +31,7 @@ export function TitleField({ form, autoFocus, onSubmit }: TitleProps) {
       value={form.values.title}
       onChangeText={(title) => form.change({ title })}
       onSubmitEditing={onSubmit}
+      className="web:placeholder-shown:text-ink"
     />
   );
 }
@@ -44,13 +46,14 @@ export function Suggestions({ form }: { form: TaskForm }) {
   return (
     <ScrollView
       horizontal
-      role="group"
-      aria-label={t("plan.form.recent")}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       className="-mx-4"
-      contentContainerClassName="gap-1.5 px-4"
+      contentContainerClassName="items-center gap-1.5 px-4"
     >
+      <Text variant="detail" color="quiet">
+        {t("plan.form.recent")}
+      </Text>
       {recent.map((task) => (
         <Chip key={task.id} label={task.title} onPress={() => copy(task)} />
       ))}

@@ -14,7 +14,8 @@ export const diary = {
   text: "Günlük yazısı",
   placeholder: "Aklında ne kaldı?",
   savedAsTyped: "Yazdıkça kaydedilir. Yalnızca bu telefonda kalır.",
-  keptWhole: "Yazdıklarının hepsi duruyor; kısaltana kadar taslak olarak saklanır.",
+  tooLong:
+    "Bir güne {{limit}} karakter sığıyor; {{over}} karakter kısaltman yeterli. O zamana kadar hepsi taslak olarak duruyor.",
   delete: "Bu günü sil",
   deleteTitle: "Bu gün silinsin mi?",
   deleteBody: "Yazdıkların ve seçtiğin ruh hâli silinir. Bu geri alınamaz.",

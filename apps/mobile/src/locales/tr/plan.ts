@@ -6,9 +6,12 @@ export const plan = {
   percent: "%{{value}}",
   noTasks: "Görev yok",
   empty: {
-    today: "Küçük bir görevle başla. On soru bile bir plandır.",
-    past: "O gün çalıştıysan şimdi de ekleyebilirsin.",
-    future: "Bu günü şimdiden planlayabilir ya da dinlenmeye ayırabilirsin.",
+    today: { title: "Küçük bir görevle başla", body: "On soru bile bir plandır." },
+    past: { title: "O gün çalıştın mı?", body: "Yaptıklarını şimdi de ekleyebilirsin." },
+    future: {
+      title: "Bu gün henüz boş",
+      body: "Şimdiden planlayabilir ya da dinlenmeye ayırabilirsin.",
+    },
   },
   task: {
     edit: "Düzenle: {{title}}",

@@ -1,0 +1,68 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { fill, openApp, phone, press, restartApp, wait } from "@test/app";
+
+const listed = () =>
+  screen
+    .queryAllByRole("checkbox")
+    .map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
+
+async function add(title: string, weekday?: string) {
+  await press("Görev ekle");
+  await fill("Görev", title);
+  if (weekday) {
+    await press("Gün, tur hedefi ve tekrar");
+    await press(weekday, "checkbox");
+  }
+  await press("Ekle");
+}
+
+test("a tick shows before the storage answers, and draws no other row or day", async () => {
+  await openApp({ path: "plan" });
+  await add("A", "Çarşamba");
+  await add("B", "Çarşamba");
+  await add("C");
+  const rows = jest.spyOn(jest.requireActual("@/components/plan/task-details"), "taskDetails");
+  const days = jest.spyOn(jest.requireActual("@/locales/format"), "formatFullDate");
+  phone.storage.delayMs = 2000;
+  await press("B", "checkbox");
+  expect(screen.getByText("%33")).toBeOnTheScreen();
+  expect(rows.mock.calls).toMatchObject([[{ title: "B", done: true }]]);
+  expect(days).not.toHaveBeenCalled();
+});
+
+test("a screen reader deletes and reorders without a gesture", async () => {
+  await openApp({ path: "plan" });
+  for (const title of ["A", "B", "C"]) await add(title);
+  await fireEvent(screen.getByRole("button", { name: "Düzenle: A" }), "accessibilityAction", {
+    nativeEvent: { actionName: "delete" },
+  });
+  await wait();
+  await press("Sırala");
+  await press("Yukarı taşı: C");
+  await restartApp({ path: "plan" });
+  expect(listed()).toEqual(["C", "B"]);
+});
+
+test("a task that cannot be saved stays in its form, and overwrites nothing", async () => {
+  await openApp({ path: "plan" });
+  await add("A");
+  phone.storage.throwOnce("read", "totals");
+  await restartApp({ path: "plan" });
+  await add("B");
+  expect(screen.getByText(/kaydedemedik/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Görev")).toHaveDisplayValue("B");
+  await press("Ekle");
+  await restartApp({ path: "plan" });
+  expect(listed()).toEqual(["A", "B"]);
+});
+
+test("a task typed through midnight goes to the day that it was begun for", async () => {
+  await openApp({ path: "plan", at: "2027-01-06 23:59" });
+  await press("Görev ekle");
+  await fill("Görev", "Son test");
+  await wait(120_000);
+  await press("Ekle");
+  expect(screen.getByText("Eklendi: Dün")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Bugüne al: Son test" })).toBeOnTheScreen();
+});
