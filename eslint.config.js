@@ -48,7 +48,15 @@ const workspaces = [
 const banImports = (group, message) => ["error", { patterns: [{ group, message }] }];
 
 export default defineConfig([
-  globalIgnores(["**/dist", "**/.expo", "**/.cache", "data", "playwright-report", "test-results"]),
+  globalIgnores([
+    "**/dist",
+    "**/.expo",
+    "**/.cache",
+    "**/generated",
+    "data",
+    "playwright-report",
+    "test-results",
+  ]),
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: "error" },

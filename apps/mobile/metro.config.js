@@ -1,7 +1,11 @@
+require("tsx/cjs");
+
 const path = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
+
+const { withLeanLibraries } = require("./plugins/lean/with-lean-libraries");
 
 const config = getDefaultConfig(__dirname);
 
@@ -12,8 +16,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-module.exports = withNativeWind(config, {
-  input: "./src/global.css",
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+module.exports = withLeanLibraries(
+  withNativeWind(config, {
+    input: "./src/global.css",
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  }),
+);
