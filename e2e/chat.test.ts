@@ -108,10 +108,10 @@ test("a socket whose token is refused renews it and connects", async ({ page, de
       server.send(stale ? String(frame).replace(stale, "expired") : frame);
     });
   });
+  const renewal = page.waitForResponse("**/auth/refresh", { timeout: 0 });
   await enter(page, student.email);
-  const renewal = page.waitForResponse("**/auth/refresh");
-  await page.goto(`inbox/${requestId}`);
   await renewal;
+  await page.goto(`inbox/${requestId}`);
   await say(page, "Hâlâ buradayım.");
   await expect(field(page, "Mesajın")).toHaveValue("");
   await sendMessage(teacher.api, { requestId, text: "Ben de." });

@@ -14,7 +14,7 @@ export function ContactForm({ teacherId }: { teacherId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hold = useWritingHold();
-  const { text, isReady, type, send, isPending, refusal } = useContactForm(teacherId);
+  const { field, send, isPending, refusedAs } = useContactForm(teacherId);
   return (
     <Section title={t("teachers.contact.title")}>
       <Text variant="detail" color="quiet">
@@ -25,20 +25,17 @@ export function ContactForm({ teacherId }: { teacherId: string }) {
         label={t("teachers.contact.note")}
         placeholder={t("teachers.contact.placeholder")}
         limit={TEXT_LIMITS.contactNote}
-        editable={isReady}
-        value={text}
-        onChangeText={type}
-        error={refusal?.message}
         className="min-h-24"
+        {...field}
       />
-      {hold && <HoldNote hold={hold} text={text} />}
+      {hold && <HoldNote hold={hold} text={field.value} />}
       <Button
         label={t("teachers.contact.send")}
         disabled={hold !== null}
         busy={isPending}
         onPress={send}
       />
-      {refusal?.code === "contact_limit" && (
+      {(refusedAs === "contact_limit" || refusedAs === "contact_exists") && (
         <Button
           variant="outline"
           label={t("teachers.contact.inbox")}

@@ -44,8 +44,8 @@ export function TeacherPage({ person, teacher }: Props) {
   const { t } = useTranslation();
   return (
     <>
+      <PersonLine large person={person} detail={teacher.tracks.join(" · ")} />
       <Card tone="blue" className="gap-3">
-        <PersonLine large person={person} detail={teacher.tracks.join(" · ")} />
         {teacher.subjects.length > 0 && (
           <View className="flex-row flex-wrap gap-2">
             {teacher.subjects.map((subject) => (
