@@ -17,6 +17,7 @@ import {
 import { configShelf } from "@/stores/config-store";
 import { currentUser, sessionShelf, setSession } from "@/stores/session-store";
 import { eraseAccount } from "@/stores/shelf";
+import { watchWrite } from "@/stores/storage-health";
 import { themeShelf } from "@/stores/theme-store";
 
 import { beginDeletion, showEntry } from "./deletion";
@@ -43,16 +44,28 @@ async function onEnded(reason: SessionEnd): Promise<void> {
   await leave();
 }
 
+/** The iOS keychain outlives an uninstall, and may hold the tokens of the phone's last owner. */
+function greetFirstLaunch(): void {
+  if (sessionShelf.peek()?.status !== "first-launch") return;
+  void setSession({ status: "signed-out" });
+  clearTokens().catch(ignore);
+}
+
 /** Reads what the first screen needs. It waits for no request. */
 export async function openSession(): Promise<void> {
-  connectApi({ read: readTokens, save: saveTokens, onEnded: (reason) => void onEnded(reason) });
+  connectApi({
+    read: readTokens,
+    save: saveTokens,
+    whose: () => currentUser()?.id,
+    onEnded: (reason) => void onEnded(reason),
+  });
+  // Followed instead of read once, since a read that fails now can be tried again later.
+  sessionShelf.store.subscribe(greetFirstLaunch);
   const [session] = await Promise.all([sessionShelf.load(), configShelf.load(), themeShelf.load()]);
-  // The app may have died in the middle of signing out.
-  if (session?.status === "signed-out") void keepReminders();
-  if (session?.status !== "first-launch") return;
-  await setSession({ status: "signed-out" });
-  // The iOS keychain outlives an uninstall, and may hold the tokens of the phone's last owner.
-  await clearTokens();
+  if (session?.status !== "signed-out") return;
+  // The app may have died in the middle of signing out, or in the last write of a deletion.
+  void keepReminders();
+  void watchWrite(disk.flush());
 }
 
 /** An address has one account at a time, so another that the phone knew by it has been deleted. */

@@ -33,8 +33,6 @@ export function DeleteAccountScreen() {
           </View>
         </Card>
         <Text color="quiet">{t("account.deletion.justABreak")}</Text>
-      </Body>
-      <View className="gap-3 px-4 pb-4 pt-2">
         <Field
           label={t("account.deletion.word")}
           value={word}
@@ -45,7 +43,7 @@ export function DeleteAccountScreen() {
           autoCorrect={false}
         />
         <Button variant="danger" label={t("account.deletion.submit")} onPress={submit} />
-      </View>
+      </Body>
     </StackScreen>
   );
 }

@@ -10,9 +10,9 @@ export const settings = {
   reminders: {
     title: "Hatırlatmalar",
     quoteTime: "Günün sözünün saati",
-    evening: "Akşam hatırlatması",
-    eveningHint: "Günü bitirdiysen gelmez.",
-    eveningTime: "Akşam hatırlatmasının saati",
+    evening: "Akşam hatırlat",
+    eveningHint: "Günü bitirmen için. Bitirdiysen gelmez.",
+    eveningTime: "Akşam saati",
     off: "Bildirimler kapalı",
     offBody: "Günün sözü ve tur sonu bildirimi gelmiyor. Geri kalan her şey çalışıyor.",
     askable: "Bildirimlere izin ver",
