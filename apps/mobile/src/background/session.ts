@@ -53,12 +53,7 @@ function greetFirstLaunch(): void {
 
 /** Reads what the first screen needs. It waits for no request. */
 export async function openSession(): Promise<void> {
-  connectApi({
-    read: readTokens,
-    save: saveTokens,
-    whose: () => currentUser()?.id,
-    onEnded: (reason) => void onEnded(reason),
-  });
+  connectApi({ read: readTokens, save: saveTokens, onEnded: (reason) => void onEnded(reason) });
   // Followed instead of read once, since a read that fails now can be tried again later.
   sessionShelf.store.subscribe(greetFirstLaunch);
   const [session] = await Promise.all([sessionShelf.load(), configShelf.load(), themeShelf.load()]);
