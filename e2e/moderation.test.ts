@@ -118,6 +118,7 @@ test("a moderator approves a teacher, and records how they were verified", async
   await button(sheet(page), "Onayla").click();
   await expect(sheet(page).getByRole("alert")).toHaveText("Önce bir şeyler yaz.");
   await field(page, "Nasıl doğruladın?").fill("Okulunun santralinden teyit ettim.");
+  await expect(sheet(page).getByRole("alert")).toHaveCount(0);
   await checkScreen(page, "approval");
   await button(sheet(page), "Onayla").click();
   await expect(card(page, teacher.displayName)).toHaveCount(0);

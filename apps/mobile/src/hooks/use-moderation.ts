@@ -80,9 +80,10 @@ export function useTeacherVerdict(id: string, verdict: Verdict, onDecided: () =>
     if (body) run({ params: { id }, body });
   }
 
-  return {
-    field: { value: text, onChangeText: setText, editable: isReady, error },
-    send,
-    isPending,
-  };
+  function onChangeText(typed: string) {
+    setError(null);
+    setText(typed);
+  }
+
+  return { field: { value: text, onChangeText, editable: isReady, error }, send, isPending };
 }

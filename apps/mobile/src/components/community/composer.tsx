@@ -41,7 +41,7 @@ export function Composer({ track, startsAsAnswer }: { track: Track; startsAsAnsw
             label={t("community.compose.field")}
             placeholder={t(`community.compose.${isAnswer ? "answerPlaceholder" : "placeholder"}`)}
             limit={TEXT_LIMITS.post}
-            className="min-h-[160px] web:placeholder-shown:text-ink"
+            className="min-h-[160px]"
             {...field}
           />
         )}

@@ -55,7 +55,6 @@ export function AddByCode() {
       <Field
         label={t("community.friends.field")}
         placeholder={t("community.friends.example")}
-        className="web:placeholder-shown:text-ink"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

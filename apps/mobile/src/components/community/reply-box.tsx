@@ -32,13 +32,7 @@ export function ReplyBox({ onSend, busy, ...field }: Props) {
       {hold && <HoldNote hold={hold} text={field.value} />}
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <Field
-            hideLabel
-            multiline
-            placeholder={field.label}
-            className="max-h-32 web:placeholder-shown:text-ink"
-            {...field}
-          />
+          <Field hideLabel multiline placeholder={field.label} className="max-h-32" {...field} />
         </View>
         <Touchable
           aria-label={t("community.comment.send")}
