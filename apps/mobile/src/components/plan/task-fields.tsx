@@ -31,7 +31,6 @@ export function TitleField({ form, autoFocus, onSubmit }: TitleProps) {
       value={form.values.title}
       onChangeText={(title) => form.change({ title })}
       onSubmitEditing={onSubmit}
-      className="web:placeholder-shown:text-ink"
     />
   );
 }
