@@ -37,7 +37,12 @@ export const setClock = (time: string): void => jest.setSystemTime(istanbul(time
 export async function killApp(): Promise<void> {
   phone.storage.cutOff();
   await cleanup();
-  if (isRunning) jest.clearAllTimers();
+  if (isRunning) {
+    // Clearing the timers also puts the clock back to where the test began.
+    const now = Date.now();
+    jest.clearAllTimers();
+    jest.setSystemTime(now);
+  }
   isRunning = false;
   phone.events.removeAllListeners();
   phone.players.length = 0;

@@ -91,7 +91,8 @@ test("a clock set back an hour leaves no more than the round's length, and no ne
 });
 
 test("a round whose task is deleted goes on and is saved", async () => {
-  await plan.deleteTask(await startRound("2027-01-06 09:00"));
+  const task = await startRound("2027-01-06 09:00");
+  await plan.deleteTask(task);
   await wait();
   await reopen("2027-01-06 09:25");
   expect(await readStudy()).toMatchObject({
@@ -101,7 +102,8 @@ test("a round whose task is deleted goes on and is saved", async () => {
 });
 
 test("a round counts for its task after the task has moved to another month", async () => {
-  await plan.rescheduleTasks([await startRound("2027-01-31 09:00")], "2027-02-01");
+  const task = await startRound("2027-01-31 09:00");
+  await plan.rescheduleTasks([task], "2027-02-01");
   await wait();
   await reopen("2027-01-31 09:25");
   expect((await readStudy()).tasks).toMatchObject([{ date: "2027-02-01", pomodoroDone: 1 }]);
