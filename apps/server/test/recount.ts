@@ -7,8 +7,8 @@ const checks = {
   likeCount: sql`select from posts where like_count <> (select count(*) from likes where post_id = posts.id)`,
   commentCount: sql`select from posts
     where comment_count <> (select count(*) from comments where post_id = posts.id and not hidden)`,
-  checkInCount: sql`select from check_in_counts counts
-    where count <> (select count(*) from check_ins where (day, track) = (counts.day, counts.track))`,
+  checkInCount: sql`select from circle_totals totals
+    where check_ins <> (select count(*) from check_ins where (day, track) = (totals.day, totals.track))`,
   ledgerSum: sql`select from users where points <>
     (select coalesce(sum(amount), 0) from point_entries where user_id = users.id and not withheld)`,
   dailyCap: sql`select from point_entries where capped_on is not null

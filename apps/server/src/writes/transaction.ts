@@ -6,9 +6,9 @@ import { ApiError } from "../http/api-error";
 import type { Call, Scope } from "../scope";
 
 // Locks are taken in one order: the caller's account, then a pair of users or a reported target,
-// then a thread, or a post and its teacher's score, then the users whose points change. Only the
-// cascade that ends an account's deletion and a check-in that changes track cannot keep to it, so a
-// deadlock is rare and is simply tried again.
+// then a thread, or a post and its teacher's score, then a circle's totals, then the users whose
+// points change. Only the cascade that ends an account's deletion and a check-in that changes track
+// cannot keep to it, so a deadlock is rare and is simply tried again.
 const ATTEMPTS = 3;
 
 /** The work gets a scope of the same name and type, so it cannot reach the outer `db` by mistake. */

@@ -199,13 +199,6 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
 );
 --> statement-breakpoint
-CREATE TABLE "check_in_counts" (
-	"day" date NOT NULL,
-	"track" text NOT NULL,
-	"count" integer DEFAULT 0 NOT NULL,
-	CONSTRAINT "check_in_counts_day_track_pk" PRIMARY KEY("day","track")
-);
---> statement-breakpoint
 CREATE TABLE "check_ins" (
 	"user_id" uuid NOT NULL,
 	"day" date NOT NULL,
@@ -221,6 +214,14 @@ CREATE TABLE "cheers" (
 	"kind" text NOT NULL,
 	"day" date NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "circle_totals" (
+	"day" date NOT NULL,
+	"track" text NOT NULL,
+	"check_ins" integer DEFAULT 0 NOT NULL,
+	"answers" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "circle_totals_day_track_pk" PRIMARY KEY("day","track")
 );
 --> statement-breakpoint
 CREATE TABLE "friendships" (
@@ -298,6 +299,7 @@ CREATE INDEX "point_entries_other" ON "point_entries" USING btree ("other_id","u
 CREATE INDEX "posts_feed" ON "posts" USING btree ("track","seq");--> statement-breakpoint
 CREATE INDEX "posts_author" ON "posts" USING btree ("author_id","seq");--> statement-breakpoint
 CREATE INDEX "posts_answers" ON "posts" USING btree ("answer_day","track","seq") WHERE "posts"."answer_day" is not null;--> statement-breakpoint
+CREATE INDEX "posts_own_answers" ON "posts" USING btree ("author_id","answer_day") WHERE "posts"."answer_day" is not null;--> statement-breakpoint
 CREATE INDEX "teacher_scores_rank" ON "teacher_scores" USING btree ("track","score");--> statement-breakpoint
 CREATE INDEX "teacher_scores_stale" ON "teacher_scores" USING btree ("stale_at");--> statement-breakpoint
 CREATE INDEX "moderation_actions_order" ON "moderation_actions" USING btree ("seq");--> statement-breakpoint

@@ -32,6 +32,9 @@ export const posts = pgTable(
     index("posts_answers")
       .on(t.answerDay, t.track, t.seq)
       .where(sql`${t.answerDay} is not null`),
+    index("posts_own_answers")
+      .on(t.authorId, t.answerDay)
+      .where(sql`${t.answerDay} is not null`),
   ],
 );
 

@@ -43,10 +43,15 @@ export const checkIns = pgTable(
   (t) => [primaryKey({ columns: [t.userId, t.day] }), index("check_ins_day").on(t.day)],
 );
 
-/** How many of `check_ins` each day and track has, which every Home shows. */
-export const checkInCounts = pgTable(
-  "check_in_counts",
-  { day: date().notNull(), track: text({ enum: TRACKS }).notNull(), count: counter() },
+/** The day's check-ins and visible answers on a track, which every Home shows. */
+export const circleTotals = pgTable(
+  "circle_totals",
+  {
+    day: date().notNull(),
+    track: text({ enum: TRACKS }).notNull(),
+    checkIns: counter(),
+    answers: counter(),
+  },
   (t) => [primaryKey({ columns: [t.day, t.track] })],
 );
 

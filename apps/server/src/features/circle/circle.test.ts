@@ -1,5 +1,5 @@
 import { checkIn, getToday, sendCheer, undoCheckIn } from "@gunbegun/domain/api/circle";
-import { deleteComment, likePost, unlikePost } from "@gunbegun/domain/api/feed";
+import { deleteComment, deletePost, likePost, unlikePost } from "@gunbegun/domain/api/feed";
 import {
   deleteMe,
   getUnread,
@@ -7,11 +7,12 @@ import {
   markActivityRead,
   updateMe,
 } from "@gunbegun/domain/api/me";
-import { listFriends } from "@gunbegun/domain/api/people";
+import { dismissReport, hideReported } from "@gunbegun/domain/api/moderation";
+import { blockUser, listFriends, unblockUser } from "@gunbegun/domain/api/people";
 import { HOUR } from "@gunbegun/domain/days";
 import { describe, expect, test } from "vitest";
 
-import { on, tally, times } from "../../../test/client";
+import { on, onUser, tally, times } from "../../../test/client";
 import { onEachDatabase } from "../../../test/world";
 
 const cheer = ({ id }) => ({ body: { toId: id, kind: "kolay-gelsin" } });
@@ -82,6 +83,29 @@ onEachDatabase(() => {
         answers: [answers[0], answers[3]],
         answerCount: 4,
       });
+    });
+
+    test("the count of answers leaves out what the reader cannot see", async ({ world }) => {
+      const [reader, author, ...others] = await world.crowd(5);
+      const moderator = await world.moderator();
+      const answer = (user) => world.post(user, { quoteId: world.todaysQuoteId() });
+      const [first, second] = [await answer(author), await answer(author), await answer(reader)];
+      const counts = [];
+      const after = async (change) => {
+        const made = await change;
+        counts.push((await reader.call(getToday)).answerCount);
+        return made;
+      };
+      const [report] = await after(
+        Promise.all(others.map((one) => world.report(one, "post", first))),
+      );
+      await after(moderator.call(dismissReport, on(report)));
+      await after(moderator.call(hideReported, on(await world.report(reader, "post", second))));
+      await after(author.call(blockUser, onUser(reader)));
+      await after(author.call(unblockUser, onUser(reader)));
+      await after(author.call(deletePost, on(second)));
+      await after(author.call(deleteMe));
+      expect(counts).toEqual([2, 3, 2, 1, 2, 2, 1]);
     });
 
     test("a friend gets one cheer a day", async ({ world }) => {

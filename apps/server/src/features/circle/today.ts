@@ -13,11 +13,12 @@ import { authors, isVisible, selectPosts, toPost } from "../feed/post-view";
 import { selectFriends, toFriend } from "../friends/friends";
 import { notBlocked } from "../people/relations";
 
-import { addCheckIn, readCheckIns, removeCheckIn } from "./check-ins";
+import { addCheckIn, removeCheckIn } from "./check-ins";
 import { todaysCheers } from "./cheers";
+import { readTotals } from "./totals";
 
 export async function readToday(call: Call, wanted?: Track): Promise<Today> {
-  const { db, now, viewer, content } = call;
+  const { now, viewer, content } = call;
   const track = chooseTrack(call, wanted);
   const day = dayAt(now);
   const onTrack = and(eq(checkIns.day, day), eq(checkIns.track, track));
@@ -27,20 +28,18 @@ export async function readToday(call: Call, wanted?: Track): Promise<Today> {
     isVisible,
     notBlocked(viewer.id, posts.authorId),
   );
-  const [attendance, friends, answers, answerCount, cheers] = await Promise.all([
-    readCheckIns(call, { day, track }),
+  const [totals, friends, answers, cheers] = await Promise.all([
+    readTotals(call, { day, track }),
     selectFriends(call, onTrack).limit(PAGE_SIZE),
     pickAnswers(call, answering),
-    db.$count(posts, answering),
     todaysCheers(call),
   ]);
   return {
     day,
     quoteId: quoteFor(content.quotes, day).id,
-    ...attendance,
+    ...totals,
     friends: friends.map(toFriend),
     answers,
-    answerCount,
     cheers,
   };
 }

@@ -21,7 +21,7 @@ const MARK = "Gidecek";
 
 /** The others hold only totals, and the scores of teachers. */
 const STUDENT_TABLES = TABLES.filter(
-  (table) => !["check_in_counts", "teacher_scores"].includes(table),
+  (table) => !["circle_totals", "teacher_scores"].includes(table),
 );
 
 /** A student with a row in each of those tables, and a friend whose counts they have touched. */

@@ -1,7 +1,7 @@
 import type { NewPost, Post } from "@gunbegun/domain/api/feed";
 import { dayAt } from "@gunbegun/domain/days";
 import { quoteFor } from "@gunbegun/domain/quote";
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, type SQL } from "drizzle-orm";
 
 import { pointEntries, posts } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
@@ -12,6 +12,7 @@ import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
 import { write } from "../../writes/transaction";
 import { chooseTrack } from "../auth/permissions";
+import { countAnswer } from "../circle/totals";
 import { flagForSupport } from "../moderation/support-flag";
 import { award, revoke } from "../points/ledger";
 
@@ -35,7 +36,9 @@ async function insertPost(call: Call, { text, quoteId, track }: NewPost): Promis
   // The longer wait first, so that someone at both limits is not told to wait 30 seconds.
   await spend(call, "post_daily_limit", viewer.id);
   await spend(call, "post_too_soon", viewer.id);
-  const { id } = await db.insert(posts).values(values).returning().then(found);
+  const post = await db.insert(posts).values(values).returning().then(found);
+  const { id } = post;
+  await countAnswer(call, post, 1);
   await award(call, { userId: viewer.id, kind: "post", postId: id });
   await flagForSupport(call, "post", id, text);
   return id;
@@ -78,7 +81,19 @@ export const deleteOwnPost = (call: Call, id: string) =>
 
 /** Its likes and comments go with it, and so does every point that any of them gave. */
 export async function removePost(scope: Scope, id: string): Promise<void> {
-  await lockPosts(scope, eq(posts.id, id));
+  for (const post of await lockPosts(scope, eq(posts.id, id))) await countAnswer(scope, post, -1);
   await revoke(scope, eq(pointEntries.postId, id));
   await scope.db.delete(posts).where(eq(posts.id, id));
+}
+
+type Standing = Pick<typeof posts.$inferInsert, "visibility" | "cleared">;
+
+/** Gives the post back, if there is one that meets the condition. */
+export async function setStanding(scope: Scope, condition: SQL | undefined, standing: Standing) {
+  const [post] = await lockPosts(scope, condition);
+  if (!post) return undefined;
+  await scope.db.update(posts).set(standing).where(eq(posts.id, post.id));
+  await countAnswer(scope, post, -1);
+  await countAnswer(scope, { ...post, ...standing }, 1);
+  return post;
 }

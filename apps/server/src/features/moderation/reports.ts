@@ -10,7 +10,8 @@ import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
 import { lockName } from "../../writes/transaction";
 import { notify } from "../activity/notify";
-import { isVisible, lockPosts } from "../feed/post-view";
+import { isVisible } from "../feed/post-view";
+import { setStanding } from "../feed/posts";
 
 import { EVIDENCE, joinEvidence } from "./evidence";
 
@@ -87,11 +88,7 @@ async function reviewIfReportedEnough(scope: Scope, postId: string): Promise<voi
   // Those who still have an account, or one person could report, leave and come back three times.
   const reporters = await db.$count(reports, and(openOn(postId), isNotNull(reports.reporterId)));
   if (reporters < REPORTS_TO_HIDE) return;
-  await lockPosts(scope, eq(posts.id, postId));
-  const [post] = await db
-    .update(posts)
-    .set({ visibility: "under_review" })
-    .where(and(eq(posts.id, postId), isVisible, not(posts.cleared)))
-    .returning();
+  const unjudged = and(eq(posts.id, postId), isVisible, not(posts.cleared));
+  const post = await setStanding(scope, unjudged, { visibility: "under_review" });
   if (post) await notify(scope, { userId: post.authorId, kind: "post_under_review", postId });
 }

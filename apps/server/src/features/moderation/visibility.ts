@@ -4,7 +4,7 @@ import { and, eq, ne } from "drizzle-orm";
 import { activities, messages, pointEntries, posts } from "../../db/schema";
 import type { Scope } from "../../scope";
 import { setCommentHidden } from "../feed/comments";
-import { lockPosts } from "../feed/post-view";
+import { setStanding } from "../feed/posts";
 import { withhold } from "../points/ledger";
 
 type SetHidden = (scope: Scope, id: string, hidden: boolean) => Promise<unknown>;
@@ -12,11 +12,10 @@ type SetHidden = (scope: Scope, id: string, hidden: boolean) => Promise<unknown>
 /** A moderator has decided, so the post is under review no longer, and reports won't hide it. */
 const setPostHidden: SetHidden = async (scope, id, hidden) => {
   const { db } = scope;
-  await lockPosts(scope, eq(posts.id, id));
-  await db
-    .update(posts)
-    .set({ visibility: hidden ? "hidden" : "visible", cleared: !hidden })
-    .where(eq(posts.id, id));
+  await setStanding(scope, eq(posts.id, id), {
+    visibility: hidden ? "hidden" : "visible",
+    cleared: !hidden,
+  });
   await db
     .delete(activities)
     .where(and(eq(activities.postId, id), eq(activities.kind, "post_under_review")));

@@ -6,12 +6,15 @@ import { blocks, friendships, users } from "../../db/schema";
 /** A user's id, or the column that holds one. */
 export type UserKey = string | Column;
 
-/** Neither of the two has blocked the other. */
-export const notBlocked = (viewer: UserKey, other: Column): SQL => sql`${other} not in (
+/** A subquery of those whom the viewer has blocked, and those who have blocked the viewer. */
+export const blockedIds = (viewer: UserKey): SQL => sql`(
   select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewer}
   union all
   select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${viewer}
 )`;
+
+export const notBlocked = (viewer: UserKey, other: Column): SQL =>
+  sql`${other} not in ${blockedIds(viewer)}`;
 
 /** A subquery of the user's friends' ids. */
 export const friendIds = (user: UserKey): SQL => sql`(

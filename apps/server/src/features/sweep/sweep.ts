@@ -2,7 +2,7 @@ import { lte } from "drizzle-orm";
 
 import { accessTokens, idempotencyKeys, rateLimits, sessions, signInCodes } from "../../db/schema";
 import type { Scope } from "../../scope";
-import { forgetPastCheckIns } from "../circle/check-ins";
+import { forgetPastCircles } from "../circle/check-ins";
 import { finishDeletions } from "../deletion/delete-account";
 import { recountStaleScores } from "../teachers/scores";
 
@@ -12,7 +12,7 @@ const EXPIRING = [signInCodes, accessTokens, sessions, idempotencyKeys, rateLimi
 export async function sweep(scope: Scope): Promise<void> {
   const { db, now } = scope;
   for (const table of EXPIRING) await db.delete(table).where(lte(table.expiresAt, new Date(now)));
-  await forgetPastCheckIns(scope);
+  await forgetPastCircles(scope);
   await finishDeletions(scope);
   // So that the morning's first reader does not pay for the whole night.
   await recountStaleScores(scope);

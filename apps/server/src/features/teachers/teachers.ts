@@ -38,12 +38,19 @@ export const availableTeacher = ({ viewer }: Call, track: Track) =>
 export async function listFeaturedTeachers(call: Call, wanted?: Track): Promise<Page<Teacher>> {
   const track = chooseTrack(call, wanted);
   await recountStaleScores(call);
+  // With its limit it stays a lookup for each score, so only the best scores are read.
+  const teacher = call.db
+    .select()
+    .from(users)
+    .where(and(eq(users.id, teacherScores.teacherId), availableTeacher(call, track)))
+    .limit(1)
+    .as("teacher");
   const rows = await call.db
-    .select({ user: users })
+    .select()
     .from(teacherScores)
-    .innerJoin(users, eq(users.id, teacherScores.teacherId))
-    .where(and(eq(teacherScores.track, track), availableTeacher(call, track)))
-    .orderBy(desc(teacherScores.score), users.seq)
+    .crossJoinLateral(teacher)
+    .where(eq(teacherScores.track, track))
+    .orderBy(desc(teacherScores.score), teacher.seq)
     .limit(FEATURED_TEACHERS);
-  return { items: rows.map(({ user }) => toTeacher(user)), nextCursor: null };
+  return { items: rows.map((row) => toTeacher(row.teacher)), nextCursor: null };
 }
