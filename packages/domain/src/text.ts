@@ -15,7 +15,6 @@ export const TEXT_LIMITS = {
 export type TextProblem = "empty" | "too_long";
 
 // Control characters other than tab and newline, and the overrides that reverse nearby text.
-// eslint-disable-next-line no-control-regex
 const UNPRINTABLE = /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\u202A-\u202E\u2066-\u2069]/g;
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
 const VISIBLE =

@@ -1,5 +1,9 @@
 import { daySchema } from "@gunbegun/domain/days";
-import type { LinkingOptions, PathConfigMap } from "@react-navigation/native";
+import {
+  getPathFromState,
+  type LinkingOptions,
+  type PathConfigMap,
+} from "@react-navigation/native";
 
 import type { Session } from "@/stores/session-store";
 import type { StackParams } from "@/types/navigation";
@@ -51,6 +55,9 @@ export function linkingFor(status: Session["status"]): LinkingOptions<StackParam
   const isSignedIn = status === "signed-in";
   return {
     prefixes: ["gunbegun://"],
+    // The web build lives under `/app/`, so Home keeps the last slash.
+    getPathFromState: (state, config) =>
+      getPathFromState(state, config).replace(/^\/app$/, "/app/"),
     config: {
       path: "app",
       initialRouteName: isSignedIn ? "Tabs" : entry,
