@@ -1,7 +1,14 @@
 import { announce, runTool } from "../tools";
 
 /** The root project holds the scripts, the benchmarks and the browser tests. */
-const PROJECTS = ["packages/domain", "apps/server", "apps/mobile", "apps/mobile/plugins", "."];
+const PROJECTS = [
+  "packages/domain",
+  "apps/server",
+  "apps/mobile",
+  "apps/mobile/plugins",
+  "apps/mobile/test",
+  ".",
+];
 
 export async function run(): Promise<void> {
   for (const project of PROJECTS) {
