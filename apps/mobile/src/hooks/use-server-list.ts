@@ -17,6 +17,8 @@ export type ServerList<Item> = {
   isLoadingMore: boolean;
   loadMore: () => void;
   refresh: () => Promise<unknown>;
+  /** Asks again for what failed. A later page is fetched alone, so the reader keeps their place. */
+  retry: () => Promise<unknown>;
 };
 
 /** A paged list. Its cache entry is under `keyOf(endpoint, input)`, as TanStack's infinite data. */
@@ -41,5 +43,6 @@ export function useServerList(endpoint: ListEndpoint, input: { query?: object })
     },
     // Offline, a refetch would wait for the connection, and the pull's spinner with it.
     refresh: async () => onlineManager.isOnline() && pages.refetch(),
+    retry: () => (pages.isFetchNextPageError ? pages.fetchNextPage() : pages.refetch()),
   };
 }

@@ -37,6 +37,8 @@ import { Tabs } from "./tabs";
 const Stack = createNativeStackNavigator<StackParams>();
 
 const OPTIONS = { headerShown: false };
+/** From iOS 26 a swipe anywhere goes back. These screens turn a page or a slider with theirs. */
+const OWN_SWIPES = { fullScreenGestureEnabled: false };
 
 /** Help is there before signing in too. */
 const openScreens = (
@@ -70,9 +72,9 @@ export function SignedInStack() {
       <Stack.Navigator screenOptions={OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Quotes" getComponent={() => QuotesScreen} />
-        <Stack.Screen name="Week" getComponent={() => WeekScreen} />
+        <Stack.Screen name="Week" getComponent={() => WeekScreen} options={OWN_SWIPES} />
         <Stack.Screen name="Pomodoro" getComponent={() => PomodoroScreen} />
-        <Stack.Screen name="Music" getComponent={() => MusicScreen} />
+        <Stack.Screen name="Music" getComponent={() => MusicScreen} options={OWN_SWIPES} />
         <Stack.Screen name="Library" getComponent={() => LibraryScreen} />
         <Stack.Screen name="Diary" getComponent={() => DiaryScreen} />
         <Stack.Screen name="DiaryEntry" getComponent={() => DiaryEntryScreen} />

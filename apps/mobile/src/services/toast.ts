@@ -1,5 +1,7 @@
 import Toast from "react-native-toast-message";
 
+import { announce } from "./announce";
+
 export type ToastAction = { label: string; onPress: () => void };
 export type ToastProps = { action?: ToastAction };
 
@@ -21,8 +23,10 @@ function show(toast: Shown) {
 }
 
 /** One with an action stays long enough to be read and reached. */
-export const showToast = (text: string, action?: ToastAction): void =>
+export function showToast(text: string, action?: ToastAction): void {
   show({ text, props: { action }, until: Date.now() + (action ? 8000 : 4000) });
+  announce(text);
+}
 
 /** Shows the toast of a host that has gone on the host below, for the rest of its time. */
 export function handOverToast(): void {

@@ -17,15 +17,37 @@ import { MessageBubble } from "./message-bubble";
 
 type Props = { request: ContactRequest; messages: ServerList<Message> };
 
+const CONTENT = {
+  flexGrow: 1,
+  justifyContent: "flex-end",
+  paddingHorizontal: 16,
+  paddingVertical: 8,
+} as const;
+
 /** What stands above the earliest message that is held: a way further back, or how it all began. */
 function ThreadStart({ request, messages }: Props) {
   const { t } = useTranslation();
-  const other = otherParty(request, useUser().id);
-  const { items, error, refresh, loadMore, isLoadingMore } = messages;
+  const userId = useUser().id;
+  const other = otherParty(request, userId);
+  const { items, error, refresh, loadMore } = messages;
+  const earliest = items?.at(-1)?.seq ?? 1;
+
+  // The wish outlasts a refresh, which would swallow the tap or cancel the page that it asked for.
+  const [askedBefore, askBefore] = useState<number>();
+  const isAsking = askedBefore === earliest && !error;
+  useEffect(() => {
+    if (isAsking) loadMore();
+  }, [isAsking, loadMore]);
+
+  function showEarlier() {
+    askBefore(earliest);
+    if (error) loadMore();
+  }
+
   if (!items) return <Pending error={error} onRetry={refresh} />;
-  if ((items.at(-1)?.seq ?? 1) > 1) {
+  if (earliest > 1) {
     return (
-      <Button variant="ghost" label={t("chat.earlier")} busy={isLoadingMore} onPress={loadMore} />
+      <Button variant="ghost" label={t("chat.earlier")} busy={isAsking} onPress={showEarlier} />
     );
   }
   return (
@@ -33,7 +55,7 @@ function ThreadStart({ request, messages }: Props) {
       <Card tone="blue" className="gap-2">
         <PersonLink person={other} />
         <Text variant="caption" color="quiet">
-          {t("chat.note")}
+          {t(request.studentId === userId ? "chat.ownNote" : "chat.note")}
         </Text>
         <Text>{request.note}</Text>
       </Card>
@@ -64,7 +86,7 @@ export function MessageList({ request, messages }: Props) {
         inverted
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow justify-end px-4 py-2"
+        contentContainerStyle={CONTENT}
         data={messages.items}
         keyExtractor={({ id }) => id}
         initialNumToRender={20}

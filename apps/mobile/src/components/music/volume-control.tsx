@@ -31,6 +31,7 @@ export function VolumeControl({ volume, onChange }: Props) {
         />
         <Slider
           aria-label={label}
+          accessibilityLabel={label}
           aria-valuenow={volume}
           value={volume}
           minimumValue={VOLUME.min}

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { IconChip } from "@/components/ui/icon-chip";
-import { Sheet } from "@/components/ui/sheet";
+import { UnaskedSheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { BADGE_MARKS } from "@/constants/badges";
 import { useNewBadge } from "@/hooks/use-new-badge";
@@ -13,7 +13,7 @@ export function BadgeCelebration() {
   const { badge, dismiss } = useNewBadge();
   if (!badge) return null;
   return (
-    <Sheet title={t("community.celebration.title")} onClose={dismiss}>
+    <UnaskedSheet title={t("community.celebration.title")} onClose={dismiss}>
       <View className="items-center gap-3 py-4">
         <IconChip {...BADGE_MARKS[badge]} size={96} />
         <Text variant="title" className="text-center">
@@ -24,6 +24,6 @@ export function BadgeCelebration() {
         </Text>
       </View>
       <Button label={t("common.ok")} onPress={dismiss} />
-    </Sheet>
+    </UnaskedSheet>
   );
 }

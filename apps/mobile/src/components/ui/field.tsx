@@ -18,6 +18,9 @@ type Props = TextInputProps & {
 
 const COUNTER_FROM = 0.8;
 
+/** `text-body` without its line height, which puts a single line off centre on iOS. */
+export const ONE_LINE = "text-[1rem] web:leading-[1.375rem]";
+
 export function Field({
   label,
   hideLabel,
@@ -41,7 +44,7 @@ export function Field({
         aria-label={label}
         placeholderTextColor={colors.quiet}
         textAlignVertical={props.multiline ? "top" : "center"}
-        className={`min-h-13 rounded-xl border bg-card px-4 py-3 text-body text-ink web:placeholder-shown:text-ink ${problem ? "border-danger" : "border-outline"} ${className}`}
+        className={`min-h-13 rounded-xl border bg-card px-4 py-3 ${props.multiline ? "text-body" : ONE_LINE} text-ink web:placeholder-shown:text-ink ${problem ? "border-danger" : "border-outline"} ${className}`}
         {...props}
       />
       {length >= limit * COUNTER_FROM && (

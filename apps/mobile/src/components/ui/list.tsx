@@ -1,10 +1,12 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { useState, type ReactElement } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useState, type ReactElement, type Ref } from "react";
 import { View } from "react-native";
 
 import type { ServerList } from "@/hooks/use-server-list";
 
 import { Pending, Spinner } from "./notice";
+
+type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
 const PADDING = { paddingHorizontal: 16, paddingBottom: 96 };
 // The lists here grow at the top when the student refreshes or posts, and should show that.
@@ -13,7 +15,7 @@ const NO_ANCHOR = { disabled: true };
 export const Gap = () => <View className="h-3" />;
 
 /** A long list that mounts only the rows in view, with the screen's gutters. */
-export function List<Item>(props: FlashListProps<Item>) {
+export function List<Item>(props: ListProps<Item>) {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -24,7 +26,7 @@ export function List<Item>(props: FlashListProps<Item>) {
   );
 }
 
-type PagedProps<Item> = Omit<FlashListProps<Item>, "data"> & {
+type PagedProps<Item> = Omit<ListProps<Item>, "data"> & {
   list: ServerList<Item>;
   empty: ReactElement;
 };
@@ -36,7 +38,7 @@ export function PagedList<Item extends { id: string }>({
   ...props
 }: PagedProps<Item>) {
   const [isPulled, setPulled] = useState(false);
-  const pending = <Pending error={list.error} onRetry={list.refresh} />;
+  const pending = <Pending error={list.error} onRetry={list.retry} />;
   const hasFailedLater = Boolean(list.error) && Boolean(list.items?.length);
   return (
     <List

@@ -35,7 +35,9 @@ export function Spinner() {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
-      aria-label={t("common.loading")}
+      accessible
+      // Only a View, Text or TextInput turns `aria-label` into a phone's own prop.
+      accessibilityLabel={t("common.loading")}
       color={useColors().quiet}
       className="py-8"
     />

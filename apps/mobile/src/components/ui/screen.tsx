@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { FormScroll } from "./form-scroll";
 import { IconButton } from "./icon-button";
 import { KeyboardAvoidingView } from "./keyboard";
 import { Text } from "./text";
@@ -67,12 +68,12 @@ export function StackScreen({ title, actions, children }: Props) {
 /** A screen's scrolling content, with the gutters and the gap between cards. */
 export function Body({ children, className = "" }: { children: ReactNode; className?: string }) {
   return (
-    <ScrollView
+    <FormScroll
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName={`grow gap-3 px-4 pb-6 ${className}`}
     >
       {children}
-    </ScrollView>
+    </FormScroll>
   );
 }

@@ -5,6 +5,7 @@ import { TextInput, View } from "react-native";
 import { haptics } from "@/services/haptics";
 
 import { ErrorText } from "./error-text";
+import { ONE_LINE } from "./field";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
@@ -43,7 +44,7 @@ export function Stepper({ label, range, value, onChange }: Props) {
             selectTextOnFocus
             value={value}
             onChangeText={onChange}
-            className="min-h-11 w-14 p-0 text-center text-body font-semibold text-ink"
+            className={`min-h-11 w-14 p-0 text-center font-semibold text-ink ${ONE_LINE}`}
           />
           <IconButton
             icon="add"

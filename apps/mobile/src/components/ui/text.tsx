@@ -1,5 +1,7 @@
 import { Text as NativeText, type TextProps } from "react-native";
 
+import { LiveText } from "./live-text";
+
 /**
  * Each variant's classes, and how far it follows the phone's text size. Large type grows less, as
  * the system's own does, so that long Turkish words stay whole. The `web:` sizes say the same.
@@ -34,8 +36,9 @@ type Props = TextProps & { variant?: keyof typeof VARIANTS; color?: TextColor };
 
 export function Text({ variant = "body", color = "ink", className = "", ...props }: Props) {
   const [classes, growth] = VARIANTS[variant];
+  const Base = props["aria-live"] || props.role === "status" ? LiveText : NativeText;
   return (
-    <NativeText
+    <Base
       maxFontSizeMultiplier={growth}
       className={`${classes} ${COLORS[color]} ${className}`}
       {...props}

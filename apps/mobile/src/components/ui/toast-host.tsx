@@ -13,7 +13,7 @@ function ToastBody({ text1, isVisible, hide, props: { action } }: ToastConfigPar
   return (
     <View className="w-full max-w-phone px-4">
       <View role="alert" className="min-h-13 flex-row items-center gap-2 rounded-2xl bg-ink px-4">
-        <Text variant="label" color="inverse" aria-live="polite" className="flex-1 py-3">
+        <Text variant="label" color="inverse" className="flex-1 py-3">
           {text1}
         </Text>
         {action && (
@@ -39,5 +39,6 @@ const CONFIG = { info: (params: ToastConfigParams<ToastProps>) => <ToastBody {..
 /** Toasts are drawn under a native modal, so each sheet has a host of its own. */
 export function ToastHost() {
   useEffect(() => handOverToast, []);
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 60} />;
+  // Until its first toast, the library keeps an unseen, empty one of `type` for screen readers to find.
+  return <Toast type="info" config={CONFIG} topOffset={useSafeAreaInsets().top + 60} />;
 }
