@@ -10,46 +10,41 @@ import { createOnce } from "../../writes/idempotency";
 import { notify } from "../activity/notify";
 import { selectFriends } from "../friends/friends";
 import { personColumns, toPerson } from "../people/person";
-import { notBlocked } from "../people/relations";
+import type { Reader } from "../people/relations";
 
 type NewCheer = { toId: string; kind: CheerKind };
 
-async function findCheers({ db }: Call, condition: SQL | undefined): Promise<Cheer[]> {
-  const rows = await db
+export const selectCheers = ({ db }: Reader, condition: SQL | undefined) =>
+  db
     .select({ cheer: cheers, from: personColumns(users) })
     .from(cheers)
     .innerJoin(users, eq(users.id, cheers.fromId))
     .where(condition)
     .orderBy(desc(cheers.seq))
     .limit(PAGE_SIZE);
-  return rows.map(({ cheer: { id, fromId, toId, kind, createdAt }, from }) => ({
-    id,
-    fromId,
-    toId,
-    from: toPerson(from),
-    kind,
-    createdAt: createdAt.toISOString(),
-  }));
-}
 
-export const todaysCheers = (call: Call) =>
-  findCheers(
-    call,
-    and(
-      eq(cheers.toId, call.viewer.id),
-      eq(cheers.day, dayAt(call.now)),
-      notBlocked(call.viewer.id, cheers.fromId),
-    ),
-  );
+type CheerRow = Awaited<ReturnType<typeof selectCheers>>[number];
+
+export const toCheer = ({
+  cheer: { id, fromId, toId, kind, createdAt },
+  from,
+}: CheerRow): Cheer => ({
+  id,
+  fromId,
+  toId,
+  from: toPerson(from),
+  kind,
+  createdAt: createdAt.toISOString(),
+});
 
 export async function sendCheer(call: Call, cheer: NewCheer): Promise<Cheer> {
   const id = await createOnce(call, (call) => insertCheer(call, cheer));
-  return found(await findCheers(call, eq(cheers.id, id)));
+  return toCheer(await selectCheers(call, eq(cheers.id, id)).then(found));
 }
 
 async function insertCheer(call: Call, { toId, kind }: NewCheer): Promise<string> {
   const { db, now, viewer } = call;
-  await selectFriends(call, eq(users.id, toId)).then(found);
+  await selectFriends(call, dayAt(now), eq(users.id, toId)).then(found);
   const [cheer] = await db
     .insert(cheers)
     .values({ fromId: viewer.id, toId, kind, day: dayAt(now), createdAt: new Date(now) })

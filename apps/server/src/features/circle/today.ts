@@ -3,9 +3,10 @@ import { ANSWERS_ON_HOME, PAGE_SIZE } from "@gunbegun/domain/community";
 import { dayAt } from "@gunbegun/domain/days";
 import { quoteFor } from "@gunbegun/domain/quote";
 import type { Track } from "@gunbegun/domain/tracks";
-import { and, desc, eq, type SQL } from "drizzle-orm";
+import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 
-import { checkIns, posts } from "../../db/schema";
+import { perDatabase } from "../../db/per-database";
+import { checkIns, cheers, posts } from "../../db/schema";
 import type { Call } from "../../scope";
 import { write } from "../../writes/transaction";
 import { chooseTrack } from "../auth/permissions";
@@ -14,46 +15,62 @@ import { selectFriends, toFriend } from "../friends/friends";
 import { notBlocked } from "../people/relations";
 
 import { addCheckIn, removeCheckIn } from "./check-ins";
-import { todaysCheers } from "./cheers";
-import { readTotals } from "./totals";
+import { selectCheers, toCheer } from "./cheers";
+import { selectTotals } from "./totals";
 
-export async function readToday(call: Call, wanted?: Track): Promise<Today> {
-  const { now, viewer, content } = call;
-  const track = chooseTrack(call, wanted);
-  const day = dayAt(now);
-  const onTrack = and(eq(checkIns.day, day), eq(checkIns.track, track));
+/** The whole school asks these at eight, so they are built and planned once. */
+const queriesOf = perDatabase((db) => {
+  const reader = { db, viewer: { id: sql.placeholder("viewerId") } };
+  const viewerId = reader.viewer.id;
+  const [day, track] = [sql.placeholder("day"), sql.placeholder("track")];
   const answering = and(
     eq(posts.answerDay, day),
     eq(posts.track, track),
     isVisible,
-    notBlocked(viewer.id, posts.authorId),
+    notBlocked(viewerId, posts.authorId),
   );
-  const [totals, friends, answers, cheers] = await Promise.all([
-    readTotals(call, { day, track }),
-    selectFriends(call, onTrack).limit(PAGE_SIZE),
-    pickAnswers(call, answering),
-    todaysCheers(call),
-  ]);
-  return {
-    day,
-    quoteId: quoteFor(content.quotes, day).id,
-    ...totals,
-    friends: friends.map(toFriend),
-    answers,
-    cheers,
-  };
-}
-
-/** The latest answer by an approved teacher, then the latest by anyone. */
-async function pickAnswers(call: Call, answering: SQL | undefined) {
   const latest = (condition: SQL | undefined, count: number) =>
-    selectPosts(call, condition).orderBy(desc(posts.seq)).limit(count);
-  const [teachers, anyones] = await Promise.all([
-    latest(and(answering, eq(authors.teacherStatus, "approved")), 1),
-    latest(answering, ANSWERS_ON_HOME),
+    selectPosts(reader, and(answering, condition)).orderBy(desc(posts.seq)).limit(count);
+  const received = and(
+    eq(cheers.toId, viewerId),
+    eq(cheers.day, day),
+    notBlocked(viewerId, cheers.fromId),
+  );
+  return {
+    totals: selectTotals(reader, day, track).prepare("today_totals"),
+    friends: selectFriends(reader, day, eq(checkIns.track, track))
+      .limit(PAGE_SIZE)
+      .prepare("today_friends"),
+    teachersAnswer: latest(eq(authors.teacherStatus, "approved"), 1).prepare(
+      "today_teachers_answer",
+    ),
+    answers: latest(undefined, ANSWERS_ON_HOME).prepare("today_answers"),
+    cheers: selectCheers(reader, received).prepare("today_cheers"),
+  };
+});
+
+export async function readToday(call: Call, wanted?: Track): Promise<Today> {
+  const queries = queriesOf(call.db);
+  const day = dayAt(call.now);
+  const values = { viewerId: call.viewer.id, day, track: chooseTrack(call, wanted) };
+  const [[circle], friends, teachers, anyones, cheers] = await Promise.all([
+    queries.totals.execute(values),
+    queries.friends.execute(values),
+    queries.teachersAnswer.execute(values),
+    queries.answers.execute(values),
+    queries.cheers.execute(values),
   ]);
   const others = anyones.filter(({ seq }) => seq !== teachers[0]?.seq);
-  return [...teachers, ...others].slice(0, ANSWERS_ON_HOME).map(toPost);
+  return {
+    day,
+    quoteId: quoteFor(call.content.quotes, day).id,
+    checkInCount: circle?.totals.checkIns ?? 0,
+    checkedIn: Boolean(circle?.own),
+    friends: friends.map(toFriend),
+    answers: [...teachers, ...others].slice(0, ANSWERS_ON_HOME).map(toPost),
+    answerCount: circle ? circle.totals.answers - circle.blocked : 0,
+    cheers: cheers.map(toCheer),
+  };
 }
 
 export async function checkIn(call: Call): Promise<Today> {

@@ -1,12 +1,13 @@
 import { type Day, dayAt } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, type Placeholder, sql } from "drizzle-orm";
 
 import { checkIns, circleTotals, posts } from "../../db/schema";
-import type { Call, Scope } from "../../scope";
-import { blockedIds } from "../people/relations";
+import type { Scope } from "../../scope";
+import { isVisible } from "../feed/post-view";
+import { blockedIds, type Reader } from "../people/relations";
 
-export type Circle = { day: Day; track: Track };
+type Circle = { day: Day; track: Track };
 
 export async function addToTotal(
   { db }: Scope,
@@ -33,7 +34,8 @@ export async function countAnswer(
   await addToTotal(scope, { day, track }, "answers", change);
 }
 
-export async function readTotals({ db, viewer }: Call, { day, track }: Circle) {
+/** With whether the viewer is in, and how many of the answers a block keeps from them. */
+export function selectTotals({ db, viewer }: Reader, day: Placeholder, track: Placeholder) {
   const ownCheckIn = and(
     eq(checkIns.userId, viewer.id),
     eq(checkIns.day, day),
@@ -43,9 +45,9 @@ export async function readTotals({ db, viewer }: Call, { day, track }: Circle) {
     sql`${posts.authorId} = any(array${blockedIds(viewer.id)})`,
     eq(posts.answerDay, day),
     eq(posts.track, track),
-    eq(posts.visibility, "visible"),
+    isVisible,
   );
-  const [row] = await db
+  return db
     .select({
       totals: circleTotals,
       own: checkIns.userId,
@@ -54,11 +56,4 @@ export async function readTotals({ db, viewer }: Call, { day, track }: Circle) {
     .from(circleTotals)
     .leftJoin(checkIns, ownCheckIn)
     .where(and(eq(circleTotals.day, day), eq(circleTotals.track, track)));
-  if (!row) return { checkInCount: 0, checkedIn: false, answerCount: 0 };
-  const { totals, own, blocked } = row;
-  return {
-    checkInCount: totals.checkIns,
-    checkedIn: own !== null,
-    answerCount: totals.answers - blocked,
-  };
 }

@@ -8,7 +8,7 @@ import { found } from "../../http/api-error";
 import type { Call, Scope } from "../../scope";
 import { openTracks } from "../auth/permissions";
 import { personColumns, toPerson } from "../people/person";
-import { notBlocked, type UserKey } from "../people/relations";
+import { notBlocked, type Reader, type UserKey } from "../people/relations";
 import { outdateScores } from "../teachers/scores";
 
 export const authors = alias(users, "authors");
@@ -27,7 +27,7 @@ export const inReach = (call: Call) =>
 export const readable = (call: Call) =>
   and(inReach(call), call.viewer.role === "moderator" ? undefined : isVisible);
 
-export const selectPosts = ({ db, viewer }: Call, condition: SQL | undefined) =>
+export const selectPosts = ({ db, viewer }: Reader, condition: SQL | undefined) =>
   db
     .select({
       post: posts,

@@ -1,28 +1,31 @@
 import type { Friend } from "@gunbegun/domain/api/people";
-import { dayAt } from "@gunbegun/domain/days";
-import { and, eq, or, type SQL, sql } from "drizzle-orm";
+import { type Day, dayAt } from "@gunbegun/domain/days";
+import { and, eq, or, type Placeholder, type SQL, sql } from "drizzle-orm";
 
 import { checkIns, cheers, friendships, users } from "../../db/schema";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Call } from "../../scope";
 import { lockPair, write } from "../../writes/transaction";
 import { personColumns, toPerson } from "../people/person";
-import { friendshipBetween } from "../people/relations";
+import { friendshipBetween, type Reader } from "../people/relations";
 
 /** The viewer's side of `friendships`. */
-export const involvesViewer = ({ viewer }: Call) =>
+export const involvesViewer = ({ viewer }: Reader) =>
   or(eq(friendships.fromId, viewer.id), eq(friendships.toId, viewer.id));
 
 /** Joins `users` to whichever side of a friendship is not the viewer. */
-export const otherSide = ({ viewer }: Call) =>
+export const otherSide = ({ viewer }: Reader) =>
   eq(
     users.id,
     sql`case when ${friendships.fromId} = ${viewer.id} then ${friendships.toId} else ${friendships.fromId} end`,
   );
 
-export function selectFriends(call: Call, condition: SQL | undefined) {
-  const { db, now, viewer } = call;
-  const today = dayAt(now);
+export function selectFriends(
+  reader: Reader,
+  today: Day | Placeholder,
+  condition: SQL | undefined,
+) {
+  const { db, viewer } = reader;
   return db
     .select({
       seq: friendships.seq,
@@ -31,13 +34,13 @@ export function selectFriends(call: Call, condition: SQL | undefined) {
       cheerId: cheers.id,
     })
     .from(friendships)
-    .innerJoin(users, otherSide(call))
+    .innerJoin(users, otherSide(reader))
     .leftJoin(checkIns, and(eq(checkIns.userId, users.id), eq(checkIns.day, today)))
     .leftJoin(
       cheers,
       and(eq(cheers.toId, users.id), eq(cheers.day, today), eq(cheers.fromId, viewer.id)),
     )
-    .where(and(involvesViewer(call), eq(friendships.state, "accepted"), condition))
+    .where(and(involvesViewer(reader), eq(friendships.state, "accepted"), condition))
     .orderBy(friendships.seq);
 }
 
@@ -50,7 +53,10 @@ export const toFriend = ({ person, checkInDay, cheerId }: FriendRow): Friend => 
 });
 
 export const listFriends = async (call: Call, cursor: Cursor) =>
-  toPage(await selectFriends(call, after(friendships.seq, cursor)).limit(PAGE_AND_ONE), toFriend);
+  toPage(
+    await selectFriends(call, dayAt(call.now), after(friendships.seq, cursor)).limit(PAGE_AND_ONE),
+    toFriend,
+  );
 
 export const removeFriend = (call: Call, otherId: string) =>
   write(call, async (call) => {

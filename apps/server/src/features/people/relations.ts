@@ -1,10 +1,24 @@
 import type { Track } from "@gunbegun/domain/tracks";
-import { and, arrayOverlaps, type Column, eq, inArray, or, type SQL, sql } from "drizzle-orm";
+import {
+  and,
+  arrayOverlaps,
+  type Column,
+  eq,
+  inArray,
+  or,
+  type Placeholder,
+  type SQL,
+  sql,
+} from "drizzle-orm";
 
+import type { Database } from "../../db/database";
 import { blocks, friendships, users } from "../../db/schema";
 
-/** A user's id, or the column that holds one. */
-export type UserKey = string | Column;
+/** A user's id, or the column or placeholder that holds one. */
+export type UserKey = string | Column | Placeholder;
+
+/** Whom a query is built for: a call's viewer or, in a prepared query, a placeholder. */
+export type Reader = { db: Database; viewer: { id: string | Placeholder } };
 
 /** A subquery of those whom the viewer has blocked, and those who have blocked the viewer. */
 export const blockedIds = (viewer: UserKey): SQL => sql`(

@@ -6,9 +6,10 @@ import { FRIEND_CODE_ALPHABET, FRIEND_CODE_LENGTH, tracksOf } from "@gunbegun/do
 import type { Day } from "@gunbegun/domain/days";
 import { badgeFor, RANKS } from "@gunbegun/domain/points";
 import type { Track } from "@gunbegun/domain/tracks";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 
+import { perDatabase } from "../../db/per-database";
 import { accounts, users } from "../../db/schema";
 import { ApiError } from "../../http/api-error";
 import type { Call, Scope } from "../../scope";
@@ -50,12 +51,17 @@ function toUser({ content }: Scope, row: UserRow, email: string): User {
   };
 }
 
-export async function findProfile(scope: Scope, accountId: string): Promise<User | null> {
-  const [row] = await scope.db
+const profileQuery = perDatabase((db) =>
+  db
     .select()
     .from(users)
     .innerJoin(accounts, eq(accounts.id, users.id))
-    .where(eq(users.id, accountId));
+    .where(eq(users.id, sql.placeholder("accountId")))
+    .prepare("profile"),
+);
+
+export async function findProfile(scope: Scope, accountId: string): Promise<User | null> {
+  const [row] = await profileQuery(scope.db).execute({ accountId });
   return row ? toUser(scope, row.users, row.accounts.email) : null;
 }
 
