@@ -16,10 +16,13 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-module.exports = withLeanLibraries(
-  withNativeWind(config, {
-    input: "./src/global.css",
-    inlineRem: 16,
-    disableTypeScriptGeneration: true,
-  }),
-);
+const styled = withNativeWind(config, {
+  input: "./src/global.css",
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
+
+module.exports = withLeanLibraries({
+  ...styled,
+  transformerPath: require.resolve("./plugins/style-transformer"),
+});
