@@ -41,14 +41,16 @@ test("a teacher answers requests, the two talk, and the student closes the threa
   await goBack(desk);
   await expect(text(desk, "1 yeni mesaj")).toBeHidden();
 
-  await button(page, "Bu mesajı bildir").click();
+  await button(page, "Bu mesajı şikâyet et").click();
   await sheet(page).getByRole("radio").last().click();
-  await sheet(page).getByRole("button").last().click();
+  await checkScreen(page, "report-message");
+  await button(page, "Şikâyeti gönder").click();
   await expect(sheet(page)).toBeHidden();
   const moderator = await demo.account("moderator@example.com");
   expect(await moderator.api.send(listReports)).toContain("hangi soruda takıldın?");
 
   await button(page, "Sohbeti kapat").click();
+  await checkScreen(page, "close-thread");
   await button(sheet(page), "Sohbeti kapat").click();
   await expect(field(page, "Mesajın")).toBeHidden();
   await expect(text(desk, "Kapatıldı")).toBeVisible();
@@ -63,16 +65,18 @@ test("a long thread opens at its end and pages back; a stranger cannot open it",
   const sent = Array.from({ length: 55 }, (_, index) => `Soru ${index + 1}`);
   for (const each of sent) await sendMessage(teacher.api, { requestId, text: each });
   await enter(page, student.email);
-  await page.goto(`inbox/${requestId}`);
+  await button(page, /55 okunmamış mesajın var/).click();
+  await button(page, /55 yeni mesaj/).click();
   await expect(text(page, "Soru 55")).toBeInViewport();
   await button(page, "Önceki mesajlar").click();
   await expect.poll(() => bubbles(page)).toEqual(sent);
+  await expect(text(page, "Gönderdiğin not")).toBeVisible();
   await say(page, "Hepsini çözdüm.");
   await expect(page.getByRole("article", { name: "Sen" })).toBeInViewport();
 
   const stranger = await otherPhone((await demo.newAccount()).email);
   await stranger.goto("inbox");
-  await expect(text(stranger, "Henüz bir yazışman yok")).toBeVisible();
+  await expect(text(stranger, "Henüz bir sohbetin yok")).toBeVisible();
   await stranger.goto(`inbox/${requestId}`);
   await expect(text(stranger, "Bu sohbet artık burada değil.")).toBeVisible();
 });

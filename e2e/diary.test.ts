@@ -27,6 +27,7 @@ test("a day has one entry, a past day can be written, and an entry can be delete
 
   await button(page, "Geçmiş bir günü yaz").click();
   await expect(button(sheet(page), "7 Ocak 2027")).toBeDisabled();
+  await checkScreen(page, "diary-day");
   await button(sheet(page), "3 Ocak 2027").click();
   await editor(page).fill("Deneme günü.");
   await goBack(page);
@@ -38,6 +39,7 @@ test("a day has one entry, a past day can be written, and an entry can be delete
   await expect(editor(page)).toHaveValue(/^Sabah zor/);
   await expect(mood(page, "İyi")).toBeChecked();
   await button(page, "Bu günü sil").click();
+  await checkScreen(page, "diary-delete");
   await button(sheet(page), "Sil").click();
   await expect(button(page, /^3 Ocak Pazar/)).toBeVisible();
   await expect(button(page, /^Bugün,/)).toBeHidden();

@@ -43,6 +43,7 @@ test("classmates become friends by code, and can part again", async ({
   await button(other, `Reddet: ${stranger.displayName}`).click();
   await expect(text(other, "İstekler")).toHaveCount(0);
   await button(other, "Kodu yenile").click();
+  await checkScreen(other, "renew-code");
   await button(sheet(other), "Kodu yenile").click();
   await expect(text(other, showFriendCode(can.friendCode))).toHaveCount(0);
   await goBack(other);
@@ -53,6 +54,7 @@ test("classmates become friends by code, and can part again", async ({
   await page.reload();
   await button(page, /^Örnek Can/).click();
   await button(page, "Arkadaşlıktan çıkar").click();
+  await checkScreen(page, "unfriend");
   await button(sheet(page), "Arkadaşlıktan çıkar").click();
   await expect(button(page, "Arkadaş ekle")).toBeVisible();
   await goBack(page);
@@ -99,6 +101,7 @@ test("a blocked person is gone from every list, until the block is lifted", asyn
   await openPost(page, own);
   await button(card(page, "Kaba bir yorum"), new RegExp(`^${name}`)).click();
   await button(page, "Engelle").click();
+  await checkScreen(page, "block");
   await button(sheet(page), "Engelle").click();
   await expect(text(page, "İlk yorumu sen yaz")).toBeVisible();
   await goBack(page);

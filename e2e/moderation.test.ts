@@ -1,10 +1,14 @@
+import { createComment } from "@gunbegun/domain/api/feed";
 import { getMe } from "@gunbegun/domain/api/me";
 import { createReport } from "@gunbegun/domain/api/moderation";
 import type { Page } from "@playwright/test";
 
+import { sendMessage } from "../apps/server/src/testing/stories";
+
 import { button, enter, field, goBack, openTab, sheet, text } from "./support/app";
 import { checkScreen } from "./support/checks";
 import { card, openComposer, openPost, publish, unique } from "./support/community";
+import { bubbles, newThread } from "./support/contact";
 import { expect, test } from "./support/fixtures";
 
 const MODERATOR = "moderator@example.com";
@@ -14,6 +18,17 @@ const choose = (page: Page, name: string) => page.getByRole("radio", { name }).c
 async function openQueue(page: Page) {
   await openTab(page, "Profil");
   await button(page, "Moderasyon").click();
+}
+
+async function sendReport(page: Page) {
+  await choose(page, "Hakaret ya da zorbalık");
+  await button(page, "Şikâyeti gönder").click();
+  await expect(sheet(page)).toBeHidden();
+}
+
+async function report(page: Page, action: string) {
+  await button(page, action).click();
+  await sendReport(page);
 }
 
 /** The queue is oldest first, so a test's own item is at its end. */
@@ -40,10 +55,10 @@ test("acceptance check 10: three reports hide a post from all but moderators", a
   await enter(page, (await demo.newAccount()).email);
   await openTab(page, "Topluluk");
   await openPost(page, words);
-  await button(page, "Bildir").click();
+  await button(page, "Şikâyet et").click();
   await choose(page, "Reklam ya da spam");
   await checkScreen(page, "report");
-  await button(page, "Bildirimi gönder").click();
+  await button(page, "Şikâyeti gönder").click();
   await expect(text(page, "Bu paylaşım artık burada değil")).toBeVisible();
   await goBack(page);
   await expect(card(page, words)).toHaveCount(0);
@@ -53,7 +68,7 @@ test("acceptance check 10: three reports hide a post from all but moderators", a
   await expect(own.getByRole("article").first()).toBeVisible();
   await expect(card(own, words)).toHaveCount(0);
   await openTab(own, "Profil");
-  await expect(text(own, /^Bu paylaşım bildirildi/)).toBeVisible();
+  await expect(text(own, /^Bu paylaşım şikâyet edildi/)).toBeVisible();
   await expect(button(own, "Moderasyon")).toHaveCount(0);
 
   const moderator = await otherPhone(MODERATOR);
@@ -64,7 +79,8 @@ test("acceptance check 10: three reports hide a post from all but moderators", a
   await expect(card(moderator, words)).toHaveCount(0);
   await openQueue(moderator);
   const item = await scrollTo(moderator, words);
-  await expect(item).toContainText("3 kişi bildirdi: Reklam ya da spam");
+  await expect(item).toContainText("3 kişi şikâyet etti: Reklam ya da spam");
+  await expect(item).toContainText("İnceleniyor");
   await checkScreen(moderator, "queue", item);
   await button(await scrollTo(moderator, words), "Sorun yok").click();
   await expect(item).toHaveCount(0);
@@ -81,6 +97,7 @@ test("a moderator suspends an author, and undoes it", async ({ page, demo, other
   await enter(page, MODERATOR);
   await openQueue(page);
   await button(await scrollTo(page, words), "Askıya al").click();
+  await checkScreen(page, "suspend");
   await button(sheet(page), "Askıya al").click();
   await expect(card(page, words)).toHaveCount(0);
 
@@ -125,4 +142,85 @@ test("a moderator approves a teacher, and records how they were verified", async
   await choose(page, "Geçmiş");
   await expect(card(page, teacher.displayName)).toContainText("santralinden teyit ettim");
   expect((await teacher.api.call(getMe)).teacherStatus).toBe("approved");
+});
+
+test("a reported comment is hidden, and a reported person can only be cleared or suspended", async ({
+  page,
+  demo,
+  otherPhone,
+}) => {
+  const [name, words] = [unique("Örnek"), unique("Senden olmaz")];
+  const [student, rude] = [await demo.newAccount(), await demo.newAccount({ displayName: name })];
+  const { id } = await publish(student, unique("Deneme kötü geçti"));
+  await rude.api.call(createComment, { params: { id }, body: { text: words } });
+  await enter(page, student.email);
+  await page.goto(`posts/${id}`);
+  await report(page, "Yorumu şikâyet et");
+  await button(card(page, words), new RegExp(`^${name}`)).click();
+  await report(page, "Kişiyi şikâyet et");
+
+  const moderator = await otherPhone(MODERATOR);
+  await openQueue(moderator);
+  await button(await scrollTo(moderator, words), "Gizle").click();
+  await expect(card(moderator, words)).toHaveCount(0);
+  const person = await scrollTo(moderator, name);
+  await expect(person.getByRole("button")).toHaveText(["Sorun yok", "Askıya al"]);
+  await button(person, "Sorun yok").click();
+  await expect(person).toHaveCount(0);
+  await page.goto(`posts/${id}`);
+  await expect(text(page, "İlk yorumu sen yaz")).toBeVisible();
+});
+
+test("a reported message comes with its context, and once hidden is gone from the thread", async ({
+  page,
+  demo,
+  otherPhone,
+}) => {
+  const { student, teacher, requestId } = await newThread(demo);
+  const words = unique("Uygunsuz bir söz");
+  await sendMessage(student.api, { requestId, text: "Üçüncü soruyu anlamadım." });
+  await sendMessage(teacher.api, { requestId, text: words });
+  await enter(page, student.email);
+  await page.goto(`inbox/${requestId}`);
+  await button(page, "Bu mesajı şikâyet et").click();
+  await page.getByRole("switch", { name: "Önceki 10 mesajı da göster" }).click();
+  await sendReport(page);
+
+  const moderator = await otherPhone(MODERATOR);
+  await openQueue(moderator);
+  const item = await scrollTo(moderator, words);
+  await expect(item).toContainText("Üçüncü soruyu anlamadım.");
+  await button(item, "Gizle").click();
+  await expect(item).toHaveCount(0);
+  await page.reload();
+  await expect
+    .poll(() => bubbles(page))
+    .toEqual(["Üçüncü soruyu anlamadım.", "Bu mesajı bir moderatör gizledi."]);
+});
+
+test("a post that may need support is acknowledged, not called fine", async ({ page, demo }) => {
+  const words = unique("Artık yaşamak istemiyorum");
+  await publish(await demo.newAccount(), words);
+  await enter(page, MODERATOR);
+  await openQueue(page);
+  const item = await scrollTo(page, words);
+  await expect(button(item, "Sorun yok")).toHaveCount(0);
+  await button(item, "Gördüm").click();
+  await expect(item).toHaveCount(0);
+});
+
+test("a rejected teacher is told, and goes on as a student", async ({ page, demo, otherPhone }) => {
+  const teacher = await demo.newAccount({ role: "teacher", displayName: unique("Örnek Hoca") });
+  await enter(page, MODERATOR);
+  await openQueue(page);
+  await choose(page, "Öğretmenler");
+  await button(await scrollTo(page, teacher.displayName), "Reddet").click();
+  await field(page, "Neden reddediyorsun?").fill("Okulu doğrulamadı.");
+  await button(sheet(page), "Reddet").click();
+  await expect(card(page, teacher.displayName)).toHaveCount(0);
+
+  const own = await otherPhone(teacher.email);
+  await expect(text(own, "Haftanın ritmi")).toBeVisible();
+  await button(own, "Bildirimler, 1 yeni").click();
+  await expect(text(own, /^Öğretmen başvurun onaylanmadı/)).toBeVisible();
 });

@@ -150,6 +150,14 @@ test("a routine edited from now on leaves past days as they were", async ({ page
   await edit(page, "Problem").click();
   await page.getByRole("radio", { name: "Bundan sonra hep" }).click();
   await button(page, "Tekrarı bitir").click();
+  await button(page, "Vazgeç").click();
+  await expect(field(page, "Görev")).toHaveValue("Problem");
+  await button(page, "Tekrarı bitir").click();
+  await checkScreen(page, "plan-end-repeat");
+  await button(
+    page.getByRole("dialog", { name: "Tekrar bitirilsin mi?" }),
+    "Tekrarı bitir",
+  ).click();
   await expect(text(page, "Görev yok")).toBeVisible();
   await expect(button(page, "15 Ocak 2027")).toBeVisible();
 
@@ -216,4 +224,18 @@ test("a small phone opens on one week, with the tasks in view", async ({ page })
   await checkScreen(page, "plan-week");
   await button(page, "Ayı göster").click();
   await expect(button(page, "31 Ocak 2027")).toBeVisible();
+});
+
+test("adding several tasks scolds neither a double tap nor an empty last line", async ({
+  page,
+}) => {
+  await button(page, "Görev ekle").click();
+  await field(page, "Görev").fill("Paragraf");
+  await button(page, "Ekle ve devam et").click();
+  await expect(text(page, "Eklendi: Paragraf")).toBeVisible();
+  await button(page, "Ekle ve devam et").click();
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  await button(page, "Ekle").click();
+  await expect(field(page, "Görev")).toBeHidden();
+  await expectList(page, ["Paragraf"]);
 });

@@ -62,7 +62,7 @@ test("quotes are saved, browsed by day and theme, and lend their step", async ({
   await checkScreen(page, "quotes");
 
   await page.reload();
-  await page.getByRole("radio", { name: "Kaydettiklerim" }).click();
+  await page.getByRole("radio", { name: "Kaydettiklerin" }).click();
   await expect(text(page, quoteOn(today).text)).toBeVisible();
   await button(page, "Kaydedilenlerden çıkar").click();
   await expect(text(page, "Burada henüz söz yok")).toBeVisible();

@@ -25,14 +25,14 @@ test("acceptance check 9: a fourth pending request is refused, and none is creat
   expect(await requests()).toHaveLength(3);
   await checkScreen(page, "teacher");
 
-  await button(page, "Bekleyen isteklerim").click();
+  await button(page, "Bekleyen isteklerin").click();
   await button(page, "İsteği geri çek").first().click();
   await expect(text(page, "Geri çekildi")).toBeVisible();
   await checkScreen(page, "inbox-student");
   await goBack(page);
   await expect(field(page, "Notun")).toHaveValue("Paragrafta hızlanamıyorum.");
   await button(page, "İstek gönder").click();
-  await button(page, "Yazışmayı aç").click();
+  await button(page, "Sohbeti aç").click();
   await expect(text(page, /kabul edince burada yazışabilirsiniz/)).toBeVisible();
   expect((await requests())[0]).toMatchObject({ teacherId: fourth.id, state: "pending" });
 });
@@ -83,6 +83,9 @@ test("a teacher waits for approval, then fills in a profile for both tracks", as
   await page.getByRole("checkbox", { name: "Fen Bilimleri" }).click();
   await page.getByRole("switch", { name: "İletişim isteği al" }).click();
   await checkScreen(page, "teacher-profile");
+  await goBack(page);
+  await checkScreen(page, "teacher-profile-unsaved");
+  await button(page, "Vazgeç").click();
   await button(page, "Kaydet").click();
   await expect(text(page, "Profilin kaydedildi.")).toBeVisible();
   expect(await teacher.api.call(getMe)).toMatchObject({
@@ -91,4 +94,14 @@ test("a teacher waits for approval, then fills in a profile for both tracks", as
     tracks: ["YKS", "LGS"],
     acceptsContact: true,
   });
+
+  await expect(text(page, "Değişikliklerini henüz kaydetmedin.")).toBeHidden();
+  await field(page, "Kendini tanıt").fill("Yarım kalan bir cümle");
+  await goBack(page);
+  await button(page, "Kaydetmeden çık").click();
+  await openTab(page, "Profil");
+  await button(page, "Öğretmen profilin").click();
+  await expect(field(page, "Kendini tanıt")).toHaveValue("Fiziği deneylerle anlatırım.");
+  await goBack(page);
+  await expect(button(page, "Ayarlar")).toBeVisible();
 });

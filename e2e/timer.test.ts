@@ -52,7 +52,7 @@ test("acceptance check 4: two one-minute rounds bring the long break", async ({ 
   await expect(page.getByRole("alert")).toHaveText("1 ile 90 arasında bir tam sayı yaz.");
   await checkScreen(page, "timer-settings");
   await field(page, "Odak (dakika)").fill("1");
-  await field(page, "Uzun moladan önceki tur").fill("2");
+  await field(page, "Uzun molaya kaç tur").fill("2");
   await button(sheet(page), "Kaydet").click();
   await button(page, "Bir göreve bağla").click();
   await checkScreen(page, "timer-task");

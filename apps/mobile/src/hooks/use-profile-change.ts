@@ -1,4 +1,5 @@
 import { getMe, updateMe, type ProfileChange, type User } from "@gunbegun/domain/api/me";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { keyOf, queryClient } from "@/services/api/queries";
@@ -21,7 +22,17 @@ export function useProfileChange(onDone?: () => void) {
   const { run, isPending } = useServerAction(updateMe, {
     onDone: (user) => adoptUser(user).then(onDone),
   });
-  const change = (body: ProfileChange) =>
-    isOnline ? run({ body }) : showToast(t("common.profileNeedsConnection"));
-  return { change, isPending };
+  const [asked, setAsked] = useState<ProfileChange>();
+
+  function change(body: ProfileChange) {
+    if (!isOnline) return showToast(t("common.profileNeedsConnection"));
+    setAsked(body);
+    run({ body });
+  }
+  return {
+    change,
+    isPending,
+    /** The change on its way, so that a control answers a tap at once on a slow connection. */
+    pending: isPending ? asked : undefined,
+  };
 }

@@ -27,7 +27,7 @@ function HeaderButtons() {
       />
       <WaitingButton
         icon="chatbubbles-outline"
-        label={t("community.inbox")}
+        label={t("chat.inbox")}
         waiting={messages + contactRequests}
         onPress={() => navigate("Inbox")}
       />

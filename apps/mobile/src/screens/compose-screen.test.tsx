@@ -49,7 +49,7 @@ test("an answer typed through midnight stays with the question that was read", a
 test("self-harm wording opens Support also when the text itself is refused", async () => {
   await write("Ölmek istiyorum, beni arayın 0532 123 45 67");
   await press("Paylaş");
-  expect(await screen.findByText("Yazdığın ağır geliyor olabilir")).toBeOnTheScreen();
+  expect(await screen.findByText("Zor bir zamandan geçiyor olabilirsin")).toBeOnTheScreen();
   expect(server.callsTo(createPost)).toEqual([]);
 });
 

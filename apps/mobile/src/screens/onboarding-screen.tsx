@@ -51,7 +51,7 @@ export function OnboardingScreen() {
           hint={profile.role === "teacher" ? t("entry.onboarding.teacherHint") : undefined}
         />
         <Choice
-          label={t("entry.onboarding.track")}
+          label={t(`entry.onboarding.${profile.role === "teacher" ? "teacherTrack" : "track"}`)}
           options={TRACK_OPTIONS}
           value={profile.track}
           onChange={(track) => change({ track })}

@@ -47,6 +47,19 @@ test("messages appear once and in order when announcements are lost or repeated"
   expect(server.chat.open(requestId, student).unreadCount).toBe(0);
 });
 
+test("earlier messages that are asked for during a refresh still come", async () => {
+  const { path, answer } = await openThread();
+  for (let place = 1; place <= 51; place++) await answer(`Yanıt ${place}.`, { announce: false });
+  await restartApp({ path });
+  await screen.findByText("Yanıt 51.");
+  server.delayMs = 3 * SECOND;
+  // The socket connects, and the thread is read again.
+  await wait(1.5 * SECOND);
+  await press("Önceki mesajlar");
+  await wait(10 * SECOND);
+  expect(screen.getByText("Gönderdiğin not")).toBeOnTheScreen();
+});
+
 test("unsent text outlives a lost connection and a restart, and is then sent once", async () => {
   const { path, answer, saved } = await openThread();
   await cutSocket();

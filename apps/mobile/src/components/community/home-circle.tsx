@@ -3,14 +3,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { InboxRow } from "@/components/chat/inbox-row";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
+import { RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useCircle } from "@/hooks/use-circle";
 import { useTodaysQuote } from "@/hooks/use-config";
+import { useUnread } from "@/hooks/use-unread";
 import { useCommunityIsOn, useUser } from "@/hooks/use-user";
 
 import { AnswerButton } from "./answer-button";
@@ -31,6 +34,16 @@ function Answer({ post }: { post: Post }) {
   );
 }
 
+/** The bell does not count messages, so a teacher's reply would go unnoticed without this. */
+function WaitingMessages() {
+  if (useUnread().messages === 0) return null;
+  return (
+    <RowGroup tone="blue">
+      <InboxRow />
+    </RowGroup>
+  );
+}
+
 function Circle() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -39,6 +52,7 @@ function Circle() {
   const { question } = useTodaysQuote();
   return (
     <Section title={t("community.circle.title")}>
+      {role === "student" && <WaitingMessages />}
       {role !== "teacher" && (
         <Card tone="violet" className="gap-3">
           <CheckIn circle={circle} />

@@ -1,4 +1,5 @@
 import type { QueueItem } from "@gunbegun/domain/api/moderation";
+import { REPORTS_TO_HIDE } from "@gunbegun/domain/community";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -44,7 +45,11 @@ function Decisions({ item }: Props) {
   const button = { small: true, variant: "outline", disabled: isPending } as const;
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button {...button} label={t("moderation.reports.dismiss")} onPress={dismiss} />
+      <Button
+        {...button}
+        label={t(`moderation.reports.${item.needsSupport ? "acknowledge" : "dismiss"}`)}
+        onPress={dismiss}
+      />
       {item.targetType !== "user" && (
         <Button {...button} label={t("moderation.reports.hide")} onPress={hide} />
       )}
@@ -82,7 +87,7 @@ export function ReportCard({ item }: Props) {
             <Pill tone="blue" icon="heart" label={t("moderation.reports.needsSupport")} />
           )}
           <Pill label={t(`moderation.targets.${item.targetType}`)} />
-          {item.hidden && <HiddenPill />}
+          {item.hidden && <HiddenPill underReview={item.reportCount >= REPORTS_TO_HIDE} />}
           {item.authorStatus === "suspended" && (
             <Pill tone="orange" label={t("moderation.reports.suspended")} />
           )}

@@ -1,11 +1,11 @@
 import type { Day } from "@gunbegun/domain/days";
-import { cleanLine } from "@gunbegun/domain/text";
+import { cleanLine, isBlank } from "@gunbegun/domain/text";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
 import { useTaskForm } from "@/hooks/use-task-form";
-import { showToast } from "@/services/toast";
 
 import { FormSheet } from "./form-sheet";
 import { DayField, TargetField, WeekdaysField } from "./schedule-fields";
@@ -15,18 +15,33 @@ export function AddTaskSheet({ day, onClose }: { day: Day; onClose: () => void }
   const { t } = useTranslation();
   const form = useTaskForm(day);
   const [isExpanded, setExpanded] = useState(false);
+  const [lastAdded, setLastAdded] = useState<string>();
+  // An empty field after "add and go on" is a double tap or the end of the list, and no mistake.
+  const isBetweenTasks = lastAdded !== undefined && isBlank(form.values.title);
 
   async function add() {
-    if (await form.save()) onClose();
+    if (isBetweenTasks || (await form.save())) onClose();
   }
   async function addAnother() {
-    if (!(await form.save())) return;
-    showToast(t("plan.saved.added", { title: cleanLine(form.values.title) }));
+    if (isBetweenTasks || !(await form.save())) return;
+    setLastAdded(cleanLine(form.values.title));
     form.change({ title: "", subject: null, target: "0", weekdays: [] });
   }
 
   const buttons = (
     <>
+      {lastAdded && (
+        <Text
+          role="status"
+          aria-live="polite"
+          variant="detail"
+          color="quiet"
+          numberOfLines={1}
+          className="w-full"
+        >
+          {t("plan.saved.added", { title: lastAdded })}
+        </Text>
+      )}
       <Button
         variant="outline"
         label={t("plan.form.addAnother")}

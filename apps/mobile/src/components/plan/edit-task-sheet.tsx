@@ -1,8 +1,10 @@
 import type { Task } from "@gunbegun/domain/task";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { Choice } from "@/components/ui/choice";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { useTaskForm } from "@/hooks/use-task-form";
 import { formatDay } from "@/locales/format";
 
@@ -16,12 +18,17 @@ export function EditTaskSheet({ task, onClose }: { task: Task; onClose: () => vo
   const form = useTaskForm(task.date, task);
   const { routine } = form;
   const isFromNowOn = routine?.isFromNowOn;
+  const [isEnding, setEnding] = useState(false);
 
   async function save() {
     if (await form.save()) onClose();
   }
   async function remove() {
-    if (await (isFromNowOn ? form.endRepeat() : deleteWithUndo(task))) onClose();
+    if (await deleteWithUndo(task)) onClose();
+  }
+  async function endRepeat() {
+    setEnding(false);
+    if (await form.endRepeat()) onClose();
   }
 
   const buttons = (
@@ -29,7 +36,7 @@ export function EditTaskSheet({ task, onClose }: { task: Task; onClose: () => vo
       <Button
         variant="danger"
         label={t(isFromNowOn ? "plan.form.endRepeat" : "plan.form.delete")}
-        onPress={remove}
+        onPress={isFromNowOn ? () => setEnding(true) : remove}
         className="shrink grow"
       />
       <Button label={t("common.save")} onPress={save} className="grow-[2]" />
@@ -64,6 +71,15 @@ export function EditTaskSheet({ task, onClose }: { task: Task; onClose: () => vo
       <TargetField form={form} />
       {form.hasWeekdays && <WeekdaysField form={form} />}
       <SubjectField form={form} />
+      {routine && isEnding && (
+        <ConfirmSheet
+          title={t("plan.form.endRepeatTitle")}
+          body={t("plan.form.endRepeatBody", { title: task.title, date: formatDay(routine.from) })}
+          confirmLabel={t("plan.form.endRepeat")}
+          onConfirm={endRepeat}
+          onClose={() => setEnding(false)}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -18,7 +18,7 @@ export function ProfileSection() {
   const exam = useExamDate();
   const [sheet, setSheet] = useState<"name" | "date" | null>(null);
   const close = () => setSheet(null);
-  const { change } = useProfileChange(close);
+  const { change, pending } = useProfileChange(close);
   const contactHint = user.teacherStatus === "approved" ? "contactHint" : "contactPending";
   return (
     <Section title={t("settings.profile.title")}>
@@ -43,15 +43,15 @@ export function ProfileSection() {
             tone="green"
             label={t("settings.profile.contact")}
             detail={t(`settings.profile.${contactHint}`)}
-            value={user.acceptsContact}
+            value={pending?.acceptsContact ?? user.acceptsContact}
             onChange={(acceptsContact) => change({ acceptsContact })}
           />
         )}
       </RowGroup>
       <Choice
-        label={t("entry.onboarding.track")}
+        label={t(`entry.onboarding.${user.role === "teacher" ? "teacherTrack" : "track"}`)}
         options={TRACK_OPTIONS}
-        value={user.track}
+        value={pending?.track ?? user.track}
         onChange={(track) => change({ track })}
         hint={t("settings.profile.trackHint")}
       />
@@ -59,7 +59,7 @@ export function ProfileSection() {
       {sheet === "date" && (
         <ExamDateSheet
           track={user.track}
-          chosen={exam.date}
+          chosen={pending?.examDate ?? exam.date}
           onChoose={(examDate) => change({ examDate })}
           onClose={close}
         />

@@ -1,39 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { InboxRow } from "@/components/chat/inbox-row";
 import { Row, RowGroup } from "@/components/ui/row";
-import { useUnread } from "@/hooks/use-unread";
 import { useCommunityIsOn, useUser } from "@/hooks/use-user";
 
-function ApprovalRow({ status }: { status: "pending" | "none" }) {
+function ApprovalRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Row
-      icon={status === "pending" ? "time-outline" : "information-circle-outline"}
+      icon="time-outline"
       tone="blue"
-      label={t(`teachers.status.${status}.title`)}
-      detail={t(`teachers.status.${status}.body`)}
+      label={t("teachers.pending.title")}
+      detail={t("teachers.pending.body")}
       onPress={() => navigation.navigate("TeacherProfile")}
-    />
-  );
-}
-
-function InboxRow() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const unread = useUnread();
-  const waiting = [
-    unread.contactRequests > 0 && t("teachers.desk.requests", { value: unread.contactRequests }),
-    unread.messages > 0 && t("teachers.desk.messages", { value: unread.messages }),
-  ].filter(Boolean);
-  return (
-    <Row
-      icon={waiting.length > 0 ? "mail-unread" : "mail-outline"}
-      tone="blue"
-      label={t("teachers.desk.inbox")}
-      detail={waiting.join("\n")}
-      onPress={() => navigation.navigate("Inbox")}
     />
   );
 }
@@ -47,13 +28,13 @@ export function TeacherDesk() {
   const isApproved = teacherStatus === "approved";
   return (
     <RowGroup tone="blue">
-      {isApproved ? <InboxRow /> : <ApprovalRow status={teacherStatus} />}
+      {isApproved ? <InboxRow /> : <ApprovalRow />}
       {isApproved && !acceptsContact && (
         <Row
           icon="school-outline"
           tone="blue"
           label={t("teachers.profile.title")}
-          detail={t("teachers.desk.contactOff")}
+          detail={t("teachers.contactOff")}
           onPress={() => navigation.navigate("TeacherProfile")}
         />
       )}

@@ -7,12 +7,14 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { Choice } from "@/components/ui/choice";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Field } from "@/components/ui/field";
 import { RowGroup, SwitchRow } from "@/components/ui/row";
 import { Body } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
 import { TRACK_OPTIONS } from "@/constants/tracks";
+import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { useTeacherProfile } from "@/hooks/use-teacher-profile";
 import { useUser } from "@/hooks/use-user";
 
@@ -21,6 +23,7 @@ export function TeacherForm() {
   const { teacherStatus } = useUser();
   const form = useTeacherProfile();
   const { profile, edit } = form;
+  const guard = useLeaveGuard(form.isDirty);
   const isApproved = teacherStatus === "approved";
   const both = { value: "both", label: t("teachers.profile.both") };
   return (
@@ -28,9 +31,9 @@ export function TeacherForm() {
       <Body className="gap-5">
         {!isApproved && (
           <Card tone="blue" className="gap-1">
-            <Text variant="strong">{t(`teachers.status.${teacherStatus}.title`)}</Text>
+            <Text variant="strong">{t("teachers.pending.title")}</Text>
             <Text variant="detail" color="quiet">
-              {t(`teachers.status.${teacherStatus}.body`)}
+              {t("teachers.pending.body")}
             </Text>
           </Card>
         )}
@@ -47,7 +50,7 @@ export function TeacherForm() {
         />
         <Choice
           label={t("teachers.profile.tracks")}
-          hint={teacherStatus === "pending" ? t("teachers.profile.tracksLater") : undefined}
+          hint={isApproved ? undefined : t("teachers.profile.tracksLater")}
           options={isApproved ? [...TRACK_OPTIONS, both] : TRACK_OPTIONS}
           value={profile.tracks.length > 1 ? both.value : profile.tracks[0]}
           onChange={(chosen) =>
@@ -79,9 +82,26 @@ export function TeacherForm() {
           />
         </RowGroup>
       </Body>
-      <View className="border-t border-line px-4 py-2">
+      <View className="gap-2 border-t border-line px-4 py-2">
+        {form.isDirty && (
+          <Text role="status" variant="detail" color="quiet">
+            {t("teachers.profile.unsaved")}
+          </Text>
+        )}
         <Button label={t("common.save")} busy={form.isPending} onPress={form.save} />
       </View>
+      {guard.isAsking && (
+        <ConfirmSheet
+          title={t("teachers.profile.leaveTitle")}
+          body={t("teachers.profile.leaveBody")}
+          confirmLabel={t("plan.unsaved.leave")}
+          onConfirm={() => {
+            form.discard();
+            guard.leave();
+          }}
+          onClose={guard.stay}
+        />
+      )}
     </>
   );
 }

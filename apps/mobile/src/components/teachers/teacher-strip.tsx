@@ -19,7 +19,9 @@ function TeacherChip({ teacher }: { teacher: Teacher }) {
     >
       <Avatar person={teacher} size={32} />
       <View>
-        <Text variant="label">{teacher.displayName}</Text>
+        <Text variant="label" numberOfLines={1} className="max-w-[12rem]">
+          {teacher.displayName}
+        </Text>
         {subject && (
           <Text variant="caption" color="quiet">
             {subject}

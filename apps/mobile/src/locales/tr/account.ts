@@ -7,7 +7,7 @@ export const account = {
       "Günlüğün, planın, turların, kaydettiğin sözler, ayarların ve indirilen müzikler silinir.",
     fromServer: "Sunucudan",
     serverList:
-      "Gönderilerin, yorumların, beğenilerin, puanın, arkadaşlıkların, isteklerin, mesajların ve e-posta adresin silinir.",
+      "Paylaşımların, yorumların, beğenilerin, puanın, arkadaşlıkların, isteklerin, mesajların ve e-posta adresin silinir.",
     justABreak: "Yalnızca ara vermek istiyorsan çıkış yapman yeter; kayıtların seni bekler.",
     word: "Onaylamak için SİL yaz",
     wordWrong: "Silmek istediğinden eminsen kutuya SİL yaz.",
@@ -28,13 +28,13 @@ export const account = {
     title: "Gizlilik",
     headline: "Günlüğün ve planın telefonundan çıkmaz.",
     summary:
-      "Sunucuya hesap bilgilerin ve toplulukta kendi yaptıkların gider. Reklam yok, takip yok, bilgilerini satmak yok.",
+      "Sunucuya yalnızca hesap bilgilerin ve toplulukta yaptıkların gider. Reklam yok, takip yok, bilgilerini satmak yok.",
     phone: {
       title: "Telefonunda kalanlar",
       points: [
-        "Günlüğün, ruh hâlin, görevlerin, turların, kaydettiğin sözler ve hatırlatma saatlerin yalnızca burada durur. Biz de öğretmenler de göremeyiz.",
+        "Günlüğün, ruh hâlin, görevlerin, turların, kaydettiğin sözler ve hatırlatma saatlerin yalnızca burada durur. Bunları ne biz görebiliriz ne de öğretmenler.",
         "Bunlar yedeklenmez. Uygulamayı kaldırırsan ya da telefon değiştirirsen geri getiremeyiz.",
-        "Çıkış yapınca silinmezler; dönünce seni tanımak için e-posta adresin de telefonda kalır. Başka bir hesap bunları göremez. Ama hesabın açıkken telefonunu eline alan görebilir, ekran kilidi kullan.",
+        "Çıkış yapınca silinmezler; dönünce seni tanımak için e-posta adresin de telefonda kalır. Başka bir hesap bunları göremez. Ama hesabın açıkken telefonunu eline alan görebilir; ekran kilidi kullan.",
       ],
     },
     server: {
@@ -42,17 +42,17 @@ export const account = {
       points: [
         "Giriş kodunu gönderebilmek için e-posta adresin.",
         "Profilin: adın, rolün, sınavın, sınav tarihin, puanın ve rozetin. Öğretmensen derslerin ve tanıtım yazın.",
-        "Toplulukta yaptıkların: gönderi, yorum, beğeni, arkadaşlık, moral, istek, mesaj, engelleme ve şikâyetlerin. “Ben de varım” dediğin, gün bitince silinir.",
+        "Toplulukta yaptıkların: paylaşım, yorum, beğeni, arkadaşlık, moral, istek, mesaj, engelleme ve şikâyetlerin. “Ben de varım” kaydın gün bitince silinir.",
         "Sunucu, bağlandığın internet adresini (IP) görür. Kötüye kullanımı önlemek için girişte bunun bir özetini kısa süre tutar.",
       ],
     },
     audience: {
       title: "Kim neyi görür?",
       points: [
-        "Adını, rozetini, gönderi ve yorumlarını sınavının topluluğundaki herkes görür. E-posta adresini ve sınav tarihini diğer öğrenciler ve öğretmenler göremez.",
+        "Adını, rozetini, paylaşım ve yorumlarını sınavının topluluğundaki herkes görür. E-posta adresini ve sınav tarihini diğer öğrenciler ve öğretmenler göremez.",
         "“Ben de varım” dersen arkadaşların adını, diğerleri yalnızca toplam sayıyı görür.",
-        "Bir öğretmenle yazışmanı uygulamada yalnızca ikiniz görürsünüz. Biriniz bir mesajı şikâyet ederse moderatör o mesajı, şikâyet eden izin verirse önceki on mesajı da görür.",
-        "Bir gönderi ya da yorumda kendine zarar vermekten söz edersen, destek gerekebilir diye moderatöre iletilir. Günlüğüne hiçbir zaman bakılmaz.",
+        "Bir öğretmenle sohbetini uygulamada yalnızca ikiniz görürsünüz. Biriniz bir mesajı şikâyet ederse moderatör o mesajı, şikâyet eden izin verirse önceki on mesajı da görür.",
+        "Bir paylaşım ya da yorumda kendine zarar vermekten söz edersen, destek gerekebilir diye moderatöre iletilir. Günlüğüne hiçbir zaman bakılmaz.",
         "Mesajlar uçtan uca şifreli değildir. Sunucuyu işletenler orada saklananlara teknik olarak ulaşabilir.",
       ],
     },
@@ -60,13 +60,13 @@ export const account = {
       title: "Başka şirketler",
       points: [
         "Uygulamada reklam ya da ölçüm aracı yok. Konumunu, rehberini, kameranı ve mikrofonunu istemeyiz.",
-        "Giriş kodun, sunucuyu işletenin seçtiği e-posta hizmetiyle gelir. Kütüphaneden bir kanal açarsan YouTube’a geçersin; orada onun kuralları geçerlidir.",
+        "Giriş kodun, sunucuyu işletenin seçtiği e-posta hizmetiyle gelir. Dersler’den bir kanal açarsan YouTube’a geçersin; orada onun kuralları geçerlidir.",
       ],
     },
     choices: {
       title: "Karar senin",
       points: [
-        "Adını, sınavını ve tarihini Ayarlar’dan değiştirebilir, gönderi ve yorumlarını silebilirsin. Şikâyet edilmiş bir yazının kopyası, hesabın silinene kadar moderatörde kalır.",
+        "Adını, sınavını ve tarihini Ayarlar’dan değiştirebilir, paylaşım ve yorumlarını silebilirsin. Şikâyet edilmiş bir yazının kopyası, hesabın silinene kadar moderatörde kalır.",
         "Hesabını Ayarlar’dan silersen bu telefondaki ve sunucudaki kayıtların silinir. Sunucunun daha önce alınmış bir yedeği varsa, o yedek silinene kadar içinde kalırlar.",
         "Anlamadığın bir yer olursa bu sayfayı güvendiğin bir yetişkinle birlikte oku.",
       ],

@@ -4,11 +4,10 @@ export const community = {
   sample: "Örnek hesap",
   track: "Akış",
   waiting: "{{label}}, {{value}} yeni",
-  inbox: "Mesajlar",
   quoted: "“{{line}}”",
   off: {
     title: "Topluluk şu an kapalı",
-    body: "Günün sözü, planın ve zamanlayıcın her zamanki gibi seninle.",
+    body: "Günün sözü, planın ve sayacın her zamanki gibi seninle.",
   },
   keptOffline: "Çevrimdışısın. Yazdığın burada bekler; bağlantı gelince gönderebilirsin.",
   circle: {
@@ -22,7 +21,7 @@ export const community = {
     whatIsSent: "Yalnızca bugün çalıştığın görünür; planın sende kalır.",
     joined: "Kolay gelsin. Küçük bir adım bile sayılır.",
     friends: "{{value}} arkadaşın da katıldı",
-    offline: "Çevrimdışısın. Sen çalışmana bak; bağlantı gelince katılırsın.",
+    offline: "Çevrimdışısın. Bağlantı gelince katılabilirsin.",
     allFriends: "Bütün arkadaşların",
     talk: "Günün sohbeti",
     talkOf: "{{track}} · Günün sohbeti",
@@ -73,7 +72,7 @@ export const community = {
     hidden: "Gizlendi",
     underReview: "İnceleniyor",
     hiddenBody: "Bir moderatör bu paylaşımı topluluk kurallarına uymadığı için gizledi.",
-    underReviewBody: "Bu paylaşım bildirildi. Bir moderatör bakana kadar görünmeyecek.",
+    underReviewBody: "Bu paylaşım şikâyet edildi. Bir moderatör bakana kadar görünmeyecek.",
     gone: { title: "Bu paylaşım artık burada değil", body: "Silinmiş ya da gizlenmiş olabilir." },
     delete: "Paylaşımı sil",
     deleteBody: "Yorumlarıyla birlikte silinir, kazandırdığı puan geri alınır.",
@@ -107,7 +106,7 @@ export const community = {
   },
   rules: {
     title: "Topluluk kuralları",
-    intro: "Burada herkes senin gibi sınava hazırlanıyor. Birbirimize iyi gelmek için:",
+    intro: "Burada sınava hep birlikte hazırlanıyoruz. Birbirimize iyi gelmek için:",
     accept: "Anladım",
     kind: {
       title: "Nazik ol",
@@ -120,7 +119,7 @@ export const community = {
     topic: { title: "Konuda kal", body: "Reklam, satış ve korsan kaynak paylaşılmaz." },
     report: {
       title: "Rahatsız olursan söyle",
-      body: "Bildir ya da engelle. Karşındaki bunu kimin yaptığını görmez.",
+      body: "Şikâyet et ya da engelle. Karşındaki bunu kimin yaptığını görmez.",
     },
     help: {
       title: "Zor bir andaysan bekleme",
@@ -128,14 +127,14 @@ export const community = {
     },
   },
   report: {
-    action: "Bildir",
+    action: "Şikâyet et",
     titles: {
-      post: "Paylaşımı bildir",
-      comment: "Yorumu bildir",
-      message: "Mesajı bildir",
-      user: "Kişiyi bildir",
+      post: "Paylaşımı şikâyet et",
+      comment: "Yorumu şikâyet et",
+      message: "Mesajı şikâyet et",
+      user: "Kişiyi şikâyet et",
     },
-    hint: "Bir moderatör inceleyecek. Bildirdiğin kişi adını görmez.",
+    hint: "Bir moderatör inceleyecek. Şikâyet ettiğin kişiye adın söylenmez.",
     reason: "Neden",
     reasons: {
       spam: "Reklam ya da spam",
@@ -146,8 +145,8 @@ export const community = {
     context: "Önceki {{value}} mesajı da göster",
     contextHint: "Açmazsan moderatör yalnızca bu mesajı görür.",
     urgent: "Biri şu an tehlikedeyse yanıt bekleme, 112’yi ara.",
-    send: "Bildirimi gönder",
-    sent: "Bildirimin ulaştı. Söylediğin için teşekkürler.",
+    send: "Şikâyeti gönder",
+    sent: "Şikâyetin ulaştı. Söylediğin için teşekkürler.",
   },
   person: {
     title: "Kişi",
@@ -159,7 +158,7 @@ export const community = {
     friend: "Arkadaşsınız.",
     teacherPage: "Öğretmen sayfası",
     remove: "Arkadaşlıktan çıkar",
-    removeBody: "{{name}} arkadaş listenden çıkar. Ona bir bildirim gitmez.",
+    removeBody: "{{name}} arkadaş listenden çıkarılır. Ona bir bildirim gitmez.",
   },
   block: {
     action: "Engelle",
@@ -187,7 +186,7 @@ export const community = {
     renewed: "Yeni kodun hazır.",
     field: "Arkadaşının kodu",
     example: "Örneğin ABCD-2345",
-    malformed: "Kod {{value}} harf ve rakamdan oluşur. Yalnızca kodu yaz.",
+    malformed: "Kod {{value}} harf ve rakamdan oluşur. Eksik ya da fazla yazmış olabilirsin.",
     send: "İstek gönder",
     sent: "İsteğin gönderildi.",
     made: "{{name}} ile artık arkadaşsınız.",
@@ -223,7 +222,7 @@ export const community = {
       teacher_approved: "Öğretmen hesabın onaylandı",
       teacher_rejected: "Öğretmen başvurun onaylanmadı; hesabın öğrenci olarak sürüyor",
     },
-    care: "Bu bir ceza değil. Zor bir yerdeysen yalnız değilsin; dokun, arayabileceğin numaraları gör.",
+    care: "Bu bir ceza değil. Zorlanıyorsan yalnız değilsin; arayabileceğin numaralar için dokun.",
   },
   badges: {
     rookie: "Çaylak",
@@ -248,7 +247,7 @@ export const community = {
     start: "Başlangıç",
     yours: "Senin rozetin",
     earning:
-      "Paylaşım {{post}}, yorum {{comment}}, aldığın her beğeni {{like}}, her yeni arkadaş {{friendship}} puan getirir. Beğenilerden ve kendi paylaşımına yazdığın yorumlardan günde en çok {{cap}} puan gelir. Puanını senden başkası görmez.",
+      "Paylaşım {{post}}, yorum {{comment}}, aldığın her beğeni {{like}}, her yeni arkadaş {{friendship}} puan getirir. Beğenilerden ve kendi paylaşımına yazdığın yorumlardan günde en fazla {{cap}} puan gelir. Puanını senden başkası görmez.",
     pendingTeacher: "Öğretmen onayı bekliyor",
     teacherProfile: "Öğretmen profilin",
     posts: "Paylaşımların",

@@ -6,7 +6,7 @@ export const entry = {
   sendCode: "Kod gönder",
   code: "Giriş kodu",
   codeSent:
-    "{{email}} adresine altı haneli bir kod gönderdik. Göremiyorsan gereksiz klasörüne de bak.",
+    "{{email}} adresine altı haneli bir kod gönderdik. Göremiyorsan gereksiz (spam) klasörüne de bak.",
   verify: "Giriş yap",
   resend: "Yeni kod iste",
   resent: "Yeni kod yolda.",
@@ -21,6 +21,7 @@ export const entry = {
     roles: { student: "Öğrenciyim", teacher: "Öğretmenim" },
     teacherHint: "Öğretmen işaretin, bir moderatör hesabını onaylayınca görünür.",
     track: "Sınavın",
+    teacherTrack: "Öğrencilerinin sınavı",
     quoteTime: "Günün sözü kaçta gelsin?",
     beforeSchool: "{{time}} · okuldan önce",
     permissionHint:

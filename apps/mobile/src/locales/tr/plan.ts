@@ -51,6 +51,8 @@ export const plan = {
     addAnother: "Ekle ve devam et",
     delete: "Görevi sil",
     endRepeat: "Tekrarı bitir",
+    endRepeatTitle: "Tekrar bitirilsin mi?",
+    endRepeatBody: "“{{title}}”, {{date}} ve sonrasında planına gelmez. Yaptıkların yerinde kalır.",
     refused: "Kaydetmeden önce yukarıdaki uyarıya bak.",
     notSaved: "Planın şu an okunamadığı için kaydedemedik. Yazdıkların burada; yeniden dene.",
   },

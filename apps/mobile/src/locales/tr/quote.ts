@@ -29,7 +29,7 @@ export const quote = {
     title: "Sözler",
     open: "Geçmiş ve kaydettiğin sözler",
     past: "Son 90 gün",
-    saved: "Kaydettiklerim",
+    saved: "Kaydettiklerin",
     allThemes: "Tümü",
     empty: "Burada henüz söz yok",
     emptyHint: "Sana iyi gelen bir sözün kalbine dokun; burada seni bekler.",

@@ -3,9 +3,9 @@ export const reminders = {
   quote: "Günün sözü",
   evening: {
     title: "Günü bitirelim mi?",
-    body: "Nasıl geçmiş olursa olsun, bugünü kapatıp dinlenebilirsin. Yarım dakika sürer.",
+    body: "Nasıl geçmiş olursa olsun, günü bitirip dinlenebilirsin. Yarım dakika sürer.",
   },
-  focus: { title: "Tur bitti", body: "Eline sağlık. Şimdi biraz ara ver." },
+  focus: { title: "Tur bitti", body: "Eline sağlık. Şimdi biraz mola ver." },
   break: { title: "Mola bitti", body: "Hazır olduğunda yeni tura başlayabilirsin." },
   exact: {
     title: "Tur bitince tam vaktinde haber verelim mi?",

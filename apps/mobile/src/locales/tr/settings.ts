@@ -2,7 +2,7 @@ export const settings = {
   title: "Ayarlar",
   profile: {
     title: "Profil",
-    trackHint: "Topluluk ve kütüphane, seçtiğin sınava göre değişir.",
+    trackHint: "Topluluk ve dersler, seçtiğin sınava göre değişir.",
     contact: "Öğrenciler bana yazabilsin",
     contactHint: "Gelen her isteği kabul edip etmemek sana kalır.",
     contactPending: "Hesabın onaylanınca istek almaya başlarsın.",

@@ -2,8 +2,8 @@ export const support = {
   need: "Desteğe ihtiyacın var mı?",
   title: "Destek",
   care: {
-    title: "Yazdığın ağır geliyor olabilir",
-    body: "Zor bir yerdeysen bunu tek başına taşımak zorunda değilsin. Şimdi güvendiğin birine söyle ya da aşağıdaki numaralardan birini ara. Başkası için endişeleniyorsan da arayabilirsin.",
+    title: "Zor bir zamandan geçiyor olabilirsin",
+    body: "Öyleyse bunu tek başına taşımak zorunda değilsin. Şimdi güvendiğin birine söyle ya da aşağıdaki numaralardan birini ara. Başkası için endişeleniyorsan da arayabilirsin.",
   },
   helpNow: "Şimdi yardım al",
   call: "{{label}}: {{number}} numarasını ara",

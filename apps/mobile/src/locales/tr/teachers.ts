@@ -2,9 +2,9 @@ export const teachers = {
   featured: "Öne çıkan öğretmenler",
   title: "Öğretmen",
   verified: "Öğretmen olduğunu bir moderatör doğruladı.",
-  edit: "Profilimi düzenle",
+  edit: "Profilini düzenle",
   gone: "Bu öğretmenin profili şu an açık değil.",
-  person: "Arkadaşlık, bildirme ve engelleme",
+  person: "Arkadaşlık, şikâyet ve engelleme",
   contact: {
     title: "İletişime geç",
     note: "Notun",
@@ -12,12 +12,12 @@ export const teachers = {
     hint: "Öğretmen kabul ederse burada bire bir yazışırsınız. Telefonunu, adresini ya da okulunu yazma.",
     send: "İstek gönder",
     sent: "İsteğin gönderildi. Yanıt gelince gelen kutunda göreceksin.",
-    existing: "Yazışmayı aç",
-    askInFeed: "Sorunu toplulukta sorabilirsin; öğretmenler orada da yanıt veriyor.",
-    inbox: "Bekleyen isteklerim",
+    existing: "Sohbeti aç",
+    askInFeed: "Takıldığın yeri toplulukta sorabilirsin; öğretmenler orada da yanıt veriyor.",
+    inbox: "Bekleyen isteklerin",
   },
   profile: {
-    title: "Öğretmen profilim",
+    title: "Öğretmen profilin",
     bio: "Kendini tanıt",
     bioPlaceholder: "Öğrencilere hangi konularda yardımcı olabilirsin?",
     subjects: "Derslerin",
@@ -27,22 +27,14 @@ export const teachers = {
     acceptsContact: "İletişim isteği al",
     acceptsContactHint: "Öğrenciler sana kısa bir notla ulaşır. Sohbet, sen kabul edersen açılır.",
     saved: "Profilin kaydedildi.",
+    unsaved: "Değişikliklerini henüz kaydetmedin.",
+    leaveTitle: "Kaydetmeden çıkılsın mı?",
+    leaveBody: "Profilin en son kaydettiğin hâliyle kalır.",
     onlyTeachers: "Bu sayfa öğretmen hesapları için.",
   },
-  status: {
-    pending: {
-      title: "Hesabın onay bekliyor",
-      body: "Bir moderatör onaylayınca öğretmen işaretin görünür. O zamana kadar profilini doldurabilirsin.",
-    },
-    none: {
-      title: "Öğretmen başvurun onaylanmadı",
-      body: "Toplulukta öğretmen işareti olmadan yazmaya devam edebilirsin.",
-    },
+  pending: {
+    title: "Hesabın onay bekliyor",
+    body: "Bir moderatör onaylayınca öğretmen işaretin görünür. O zamana kadar profilini doldurabilirsin.",
   },
-  desk: {
-    requests: "{{value}} iletişim isteği yanıtını bekliyor",
-    messages: "{{value}} okunmamış mesajın var",
-    inbox: "Gelen kutusu",
-    contactOff: "İletişim isteklerin kapalı. Buradan açabilirsin.",
-  },
+  contactOff: "İletişim isteklerin kapalı. Buradan açabilirsin.",
 } as const;

@@ -30,7 +30,7 @@ export const timer = {
     focusMin: "Odak (dakika)",
     shortMin: "Kısa mola (dakika)",
     longMin: "Uzun mola (dakika)",
-    roundsBeforeLong: "Uzun moladan önceki tur",
+    roundsBeforeLong: "Uzun molaya kaç tur",
     nextRound: "Süren tur değişmez; yeni süreler sıradakinde başlar.",
   },
 } as const;

@@ -18,9 +18,9 @@ export const week = {
   freshTitle: "Bu haftanın resmi seninle başlayacak",
   freshBody: "Bir tur bitirdiğinde ya da bir görevi işaretlediğinde burada görürsün.",
   quietTitle: "Sakin bir haftaymış",
-  quietBody: "Bu haftada kayıtlı çalışma yok. Çalıştıysan Plan’dan şimdi de ekleyebilirsin.",
+  quietBody: "O hafta kayıtlı çalışma yok. Çalıştıysan Plan’dan şimdi de ekleyebilirsin.",
   addMinutes: "Bitirdiğin görevlere Plan’dan süre eklersen burada görünür.",
-  quotes: "Sakladığın sözler",
+  quotes: "Kaydettiğin sözler",
   aim: "Haftalık hedefin",
   aimDays: "Haftada kaç gün?",
   aimHint:
