@@ -224,9 +224,11 @@ test("an answer is found under today's filter, commented on and deleted", async 
 
   await button(card(page, words), "2 yorum").click();
   await button(page, "Yorumu sil").click();
+  await checkScreen(page, "delete-comment");
   await button(sheet(page), "Sil").click();
   await expect(card(page, "Sağ ol, sana da")).toHaveCount(0);
   await button(page, "Paylaşımı sil").click();
+  await checkScreen(page, "delete-post");
   await button(sheet(page), "Sil").click();
   await expect(button(page, "Yeni paylaşım")).toBeVisible();
   await expect(card(page, words)).toHaveCount(0);
@@ -234,7 +236,7 @@ test("an answer is found under today's filter, commented on and deleted", async 
 
 test("self-harm wording opens Support at once, sent or not", async ({ page, demo }) => {
   const student = await demo.newAccount();
-  const care = text(page, "Yazdığın ağır geliyor olabilir");
+  const care = text(page, "Zor bir zamandan geçiyor olabilirsin");
   await enter(page, student.email);
   await openTab(page, "Topluluk");
   await openComposer(page);
@@ -288,4 +290,21 @@ test("a feed of 2,000 posts keeps few of them mounted", async ({ page, demo }) =
     await expect(card(page, "Sıra 2000.")).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [0] });
   expect(await page.getByRole("article").count()).toBeLessThan(40);
+});
+
+test("a new comment comes into view, also past pages that were not read yet", async ({
+  page,
+  demo,
+}) => {
+  const { id } = await publish(await demo.newAccount(), unique("Çok konuşulan"));
+  for (const writer of await Promise.all([1, 2, 3].map(() => demo.newAccount()))) {
+    for (let written = 0; written < 15; written++) {
+      await writer.api.call(createComment, { params: { id }, body: { text: "Kolay gelsin" } });
+    }
+  }
+  await enter(page, (await demo.newAccount()).email);
+  await page.goto(`posts/${id}`);
+  await field(page, "Yorumun").fill("En sona ben yazdım");
+  await button(page, "Gönder").click();
+  await expect(card(page, "En sona ben yazdım")).toBeInViewport();
 });

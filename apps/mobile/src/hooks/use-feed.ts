@@ -3,21 +3,41 @@ import { getFeed, type FeedFilter } from "@gunbegun/domain/api/feed";
 import { getUnread } from "@gunbegun/domain/api/me";
 import { listTeachers } from "@gunbegun/domain/api/teachers";
 import { PAGE_SIZE } from "@gunbegun/domain/community";
+import { MINUTE } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
-import { replaceEqualDeep } from "@tanstack/react-query";
+import { replaceEqualDeep, type InfiniteData, type Query } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 
-import { rewindFeeds } from "@/background/post-cache";
+import { restartFeeds, rewindFeeds } from "@/background/post-cache";
 import { isPassing } from "@/services/api/api-error";
-import { refetch } from "@/services/api/queries";
+import { keyOf, queryClient, refetch } from "@/services/api/queries";
 import { useToday } from "@/stores/clock-store";
 import { savedFeedShelf } from "@/stores/community-store";
 
+import { useForeground } from "./use-foreground";
 import { useOnline } from "./use-server";
 import { useServerList } from "./use-server-list";
 import { useStored } from "./use-stored";
 
 const refresh = () => Promise.all([rewindFeeds(), refetch(getToday, listTeachers, getUnread)]);
+
+/** For this long, a reader who scrolled past the first page comes back to the same place. */
+const PLACE_KEPT_FOR = 30 * MINUTE;
+
+const isScrolled = ({ queryKey }: Query): boolean =>
+  (queryClient.getQueryData<InfiniteData<unknown>>(queryKey)?.pages.length ?? 0) > 1;
+
+// A stale list is read again page by page, on each return to the app and each reconnection.
+queryClient.setQueryDefaults(keyOf(getFeed), {
+  refetchOnWindowFocus: (feed) => !isScrolled(feed),
+  refetchOnReconnect: (feed) => !isScrolled(feed),
+});
+
+function restartIfLeftLong(): void {
+  const feeds = queryClient.getQueryCache().findAll({ queryKey: keyOf(getFeed), type: "active" });
+  if (feeds.some((feed) => isScrolled(feed) && feed.isStaleByTime(PLACE_KEPT_FOR)))
+    void restartFeeds();
+}
 
 /** After midnight, "today's answers" are those of another question. */
 function useRewindAtMidnight(): void {
@@ -35,6 +55,7 @@ export function useFeed(track: Track, filter: FeedFilter | undefined) {
   const saved = useStored(savedFeedShelf, track);
   const isCutOff = !useOnline() || (Boolean(list.error) && isPassing(list.error));
   useRewindAtMidnight();
+  useForeground(restartIfLeftLong);
 
   const whole = filter ? undefined : list.items;
   useEffect(() => {

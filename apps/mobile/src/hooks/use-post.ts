@@ -54,13 +54,14 @@ export function useDeletePost(id: string, onDeleted: () => void) {
   return { remove: () => run({ params: { id } }), isPending };
 }
 
-export function useCommentComposer(postId: string) {
+export function useCommentComposer(postId: string, onSent: (commentId: string) => void) {
   const { t } = useTranslation();
   return useDraftSending(createComment, {
     place: `comment-${postId}`,
     inputOf: (text) => ({ params: { id: postId }, body: { text } }),
     changes: COMMENT_CHANGES,
     onSent: (comment) => {
+      onSent(comment.id);
       if (!comment.needsSupport) showToast(t("community.comment.sent"));
     },
   });

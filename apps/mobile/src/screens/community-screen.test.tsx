@@ -1,9 +1,19 @@
 import { getFeed, likePost } from "@gunbegun/domain/api/feed";
 import { markBadgeSeen } from "@gunbegun/domain/api/me";
 import { MINUTE, SECOND } from "@gunbegun/domain/days";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { live, openApp, openLink, press, restartApp, server, signInAs, wait } from "@test/app";
+import {
+  live,
+  openApp,
+  openLink,
+  press,
+  restartApp,
+  server,
+  setAppState,
+  signInAs,
+  wait,
+} from "@test/app";
 
 const LIKED = "Beğeniyi geri al, 2 beğeni";
 const timer = live("@/stores/timer-store");
@@ -57,6 +67,48 @@ test("the saved feed is for its own account alone", async () => {
   await openApp({ path: "community" });
   expect(await screen.findByText("Yüklenemedi")).toBeOnTheScreen();
   expect(screen.queryByText("İki")).toBeNull();
+});
+
+async function scrollToEnd() {
+  await fireEvent(await screen.findByText("Sıra 1"), "endReached");
+  await wait(SECOND);
+}
+
+async function openScrolledFeed() {
+  const author = server.accounts.add({});
+  for (let place = 70; place > 0; place--) server.feed.add(author, { text: `Sıra ${place}` });
+  await openApp({ path: "community" });
+  await scrollToEnd();
+}
+
+test("a page that failed is asked for again, and those before it are left alone", async () => {
+  await openScrolledFeed();
+  server.fail("internal", { only: getFeed });
+  await scrollToEnd();
+  await press("Yeniden dene");
+  await wait(SECOND);
+  const [second, failed, again] = server
+    .callsTo(getFeed)
+    .slice(-3)
+    .map(({ input }) => input);
+  expect(again).toEqual(failed);
+  expect(again).not.toEqual(second);
+});
+
+test("a short absence keeps a scrolled feed as it is, and a long one reads its top alone", async () => {
+  await openScrolledFeed();
+  expect(server.callsTo(getFeed).length).toBeGreaterThan(1);
+
+  async function readsAfter(absence: number) {
+    await setAppState("background");
+    await wait(absence);
+    const before = server.callsTo(getFeed).length;
+    await setAppState("active");
+    await wait(SECOND);
+    return server.callsTo(getFeed).length - before;
+  }
+  expect(await readsAfter(5 * MINUTE)).toBe(0);
+  expect(await readsAfter(30 * MINUTE)).toBe(1);
 });
 
 test("a new badge waits for the round's end, stays off Support, and is celebrated once", async () => {

@@ -24,6 +24,8 @@ export function FriendsScreen() {
   const navigation = useNavigation();
   const friends = useServerList(listFriends, { query: {} });
   const [cheering, setCheering] = useState<Friend | null>(null);
+  // The requests will have failed too, and one notice is enough.
+  const hasFailed = Boolean(friends.error) && !friends.items;
   const blocked = (
     <IconButton
       icon="ban-outline"
@@ -44,7 +46,7 @@ export function FriendsScreen() {
           <View className="gap-3 pb-3">
             <OwnCode />
             <AddByCode />
-            <FriendRequests />
+            {!hasFailed && <FriendRequests />}
             <Section title={t("community.friends.list")} />
           </View>
         }

@@ -9,11 +9,13 @@ import { Notice, Pending } from "@/components/ui/notice";
 import { StackScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { usePost } from "@/hooks/use-post";
+import { useReveal } from "@/hooks/use-reveal";
 import type { ScreenProps } from "@/types/navigation";
 
 function Discussion({ id }: { id: string }) {
   const { t } = useTranslation();
   const { post, error, isGone, comments } = usePost(id);
+  const { ref, reveal } = useReveal(comments);
   if (isGone) {
     return (
       <Notice
@@ -27,6 +29,7 @@ function Discussion({ id }: { id: string }) {
   return (
     <>
       <PagedList
+        ref={ref}
         list={comments}
         renderItem={({ item }) => <CommentRow key={item.id} comment={item} />}
         ListHeaderComponent={
@@ -43,7 +46,7 @@ function Discussion({ id }: { id: string }) {
           />
         }
       />
-      {!post.hidden && <CommentBox postId={id} />}
+      {!post.hidden && <CommentBox postId={id} onSent={reveal} />}
     </>
   );
 }

@@ -5,9 +5,11 @@ import { useCommentComposer } from "@/hooks/use-post";
 
 import { ReplyBox } from "./reply-box";
 
-export function CommentBox({ postId }: { postId: string }) {
+type Props = { postId: string; onSent: (commentId: string) => void };
+
+export function CommentBox({ postId, onSent }: Props) {
   const { t } = useTranslation();
-  const { field, send, isPending } = useCommentComposer(postId);
+  const { field, send, isPending } = useCommentComposer(postId, onSent);
   return (
     <ReplyBox
       label={t("community.comment.field")}
