@@ -49,7 +49,7 @@ test("two weeks of a student's life, with a missed stretch and some low days", a
     await tickBox(page, "Paragraf").click();
     await expect(text(page, "%33")).toBeVisible();
     await checkScreen(page, "home-next-task");
-    await button(page, "Hadi başla").last().click();
+    await button(page, "Hadi başla").first().click();
     await runRound(page, 25);
     await expect(text(page, "1 günde 25 dakika çalıştın")).toBeVisible();
   });

@@ -41,10 +41,14 @@ const A = task("a");
 const done = task("done", { done: true });
 
 test.each([
-  ["a fresh morning", {}, { main: "step", progress: null, dayToClose: null }],
+  ["a fresh morning", {}, { main: "step", quoteLeads: true, progress: null, dayToClose: null }],
   ["tasks, but no study yet", { tasks: [A] }, { main: "step", next: A }],
   ["the step planned but not begun", { tasks: [step()] }, { main: "step", next: undefined }],
-  ["a round under way", { timer: running("focus"), tasks: [A] }, { main: "round" }],
+  [
+    "a round under way",
+    { timer: running("focus"), tasks: [A] },
+    { main: "round", quoteLeads: false },
+  ],
   ["a break under way", { timer: running("short"), tasks: [A, done] }, { main: "task" }],
   ["study begun", { tasks: [A], rounds: [round(TODAY)] }, { main: "task", next: A }],
   [
@@ -76,7 +80,7 @@ test.each([
   [
     "a closed day",
     { tasks: [A], hour: 21, visits: { closedDays: [TODAY] } },
-    { main: "rest", dayToClose: null, isClosed: true },
+    { main: "rest", quoteLeads: false, dayToClose: null, isClosed: true },
   ],
   [
     "still studying at 00:40",

@@ -27,6 +27,8 @@ export type MainAction = "round" | "return" | "step" | "task" | "close" | "rest"
 export type HomeView = {
   /** The one thing that Home suggests. All else that is set here is offered more quietly. */
   main: MainAction;
+  /** Otherwise the quote makes room, so that the main action is in view on a small phone. */
+  quoteLeads: boolean;
   progress: Progress | null;
   gentleStart: Task | undefined;
   next: Task | undefined;
@@ -103,8 +105,11 @@ export function viewHome(facts: HomeFacts): HomeView {
     ["close", dayToClose === lived.day],
   ];
 
+  const main = candidates.find(([, applies]) => applies)?.[0] ?? "rest";
+
   return {
-    main: candidates.find(([, applies]) => applies)?.[0] ?? "rest",
+    main,
+    quoteLeads: main === "step" || (main === "rest" && !lived.isClosed),
     progress: progressOf(today.tasks),
     gentleStart: findGentleStart(today.tasks),
     next,

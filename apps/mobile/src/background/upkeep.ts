@@ -1,10 +1,9 @@
 import { getConfig } from "@gunbegun/domain/api/open";
-import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { call } from "@/services/api/client";
 import { defineBackgroundTask } from "@/services/background-task";
 import { disk } from "@/services/storage/records";
-import { configShelf } from "@/stores/config-store";
+import { rememberConfig } from "@/stores/config-store";
 import { sessionShelf } from "@/stores/session-store";
 
 import { continueDeletion } from "./deletion";
@@ -18,7 +17,7 @@ async function upkeep(): Promise<void> {
 
   const config = session?.status === "signed-in" && (await call(getConfig, {}).catch(() => null));
   if (config) {
-    await configShelf.update((cached) => replaceEqualDeep(cached, config));
+    await rememberConfig(config);
     await reconcileReminders();
   }
   // The system may end the process as soon as the task is done.

@@ -1,13 +1,12 @@
 import type { Config } from "@gunbegun/domain/content";
 import { quoteFor, type Quote } from "@gunbegun/domain/quote";
 
-import { BUNDLED_CONFIG } from "@/constants/bundled-config";
 import { useToday } from "@/stores/clock-store";
-import { configShelf } from "@/stores/config-store";
+import { configShelf, withBundled } from "@/stores/config-store";
 
 import { useStored } from "./use-stored";
 
-export const useConfig = (): Config => useStored(configShelf) ?? BUNDLED_CONFIG;
+export const useConfig = (): Config => withBundled(useStored(configShelf));
 
 export function useTodaysQuote(): Quote {
   return quoteFor(useConfig().quotes, useToday());

@@ -1,12 +1,12 @@
 import { getMe } from "@gunbegun/domain/api/me";
 import { getConfig } from "@gunbegun/domain/api/open";
 import { HOUR } from "@gunbegun/domain/days";
-import { focusManager, replaceEqualDeep, useQuery } from "@tanstack/react-query";
+import { focusManager, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { watchConnection } from "@/services/api/connection";
 import { queryOf } from "@/services/api/queries";
-import { configShelf } from "@/stores/config-store";
+import { rememberConfig } from "@/stores/config-store";
 import { rememberUser } from "@/stores/session-store";
 
 import { useForeground } from "./use-foreground";
@@ -19,7 +19,7 @@ export function useServerSync(isSignedIn: boolean): void {
 
   const config = useQuery({ ...queryOf(getConfig, {}), staleTime: HOUR }).data;
   useEffect(() => {
-    if (config) void configShelf.update((cached) => replaceEqualDeep(cached, config));
+    if (config) void rememberConfig(config);
   }, [config]);
 
   const user = useServerQuery(getMe, {}, isSignedIn).data;

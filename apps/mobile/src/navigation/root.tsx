@@ -1,6 +1,7 @@
 import { APP_NAME } from "@gunbegun/domain/brand";
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 
+import { Later } from "@/components/app/later";
 import { PALETTES, type Scheme } from "@/constants/theme";
 import { useServerSync } from "@/hooks/use-server-sync";
 import { useStored } from "@/hooks/use-stored";
@@ -25,11 +26,15 @@ function navigationTheme(scheme: Scheme): Theme {
   };
 }
 
+function ServerSync({ isSignedIn }: { isSignedIn: boolean }) {
+  useServerSync(isSignedIn);
+  return null;
+}
+
 function Navigation({ session }: { session: Session }) {
   const user = userOf(session);
   const theme = navigationTheme(useScheme());
   useClockKeeping();
-  useServerSync(user !== null);
   return (
     <UserContext value={user}>
       <NavigationContainer
@@ -40,6 +45,9 @@ function Navigation({ session }: { session: Session }) {
       >
         {user ? <SignedInStack /> : <EntryStack status={session.status} />}
       </NavigationContainer>
+      <Later>
+        <ServerSync isSignedIn={user !== null} />
+      </Later>
     </UserContext>
   );
 }

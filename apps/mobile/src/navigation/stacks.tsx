@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { Companions } from "@/components/app/companions";
+import { Later } from "@/components/app/later";
 import { ActivityScreen } from "@/screens/activity-screen";
 import { BlockedScreen } from "@/screens/blocked-screen";
 import { BreathingScreen } from "@/screens/breathing-screen";
@@ -94,7 +95,9 @@ export function SignedInStack() {
         <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
         {openScreens}
       </Stack.Navigator>
-      <Companions />
+      <Later>
+        <Companions />
+      </Later>
     </>
   );
 }

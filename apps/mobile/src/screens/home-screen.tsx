@@ -3,6 +3,7 @@ import { partOfDay } from "@gunbegun/domain/home";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Later } from "@/components/app/later";
 import { ActivityBell } from "@/components/community/activity-bell";
 import { StudentDay } from "@/components/home/student-day";
 import { TeacherDay } from "@/components/home/teacher-day";
@@ -32,7 +33,9 @@ function HeaderActions() {
         label={t(`home.theme.${scheme}`)}
         onPress={() => chooseTheme(other.scheme)}
       />
-      <ActivityBell />
+      <Later>
+        <ActivityBell />
+      </Later>
     </>
   );
 }

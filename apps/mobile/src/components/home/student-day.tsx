@@ -1,6 +1,7 @@
 import type { Countdown } from "@gunbegun/domain/countdown";
 import { View } from "react-native";
 
+import { Later } from "@/components/app/later";
 import { HomeCircle } from "@/components/community/home-circle";
 import { LeftoversCard } from "@/components/plan/leftovers-card";
 import { ArchiveLink } from "@/components/quote/archive-link";
@@ -19,7 +20,7 @@ import { Rhythm } from "./rhythm";
 import { SeasonCard } from "./season-card";
 import { UpNext } from "./up-next";
 
-/** What depends on the phone's records stands below the quote, so the quote never moves. */
+/** The quote and the countdown are drawn at once; the rest follows the phone's records. */
 export function StudentDay({ countdown }: { countdown: Countdown }) {
   const { season } = countdown;
   const today = useToday();
@@ -27,6 +28,14 @@ export function StudentDay({ countdown }: { countdown: Countdown }) {
   const home = useHome();
   const isExamDay = season === "exam";
   const seasonLeads = isExamDay || season === "passed";
+  const quoteLeads = home?.quoteLeads ?? true;
+  const quoteCard = (
+    <QuoteCard featured quote={quote}>
+      {!isExamDay && (
+        <QuoteStep quote={quote} emphasis={(home?.main ?? "step") === "step" ? "main" : "quiet"} />
+      )}
+    </QuoteCard>
+  );
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
@@ -34,11 +43,7 @@ export function StudentDay({ countdown }: { countdown: Countdown }) {
         {!isExamDay && <ProgressGlance progress={home?.progress} />}
       </View>
       {seasonLeads && <SeasonCard season={season} />}
-      <QuoteCard featured quote={quote}>
-        {!isExamDay && (
-          <QuoteStep quote={quote} emphasis={!home || home.main === "step" ? "main" : "quiet"} />
-        )}
-      </QuoteCard>
+      {quoteLeads && quoteCard}
       {home && (
         <>
           {!isExamDay && <MainCard home={home} />}
@@ -51,13 +56,16 @@ export function StudentDay({ countdown }: { countdown: Countdown }) {
             showsQuietCard={home.showsQuietCard}
           />
           {home.showsQuietCard && <QuietCard onDismiss={() => dismissQuietCard(today)} />}
+          {!quoteLeads && quoteCard}
           {home.leftovers.length > 0 && <LeftoversCard tasks={home.leftovers} />}
         </>
       )}
       {!seasonLeads && <SeasonCard season={season} />}
-      {!isExamDay && <Rhythm />}
-      <HomeCircle />
-      <ArchiveLink />
+      <Later>
+        {!isExamDay && <Rhythm />}
+        <HomeCircle />
+        <ArchiveLink />
+      </Later>
     </>
   );
 }
