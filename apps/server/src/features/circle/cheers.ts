@@ -1,7 +1,7 @@
 import type { Cheer } from "@gunbegun/domain/api/circle";
 import { type CheerKind, PAGE_SIZE } from "@gunbegun/domain/community";
 import { dayAt } from "@gunbegun/domain/days";
-import { and, desc, eq, type SQL } from "drizzle-orm";
+import { desc, eq, type SQL } from "drizzle-orm";
 
 import { cheers, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
