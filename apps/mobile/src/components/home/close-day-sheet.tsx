@@ -84,7 +84,7 @@ function Unfinished({ task, isToday }: { task: Task; isToday: boolean }) {
       tone={subjectTone(task.subject)}
       className="flex-row flex-wrap items-center justify-end gap-x-1 gap-y-2 p-3"
     >
-      <Text variant="label" className="shrink grow basis-[7rem]">
+      <Text variant="label" className="min-w-0 shrink grow basis-[7rem]">
         {task.title}
       </Text>
       <Button

@@ -35,7 +35,7 @@ function SortRow({ task, index, isLast }: { task: Task; index: number; isLast: b
       >
         <Icon name="reorder-three-outline" size={26} color="quiet" />
       </View>
-      <Text variant="strong" color={task.done ? "quiet" : "ink"} className="flex-1 py-2">
+      <Text variant="strong" color={task.done ? "quiet" : "ink"} className="min-w-0 flex-1 py-2">
         {title}
       </Text>
       <IconButton

@@ -63,7 +63,11 @@ export function TaskLink({ task }: { task: Task | undefined }) {
         onPress={() => setPicking(true)}
         className="flex-row flex-wrap items-center gap-2"
       >
-        <Text variant="strong" color={task ? "ink" : "quiet"} className="shrink grow basis-[10rem]">
+        <Text
+          variant="strong"
+          color={task ? "ink" : "quiet"}
+          className="min-w-0 shrink grow basis-[10rem]"
+        >
           {task?.title ?? t("timer.task.link")}
         </Text>
         {task ? <RoundCount task={task} /> : <Icon name="link-outline" color="quiet" />}

@@ -55,7 +55,7 @@ export function StackScreen({ title, actions, children }: Props) {
           label={t("common.back")}
           onPress={() => navigation.goBack()}
         />
-        <Text role="heading" variant="section" numberOfLines={2} className="flex-1">
+        <Text role="heading" variant="section" numberOfLines={2} className="min-w-0 flex-1">
           {title}
         </Text>
         {actions}

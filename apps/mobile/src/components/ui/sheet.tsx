@@ -65,7 +65,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
               style={{ paddingBottom: insets.bottom }}
             >
               <View className="flex-row items-center py-3 pl-4 pr-1.5">
-                <Text role="heading" variant="quote" className="flex-1">
+                <Text role="heading" variant="quote" className="min-w-0 flex-1">
                   {title}
                 </Text>
                 <IconButton icon="close" label={t("common.close")} onPress={onClose} />
