@@ -1,9 +1,14 @@
+import { readFileSync } from "node:fs";
 import { join, resolve } from "node:path";
 
 import { exportRelease } from "../expo";
 import { MOBILE } from "../tools";
 
+type Metadata = { fileMetadata: Record<string, { bundle: string }> };
+
 const OUTPUT = "--output-dir";
+/** A variable that every Tailwind stylesheet sets, and no code names. */
+const STYLESHEET_MARK = "--tw-translate-x";
 
 /** npm runs scripts at the root and Expo runs in the app, but a path means where the user stands. */
 function withOutputDir(args: string[], userDir: string): string[] {
@@ -15,12 +20,20 @@ function withOutputDir(args: string[], userDir: string): string[] {
   return split.map((arg, index) => (split[index - 1] === OUTPUT ? resolve(userDir, arg) : arg));
 }
 
+/** No test sees a phone's styles, and a bundle without them builds and starts all the same. */
+function checkStyles(dir: string): void {
+  const { fileMetadata }: Metadata = JSON.parse(readFileSync(join(dir, "metadata.json"), "utf8"));
+  for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
+    if (!readFileSync(join(dir, bundle)).includes(STYLESHEET_MARK)) {
+      throw new Error(`The ${platform} bundle has no styles. See plugins/style-transformer.js.`);
+    }
+  }
+}
+
 export async function run(args: string[]): Promise<void> {
   // Hermes ships no compiler for Linux on Arm.
   const noCompiler = process.platform === "linux" && process.arch === "arm64";
-  await exportRelease([
-    ...withOutputDir(args, process.env.INIT_CWD ?? process.cwd()),
-    "--source-maps",
-    ...(noCompiler ? ["--no-bytecode"] : []),
-  ]);
+  const options = withOutputDir(args, process.env.INIT_CWD ?? process.cwd());
+  await exportRelease([...options, "--source-maps", ...(noCompiler ? ["--no-bytecode"] : [])]);
+  checkStyles(options[options.indexOf(OUTPUT) + 1] ?? "");
 }
