@@ -34,6 +34,9 @@ test("acceptance check 6: a YKS post is not in the LGS feed", async ({
   await button(page, "Anladım").click();
   await field(page, "Paylaşımın").fill(words);
   await checkScreen(page, "compose");
+  await button(page, "Topluluk kuralları").click();
+  await checkScreen(page, "rules-again");
+  await goBack(page);
   await button(page, "Paylaş").click();
   await expect(card(page, words)).toBeVisible();
   await expect(card(page, lgsWords)).toHaveCount(0);
@@ -138,7 +141,8 @@ test("the counter and the server agree, and each refusal says why", async ({ pag
   await openComposer(page);
   const post = field(page, "Paylaşımın");
   await post.fill(" \n\u200B");
-  await expect(button(page, "Paylaş")).toBeDisabled();
+  await button(page, "Paylaş").click();
+  await expect(page.getByRole("alert")).toHaveText("Önce bir şeyler yaz.");
   await post.fill("Beni ara 0532 123 45 67");
   await button(page, "Paylaş").click();
   await expect(page.getByRole("alert")).toContainText("telefon, e-posta");

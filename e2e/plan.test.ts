@@ -154,10 +154,7 @@ test("a routine edited from now on leaves past days as they were", async ({ page
   await expect(field(page, "Görev")).toHaveValue("Problem");
   await button(page, "Tekrarı bitir").click();
   await checkScreen(page, "plan-end-repeat");
-  await button(
-    page.getByRole("dialog", { name: "Tekrar bitirilsin mi?" }),
-    "Tekrarı bitir",
-  ).click();
+  await button(page, "Evet, bitir").click();
   await expect(text(page, "Görev yok")).toBeVisible();
   await expect(button(page, "15 Ocak 2027")).toBeVisible();
 

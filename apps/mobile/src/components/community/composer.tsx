@@ -1,4 +1,4 @@
-import { isBlank, TEXT_LIMITS } from "@gunbegun/domain/text";
+import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import type { Track } from "@gunbegun/domain/tracks";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -54,7 +54,7 @@ export function Composer({ track, startsAsAnswer }: { track: Track; startsAsAnsw
         <Button
           label={t("community.compose.send")}
           busy={isPending}
-          disabled={hold !== null || isBlank(field.value)}
+          disabled={hold !== null}
           onPress={send}
         />
       </View>

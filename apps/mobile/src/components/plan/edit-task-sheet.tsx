@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { Choice } from "@/components/ui/choice";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { Text } from "@/components/ui/text";
 import { useTaskForm } from "@/hooks/use-task-form";
 import { formatDay } from "@/locales/format";
 
@@ -31,6 +31,25 @@ export function EditTaskSheet({ task, onClose }: { task: Task; onClose: () => vo
     if (await form.endRepeat()) onClose();
   }
 
+  const question = isEnding && isFromNowOn && (
+    <>
+      <Text role="alert" aria-live="polite" variant="label" className="w-full">
+        {t("plan.form.endRepeatQuestion", { date: formatDay(routine.from) })}
+      </Text>
+      <Button
+        variant="outline"
+        label={t("common.cancel")}
+        onPress={() => setEnding(false)}
+        className="shrink grow"
+      />
+      <Button
+        variant="danger"
+        label={t("plan.form.endRepeatYes")}
+        onPress={endRepeat}
+        className="shrink grow"
+      />
+    </>
+  );
   const buttons = (
     <>
       <Button
@@ -47,7 +66,7 @@ export function EditTaskSheet({ task, onClose }: { task: Task; onClose: () => vo
       title={t("plan.form.editTitle")}
       isDirty={form.isDirty}
       error={form.error}
-      buttons={buttons}
+      buttons={question || buttons}
       onClose={onClose}
     >
       <TitleField form={form} onSubmit={save} />
@@ -71,15 +90,6 @@ export function EditTaskSheet({ task, onClose }: { task: Task; onClose: () => vo
       <TargetField form={form} />
       {form.hasWeekdays && <WeekdaysField form={form} />}
       <SubjectField form={form} />
-      {routine && isEnding && (
-        <ConfirmSheet
-          title={t("plan.form.endRepeatTitle")}
-          body={t("plan.form.endRepeatBody", { title: task.title, date: formatDay(routine.from) })}
-          confirmLabel={t("plan.form.endRepeat")}
-          onConfirm={endRepeat}
-          onClose={() => setEnding(false)}
-        />
-      )}
     </FormSheet>
   );
 }
