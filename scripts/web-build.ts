@@ -10,7 +10,8 @@ export const WEB_DIR = join(MOBILE, "dist/web");
 
 const STAMP = join(MOBILE, "dist/web.stamp");
 const SOURCES = ["apps/mobile", "packages/domain/src", "content"].map((dir) => join(ROOT, dir));
-const NOT_A_SOURCE = /^(\..*|node_modules|dist|generated|android|ios|coverage|.*\.test\.tsx?|.*\.d\.ts)$/;
+const NOT_A_SOURCE =
+  /^(\..*|node_modules|dist|generated|android|ios|coverage|.*\.test\.tsx?|.*\.d\.ts)$/;
 const COMPRESSIBLE = /\.(js|css|json|ttf|svg|ico)$/;
 
 const sourcesIn = (dir: string): string[] =>
