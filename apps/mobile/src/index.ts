@@ -1,13 +1,8 @@
 import "./global.css";
-import "./locales";
 
-import { registerRootComponent } from "expo";
+import { launch } from "./launch";
 
-import { App } from "./app";
-import { openSession } from "./background/session";
-import { defineUpkeep } from "./background/upkeep";
-
-// The system may start this file for the background task alone, and then mounts no component.
-defineUpkeep();
-void openSession();
-registerRootComponent(App);
+// With DevTools or a test driver attached, an error object made under the script's top level, as
+// React makes some, has Chromium parse the whole bundle a second time.
+if (process.env.EXPO_OS === "web") queueMicrotask(() => launch());
+else launch();

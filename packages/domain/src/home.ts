@@ -1,7 +1,7 @@
 import { countdownTo } from "./countdown";
 import { addDays, type Day } from "./days";
 import { hasLowStretch, type Mood } from "./diary";
-import { leftovers, tasksOn, type Plan } from "./plan";
+import { CARRY_OVER_DAYS, leftovers, tasksOn, type Plan } from "./plan";
 import type { Quote } from "./quote";
 import { findGentleStart, findStep } from "./step";
 import { summariseDay, type DaySummary, type StudyLog } from "./study-log";
@@ -14,7 +14,7 @@ export type HomeFacts = {
   hour: number;
   examDate: Day;
   quote: Quote;
-  /** Must reach back over the days from which tasks are carried over. */
+  /** Must span `daysBehindHome`. */
   study: Plan & StudyLog;
   timer: Timer;
   visits: Visits;
@@ -39,6 +39,9 @@ export type HomeView = {
   isClosed: boolean;
   showsQuietCard: boolean;
 };
+
+/** The first and the last day whose tasks and rounds Home looks at. */
+export const daysBehindHome = (today: Day): Day[] => [addDays(today, -CARRY_OVER_DAYS), today];
 
 const NIGHT_ENDS = 4;
 const NOON = 12;

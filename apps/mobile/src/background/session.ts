@@ -21,6 +21,7 @@ import { watchWrite } from "@/stores/storage-health";
 import { themeShelf } from "@/stores/theme-store";
 
 import { beginDeletion, showEntry } from "./deletion";
+import { readAheadForHome } from "./home-records";
 import { stopMusic } from "./music";
 import { clearReminders, keepReminders } from "./reminders";
 
@@ -57,6 +58,7 @@ export async function openSession(): Promise<void> {
   // Followed instead of read once, since a read that fails now can be tried again later.
   sessionShelf.store.subscribe(greetFirstLaunch);
   const [session] = await Promise.all([sessionShelf.load(), configShelf.load(), themeShelf.load()]);
+  if (session?.status === "signed-in") readAheadForHome();
   if (session?.status !== "signed-out") return;
   // The app may have died in the middle of signing out, or in the last write of a deletion.
   void keepReminders();

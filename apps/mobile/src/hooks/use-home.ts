@@ -1,7 +1,5 @@
-import { addDays } from "@gunbegun/domain/days";
 import { moodWindow } from "@gunbegun/domain/diary";
-import { viewHome, type HomeView } from "@gunbegun/domain/home";
-import { CARRY_OVER_DAYS } from "@gunbegun/domain/plan";
+import { daysBehindHome, viewHome, type HomeView } from "@gunbegun/domain/home";
 import { useEffect } from "react";
 
 import { useClock } from "@/stores/clock-store";
@@ -20,7 +18,7 @@ export function useHome(): HomeView | undefined {
   const hour = useClock((clock) => clock.hour);
   const examDate = useExamDate().date;
   const quote = useTodaysQuote();
-  const study = useStudy([addDays(today, -CARRY_OVER_DAYS), today]);
+  const study = useStudy(daysBehindHome(today));
   const timer = useStored(timerShelf);
   const visits = useStored(visitsShelf);
   const moods = useStoredParts(diaryShelf, moodWindow(today)).flatMap((entry) => entry?.mood ?? []);

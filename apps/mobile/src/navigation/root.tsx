@@ -1,5 +1,6 @@
 import { APP_NAME } from "@gunbegun/domain/brand";
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 
 import { Later } from "@/components/app/later";
 import { PALETTES, type Scheme } from "@/constants/theme";
@@ -57,6 +58,11 @@ export function Root() {
   const session = useStored(sessionShelf);
   const hasConfig = useStored(configShelf) !== undefined;
   const isConfigUnreadable = useStorageHealth((problems) => configShelf.keyOf() in problems);
-  if (!session || session.status === "first-launch") return null;
-  return hasConfig || isConfigUnreadable ? <Navigation session={session} /> : null;
+  // Drawn a moment later and without blocking, by when Home's own records have usually come.
+  const isReady = useDeferredValue(
+    session !== undefined && (hasConfig || isConfigUnreadable),
+    false,
+  );
+  if (!isReady || !session || session.status === "first-launch") return null;
+  return <Navigation session={session} />;
 }

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { enableScreens } from "react-native-screens";
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { CommunityScreen } from "@/screens/community-screen";
 import { HomeScreen } from "@/screens/home-screen";
@@ -10,17 +12,21 @@ import type { TabParams } from "@/types/navigation";
 
 import { TabBar } from "./tab-bar";
 
-// Off by default on the web, where the keyboard would then reach the tabs that are not shown.
-enableScreens();
-
 const Tab = createBottomTabNavigator<TabParams>();
 
 const OPTIONS = { headerShown: false };
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
+/** On the web, the other tabs keep their layout but are out of the keyboard's reach. */
+function TabPage({ children }: { children: ReactNode }) {
+  return <View className={useIsFocused() ? "flex-1" : "flex-1 web:invisible"}>{children}</View>;
+}
+
+const renderTabPage = ({ children }: { children: ReactNode }) => <TabPage>{children}</TabPage>;
+
 export function Tabs() {
   return (
-    <Tab.Navigator screenOptions={OPTIONS} tabBar={renderTabBar}>
+    <Tab.Navigator screenOptions={OPTIONS} tabBar={renderTabBar} screenLayout={renderTabPage}>
       <Tab.Screen name="Home" getComponent={() => HomeScreen} />
       <Tab.Screen name="Plan" getComponent={() => PlanScreen} />
       <Tab.Screen name="Study" getComponent={() => StudyScreen} />
