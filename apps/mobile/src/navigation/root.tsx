@@ -4,7 +4,7 @@ import { useDeferredValue } from "react";
 
 import { Later } from "@/components/app/later";
 import { PALETTES, type Scheme } from "@/constants/theme";
-import { useServerSync } from "@/hooks/use-server-sync";
+import { useServerSync } from "@/hooks/server/use-server-sync";
 import { useStored } from "@/hooks/use-stored";
 import { useScheme } from "@/hooks/use-theme";
 import { useClockKeeping } from "@/hooks/use-time-keeping";

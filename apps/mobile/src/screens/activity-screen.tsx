@@ -5,7 +5,7 @@ import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
 import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
-import { useActivity } from "@/hooks/use-activity";
+import { useActivity } from "@/hooks/community/use-activity";
 
 export function ActivityScreen() {
   const { t } = useTranslation();

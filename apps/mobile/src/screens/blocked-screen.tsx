@@ -7,7 +7,7 @@ import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
 import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
-import { useBlocked } from "@/hooks/use-block";
+import { useBlocked } from "@/hooks/community/use-block";
 
 export function BlockedScreen() {
   const { t } = useTranslation();

@@ -30,7 +30,7 @@ async function openFeed() {
 
 test("a like shows before the server answers, and no other post renders again", async () => {
   const post = await openFeed();
-  const renders = jest.spyOn(jest.requireActual("@/hooks/use-like"), "useLike");
+  const renders = jest.spyOn(jest.requireActual("@/hooks/community/use-like"), "useLike");
   server.delayMs = 5 * SECOND;
   await press("Beğen, 1 beğeni");
   expect(screen.getByRole("button", { name: LIKED })).toBeOnTheScreen();

@@ -8,9 +8,9 @@ import { WaitingButton } from "@/components/community/waiting-button";
 import { Fab } from "@/components/ui/fab";
 import { OfflinePill } from "@/components/ui/offline-pill";
 import { TabScreen } from "@/components/ui/screen";
-import { useFeedTrack } from "@/hooks/use-feed-track";
-import { useFreshOnFocus } from "@/hooks/use-fresh-on-focus";
-import { useUnread } from "@/hooks/use-unread";
+import { useFeedTrack } from "@/hooks/community/use-feed-track";
+import { useUnread } from "@/hooks/community/use-unread";
+import { useFreshOnFocus } from "@/hooks/server/use-fresh-on-focus";
 
 function HeaderButtons() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { HOUR, SECOND } from "@gunbegun/domain/days";
 import { quoteFor } from "@gunbegun/domain/quote";
 import { screen } from "@testing-library/react-native";
 
-import { summarySentence } from "@/hooks/use-study-summary";
+import { summarySentence } from "@/hooks/community/use-study-summary";
 import { fill, openApp, press, server, setNetwork, wait } from "@test/app";
 
 async function write(text: string, opening = {}) {

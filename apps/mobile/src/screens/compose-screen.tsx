@@ -8,9 +8,9 @@ import { RuleList } from "@/components/community/rule-list";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Body, StackScreen } from "@/components/ui/screen";
-import { useFeedTrack } from "@/hooks/use-feed-track";
-import { useRules } from "@/hooks/use-rules";
-import { useStudySummary } from "@/hooks/use-study-summary";
+import { useFeedTrack } from "@/hooks/community/use-feed-track";
+import { useRules } from "@/hooks/community/use-rules";
+import { useStudySummary } from "@/hooks/community/use-study-summary";
 import type { ScreenProps } from "@/types/navigation";
 
 export function ComposeScreen({ route: { params } }: ScreenProps<"Compose">) {

@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/card";
 import { Field } from "@/components/ui/field";
 import { Body, StackScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useDeletionForm } from "@/hooks/use-deletion";
+import { useDeletionForm } from "@/hooks/account/use-deletion";
 import { useUser } from "@/hooks/use-user";
 
 export function DeleteAccountScreen() {

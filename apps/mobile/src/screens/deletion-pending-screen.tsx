@@ -9,7 +9,7 @@ import { IconChip } from "@/components/ui/icon-chip";
 import { Spinner } from "@/components/ui/notice";
 import { Body, Page } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { usePendingDeletion } from "@/hooks/use-deletion";
+import { usePendingDeletion } from "@/hooks/account/use-deletion";
 
 export function DeletionPendingScreen() {
   const { t } = useTranslation();

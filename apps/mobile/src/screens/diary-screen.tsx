@@ -13,7 +13,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { List } from "@/components/ui/list";
 import { Notice, Spinner } from "@/components/ui/notice";
 import { StackScreen } from "@/components/ui/screen";
-import { useDiaryDays } from "@/hooks/use-diary-days";
+import { useDiaryDays } from "@/hooks/study/use-diary-days";
 import { useToday } from "@/stores/clock-store";
 
 export function DiaryScreen() {

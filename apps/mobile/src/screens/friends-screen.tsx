@@ -16,8 +16,8 @@ import { Notice } from "@/components/ui/notice";
 import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
-import { refreshFriends } from "@/hooks/use-friends";
-import { useServerList } from "@/hooks/use-server-list";
+import { refreshFriends } from "@/hooks/community/use-friends";
+import { useServerList } from "@/hooks/server/use-server-list";
 
 export function FriendsScreen() {
   const { t } = useTranslation();

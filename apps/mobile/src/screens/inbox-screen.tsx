@@ -6,7 +6,7 @@ import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
 import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
-import { useServerList } from "@/hooks/use-server-list";
+import { useServerList } from "@/hooks/server/use-server-list";
 import { useUser } from "@/hooks/use-user";
 
 export function InboxScreen() {

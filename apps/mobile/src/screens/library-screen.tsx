@@ -9,8 +9,8 @@ import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
 import { TRACK_OPTIONS } from "@/constants/tracks";
-import { useLibrary } from "@/hooks/use-library";
-import { useOnline } from "@/hooks/use-server";
+import { useOnline } from "@/hooks/server/use-server";
+import { useLibrary } from "@/hooks/study/use-library";
 
 export function LibraryScreen() {
   const { t } = useTranslation();

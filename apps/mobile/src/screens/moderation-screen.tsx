@@ -8,7 +8,7 @@ import { Notice } from "@/components/ui/notice";
 import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
-import { refreshQueues } from "@/hooks/use-moderation";
+import { refreshQueues } from "@/hooks/community/use-moderation";
 import { useUser } from "@/hooks/use-user";
 
 const VIEWS = ["reports", "teachers", "actions"] as const;

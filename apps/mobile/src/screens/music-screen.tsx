@@ -7,7 +7,7 @@ import { Notice } from "@/components/ui/notice";
 import { RowGroup, SwitchRow } from "@/components/ui/row";
 import { Body, StackScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useMusic } from "@/hooks/use-music";
+import { useMusic } from "@/hooks/study/use-music";
 
 export function MusicScreen() {
   const { t } = useTranslation();

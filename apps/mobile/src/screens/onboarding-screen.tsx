@@ -11,8 +11,8 @@ import { Row, RowGroup } from "@/components/ui/row";
 import { Body, Page } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { TRACK_OPTIONS } from "@/constants/tracks";
+import { useOnboarding } from "@/hooks/account/use-onboarding";
 import { useConfig } from "@/hooks/use-config";
-import { useOnboarding } from "@/hooks/use-onboarding";
 import { formatExamDate } from "@/locales/format";
 
 const ROLES = ["student", "teacher"] as const;

@@ -10,7 +10,7 @@ import { Notice, Pending } from "@/components/ui/notice";
 import { OfflinePill } from "@/components/ui/offline-pill";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Body, StackScreen } from "@/components/ui/screen";
-import { useServerQuery } from "@/hooks/use-server";
+import { useServerQuery } from "@/hooks/server/use-server";
 import { failureCode } from "@/services/api/api-error";
 import type { ScreenProps } from "@/types/navigation";
 

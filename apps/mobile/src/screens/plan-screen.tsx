@@ -12,7 +12,7 @@ import { Button } from "@/components/ui/button";
 import { Fab } from "@/components/ui/fab";
 import { IconButton } from "@/components/ui/icon-button";
 import { Body, TabScreen } from "@/components/ui/screen";
-import { useChosenDay } from "@/hooks/use-plan";
+import { useChosenDay } from "@/hooks/study/use-plan";
 import { useToday } from "@/stores/clock-store";
 
 /** On a shorter display, a whole month would leave room for only a task or two. */

@@ -15,9 +15,9 @@ import { Spinner } from "@/components/ui/notice";
 import { Body, StackScreen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
+import { useLinkedTask } from "@/hooks/study/use-timer";
 import { useTodaysQuote } from "@/hooks/use-config";
 import { useStored } from "@/hooks/use-stored";
-import { useLinkedTask } from "@/hooks/use-timer";
 import { settingsShelf } from "@/stores/settings-store";
 import { sendToTimer, timerShelf } from "@/stores/timer-store";
 

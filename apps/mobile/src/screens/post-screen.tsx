@@ -8,7 +8,7 @@ import { PagedList } from "@/components/ui/list";
 import { Notice, Pending } from "@/components/ui/notice";
 import { StackScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
-import { usePost } from "@/hooks/use-post";
+import { usePost } from "@/hooks/community/use-post";
 import { useReveal } from "@/hooks/use-reveal";
 import type { ScreenProps } from "@/types/navigation";
 

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { OwnPosts } from "@/components/profile/own-posts";
 import { ProfileHead } from "@/components/profile/profile-head";
 import { Body, TabScreen } from "@/components/ui/screen";
-import { useFeedTrack } from "@/hooks/use-feed-track";
-import { useFreshOnFocus } from "@/hooks/use-fresh-on-focus";
+import { useFeedTrack } from "@/hooks/community/use-feed-track";
+import { useFreshOnFocus } from "@/hooks/server/use-fresh-on-focus";
 
 export function ProfileScreen() {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { TeacherPage } from "@/components/teachers/teacher-page";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice, Pending } from "@/components/ui/notice";
 import { Body, StackScreen } from "@/components/ui/screen";
-import { useServerQuery } from "@/hooks/use-server";
+import { useServerQuery } from "@/hooks/server/use-server";
 import { failureCode } from "@/services/api/api-error";
 import type { ScreenProps } from "@/types/navigation";
 

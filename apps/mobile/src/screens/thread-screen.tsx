@@ -6,7 +6,7 @@ import { Conversation } from "@/components/chat/conversation";
 import { ThreadMenu } from "@/components/chat/thread-menu";
 import { Notice, Pending } from "@/components/ui/notice";
 import { StackScreen } from "@/components/ui/screen";
-import { useServerQuery } from "@/hooks/use-server";
+import { useServerQuery } from "@/hooks/server/use-server";
 import { useUser } from "@/hooks/use-user";
 import { failureCode } from "@/services/api/api-error";
 import type { ScreenProps } from "@/types/navigation";

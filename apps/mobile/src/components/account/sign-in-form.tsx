@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
-import { useSignIn } from "@/hooks/use-sign-in";
+import { useSignIn } from "@/hooks/account/use-sign-in";
 
 type StepProps = { form: ReturnType<typeof useSignIn> };
 

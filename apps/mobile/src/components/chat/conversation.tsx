@@ -7,9 +7,9 @@ import { useChatConnected } from "@/background/chat";
 import { ReplyBox } from "@/components/community/reply-box";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { useOnline } from "@/hooks/use-server";
-import { useThread } from "@/hooks/use-thread";
-import { useThreadComposer } from "@/hooks/use-thread-composer";
+import { useOnline } from "@/hooks/server/use-server";
+import { useThread } from "@/hooks/teachers/use-thread";
+import { useThreadComposer } from "@/hooks/teachers/use-thread-composer";
 import { useUser } from "@/hooks/use-user";
 
 import { MessageList } from "./message-list";

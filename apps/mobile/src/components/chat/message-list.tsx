@@ -10,7 +10,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Pending } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import type { ServerList } from "@/hooks/use-server-list";
+import type { ServerList } from "@/hooks/server/use-server-list";
 import { useUser } from "@/hooks/use-user";
 
 import { MessageBubble } from "./message-bubble";

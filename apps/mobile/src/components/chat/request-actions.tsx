@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { useContactRequest } from "@/hooks/use-contact-request";
+import { useContactRequest } from "@/hooks/teachers/use-contact-request";
 import { useUser } from "@/hooks/use-user";
 
 type Props = { request: ContactRequest; onAccepted?: () => void };

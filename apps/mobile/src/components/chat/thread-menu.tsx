@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { IconButton } from "@/components/ui/icon-button";
-import { useContactRequest } from "@/hooks/use-contact-request";
+import { useContactRequest } from "@/hooks/teachers/use-contact-request";
 import { useUser } from "@/hooks/use-user";
 
 /** The header's buttons: the other person's card, where one reports or blocks, and closing. */

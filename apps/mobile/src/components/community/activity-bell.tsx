@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { useUnread } from "@/hooks/use-unread";
+import { useUnread } from "@/hooks/community/use-unread";
 import { useCommunityIsOn } from "@/hooks/use-user";
 
 import { WaitingButton } from "./waiting-button";

@@ -2,7 +2,7 @@ import type { Person } from "@gunbegun/domain/api/fields";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { useBlock } from "@/hooks/use-block";
+import { useBlock } from "@/hooks/community/use-block";
 
 type Props = {
   person: Person;

@@ -5,9 +5,9 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { useCheckIn } from "@/hooks/use-circle";
-import { useOnline } from "@/hooks/use-server";
-import { useWritingHold } from "@/hooks/use-writing-hold";
+import { useCheckIn } from "@/hooks/community/use-circle";
+import { useWritingHold } from "@/hooks/community/use-writing-hold";
+import { useOnline } from "@/hooks/server/use-server";
 
 function headline(t: TFunction, { checkedIn, checkInCount }: Today): string {
   const value = checkInCount - Number(checkedIn);

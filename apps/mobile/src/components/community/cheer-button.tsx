@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { Pill } from "@/components/ui/pill";
-import { useWritingHold } from "@/hooks/use-writing-hold";
+import { useWritingHold } from "@/hooks/community/use-writing-hold";
 
 type Props = { friend: Friend; onCheer: (friend: Friend) => void };
 

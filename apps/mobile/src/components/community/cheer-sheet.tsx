@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { useCheer } from "@/hooks/use-circle";
+import { useCheer } from "@/hooks/community/use-circle";
 
 export function CheerSheet({ friend, onClose }: { friend: Person; onClose: () => void }) {
   const { t } = useTranslation();

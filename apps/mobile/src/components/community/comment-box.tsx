@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useTranslation } from "react-i18next";
 
-import { useCommentComposer } from "@/hooks/use-post";
+import { useCommentComposer } from "@/hooks/community/use-post";
 
 import { ReplyBox } from "./reply-box";
 

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { useDeleteComment } from "@/hooks/use-post";
+import { useDeleteComment } from "@/hooks/community/use-post";
 import { useUser } from "@/hooks/use-user";
 
 import { Age } from "./age";

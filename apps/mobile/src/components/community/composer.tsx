@@ -8,8 +8,8 @@ import { Field } from "@/components/ui/field";
 import { RowGroup, SwitchRow } from "@/components/ui/row";
 import { Body } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { usePostComposer } from "@/hooks/use-post-composer";
-import { useWritingHold } from "@/hooks/use-writing-hold";
+import { usePostComposer } from "@/hooks/community/use-post-composer";
+import { useWritingHold } from "@/hooks/community/use-writing-hold";
 
 import { HoldNote } from "./hold-note";
 import { TrackSwitch } from "./track-switch";

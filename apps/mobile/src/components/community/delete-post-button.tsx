@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { useDeletePost } from "@/hooks/use-post";
+import { useDeletePost } from "@/hooks/community/use-post";
 
 export function DeletePostButton({ id, onDeleted }: { id: string; onDeleted?: () => void }) {
   const { t } = useTranslation();

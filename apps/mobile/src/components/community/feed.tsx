@@ -10,7 +10,7 @@ import { Button } from "@/components/ui/button";
 import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { useFeed } from "@/hooks/use-feed";
+import { useFeed } from "@/hooks/community/use-feed";
 import { useToday } from "@/stores/clock-store";
 
 import { FeedHead } from "./feed-head";

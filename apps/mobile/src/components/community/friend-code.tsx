@@ -8,7 +8,7 @@ import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Field } from "@/components/ui/field";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { useAddByCode, useOwnCode } from "@/hooks/use-friend-code";
+import { useAddByCode, useOwnCode } from "@/hooks/community/use-friend-code";
 
 export function OwnCode() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/card";
 import { Pending } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
-import { useServerList } from "@/hooks/use-server-list";
+import { useServerList } from "@/hooks/server/use-server-list";
 
 import { PersonLink } from "./person-line";
 import { RequestButtons } from "./request-buttons";

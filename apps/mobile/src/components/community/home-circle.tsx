@@ -11,9 +11,9 @@ import { RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useCircle } from "@/hooks/use-circle";
+import { useCircle } from "@/hooks/community/use-circle";
+import { useUnread } from "@/hooks/community/use-unread";
 import { useTodaysQuote } from "@/hooks/use-config";
-import { useUnread } from "@/hooks/use-unread";
 import { useCommunityIsOn, useUser } from "@/hooks/use-user";
 
 import { AnswerButton } from "./answer-button";

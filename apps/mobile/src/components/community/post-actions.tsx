@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useLike } from "@/hooks/use-like";
+import { useLike } from "@/hooks/community/use-like";
 
 const ACTION = "min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 px-2.5";
 

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { useCircle } from "@/hooks/use-circle";
+import { useCircle } from "@/hooks/community/use-circle";
 import { useTodaysQuote } from "@/hooks/use-config";
 
 import { AnswerButton } from "./answer-button";

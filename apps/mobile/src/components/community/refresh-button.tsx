@@ -1,7 +1,7 @@
 import { useTransition } from "react";
 
 import { IconButton } from "@/components/ui/icon-button";
-import { useOnline } from "@/hooks/use-server";
+import { useOnline } from "@/hooks/server/use-server";
 
 type Props = { label: string; onRefresh: () => Promise<unknown> };
 

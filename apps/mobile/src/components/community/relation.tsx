@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Text } from "@/components/ui/text";
-import { useFriendship } from "@/hooks/use-friends";
+import { useFriendship } from "@/hooks/community/use-friends";
 
 import { RequestButtons } from "./request-buttons";
 

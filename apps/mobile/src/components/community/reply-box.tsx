@@ -5,8 +5,8 @@ import { ActivityIndicator, View } from "react-native";
 import { Field } from "@/components/ui/field";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
+import { useWritingHold } from "@/hooks/community/use-writing-hold";
 import { useColors } from "@/hooks/use-theme";
-import { useWritingHold } from "@/hooks/use-writing-hold";
 
 import { HoldNote } from "./hold-note";
 

@@ -14,7 +14,7 @@ import { RowGroup, SwitchRow } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useReport } from "@/hooks/use-report";
+import { useReport } from "@/hooks/community/use-report";
 
 type Props = { targetType: ReportTarget; targetId: string; onClose: () => void };
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { useFriendship } from "@/hooks/use-friends";
+import { useFriendship } from "@/hooks/community/use-friends";
 
 type Props = { person: Person; requestId: string; isReceived: boolean };
 

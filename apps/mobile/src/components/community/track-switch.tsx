@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Segmented } from "@/components/ui/segmented";
 import { TRACK_OPTIONS } from "@/constants/tracks";
-import { useFeedTrack } from "@/hooks/use-feed-track";
+import { useFeedTrack } from "@/hooks/community/use-feed-track";
 
 /** Only for those who belong to both feeds. */
 export function TrackSwitch() {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { useClosing } from "@/hooks/use-closing";
+import { useClosing } from "@/hooks/home/use-closing";
 import { useToday } from "@/stores/clock-store";
 
 import { CloseDaySheet } from "./close-day-sheet";

@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
-import { useStart } from "@/hooks/use-start";
+import { useStart } from "@/hooks/home/use-start";
 import { useStored } from "@/hooks/use-stored";
 import { timerShelf } from "@/stores/timer-store";
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { ExamDateSheet } from "@/components/account/exam-date-sheet";
 import { Button } from "@/components/ui/button";
-import { useProfileChange } from "@/hooks/use-profile-change";
+import { useProfileChange } from "@/hooks/account/use-profile-change";
 import { useExamDate, useUser } from "@/hooks/use-user";
 
 import { emphasised, PromptCard } from "./prompt-card";

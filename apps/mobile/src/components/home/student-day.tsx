@@ -7,8 +7,8 @@ import { LeftoversCard } from "@/components/plan/leftovers-card";
 import { ArchiveLink } from "@/components/quote/archive-link";
 import { QuoteCard } from "@/components/quote/quote-card";
 import { QuoteStep } from "@/components/quote/quote-step";
+import { useHome } from "@/hooks/home/use-home";
 import { useTodaysQuote } from "@/hooks/use-config";
-import { useHome } from "@/hooks/use-home";
 import { useToday } from "@/stores/clock-store";
 import { dismissQuietCard } from "@/stores/visits-store";
 

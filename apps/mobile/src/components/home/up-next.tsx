@@ -8,7 +8,7 @@ import { Card } from "@/components/ui/card";
 import { Checkbox } from "@/components/ui/checkbox";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
-import { useStart } from "@/hooks/use-start";
+import { useStart } from "@/hooks/home/use-start";
 import { useToday } from "@/stores/clock-store";
 import { editTask } from "@/stores/plan-actions";
 

@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { useUndoDecision } from "@/hooks/use-moderation";
+import { useUndoDecision } from "@/hooks/community/use-moderation";
 
 export function ActionCard({ action }: { action: ModerationAction }) {
   const { t } = useTranslation();

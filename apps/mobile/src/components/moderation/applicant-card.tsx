@@ -12,7 +12,7 @@ import { Field } from "@/components/ui/field";
 import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { useTeacherVerdict, type Verdict } from "@/hooks/use-moderation";
+import { useTeacherVerdict, type Verdict } from "@/hooks/community/use-moderation";
 
 type SheetProps = { teacher: PendingTeacher; verdict: Verdict; onClose: () => void };
 

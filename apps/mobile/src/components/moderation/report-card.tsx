@@ -13,7 +13,7 @@ import { Card } from "@/components/ui/card";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { useReportDecision } from "@/hooks/use-moderation";
+import { useReportDecision } from "@/hooks/community/use-moderation";
 
 type Props = { item: QueueItem };
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Choice } from "@/components/ui/choice";
 import { Text } from "@/components/ui/text";
-import { useTaskForm } from "@/hooks/use-task-form";
+import { useTaskForm } from "@/hooks/study/use-task-form";
 import { formatDay } from "@/locales/format";
 
 import { deleteWithUndo } from "./delete-with-undo";

@@ -6,7 +6,7 @@ import { CalendarDay, WeekdayNames } from "@/components/ui/calendar-day";
 import { MonthCalendar } from "@/components/ui/month-calendar";
 import { Pager } from "@/components/ui/swipe-area";
 import { weekTitle } from "@/components/week/week-title";
-import { usePlannedDays } from "@/hooks/use-plan";
+import { usePlannedDays } from "@/hooks/study/use-plan";
 import { useToday } from "@/stores/clock-store";
 
 type Props = {

@@ -7,7 +7,7 @@ import { WEEKDAYS } from "@/components/ui/calendar-day";
 import { Chip } from "@/components/ui/chip";
 import { MonthCalendar } from "@/components/ui/month-calendar";
 import { Stepper } from "@/components/ui/stepper";
-import type { TaskForm } from "@/hooks/use-task-form";
+import type { TaskForm } from "@/hooks/study/use-task-form";
 import { formatNearDay, weekdayName } from "@/locales/format";
 import { useToday } from "@/stores/clock-store";
 

@@ -9,7 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
-import { useTasksOn } from "@/hooks/use-plan";
+import { useTasksOn } from "@/hooks/study/use-plan";
 import { haptics } from "@/services/haptics";
 import { placeTask } from "@/stores/plan-actions";
 

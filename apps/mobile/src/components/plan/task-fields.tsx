@@ -8,8 +8,8 @@ import { Chip } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
-import { useSuggestions } from "@/hooks/use-plan";
-import type { TaskForm } from "@/hooks/use-task-form";
+import { useSuggestions } from "@/hooks/study/use-plan";
+import type { TaskForm } from "@/hooks/study/use-task-form";
 import { useUser } from "@/hooks/use-user";
 
 import { ChipGroup } from "./chip-group";

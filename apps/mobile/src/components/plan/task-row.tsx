@@ -10,7 +10,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { subjectTone } from "@/constants/subjects";
-import { useStart } from "@/hooks/use-start";
+import { useStart } from "@/hooks/home/use-start";
 import { useToday } from "@/stores/clock-store";
 import { editTask } from "@/stores/plan-actions";
 

@@ -6,7 +6,7 @@ import { IconChip } from "@/components/ui/icon-chip";
 import { UnaskedSheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { BADGE_MARKS } from "@/constants/badges";
-import { useNewBadge } from "@/hooks/use-new-badge";
+import { useNewBadge } from "@/hooks/community/use-new-badge";
 
 export function BadgeCelebration() {
   const { t } = useTranslation();

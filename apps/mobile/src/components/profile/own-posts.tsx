@@ -14,9 +14,9 @@ import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { useFeedTrack } from "@/hooks/use-feed-track";
-import { useFreshOnFocus } from "@/hooks/use-fresh-on-focus";
-import { useServerList } from "@/hooks/use-server-list";
+import { useFeedTrack } from "@/hooks/community/use-feed-track";
+import { useFreshOnFocus } from "@/hooks/server/use-fresh-on-focus";
+import { useServerList } from "@/hooks/server/use-server-list";
 
 function hiddenReason({ hidden, underReview }: Post) {
   if (!hidden) return null;

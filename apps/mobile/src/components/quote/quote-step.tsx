@@ -6,8 +6,8 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { IconChip } from "@/components/ui/icon-chip";
 import { Text } from "@/components/ui/text";
-import { useStart } from "@/hooks/use-start";
-import { useStepState } from "@/hooks/use-step";
+import { useStart } from "@/hooks/home/use-start";
+import { useStepState } from "@/hooks/home/use-step";
 
 type Props = {
   quote: Quote;

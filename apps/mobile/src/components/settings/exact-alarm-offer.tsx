@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { useExactAlarmOffer } from "@/hooks/use-exact-alarm-offer";
+import { useExactAlarmOffer } from "@/hooks/reminders/use-exact-alarm-offer";
 
 /** Shown only on an Android phone that would delay the round's alert. */
 export function ExactAlarmOffer() {

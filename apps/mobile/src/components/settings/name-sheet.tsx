@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { useNameForm } from "@/hooks/use-name-form";
+import { useNameForm } from "@/hooks/account/use-name-form";
 
 export function NameSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

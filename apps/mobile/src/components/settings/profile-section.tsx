@@ -6,7 +6,7 @@ import { Choice } from "@/components/ui/choice";
 import { Row, RowGroup, SwitchRow } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { TRACK_OPTIONS } from "@/constants/tracks";
-import { useProfileChange } from "@/hooks/use-profile-change";
+import { useProfileChange } from "@/hooks/account/use-profile-change";
 import { useExamDate, useUser } from "@/hooks/use-user";
 import { formatExamDate } from "@/locales/format";
 

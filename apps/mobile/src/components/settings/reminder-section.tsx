@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { Row, RowGroup, SwitchRow } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { useNotificationAccess } from "@/hooks/use-notification-access";
+import { useNotificationAccess } from "@/hooks/reminders/use-notification-access";
 import { useStored } from "@/hooks/use-stored";
 import { changeSettings, settingsShelf } from "@/stores/settings-store";
 

@@ -7,8 +7,8 @@ import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { useContactForm } from "@/hooks/use-contact-form";
-import { useWritingHold } from "@/hooks/use-writing-hold";
+import { useWritingHold } from "@/hooks/community/use-writing-hold";
+import { useContactForm } from "@/hooks/teachers/use-contact-form";
 
 export function ContactForm({ teacherId }: { teacherId: string }) {
   const { t } = useTranslation();

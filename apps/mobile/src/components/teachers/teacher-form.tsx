@@ -14,8 +14,8 @@ import { Body } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
 import { TRACK_OPTIONS } from "@/constants/tracks";
+import { useTeacherProfile } from "@/hooks/teachers/use-teacher-profile";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
-import { useTeacherProfile } from "@/hooks/use-teacher-profile";
 import { useUser } from "@/hooks/use-user";
 
 export function TeacherForm() {

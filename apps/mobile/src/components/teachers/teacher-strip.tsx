@@ -7,7 +7,7 @@ import { ScrollView, View } from "react-native";
 import { Avatar } from "@/components/community/avatar";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useServerQuery } from "@/hooks/use-server";
+import { useServerQuery } from "@/hooks/server/use-server";
 
 function TeacherChip({ teacher }: { teacher: Teacher }) {
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { useStudy } from "@/hooks/use-study";
+import { useStudy } from "@/hooks/study/use-study";
 import { haptics } from "@/services/haptics";
 import { useToday } from "@/stores/clock-store";
 import { editTask } from "@/stores/plan-actions";

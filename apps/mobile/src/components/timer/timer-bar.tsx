@@ -7,8 +7,8 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useLinkedTask, useSecondsLeft } from "@/hooks/study/use-timer";
 import { useStored } from "@/hooks/use-stored";
-import { useLinkedTask, useSecondsLeft } from "@/hooks/use-timer";
 import { formatClock } from "@/locales/format";
 import { sendToTimer, timerShelf } from "@/stores/timer-store";
 

@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
-import { useSecondsLeft } from "@/hooks/use-timer";
+import { useSecondsLeft } from "@/hooks/study/use-timer";
 import { formatClock } from "@/locales/format";
 
 type Props = { timer: Timer; settings: TimerSettings };

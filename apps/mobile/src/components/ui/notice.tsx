@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
-import { useOnline } from "@/hooks/use-server";
+import { useOnline } from "@/hooks/server/use-server";
 import { useColors } from "@/hooks/use-theme";
 import { describeFailure } from "@/services/failure";
 

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Notice, Spinner } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { useStudy } from "@/hooks/study/use-study";
 import { useStored } from "@/hooks/use-stored";
-import { useStudy } from "@/hooks/use-study";
 import { useToday } from "@/stores/clock-store";
 import { settingsShelf } from "@/stores/settings-store";
 

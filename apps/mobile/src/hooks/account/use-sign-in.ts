@@ -1,0 +1,65 @@
+import {
+  cleanCode,
+  CODE_LENGTH,
+  emailSchema,
+  requestCode,
+  verifyCode,
+} from "@gunbegun/domain/api/auth";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { signIn } from "@/background/session";
+import { useServerAction } from "@/hooks/server/use-server";
+import { describeFailure, describeProblem } from "@/services/failure";
+import { showToast } from "@/services/toast";
+
+/** The two steps of signing in. Every failure is shown beside its field, which keeps its text. */
+export function useSignIn() {
+  const { t } = useTranslation();
+  const [email, setEmail] = useState("");
+  const [code, setCode] = useState("");
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [error, setError] = useState<string | null>(null);
+
+  const onFailure = (failure: unknown) => {
+    setError(describeFailure(failure));
+    return true;
+  };
+  const request = useServerAction(requestCode, {
+    onFailure,
+    onDone: (_, { body }) => {
+      if (sentTo) showToast(t("entry.resent"));
+      setCode("");
+      setSentTo(body.email);
+    },
+  });
+  const check = useServerAction(verifyCode, { onFailure, onDone: signIn });
+
+  function sendCode() {
+    const address = emailSchema.safeParse(email);
+    setError(address.success ? null : describeProblem(address.error));
+    if (address.success) request.run({ body: { email: address.data } });
+  }
+
+  function verify(digits = code) {
+    if (!sentTo || check.isPending) return;
+    const isWhole = digits.length === CODE_LENGTH;
+    setError(isWhole ? null : t("errors.code_wrong"));
+    if (isWhole) check.run({ body: { email: sentTo, code: digits } });
+  }
+
+  function typeCode(typed: string) {
+    const digits = cleanCode(typed);
+    setCode(digits);
+    setError(null);
+    if (digits.length === CODE_LENGTH && digits !== code) verify(digits);
+  }
+
+  function changeEmail() {
+    setSentTo(null);
+    setError(null);
+  }
+
+  const busy = { isSending: request.isPending, isChecking: check.isPending };
+  return { email, setEmail, code, typeCode, sentTo, error, sendCode, verify, changeEmail, ...busy };
+}

@@ -1,0 +1,38 @@
+import { markBadgeSeen } from "@gunbegun/domain/api/me";
+import { NavigationContainerRefContext } from "@react-navigation/native";
+import { use, useSyncExternalStore } from "react";
+
+import { adoptUser } from "@/hooks/account/use-profile-change";
+import { useServerAction } from "@/hooks/server/use-server";
+import { useStored } from "@/hooks/use-stored";
+import { useUser } from "@/hooks/use-user";
+import { celebratedShelf } from "@/stores/community-store";
+
+import { useIsQuiet } from "./use-quiet";
+
+/** Not over Support, the diary or anything that is being written. */
+const CELEBRATED_ON = ["Home", "Community", "Profile"];
+
+function useIsGoodMoment(): boolean {
+  const root = use(NavigationContainerRefContext);
+  const isQuiet = useIsQuiet();
+  const screen = useSyncExternalStore(
+    (onChange) => root?.addListener("state", onChange) ?? (() => undefined),
+    () => (root?.isReady() && root.getCurrentRoute()?.name) || "",
+  );
+  return !isQuiet && CELEBRATED_ON.includes(screen);
+}
+
+/** The rank to celebrate now, if there is one. */
+export function useNewBadge() {
+  const { newBadge } = useUser();
+  const celebrated = useStored(celebratedShelf);
+  const isDue = useIsGoodMoment() && celebrated !== undefined && celebrated !== newBadge;
+  // The phone remembers it too, so a failure is nothing to tell the student about.
+  const { run } = useServerAction(markBadgeSeen, { onDone: adoptUser, onFailure: () => true });
+  function dismiss() {
+    void celebratedShelf.update(() => newBadge);
+    run({});
+  }
+  return { badge: isDue ? newBadge : null, dismiss };
+}

@@ -1,0 +1,44 @@
+import type { Day } from "@gunbegun/domain/days";
+import { afterClosing } from "@gunbegun/domain/home";
+import { summariseDay } from "@gunbegun/domain/study-log";
+import { useState } from "react";
+
+import { useStudy } from "@/hooks/study/use-study";
+import { useStored } from "@/hooks/use-stored";
+import { useCommunityIsOn } from "@/hooks/use-user";
+import { haptics } from "@/services/haptics";
+import { useToday } from "@/stores/clock-store";
+import { diaryShelf } from "@/stores/diary-store";
+import { markDayClosed } from "@/stores/visits-store";
+
+/** The sheet keeps the day that it was opened for, also when midnight passes while it is open. */
+export function useClosing() {
+  const today = useToday();
+  const [openDay, setOpenDay] = useState<Day | null>(null);
+  const [closed, setClosed] = useState<{ day: Day; on: Day } | null>(null);
+  const day = closed?.day ?? today;
+  const study = useStudy([day]);
+  const mood = useStored(diaryShelf, day)?.mood ?? null;
+  const isCommunityOn = useCommunityIsOn();
+
+  function finish() {
+    if (!openDay) return;
+    haptics.success();
+    void markDayClosed(openDay);
+    setClosed({ day: openDay, on: today });
+    setOpenDay(null);
+  }
+
+  const offer =
+    closed?.on === today && study
+      ? afterClosing(summariseDay(study, day), mood, isCommunityOn)
+      : null;
+  return {
+    openDay,
+    setOpenDay,
+    finish,
+    offer,
+    closedDay: day,
+    dismissOffer: () => setClosed(null),
+  };
+}

@@ -1,0 +1,33 @@
+import { moodWindow } from "@gunbegun/domain/diary";
+import { daysBehindHome, viewHome, type HomeView } from "@gunbegun/domain/home";
+import { useEffect } from "react";
+
+import { useStudy } from "@/hooks/study/use-study";
+import { useTodaysQuote } from "@/hooks/use-config";
+import { useStored, useStoredParts } from "@/hooks/use-stored";
+import { useExamDate } from "@/hooks/use-user";
+import { useClock } from "@/stores/clock-store";
+import { diaryShelf } from "@/stores/diary-store";
+import { timerShelf } from "@/stores/timer-store";
+import { noteVisit, visitsShelf } from "@/stores/visits-store";
+
+/** `undefined` until the phone's records have been read. The quote and countdown don't wait. */
+export function useHome(): HomeView | undefined {
+  const today = useClock((clock) => clock.today);
+  const hour = useClock((clock) => clock.hour);
+  const examDate = useExamDate().date;
+  const quote = useTodaysQuote();
+  const study = useStudy(daysBehindHome(today));
+  const timer = useStored(timerShelf);
+  const visits = useStored(visitsShelf);
+  const moods = useStoredParts(diaryShelf, moodWindow(today)).flatMap((entry) => entry?.mood ?? []);
+
+  useEffect(() => void noteVisit(today), [today]);
+
+  return (
+    study &&
+    timer &&
+    visits &&
+    viewHome({ today, hour, examDate, quote, study, timer, visits, moods })
+  );
+}

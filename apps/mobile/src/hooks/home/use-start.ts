@@ -1,0 +1,55 @@
+import type { Quote } from "@gunbegun/domain/quote";
+import { GENTLE_START_MINUTES, isCareStep, oneRoundTask } from "@gunbegun/domain/step";
+import type { Task } from "@gunbegun/domain/task";
+import { isFocusing } from "@gunbegun/domain/timer";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useConfig } from "@/hooks/use-config";
+import { haptics } from "@/services/haptics";
+import { stamp } from "@/services/stamp";
+import { showToast } from "@/services/toast";
+import { useToday } from "@/stores/clock-store";
+import { editTask, planStep, planTask } from "@/stores/plan-actions";
+import { sendToTimer, timerShelf } from "@/stores/timer-store";
+
+/** What "Hadi başla" does: one tap leads to where the work happens, and Start is the second. */
+export function useStart() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { quotes } = useConfig();
+
+  async function openTimer(task: Task) {
+    await sendToTimer({ type: "prepare", task });
+    const timer = timerShelf.peek();
+    if (timer && isFocusing(timer) && timer.task?.id !== task.id) showToast(t("timer.busy"));
+    navigation.navigate("Pomodoro");
+  }
+
+  async function tick(task: Task) {
+    haptics.success();
+    await editTask(task, { done: true });
+  }
+
+  async function startTask(task: Task) {
+    if (!isCareStep(task)) return openTimer(task);
+    const opens = quotes.find(({ id }) => id === task.quoteId)?.step.opens;
+    if (opens === "breathing") return navigation.navigate("Breathing");
+    if (opens === "diary") return navigation.navigate("DiaryEntry", { day: task.date });
+    return tick(task);
+  }
+
+  const withStep = (act: (task: Task) => Promise<void>) => async (quote: Quote) => {
+    const task = await planStep(quote, today);
+    if (task) await act(task);
+  };
+
+  async function startGently(planned: Task | undefined) {
+    const task =
+      planned ?? oneRoundTask(t("home.return.task"), GENTLE_START_MINUTES, today, stamp());
+    if (planned || (await planTask(task))) await openTimer(task);
+  }
+
+  return { startTask, startStep: withStep(startTask), tickStep: withStep(tick), startGently };
+}

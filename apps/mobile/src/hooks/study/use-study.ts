@@ -1,0 +1,20 @@
+import type { Day } from "@gunbegun/domain/days";
+
+import { useStored, useStoredParts } from "@/hooks/use-stored";
+import {
+  joinParts,
+  monthsOf,
+  repeatShelf,
+  roundShelf,
+  taskShelf,
+  type Study,
+} from "@/stores/study-store";
+
+/** The records of the months that hold `days`, or `undefined` until all of them have been read. */
+export function useStudy(days: readonly Day[]): Study | undefined {
+  const months = monthsOf(days);
+  const tasks = joinParts(useStoredParts(taskShelf, months));
+  const rounds = joinParts(useStoredParts(roundShelf, months));
+  const repeats = useStored(repeatShelf);
+  return tasks && rounds && repeats && { tasks, rounds, repeats };
+}

@@ -1,0 +1,78 @@
+import { profileChangeSchema } from "@gunbegun/domain/api/me";
+import { getPerson } from "@gunbegun/domain/api/people";
+import { listTeachers, type TeacherProfile } from "@gunbegun/domain/api/teachers";
+import { cleanText } from "@gunbegun/domain/text";
+import { SUBJECTS } from "@gunbegun/domain/tracks";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useProfileChange } from "@/hooks/account/use-profile-change";
+import { useDraft } from "@/hooks/use-draft";
+import { useUser } from "@/hooks/use-user";
+import { refetch } from "@/services/api/queries";
+import { describeProblem } from "@/services/failure";
+import { showToast } from "@/services/toast";
+
+/** Equal for two profiles that the server would store alike. */
+const fingerprint = ({ subjects, bio, tracks, acceptsContact }: TeacherProfile): string =>
+  JSON.stringify([[...subjects].sort(), cleanText(bio), [...tracks].sort(), acceptsContact]);
+
+/** The teacher's own profile as a form. The few lines are kept as a draft until they are saved. */
+export function useTeacherProfile() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const { subjects, bio, tracks, acceptsContact } = user;
+  const { draft, isReady, setText, clearSent } = useDraft("teacher-bio");
+  const [edits, setEdits] = useState<Partial<TeacherProfile>>({});
+  const [problem, setProblem] = useState<string>();
+  const profile = { subjects, bio: draft?.text ?? bio, tracks, acceptsContact, ...edits };
+  const offered = [...new Set(profile.tracks.flatMap((track) => SUBJECTS[track]))];
+  // A subject of a track that was given up is out of sight, and could not be unticked.
+  const wanted = {
+    ...profile,
+    subjects: profile.subjects.filter((each) => offered.includes(each)),
+  };
+  const isTouched = draft !== null || Object.keys(edits).length > 0;
+  const isDirty = isTouched && fingerprint(wanted) !== fingerprint(user);
+
+  function discard() {
+    if (draft) void clearSent(draft);
+  }
+
+  const { change, isPending } = useProfileChange(() => {
+    showToast(t("teachers.profile.saved"));
+    void refetch(listTeachers, getPerson);
+    discard();
+  });
+
+  function edit(more: Partial<TeacherProfile>) {
+    setEdits({ ...edits, ...more });
+    if (more.bio === undefined) return;
+    setProblem(undefined);
+    setText(more.bio);
+  }
+
+  function toggleSubject(subject: string) {
+    const others = profile.subjects.filter((each) => each !== subject);
+    edit({ subjects: profile.subjects.includes(subject) ? others : [...others, subject] });
+  }
+
+  function save() {
+    const { data, error } = profileChangeSchema.safeParse(wanted);
+    setProblem(error && describeProblem(error));
+    if (data) change(data);
+  }
+
+  return {
+    profile,
+    offered,
+    isReady,
+    isDirty,
+    problem,
+    edit,
+    toggleSubject,
+    save,
+    discard,
+    isPending,
+  };
+}
