@@ -1,4 +1,4 @@
-import type { FastifyRequest } from "fastify";
+import { LogController, type FastifyReply, type FastifyRequest } from "fastify";
 
 import type { Settings } from "../settings";
 
@@ -50,3 +50,18 @@ export const loggerOptions = ({ logLevel }: Settings) => ({
     },
   },
 });
+
+/** Fastify writes one line as a call comes in and another as it ends. One says it all. */
+export class OneLinePerCall extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    req: FastifyRequest,
+    res: FastifyReply,
+  ): void {
+    const call = { req, res, responseTime: res.elapsedTime };
+    if (error) res.log.error({ ...call, err: error }, "request errored");
+    else res.log.info(call, "request completed");
+  }
+}

@@ -46,6 +46,7 @@ test("the log says what failed and where, and quotes nothing of the call", async
   });
 
   expect(log).not.toMatch(/SECRET|192\.0\.2\.1/);
+  expect(log.match(/"responseTime"|incoming request/g)).toEqual(['"responseTime"']);
   for (const clue of ["/posts/:id", "could not save", "23505", "server-options.test.ts"]) {
     expect(log).toContain(clue);
   }
