@@ -47,7 +47,8 @@ test("a screen reader deletes and reorders without a gesture", async () => {
 test("a task that cannot be saved stays in its form, and overwrites nothing", async () => {
   await openApp({ path: "plan" });
   await add("A");
-  phone.storage.throwOnce("read", "totals");
+  // The start reads them ahead, and the form is the second to try.
+  for (let read = 0; read < 2; read++) phone.storage.throwOnce("read", "totals");
   await restartApp({ path: "plan" });
   await add("B");
   expect(screen.getByText(/kaydedemedik/)).toBeOnTheScreen();
