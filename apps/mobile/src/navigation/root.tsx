@@ -1,8 +1,7 @@
 import { APP_NAME } from "@gunbegun/domain/brand";
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
-import { useDeferredValue } from "react";
 
-import { Later } from "@/components/app/later";
+import { Later } from "@/components/ui/later";
 import { PALETTES, type Scheme } from "@/constants/theme";
 import { useServerSync } from "@/hooks/server/use-server-sync";
 import { useStored } from "@/hooks/use-stored";
@@ -10,6 +9,7 @@ import { useScheme } from "@/hooks/use-theme";
 import { useClockKeeping } from "@/hooks/use-time-keeping";
 import { UserContext } from "@/hooks/use-user";
 import { configShelf } from "@/stores/config-store";
+import { awaitFirstPaint } from "@/stores/paint-store";
 import { sessionShelf, userOf, type Session } from "@/stores/session-store";
 import { useStorageHealth } from "@/stores/storage-health";
 
@@ -43,6 +43,7 @@ function Navigation({ session }: { session: Session }) {
         theme={theme}
         linking={linkingFor(session.status)}
         documentTitle={DOCUMENT_TITLE}
+        onReady={awaitFirstPaint}
       >
         {user ? <SignedInStack /> : <EntryStack status={session.status} />}
       </NavigationContainer>
@@ -58,11 +59,6 @@ export function Root() {
   const session = useStored(sessionShelf);
   const hasConfig = useStored(configShelf) !== undefined;
   const isConfigUnreadable = useStorageHealth((problems) => configShelf.keyOf() in problems);
-  // Drawn a moment later and without blocking, by when Home's own records have usually come.
-  const isReady = useDeferredValue(
-    session !== undefined && (hasConfig || isConfigUnreadable),
-    false,
-  );
-  if (!isReady || !session || session.status === "first-launch") return null;
-  return <Navigation session={session} />;
+  if (!session || session.status === "first-launch") return null;
+  return hasConfig || isConfigUnreadable ? <Navigation session={session} /> : null;
 }

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { Companions } from "@/components/app/companions";
-import { Later } from "@/components/app/later";
+import { Later } from "@/components/ui/later";
 import { ActivityScreen } from "@/screens/activity-screen";
 import { BlockedScreen } from "@/screens/blocked-screen";
 import { BreathingScreen } from "@/screens/breathing-screen";

@@ -3,12 +3,12 @@ import { partOfDay } from "@gunbegun/domain/home";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Later } from "@/components/app/later";
 import { ActivityBell } from "@/components/community/activity-bell";
 import { StudentDay } from "@/components/home/student-day";
 import { TeacherDay } from "@/components/home/teacher-day";
 import { SupportButton } from "@/components/support/support-button";
 import { IconButton } from "@/components/ui/icon-button";
+import { Later } from "@/components/ui/later";
 import { Pill } from "@/components/ui/pill";
 import { Body, TabScreen } from "@/components/ui/screen";
 import { useScheme } from "@/hooks/use-theme";

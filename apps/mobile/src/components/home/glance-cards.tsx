@@ -8,6 +8,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { IconChip } from "@/components/ui/icon-chip";
+import { Later } from "@/components/ui/later";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
 import type { Tone } from "@/constants/theme";
@@ -83,7 +84,16 @@ export function ProgressGlance({ progress }: { progress: Progress | null | undef
     <Glance
       tone="green"
       mark={
-        <ProgressRing share={(progress?.percent ?? 0) / 100} size={32} thickness={4} tone="green" />
+        <View className="h-8 w-8">
+          <Later>
+            <ProgressRing
+              share={(progress?.percent ?? 0) / 100}
+              size={32}
+              thickness={4}
+              tone="green"
+            />
+          </Later>
+        </View>
       }
       label={t("home.progress.title")}
       onPress={() => navigation.navigate("Tabs", { screen: "Plan" })}

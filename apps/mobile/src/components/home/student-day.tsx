@@ -1,12 +1,12 @@
 import type { Countdown } from "@gunbegun/domain/countdown";
 import { View } from "react-native";
 
-import { Later } from "@/components/app/later";
 import { HomeCircle } from "@/components/community/home-circle";
 import { LeftoversCard } from "@/components/plan/leftovers-card";
 import { ArchiveLink } from "@/components/quote/archive-link";
 import { QuoteCard } from "@/components/quote/quote-card";
 import { QuoteStep } from "@/components/quote/quote-step";
+import { Later } from "@/components/ui/later";
 import { useHome } from "@/hooks/home/use-home";
 import { useTodaysQuote } from "@/hooks/use-config";
 import { useToday } from "@/stores/clock-store";

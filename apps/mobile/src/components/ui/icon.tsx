@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import type { ColorRole, Tone } from "@/constants/theme";
 import { useColors, useTone } from "@/hooks/use-theme";
+import { useHasPainted } from "@/stores/paint-store";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -12,9 +13,11 @@ type Props = { name: IconName; size?: number; color?: ColorRole; tone?: Tone };
 export function Icon({ name, size = 22, color = "ink", tone }: Props) {
   const colors = useColors();
   const { ink } = useTone(tone ?? "grey");
+  // An icon is blank until its font has loaded, so the first paint need not wait for its code.
+  const hasPainted = useHasPainted();
   return (
     <View aria-hidden style={{ width: size, height: size }} className="items-center justify-center">
-      <Ionicons name={name} size={size} color={tone ? ink : colors[color]} />
+      {hasPainted && <Ionicons name={name} size={size} color={tone ? ink : colors[color]} />}
     </View>
   );
 }
