@@ -6,9 +6,9 @@ import * as z from "zod/mini";
 
 import type { Scope } from "../scope";
 
-/** A reply that is JSON text already. */
+/** A reply that is JSON already. */
 export class Serialized {
-  constructor(readonly json: string) {}
+  constructor(readonly json: Buffer) {}
 }
 
 /** Refuses the request, or says on whose behalf it runs. */
@@ -34,7 +34,7 @@ export type Route = ReturnType<typeof createRoute>;
 export function createRoute(app: FastifyInstance, scope: () => Scope) {
   app.setValidatorCompiler(validatorCompiler);
   // Replies are typed by their schemas and checked in the tests, not again on every request.
-  app.setSerializerCompiler(() => serialize);
+  app.setSerializerCompiler(() => JSON.stringify);
 
   function route<Caller, Params, Query, Body, Reply = void>(
     endpoint: Typed<Params, Query, Body, Reply>,
@@ -56,7 +56,10 @@ export function createRoute(app: FastifyInstance, scope: () => Scope) {
         const caller = await permission(scope(), request);
         if (request.validationError) throw request.validationError;
         reply.status(statusOf(endpoint));
-        return (await handler(caller, request)) ?? null;
+        const answer = await handler(caller, request);
+        if (!(answer instanceof Serialized)) return answer ?? null;
+        reply.type("application/json; charset=utf-8");
+        return answer.json;
       },
     });
   }
@@ -72,6 +75,3 @@ const schemaOf = (endpoint: Endpoint): FastifySchema => ({
   response: { [statusOf(endpoint)]: endpoint.reply ?? z.null(), default: errorBodySchema },
   security: endpoint.open ? [] : [{ accessToken: [] }],
 });
-
-const serialize = (reply: unknown) =>
-  reply instanceof Serialized ? reply.json : JSON.stringify(reply);

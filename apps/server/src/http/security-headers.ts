@@ -1,3 +1,6 @@
+import { IncomingMessage, ServerResponse } from "node:http";
+import { Socket } from "node:net";
+
 import type { FastifyInstance } from "fastify";
 import helmet from "helmet";
 
@@ -29,9 +32,13 @@ export function addSecurityHeaders(app: FastifyInstance, { publicUrl }: Settings
     strictTransportSecurity: publicUrl?.startsWith("https:") ? { includeSubDomains: false } : false,
     xFrameOptions: { action: "deny" },
   });
-  app.addHook("onRequest", (request, reply, done) => {
-    // Replies are private, unless their route sets a rule of its own.
-    reply.raw.setHeader("cache-control", "no-store");
-    setHeaders(request.raw, reply.raw, () => done());
+  // They are the same for every call, so helmet is asked once.
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(sample.req, sample, () => undefined);
+  // Replies are private, unless their route sets a rule of its own.
+  const headers = { ...sample.getHeaders(), "cache-control": "no-store" };
+  app.addHook("onRequest", (_, reply, done) => {
+    reply.headers(headers);
+    done();
   });
 }

@@ -24,6 +24,7 @@ type FeedQuery = { track?: Track; filter?: FeedFilter; cursor?: Cursor };
 type PageRequest = StoredToken & { track?: Track; cursor: string; day?: string };
 
 const FIRST_PAGE = String(Number.MAX_SAFE_INTEGER);
+const [START, COMMA] = [Buffer.from('{"items":['), Buffer.from(",")];
 const pageLimit = sql.raw(String(PAGE_AND_ONE));
 
 /** `users` is the viewer's row, from the query around it. */
@@ -70,7 +71,7 @@ export async function readFeed(
   const stamps = row.extra ? row.extra.split(",").map(readStamp) : [];
   const { items, nextCursor } = toPage(stamps, (stamp) => stamp);
   const rendered = await renderPosts(db, shownTrack, items);
-  return new Serialized(
-    `{"items":[${rendered.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`,
-  );
+  const list = rendered.flatMap((post, index) => (index > 0 ? [COMMA, post] : [post]));
+  const end = Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`);
+  return new Serialized(Buffer.concat([START, ...list, end]));
 }

@@ -47,21 +47,21 @@ function postLookup(db: Database, track: Track) {
 
 const lookupsOf = perDatabase((db) => ({ YKS: postLookup(db, "YKS"), LGS: postLookup(db, "LGS") }));
 
-const cacheOf = perDatabase(() => new LRUCache<string, string>({ max: CACHED_POSTS }));
+const cacheOf = perDatabase(() => new LRUCache<string, Buffer>({ max: CACHED_POSTS }));
 
 /** The JSON of each post, without those that were deleted or hidden after they were stamped. */
-export async function renderPosts(db: Database, track: Track, stamps: Stamp[]): Promise<string[]> {
+export async function renderPosts(db: Database, track: Track, stamps: Stamp[]): Promise<Buffer[]> {
   const cache = cacheOf(db);
   const cached = stamps.map(({ text }) => cache.get(text));
   const missing = stamps.filter((_, index) => !cached[index]).map(({ seq }) => seq);
   const rows = missing.length > 0 ? await lookupsOf(db)[track](missing) : undefined;
 
-  function render({ seq, text }: Stamp): string | undefined {
+  function render({ seq, text }: Stamp): Buffer | undefined {
     const row = rows?.get(seq);
     const liked = text.endsWith(LIKED);
     const unchanged = row?.version + (liked ? LIKED : "") === text;
     if (!row || (!unchanged && row.post.visibility !== "visible")) return undefined;
-    const json = JSON.stringify(toPost({ ...row, liked }));
+    const json = Buffer.from(JSON.stringify(toPost({ ...row, liked })));
     if (unchanged) cache.set(text, json);
     return json;
   }
