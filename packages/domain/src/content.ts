@@ -62,7 +62,6 @@ export const configSchema = z.extend(contentSchema, {
 
 export type LibraryEntry = z.infer<typeof libraryEntrySchema>;
 export type MusicTrack = z.infer<typeof musicTrackSchema>;
-export type SupportContact = z.infer<typeof supportContactSchema>;
 export type GuidanceCard = z.infer<typeof guidanceCardSchema>;
 export type ExamDate = z.infer<typeof examDateSchema>;
 export type Content = z.infer<typeof contentSchema>;

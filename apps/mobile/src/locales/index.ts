@@ -9,7 +9,7 @@ declare module "i18next" {
   }
 }
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
 // A Turkish noun stays singular after a number, so no string needs the plural rules that Hermes lacks.
 void i18n.use(initReactI18next).init({

@@ -12,7 +12,7 @@ const PADDING = { paddingHorizontal: 16, paddingBottom: 96 };
 // The lists here grow at the top when the student refreshes or posts, and should show that.
 const NO_ANCHOR = { disabled: true };
 
-export const Gap = () => <View className="h-3" />;
+const Gap = () => <View className="h-3" />;
 
 /** A long list that mounts only the rows in view, with the screen's gutters. */
 export function List<Item>(props: ListProps<Item>) {
