@@ -1,7 +1,7 @@
 import { EventEmitter, once } from "node:events";
 
+import { getMe, listMyPosts } from "@gunbegun/domain/api/account/profile";
 import { createComment, getPost } from "@gunbegun/domain/api/feed";
-import { getMe, listMyPosts } from "@gunbegun/domain/api/me";
 
 import { button, enter, field, goBack, openTab, sheet, text } from "./support/app";
 import { checkScreen } from "./support/checks";

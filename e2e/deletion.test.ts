@@ -1,6 +1,6 @@
-import { logout } from "@gunbegun/domain/api/auth";
+import { deleteMe, getMe } from "@gunbegun/domain/api/account/profile";
+import { logout } from "@gunbegun/domain/api/account/sign-in";
 import { createPost, getPost, likePost } from "@gunbegun/domain/api/feed";
-import { deleteMe, getMe } from "@gunbegun/domain/api/me";
 import type { Page } from "@playwright/test";
 
 import { askForCode, button, enter, field, stored, text } from "./support/app";

@@ -1,7 +1,7 @@
+import { getMe } from "@gunbegun/domain/api/account/profile";
 import { createComment } from "@gunbegun/domain/api/feed";
-import { getMe } from "@gunbegun/domain/api/me";
 import { sendFriendRequest } from "@gunbegun/domain/api/people";
-import { showFriendCode } from "@gunbegun/domain/friend-code";
+import { showFriendCode } from "@gunbegun/domain/people/friend-code";
 
 import { button, enter, field, goBack, openTab, sheet, stored, text } from "./support/app";
 import { checkScreen } from "./support/checks";

@@ -1,4 +1,4 @@
-import { updateMe } from "@gunbegun/domain/api/me";
+import { updateMe } from "@gunbegun/domain/api/account/profile";
 
 import { button, enter, openTab, text } from "./support/app";
 import { checkScreen } from "./support/checks";

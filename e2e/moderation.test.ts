@@ -1,5 +1,5 @@
+import { getMe } from "@gunbegun/domain/api/account/profile";
 import { createComment } from "@gunbegun/domain/api/feed";
-import { getMe } from "@gunbegun/domain/api/me";
 import { createReport } from "@gunbegun/domain/api/moderation";
 import type { Page } from "@playwright/test";
 

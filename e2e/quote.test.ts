@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 
 import { addDays } from "@gunbegun/domain/days";
-import { THEMES } from "@gunbegun/domain/quote";
+import { THEMES } from "@gunbegun/domain/quote/quote";
 
 import { button, enter, goBack, sheet, stored, text } from "./support/app";
 import { checkScreen } from "./support/checks";

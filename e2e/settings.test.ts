@@ -1,4 +1,4 @@
-import { getMe } from "@gunbegun/domain/api/me";
+import { getMe } from "@gunbegun/domain/api/account/profile";
 import type { Page } from "@playwright/test";
 
 import { openSite } from "../apps/server/src/testing/site";

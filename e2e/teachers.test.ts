@@ -1,5 +1,5 @@
+import { getMe, updateMe } from "@gunbegun/domain/api/account/profile";
 import { listContactRequests } from "@gunbegun/domain/api/chat";
-import { getMe, updateMe } from "@gunbegun/domain/api/me";
 
 import { button, enter, field, goBack, openTab, text } from "./support/app";
 import { checkScreen } from "./support/checks";

@@ -1,5 +1,5 @@
+import { updateMe } from "@gunbegun/domain/api/account/profile";
 import { acceptContactRequest, sendContactRequest } from "@gunbegun/domain/api/chat";
-import { updateMe } from "@gunbegun/domain/api/me";
 import { approveTeacher } from "@gunbegun/domain/api/moderation";
 import type { Page } from "@playwright/test";
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { requestCode, verifyCode } from "@gunbegun/domain/api/auth";
-import { getMe, onboard, type Onboarding } from "@gunbegun/domain/api/me";
+import { getMe, onboard, type Onboarding } from "@gunbegun/domain/api/account/profile";
+import { requestCode, verifyCode } from "@gunbegun/domain/api/account/sign-in";
 
 import type { Environment } from "../../apps/server/src/settings";
 import { openSite } from "../../apps/server/src/testing/site";

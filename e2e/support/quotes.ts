@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { addDays, type Day } from "@gunbegun/domain/days";
-import { quoteFor, quoteSchema, type Quote } from "@gunbegun/domain/quote";
+import { quoteFor, quoteSchema, type Quote } from "@gunbegun/domain/quote/quote";
 
 const file = new URL("../../content/quotes.json", import.meta.url);
 const entries: unknown[] = JSON.parse(readFileSync(file, "utf8"));

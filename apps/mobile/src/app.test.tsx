@@ -169,7 +169,7 @@ describe("when things go wrong", () => {
     await openApp();
     jest.spyOn(console, "error").mockImplementation(() => undefined);
     jest
-      .spyOn(jest.requireActual("@/screens/study-screen"), "StudyScreen")
+      .spyOn(jest.requireActual("@/screens/timer/study-screen"), "StudyScreen")
       .mockImplementation(() => {
         throw new Error("A broken screen");
       });

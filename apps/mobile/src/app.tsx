@@ -6,8 +6,8 @@ import { KeyboardProvider } from "@/components/ui/keyboard";
 import { Notice } from "@/components/ui/notice";
 import { t } from "@/locales";
 import { Root } from "@/navigation/root";
+import { queryClient } from "@/queries/client";
 import { API_URL } from "@/services/api/address";
-import { queryClient } from "@/services/api/queries";
 
 export function App() {
   return (

@@ -1,4 +1,4 @@
-import type { User } from "@gunbegun/domain/api/me";
+import type { User } from "@gunbegun/domain/api/account/profile";
 import { act, cleanup, render, screen, userEvent } from "@testing-library/react-native";
 import { createElement } from "react";
 import type { AppStateStatus } from "react-native";
@@ -77,7 +77,7 @@ async function settle(): Promise<void> {
 export async function signInAs(fields: Partial<User> = {}, at?: string): Promise<User> {
   await restartModules(at);
   const user = fields.id ? server.accounts.byId(fields.id) : server.accounts.add(fields);
-  const { openSession, signIn } = jest.requireActual("@/background/session");
+  const { openSession, signIn } = jest.requireActual("@/session/session");
   await openSession();
   await signIn({ ...server.accounts.grant(user.email), user: { ...user } }, { body: user });
   await wait();

@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 
 import type { Day } from "@gunbegun/domain/days";
-import { newTask, type Task } from "@gunbegun/domain/task";
+import { newTask, type Task } from "@gunbegun/domain/plan/task";
 
 import { live, restartModules, wait } from "./app";
 
 const shelves = live<typeof import("@/stores/shelf")>("@/stores/shelf");
 export const study = live<typeof import("@/stores/study-store")>("@/stores/study-store");
-export const plan = live<typeof import("@/stores/plan-actions")>("@/stores/plan-actions");
+export const plan = live<typeof import("@/stores/plan-store")>("@/stores/plan-store");
 export const timer = live<typeof import("@/stores/timer-store")>("@/stores/timer-store");
 
 /** Kills the stores, and starts them on one student's records. */

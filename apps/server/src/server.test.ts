@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { request } from "node:http";
 
-import { requestCode, verifyCode } from "@gunbegun/domain/api/auth";
+import { requestCode, verifyCode } from "@gunbegun/domain/api/account/sign-in";
 import { createPost, getFeed } from "@gunbegun/domain/api/feed";
 import { getConfig } from "@gunbegun/domain/api/open";
 import { expect, onTestFinished, test, vi } from "vitest";

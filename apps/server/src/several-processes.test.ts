@@ -1,7 +1,7 @@
-import { requestCode } from "@gunbegun/domain/api/auth";
+import { deleteMe, getMe } from "@gunbegun/domain/api/account/profile";
+import { requestCode } from "@gunbegun/domain/api/account/sign-in";
 import type { Message } from "@gunbegun/domain/api/chat";
 import { createPost, getFeed } from "@gunbegun/domain/api/feed";
-import { deleteMe, getMe } from "@gunbegun/domain/api/me";
 import { createReport, suspendReported } from "@gunbegun/domain/api/moderation";
 import { RATE_LIMITS } from "@gunbegun/domain/community";
 import { TEXT_LIMITS } from "@gunbegun/domain/text";

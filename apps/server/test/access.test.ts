@@ -1,8 +1,8 @@
 import { subscribe, unsubscribe } from "node:diagnostics_channel";
 
+import { deleteMe, onboard, updateMe } from "@gunbegun/domain/api/account/profile";
 import { listContactRequests } from "@gunbegun/domain/api/chat";
 import { getFeed } from "@gunbegun/domain/api/feed";
-import { deleteMe, onboard, updateMe } from "@gunbegun/domain/api/me";
 import { blockUser } from "@gunbegun/domain/api/people";
 import { expect, test } from "vitest";
 

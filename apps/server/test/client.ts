@@ -1,4 +1,5 @@
-import { refreshTokens, type Tokens } from "@gunbegun/domain/api/auth";
+import { getMe } from "@gunbegun/domain/api/account/profile";
+import { refreshTokens, type Tokens } from "@gunbegun/domain/api/account/sign-in";
 import {
   type Endpoint,
   IDEMPOTENCY_HEADER,
@@ -7,7 +8,6 @@ import {
   type ReplyOf,
 } from "@gunbegun/domain/api/endpoint";
 import { ERROR_STATUS, errorBodySchema } from "@gunbegun/domain/api/errors";
-import { getMe } from "@gunbegun/domain/api/me";
 import { type Instant, MINUTE } from "@gunbegun/domain/days";
 import type { FastifyInstance } from "fastify";
 import { expect } from "vitest";

@@ -1,10 +1,11 @@
-import * as auth from "@gunbegun/domain/api/auth";
+import * as me from "@gunbegun/domain/api/account/profile";
+import * as auth from "@gunbegun/domain/api/account/sign-in";
+import * as activity from "@gunbegun/domain/api/activity";
 import * as chat from "@gunbegun/domain/api/chat";
 import * as circle from "@gunbegun/domain/api/circle";
 import type { Endpoint } from "@gunbegun/domain/api/endpoint";
 import type { ErrorCode } from "@gunbegun/domain/api/errors";
 import * as feed from "@gunbegun/domain/api/feed";
-import * as me from "@gunbegun/domain/api/me";
 import * as moderation from "@gunbegun/domain/api/moderation";
 import * as open from "@gunbegun/domain/api/open";
 import * as people from "@gunbegun/domain/api/people";
@@ -61,9 +62,9 @@ export const everyRoute = (scene: Scene): Row[] => [
   [me.renewFriendCode, {}, OWN],
   [me.markBadgeSeen, {}, OWN],
   [me.listMyPosts, {}, OWN],
-  [me.listActivity, {}, OWN_COMMUNITY],
-  [me.markActivityRead, { body: { upToId: scene.post.id } }, OWN_COMMUNITY],
-  [me.getUnread, {}, OWN_COMMUNITY],
+  [activity.listActivity, {}, OWN_COMMUNITY],
+  [activity.markActivityRead, { body: { upToId: scene.post.id } }, OWN_COMMUNITY],
+  [activity.getUnread, {}, OWN_COMMUNITY],
 
   [feed.getFeed, yks, TRACK_READ],
   [

@@ -1,4 +1,4 @@
-import { DAILY_POINT_CAP, POINTS } from "@gunbegun/domain/points";
+import { DAILY_POINT_CAP, POINTS } from "@gunbegun/domain/people/points";
 import { sql } from "drizzle-orm";
 
 import type { Database } from "../src/db/database";

@@ -1,5 +1,5 @@
+import { updateMe } from "@gunbegun/domain/api/account/profile";
 import { checkIn } from "@gunbegun/domain/api/circle";
-import { updateMe } from "@gunbegun/domain/api/me";
 import { hideReported, listModerationActions } from "@gunbegun/domain/api/moderation";
 import { sendFriendRequest } from "@gunbegun/domain/api/people";
 

@@ -1,7 +1,7 @@
-import { requestCode, verifyCode } from "@gunbegun/domain/api/auth";
+import { onboard, type Onboarding, updateMe } from "@gunbegun/domain/api/account/profile";
+import { requestCode, verifyCode } from "@gunbegun/domain/api/account/sign-in";
 import { acceptContactRequest, sendContactRequest } from "@gunbegun/domain/api/chat";
 import { createComment, createPost, getFeed, type NewPost } from "@gunbegun/domain/api/feed";
-import { onboard, type Onboarding, updateMe } from "@gunbegun/domain/api/me";
 import {
   approveTeacher,
   createReport,
@@ -11,7 +11,7 @@ import {
 import { acceptFriendRequest, sendFriendRequest } from "@gunbegun/domain/api/people";
 import type { Content } from "@gunbegun/domain/content";
 import { dayAt, type Instant, SECOND } from "@gunbegun/domain/days";
-import { quoteFor } from "@gunbegun/domain/quote";
+import { quoteFor } from "@gunbegun/domain/quote/quote";
 import type { Track } from "@gunbegun/domain/tracks";
 import type { FastifyInstance } from "fastify";
 import { afterAll, afterEach, beforeAll, beforeEach, describe } from "vitest";

@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 import { daySchema } from "./days";
-import { quoteSchema } from "./quote";
+import { quoteSchema } from "./quote/quote";
 import { trackSchema } from "./tracks";
 
 export const libraryEntrySchema = z.object({

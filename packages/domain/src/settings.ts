@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
-import { DEFAULT_WEEKLY_AIM } from "./study-log";
-import { DEFAULT_TIMER_SETTINGS, timerSettingsSchema } from "./timer-settings";
+import { DEFAULT_WEEKLY_AIM } from "./road/study-log";
+import { DEFAULT_TIMER_SETTINGS, timerSettingsSchema } from "./timer/settings";
 
 /** `HH:mm` on the phone's own wall clock. */
 const clockTimeSchema = z.iso.time({ precision: -1 });

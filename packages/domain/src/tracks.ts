@@ -21,3 +21,5 @@ export const SUBJECTS: Record<Track, readonly string[]> = {
   ],
   LGS: ["Türkçe", "Matematik", "Fen Bilimleri", "İnkılap Tarihi", "Din Kültürü", "İngilizce"],
 };
+
+export const ALL_SUBJECTS = [...new Set(TRACKS.flatMap((track) => SUBJECTS[track]))];

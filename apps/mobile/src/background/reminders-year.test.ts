@@ -28,7 +28,7 @@ const TIMES = ["00:00", "06:30", "08:00", "12:15", "22:30", "23:55"];
 const istanbulDay = (at) => new Date(at + 3 * HOUR).toISOString().slice(0, 10);
 
 const reminders = live("@/background/reminders");
-const settings = live("@/stores/settings-store");
+const settings = live("@/stores/settings/settings-store");
 const config = live("@/stores/config-store");
 
 /** The product's rule, written out again: the day's number modulo the quotes in effect. */

@@ -1,5 +1,5 @@
-import { occasions, type Occasion } from "@gunbegun/domain/reminders";
-import { EMPTY_LEDGER, reminderChanges, type Reminder } from "@gunbegun/domain/reminders-ledger";
+import { EMPTY_LEDGER, reminderChanges, type Reminder } from "@gunbegun/domain/reminders/history";
+import { occasions, type Occasion } from "@gunbegun/domain/reminders/reminders";
 import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { t } from "@/locales";
@@ -12,12 +12,12 @@ import {
   scheduleNotification,
 } from "@/services/notifications";
 import { wallClock } from "@/services/wall-clock";
+import { sessionShelf } from "@/stores/account/session-store";
 import { configShelf, loadConfig } from "@/stores/config-store";
-import { ledgerShelf } from "@/stores/reminder-store";
-import { sessionShelf } from "@/stores/session-store";
-import { settingsShelf } from "@/stores/settings-store";
+import { visitsShelf } from "@/stores/home/visits-store";
+import { ledgerShelf } from "@/stores/reminders-store";
+import { settingsShelf } from "@/stores/settings/settings-store";
 import { timerShelf } from "@/stores/timer-store";
-import { visitsShelf } from "@/stores/visits-store";
 
 type Options = {
   /**

@@ -3,14 +3,13 @@ import { getConfig } from "@gunbegun/domain/api/open";
 import { call } from "@/services/api/client";
 import { defineBackgroundTask } from "@/services/background-task";
 import { disk } from "@/services/storage/records";
+import { sessionShelf } from "@/stores/account/session-store";
 import { rememberConfig } from "@/stores/config-store";
-import { sessionShelf } from "@/stores/session-store";
 
-import { continueDeletion } from "./deletion";
 import { reconcileReminders } from "./reminders";
 
 /** Tops up before asking the server, so that the reminders never depend on its answer. */
-async function upkeep(): Promise<void> {
+async function upkeep(continueDeletion: () => Promise<void>): Promise<void> {
   const session = await sessionShelf.load();
   if (session?.status === "deleting") return continueDeletion();
   await reconcileReminders({ renew: true });
@@ -25,4 +24,5 @@ async function upkeep(): Promise<void> {
 }
 
 /** What the app does while it is closed, whenever the system lets it. */
-export const defineUpkeep = (): void => defineBackgroundTask(upkeep);
+export const defineUpkeep = (continueDeletion: () => Promise<void>): void =>
+  defineBackgroundTask(() => upkeep(continueDeletion));

@@ -1,4 +1,4 @@
-import type { Badge } from "@gunbegun/domain/points";
+import type { Badge } from "@gunbegun/domain/people/points";
 
 import type { Tone } from "./theme";
 

@@ -1,5 +1,5 @@
 import type { Config } from "@gunbegun/domain/content";
-import { quoteFor, type Quote } from "@gunbegun/domain/quote";
+import { quoteFor, type Quote } from "@gunbegun/domain/quote/quote";
 
 import { useToday } from "@/stores/clock-store";
 import { configShelf, withBundled } from "@/stores/config-store";

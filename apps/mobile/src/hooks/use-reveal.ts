@@ -1,7 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 
-import type { ServerList } from "@/hooks/server/use-server-list";
+import type { ServerList } from "@/queries/use-server-list";
 
 /** Brings an item into view once the list holds it, reading on through the pages before it. */
 export function useReveal<Item extends { id: string }>({

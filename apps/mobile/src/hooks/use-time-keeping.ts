@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from "@gunbegun/domain/days";
-import { isTicking } from "@gunbegun/domain/timer";
+import { isTicking } from "@gunbegun/domain/timer/timer";
 import { useEffect } from "react";
 
 import { refreshClock, useClock } from "@/stores/clock-store";

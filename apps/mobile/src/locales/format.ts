@@ -68,7 +68,7 @@ export function formatAge(time: string, now: Instant): string {
 
 /** 13 Haziran 2027 (tahmini) */
 export const formatExamDate = ({ date, estimated }: ExamDate, format = formatFullDate): string =>
-  estimated ? t("entry.examDate.estimated", { date: format(date) }) : format(date);
+  estimated ? t("account.entry.examDate.estimated", { date: format(date) }) : format(date);
 
 /** 06:24 */
 export const formatClock = (seconds: number): string =>

@@ -5,7 +5,7 @@ import {
   type PathConfigMap,
 } from "@react-navigation/native";
 
-import type { Session } from "@/stores/session-store";
+import type { Session } from "@/stores/account/session-store";
 import type { StackParams } from "@/types/navigation";
 
 const flag = (value: string) => value === "true";

@@ -3,14 +3,14 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react
 
 import { Later } from "@/components/ui/later";
 import { PALETTES, type Scheme } from "@/constants/theme";
-import { useServerSync } from "@/hooks/server/use-server-sync";
+import { UserContext } from "@/hooks/account/use-user";
+import { useServerSync } from "@/hooks/use-server-sync";
 import { useStored } from "@/hooks/use-stored";
 import { useScheme } from "@/hooks/use-theme";
 import { useClockKeeping } from "@/hooks/use-time-keeping";
-import { UserContext } from "@/hooks/use-user";
+import { sessionShelf, userOf, type Session } from "@/stores/account/session-store";
 import { configShelf } from "@/stores/config-store";
 import { awaitFirstPaint } from "@/stores/paint-store";
-import { sessionShelf, userOf, type Session } from "@/stores/session-store";
 import { useStorageHealth } from "@/stores/storage-health";
 
 import { linkingFor } from "./linking";

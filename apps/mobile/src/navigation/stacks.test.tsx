@@ -67,8 +67,8 @@ describe("with nothing logged", () => {
   ])("the first screen of someone %s opens", async (status, heading) => {
     await signInAs();
     server.fail("down");
-    if (status === "deleting") await live("@/background/deletion").beginDeletion("asked");
-    else await live("@/stores/session-store").setSession({ status });
+    if (status === "deleting") await live("@/session/deletion").beginDeletion("asked");
+    else await live("@/stores/account/session-store").setSession({ status });
     await wait();
     await restartApp();
     expect(screen.getByRole("heading", { name: heading })).toBeOnTheScreen();

@@ -3,11 +3,11 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { CommunityScreen } from "@/screens/community-screen";
-import { HomeScreen } from "@/screens/home-screen";
-import { PlanScreen } from "@/screens/plan-screen";
-import { ProfileScreen } from "@/screens/profile-screen";
-import { StudyScreen } from "@/screens/study-screen";
+import { CommunityScreen } from "@/screens/feed/community-screen";
+import { HomeScreen } from "@/screens/home/home-screen";
+import { PlanScreen } from "@/screens/plan/plan-screen";
+import { ProfileScreen } from "@/screens/road/profile-screen";
+import { StudyScreen } from "@/screens/timer/study-screen";
 import type { TabParams } from "@/types/navigation";
 
 import { TabBar } from "./tab-bar";

@@ -1,6 +1,6 @@
 import { SECOND } from "@gunbegun/domain/days";
-import { REMINDER_KINDS, type ReminderKind } from "@gunbegun/domain/reminders";
-import type { Pending, Reminder } from "@gunbegun/domain/reminders-ledger";
+import type { Pending, Reminder } from "@gunbegun/domain/reminders/history";
+import { REMINDER_KINDS, type ReminderKind } from "@gunbegun/domain/reminders/reminders";
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,

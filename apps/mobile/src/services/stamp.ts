@@ -1,4 +1,4 @@
-import type { Stamp } from "@gunbegun/domain/task";
+import type { Stamp } from "@gunbegun/domain/plan/task";
 import { randomUUID } from "expo-crypto";
 
 export const newId = (): string => randomUUID();

@@ -1,6 +1,6 @@
 import { addDays, dayAt, MINUTE, monthOf } from "@gunbegun/domain/days";
-import { tasksOn } from "@gunbegun/domain/plan";
-import { dayOfRound } from "@gunbegun/domain/round";
+import { tasksOn } from "@gunbegun/domain/plan/plan";
+import { dayOfRound } from "@gunbegun/domain/timer/round";
 import * as fc from "fast-check";
 
 import { live, phone, wait } from "@test/app";

@@ -1,9 +1,9 @@
 import { monthOf, type Day, type Month } from "@gunbegun/domain/days";
-import type { Plan } from "@gunbegun/domain/plan";
-import { repeatSchema, type Repeat } from "@gunbegun/domain/repeat";
-import { dayOfRound, roundSchema, type Round } from "@gunbegun/domain/round";
-import { totalOf, totalSchema, type StudyLog, type Total } from "@gunbegun/domain/study-log";
-import { taskSchema, type Task } from "@gunbegun/domain/task";
+import type { Plan } from "@gunbegun/domain/plan/plan";
+import { repeatSchema, type Repeat } from "@gunbegun/domain/plan/repeat";
+import { taskSchema, type Task } from "@gunbegun/domain/plan/task";
+import { totalOf, totalSchema, type StudyLog, type Total } from "@gunbegun/domain/road/study-log";
+import { dayOfRound, roundSchema, type Round } from "@gunbegun/domain/timer/round";
 import * as z from "zod/mini";
 import { shallow } from "zustand/shallow";
 

@@ -1,5 +1,5 @@
 import { MINUTE } from "@gunbegun/domain/days";
-import { timeLeft } from "@gunbegun/domain/timer";
+import { timeLeft } from "@gunbegun/domain/timer/timer";
 
 import { phone, setClock, wait } from "@test/app";
 import { plan, readStudy, restartStores, taskOn, timer } from "@test/study";

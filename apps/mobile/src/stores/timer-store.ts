@@ -1,9 +1,9 @@
-import { dayOfRound, recordRound } from "@gunbegun/domain/round";
-import { advance, IDLE_TIMER, timerSchema, type TimerEvent } from "@gunbegun/domain/timer";
+import { dayOfRound, recordRound } from "@gunbegun/domain/timer/round";
+import { advance, IDLE_TIMER, timerSchema, type TimerEvent } from "@gunbegun/domain/timer/timer";
 
 import { stamp } from "@/services/stamp";
+import { settingsShelf } from "@/stores/settings/settings-store";
 
-import { settingsShelf } from "./settings-store";
 import { createShelf } from "./shelf";
 import { inTurn, rewriteStudy } from "./study-store";
 

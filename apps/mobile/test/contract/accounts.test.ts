@@ -1,12 +1,11 @@
-import { logout, refreshTokens, requestCode, verifyCode } from "@gunbegun/domain/api/auth";
+import { deleteMe, getMe, onboard, updateMe } from "@gunbegun/domain/api/account/profile";
 import {
-  deleteMe,
-  getMe,
-  getUnread,
-  listActivity,
-  onboard,
-  updateMe,
-} from "@gunbegun/domain/api/me";
+  logout,
+  refreshTokens,
+  requestCode,
+  verifyCode,
+} from "@gunbegun/domain/api/account/sign-in";
+import { getUnread, listActivity } from "@gunbegun/domain/api/activity";
 import { getConfig, getHealth } from "@gunbegun/domain/api/open";
 import { listBlocks, listFriendRequests, listFriends } from "@gunbegun/domain/api/people";
 import { expect, test } from "vitest";

@@ -1,3 +1,5 @@
+import { updateMe } from "@gunbegun/domain/api/account/profile";
+import { getUnread } from "@gunbegun/domain/api/activity";
 import {
   acceptContactRequest,
   closeContactRequest,
@@ -8,7 +10,6 @@ import {
   markThreadRead,
   sendContactRequest,
 } from "@gunbegun/domain/api/chat";
-import { getUnread, updateMe } from "@gunbegun/domain/api/me";
 import { getPerson } from "@gunbegun/domain/api/people";
 import { listTeachers } from "@gunbegun/domain/api/teachers";
 import { MESSAGE_PAGE_SIZE } from "@gunbegun/domain/community";

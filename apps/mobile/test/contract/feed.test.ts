@@ -1,3 +1,4 @@
+import { getMe, listMyPosts } from "@gunbegun/domain/api/account/profile";
 import { checkIn, getToday, undoCheckIn } from "@gunbegun/domain/api/circle";
 import {
   createComment,
@@ -8,7 +9,6 @@ import {
   listComments,
   unlikePost,
 } from "@gunbegun/domain/api/feed";
-import { getMe, listMyPosts } from "@gunbegun/domain/api/me";
 import { PAGE_SIZE } from "@gunbegun/domain/community";
 import { SECOND } from "@gunbegun/domain/days";
 import { expect, test } from "vitest";

@@ -1,7 +1,7 @@
-import { verifyCode, requestCode } from "@gunbegun/domain/api/auth";
+import { onboard } from "@gunbegun/domain/api/account/profile";
+import { verifyCode, requestCode } from "@gunbegun/domain/api/account/sign-in";
 import { IDEMPOTENCY_HEADER, pathOf } from "@gunbegun/domain/api/endpoint";
 import { ERROR_STATUS } from "@gunbegun/domain/api/errors";
-import { onboard } from "@gunbegun/domain/api/me";
 import { create } from "axios";
 import { io } from "socket.io-client";
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, vi } from "vitest";

@@ -1,17 +1,23 @@
 import { randomUUID } from "node:crypto";
 
 import {
+  deleteMe,
+  getMe,
+  onboard,
+  updateMe,
+  type User,
+} from "@gunbegun/domain/api/account/profile";
+import {
   logout,
   refreshTokens,
   requestCode,
   verifyCode,
   type Tokens,
-} from "@gunbegun/domain/api/auth";
-import { deleteMe, getMe, onboard, updateMe, type User } from "@gunbegun/domain/api/me";
+} from "@gunbegun/domain/api/account/sign-in";
 import { getConfig, getHealth } from "@gunbegun/domain/api/open";
 import { tracksOf } from "@gunbegun/domain/community";
 import { MINUTE, type Day } from "@gunbegun/domain/days";
-import { badgeFor } from "@gunbegun/domain/points";
+import { badgeFor } from "@gunbegun/domain/people/points";
 
 import { BUNDLED_CONFIG } from "@/constants/bundled-config";
 

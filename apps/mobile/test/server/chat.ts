@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
 
+import { type User } from "@gunbegun/domain/api/account/profile";
+import { getUnread } from "@gunbegun/domain/api/activity";
 import {
   acceptContactRequest,
   closeContactRequest,
@@ -15,7 +17,6 @@ import {
   type Message,
   type NewMessage,
 } from "@gunbegun/domain/api/chat";
-import { getUnread, type User } from "@gunbegun/domain/api/me";
 import { getPerson } from "@gunbegun/domain/api/people";
 import { listTeachers } from "@gunbegun/domain/api/teachers";
 import { MAX_PENDING_CONTACT_REQUESTS, MESSAGE_PAGE_SIZE } from "@gunbegun/domain/community";

@@ -1,6 +1,6 @@
+import { listActivity } from "@gunbegun/domain/api/activity";
 import { IDEMPOTENCY_HEADER, type Endpoint } from "@gunbegun/domain/api/endpoint";
 import { ERROR_STATUS, type ErrorCode } from "@gunbegun/domain/api/errors";
-import { listActivity } from "@gunbegun/domain/api/me";
 import * as moderation from "@gunbegun/domain/api/moderation";
 import { listBlocks, listFriendRequests, listFriends } from "@gunbegun/domain/api/people";
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";

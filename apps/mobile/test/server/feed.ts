@@ -1,3 +1,4 @@
+import { listMyPosts, type User } from "@gunbegun/domain/api/account/profile";
 import { checkIn, getToday, undoCheckIn, type Today } from "@gunbegun/domain/api/circle";
 import {
   createComment,
@@ -11,11 +12,10 @@ import {
   type NewPost,
   type Post,
 } from "@gunbegun/domain/api/feed";
-import { listMyPosts, type User } from "@gunbegun/domain/api/me";
 import { ANSWERS_ON_HOME, RATE_LIMITS } from "@gunbegun/domain/community";
 import { dayAt, SECOND } from "@gunbegun/domain/days";
-import { badgeFor, POINTS } from "@gunbegun/domain/points";
-import { quoteFor } from "@gunbegun/domain/quote";
+import { badgeFor, POINTS } from "@gunbegun/domain/people/points";
+import { quoteFor } from "@gunbegun/domain/quote/quote";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import type { Track } from "@gunbegun/domain/tracks";
 

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import type { User } from "@gunbegun/domain/api/account/profile";
 import type { Endpoint, ParsedOf, ReplyOf } from "@gunbegun/domain/api/endpoint";
 import { isErrorCode, type ErrorBody, type ErrorCode } from "@gunbegun/domain/api/errors";
 import type { Page, Person } from "@gunbegun/domain/api/fields";
-import type { User } from "@gunbegun/domain/api/me";
 import { PAGE_SIZE } from "@gunbegun/domain/community";
 import type * as z from "zod/mini";
 

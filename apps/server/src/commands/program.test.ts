@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { getMe } from "@gunbegun/domain/api/me";
+import { getMe } from "@gunbegun/domain/api/account/profile";
 import { expect, test } from "vitest";
 
 import { allowSlowTests, testSite } from "../testing/test-site";

@@ -1,7 +1,7 @@
 import { statSync } from "node:fs";
 import { dirname, resolve } from "node:path";
 
-import { emailSchema } from "@gunbegun/domain/api/auth";
+import { emailSchema } from "@gunbegun/domain/api/account/sign-in";
 import { APP_NAME } from "@gunbegun/domain/brand";
 import { Command, InvalidArgumentError } from "commander";
 

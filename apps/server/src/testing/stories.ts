@@ -1,4 +1,5 @@
-import { requestCode } from "@gunbegun/domain/api/auth";
+import { updateMe } from "@gunbegun/domain/api/account/profile";
+import { requestCode } from "@gunbegun/domain/api/account/sign-in";
 import {
   acceptContactRequest,
   type NewMessage,
@@ -6,7 +7,6 @@ import {
 } from "@gunbegun/domain/api/chat";
 import { checkIn, sendCheer } from "@gunbegun/domain/api/circle";
 import { createComment, createPost, likePost } from "@gunbegun/domain/api/feed";
-import { updateMe } from "@gunbegun/domain/api/me";
 import { approveTeacher, createReport } from "@gunbegun/domain/api/moderation";
 import { acceptFriendRequest, blockUser, sendFriendRequest } from "@gunbegun/domain/api/people";
 

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { requestCode, verifyCode } from "@gunbegun/domain/api/auth";
+import { onboard, type Onboarding } from "@gunbegun/domain/api/account/profile";
+import { requestCode, verifyCode } from "@gunbegun/domain/api/account/sign-in";
 import type { ClientEvents, ServerEvents } from "@gunbegun/domain/api/chat";
 import { type Endpoint, IDEMPOTENCY_HEADER, pathOf } from "@gunbegun/domain/api/endpoint";
-import { onboard, type Onboarding } from "@gunbegun/domain/api/me";
 import { io, type Socket } from "socket.io-client";
 import * as z from "zod/mini";
 

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { badgeSchema } from "../points";
+import { badgeSchema } from "../people/points";
 import { sharesContactDetails } from "../safety/contact-details";
 import { cleanLine, cleanText, isBlank, textLength } from "../text";
 import { trackSchema } from "../tracks";

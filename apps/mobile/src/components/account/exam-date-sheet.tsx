@@ -25,18 +25,18 @@ export function ExamDateSheet({ track, ...picker }: Props) {
   const official = useConfig().examDates[track];
   const nextYear = addDays(official.date, ABOUT_A_YEAR);
   return (
-    <DaySheet title={t("entry.examDate.label")} earliest={today} {...picker}>
+    <DaySheet title={t("account.entry.examDate.label")} earliest={today} {...picker}>
       {official.date >= today && (
         <Button
           variant="outline"
-          label={t("entry.examDate.official", { date: formatExamDate(official) })}
+          label={t("account.entry.examDate.official", { date: formatExamDate(official) })}
           onPress={() => picker.onChoose(null)}
         />
       )}
       {nextYear >= today && (
         <Button
           variant="outline"
-          label={t("entry.examDate.nextYear")}
+          label={t("account.entry.examDate.nextYear")}
           onPress={() => picker.onChoose(nextYear)}
         />
       )}

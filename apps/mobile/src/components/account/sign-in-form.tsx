@@ -13,7 +13,7 @@ function EmailStep({ form }: StepProps) {
   return (
     <View className="gap-3">
       <Field
-        label={t("entry.email")}
+        label={t("account.entry.email")}
         value={form.email}
         onChangeText={form.setEmail}
         onSubmitEditing={form.sendCode}
@@ -25,9 +25,9 @@ function EmailStep({ form }: StepProps) {
         enterKeyHint="send"
       />
       <Text variant="detail" color="quiet">
-        {t("entry.emailHint")}
+        {t("account.entry.emailHint")}
       </Text>
-      <Button label={t("entry.sendCode")} busy={form.isSending} onPress={form.sendCode} />
+      <Button label={t("account.entry.sendCode")} busy={form.isSending} onPress={form.sendCode} />
     </View>
   );
 }
@@ -36,9 +36,9 @@ function CodeStep({ form }: StepProps) {
   const { t } = useTranslation();
   return (
     <View className="gap-3">
-      <Text color="quiet">{t("entry.codeSent", { email: form.sentTo ?? "" })}</Text>
+      <Text color="quiet">{t("account.entry.codeSent", { email: form.sentTo ?? "" })}</Text>
       <Field
-        label={t("entry.code")}
+        label={t("account.entry.code")}
         value={form.code}
         onChangeText={form.typeCode}
         onSubmitEditing={() => form.verify()}
@@ -48,16 +48,25 @@ function CodeStep({ form }: StepProps) {
         autoFocus
         className="font-bold tracking-[8px]"
       />
-      <Button label={t("entry.verify")} busy={form.isChecking} onPress={() => form.verify()} />
+      <Button
+        label={t("account.entry.verify")}
+        busy={form.isChecking}
+        onPress={() => form.verify()}
+      />
       <View className="flex-row flex-wrap justify-center">
         <Button
           small
           variant="ghost"
-          label={t("entry.resend")}
+          label={t("account.entry.resend")}
           busy={form.isSending}
           onPress={form.sendCode}
         />
-        <Button small variant="ghost" label={t("entry.changeEmail")} onPress={form.changeEmail} />
+        <Button
+          small
+          variant="ghost"
+          label={t("account.entry.changeEmail")}
+          onPress={form.changeEmail}
+        />
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
-import { BadgeCelebration } from "@/components/profile/badge-celebration";
+import { BadgeCelebration } from "@/components/people/badge-celebration";
+import { useRealtime } from "@/hooks/chat/use-realtime";
 import { useReminders } from "@/hooks/reminders/use-reminders";
-import { useRealtime } from "@/hooks/teachers/use-realtime";
 import { useTimerKeeping } from "@/hooks/use-time-keeping";
 
 /** What keeps running beside every screen while someone is signed in. */

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { ThemeScope } from "@/components/ui/theme-scope";
 import { ToastHost } from "@/components/ui/toast-host";
-import { useChosenScheme } from "@/hooks/use-chosen-scheme";
+import { useChosenScheme } from "@/hooks/settings/use-chosen-scheme";
 
 import { ErrorBoundary } from "./error-boundary";
 import { StorageBanner } from "./storage-banner";

@@ -3,14 +3,14 @@ import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useChatConnected } from "@/background/chat";
-import { ReplyBox } from "@/components/community/reply-box";
+import { ReplyBox } from "@/components/feed/reply-box";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { useOnline } from "@/hooks/server/use-server";
-import { useThread } from "@/hooks/teachers/use-thread";
-import { useThreadComposer } from "@/hooks/teachers/use-thread-composer";
-import { useUser } from "@/hooks/use-user";
+import { useUser } from "@/hooks/account/use-user";
+import { useThread } from "@/hooks/chat/use-thread";
+import { useThreadComposer } from "@/hooks/chat/use-thread-composer";
+import { useChatConnected } from "@/queries/chat";
+import { useOnline } from "@/queries/use-server";
 
 import { MessageList } from "./message-list";
 import { RequestActions } from "./request-actions";

@@ -1,16 +1,16 @@
 import type { ContactRequest } from "@gunbegun/domain/api/chat";
-import { otherParty } from "@gunbegun/domain/thread";
+import { otherParty } from "@gunbegun/domain/chat/thread";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Age } from "@/components/community/age";
-import { PersonLine } from "@/components/community/person-line";
+import { Age } from "@/components/feed/age";
+import { PersonLine } from "@/components/people/person-line";
 import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useUser } from "@/hooks/use-user";
+import { useUser } from "@/hooks/account/use-user";
 
 import { RequestActions } from "./request-actions";
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Row } from "@/components/ui/row";
-import { useUnread } from "@/hooks/community/use-unread";
+import { useUnread } from "@/hooks/activity/use-unread";
 
 /** Leads to the inbox, and says what waits there. */
 export function InboxRow() {

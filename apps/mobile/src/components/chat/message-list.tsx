@@ -1,17 +1,17 @@
 import type { ContactRequest, Message } from "@gunbegun/domain/api/chat";
-import { otherParty } from "@gunbegun/domain/thread";
+import { otherParty } from "@gunbegun/domain/chat/thread";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
-import { PersonLink } from "@/components/community/person-line";
-import { ReportSheet } from "@/components/community/report-sheet";
+import { ReportSheet } from "@/components/moderation/report-sheet";
+import { PersonLink } from "@/components/people/person-line";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Pending } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import type { ServerList } from "@/hooks/server/use-server-list";
-import { useUser } from "@/hooks/use-user";
+import { useUser } from "@/hooks/account/use-user";
+import type { ServerList } from "@/queries/use-server-list";
 
 import { MessageBubble } from "./message-bubble";
 

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { useContactRequest } from "@/hooks/teachers/use-contact-request";
-import { useUser } from "@/hooks/use-user";
+import { useUser } from "@/hooks/account/use-user";
+import { useContactRequest } from "@/hooks/chat/use-contact-request";
 
 type Props = { request: ContactRequest; onAccepted?: () => void };
 

@@ -1,13 +1,13 @@
 import type { ContactRequest } from "@gunbegun/domain/api/chat";
-import { otherParty } from "@gunbegun/domain/thread";
+import { otherParty } from "@gunbegun/domain/chat/thread";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { IconButton } from "@/components/ui/icon-button";
-import { useContactRequest } from "@/hooks/teachers/use-contact-request";
-import { useUser } from "@/hooks/use-user";
+import { useUser } from "@/hooks/account/use-user";
+import { useContactRequest } from "@/hooks/chat/use-contact-request";
 
 /** The header's buttons: the other person's card, where one reports or blocks, and closing. */
 export function ThreadMenu({ request }: { request: ContactRequest }) {

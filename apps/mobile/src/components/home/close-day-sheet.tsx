@@ -1,8 +1,8 @@
 import { addDays, type Day } from "@gunbegun/domain/days";
-import { canCarryOver, tasksOn } from "@gunbegun/domain/plan";
-import { isStepDone } from "@gunbegun/domain/step";
-import { summariseDay } from "@gunbegun/domain/study-log";
-import type { Task } from "@gunbegun/domain/task";
+import { canCarryOver, tasksOn } from "@gunbegun/domain/plan/plan";
+import type { Task } from "@gunbegun/domain/plan/task";
+import { isStepDone } from "@gunbegun/domain/quote/step";
+import { summariseDay } from "@gunbegun/domain/road/study-log";
 import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -15,11 +15,11 @@ import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
-import { useStudy } from "@/hooks/study/use-study";
 import { useStored } from "@/hooks/use-stored";
+import { useStudy } from "@/hooks/use-study";
 import { useToday } from "@/stores/clock-store";
 import { diaryShelf, writeDiary } from "@/stores/diary-store";
-import { editTask, rescheduleTasks } from "@/stores/plan-actions";
+import { editTask, rescheduleTasks } from "@/stores/plan-store";
 import type { Study } from "@/stores/study-store";
 
 function Tally({ study, day }: { study: Study; day: Day }) {

@@ -1,5 +1,5 @@
-import type { HomeView } from "@gunbegun/domain/home";
-import { isTicking } from "@gunbegun/domain/timer";
+import type { HomeView } from "@gunbegun/domain/home/home";
+import { isTicking } from "@gunbegun/domain/timer/timer";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 

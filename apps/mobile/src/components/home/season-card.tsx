@@ -1,4 +1,4 @@
-import type { Season } from "@gunbegun/domain/countdown";
+import type { Season } from "@gunbegun/domain/home/countdown";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { ExamDateSheet } from "@/components/account/exam-date-sheet";
 import { Button } from "@/components/ui/button";
 import { useProfileChange } from "@/hooks/account/use-profile-change";
-import { useExamDate, useUser } from "@/hooks/use-user";
+import { useExamDate, useUser } from "@/hooks/account/use-user";
 
 import { emphasised, PromptCard } from "./prompt-card";
 

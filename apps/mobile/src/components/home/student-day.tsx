@@ -1,22 +1,22 @@
-import type { Countdown } from "@gunbegun/domain/countdown";
+import type { Countdown } from "@gunbegun/domain/home/countdown";
 import { View } from "react-native";
 
-import { HomeCircle } from "@/components/community/home-circle";
+import { HomeCircle } from "@/components/circle/home-circle";
 import { LeftoversCard } from "@/components/plan/leftovers-card";
 import { ArchiveLink } from "@/components/quote/archive-link";
 import { QuoteCard } from "@/components/quote/quote-card";
 import { QuoteStep } from "@/components/quote/quote-step";
+import { Rhythm } from "@/components/road/rhythm";
 import { Later } from "@/components/ui/later";
 import { useHome } from "@/hooks/home/use-home";
 import { useTodaysQuote } from "@/hooks/use-config";
 import { useToday } from "@/stores/clock-store";
-import { dismissQuietCard } from "@/stores/visits-store";
+import { dismissQuietCard } from "@/stores/home/visits-store";
 
 import { Closing } from "./closing";
 import { CountdownGlance, ProgressGlance } from "./glance-cards";
 import { MainCard } from "./main-card";
 import { QuietCard } from "./quiet-card";
-import { Rhythm } from "./rhythm";
 import { SeasonCard } from "./season-card";
 import { UpNext } from "./up-next";
 

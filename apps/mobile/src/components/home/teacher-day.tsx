@@ -1,7 +1,7 @@
-import type { Countdown } from "@gunbegun/domain/countdown";
+import type { Countdown } from "@gunbegun/domain/home/countdown";
 import { View } from "react-native";
 
-import { HomeCircle } from "@/components/community/home-circle";
+import { HomeCircle } from "@/components/circle/home-circle";
 import { ArchiveLink } from "@/components/quote/archive-link";
 import { QuoteCard } from "@/components/quote/quote-card";
 import { TeacherDesk } from "@/components/teachers/teacher-desk";

@@ -1,5 +1,5 @@
-import { isCareStep } from "@gunbegun/domain/step";
-import { hasMetTarget, type Task } from "@gunbegun/domain/task";
+import { hasMetTarget, type Task } from "@gunbegun/domain/plan/task";
+import { isCareStep } from "@gunbegun/domain/quote/step";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
 import { useStart } from "@/hooks/home/use-start";
 import { useToday } from "@/stores/clock-store";
-import { editTask } from "@/stores/plan-actions";
+import { editTask } from "@/stores/plan-store";
 
 import { emphasised } from "./prompt-card";
 

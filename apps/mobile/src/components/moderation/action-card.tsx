@@ -2,13 +2,13 @@ import type { ModerationAction } from "@gunbegun/domain/api/moderation";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Age } from "@/components/community/age";
-import { PersonLine } from "@/components/community/person-line";
+import { Age } from "@/components/feed/age";
+import { PersonLine } from "@/components/people/person-line";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { useUndoDecision } from "@/hooks/community/use-moderation";
+import { useUndoDecision } from "@/hooks/moderation/use-moderation";
 
 export function ActionCard({ action }: { action: ModerationAction }) {
   const { t } = useTranslation();

@@ -4,15 +4,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Age } from "@/components/community/age";
-import { PersonLine } from "@/components/community/person-line";
+import { Age } from "@/components/feed/age";
+import { PersonLine } from "@/components/people/person-line";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Field } from "@/components/ui/field";
 import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { useTeacherVerdict, type Verdict } from "@/hooks/community/use-moderation";
+import { useTeacherVerdict, type Verdict } from "@/hooks/moderation/use-moderation";
 
 type SheetProps = { teacher: PendingTeacher; verdict: Verdict; onClose: () => void };
 

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
-import { useServerList } from "@/hooks/server/use-server-list";
+import { useServerList } from "@/queries/use-server-list";
 
 import { ActionCard } from "./action-card";
 import { ApplicantCard } from "./applicant-card";

@@ -5,15 +5,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Age } from "@/components/community/age";
-import { HiddenPill } from "@/components/community/hidden-pill";
-import { PersonLine } from "@/components/community/person-line";
+import { Age } from "@/components/feed/age";
+import { HiddenPill } from "@/components/feed/hidden-pill";
+import { PersonLine } from "@/components/people/person-line";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { useReportDecision } from "@/hooks/community/use-moderation";
+import { useReportDecision } from "@/hooks/moderation/use-moderation";
 
 type Props = { item: QueueItem };
 
@@ -78,7 +78,7 @@ function Decisions({ item }: Props) {
 export function ReportCard({ item }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reasons = item.reasons.map((reason) => t(`community.report.reasons.${reason}`)).join(", ");
+  const reasons = item.reasons.map((reason) => t(`moderation.report.reasons.${reason}`)).join(", ");
   return (
     <View role="article">
       <Card tone={item.needsSupport ? "blue" : undefined} className="gap-3">

@@ -7,7 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { IconChip } from "@/components/ui/icon-chip";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useMusic } from "@/hooks/study/use-music";
+import { useMusic } from "@/hooks/music/use-music";
 
 import { trackControl, trackStatus } from "./track-control";
 

@@ -1,5 +1,5 @@
 import type { IconName } from "@/components/ui/icon";
-import type { ListedTrack } from "@/hooks/study/use-music";
+import type { ListedTrack } from "@/hooks/music/use-music";
 import { t } from "@/locales";
 
 type Control = { icon: IconName; label: string; disabled: boolean; onPress: () => void };

@@ -5,7 +5,7 @@ import { IconChip } from "@/components/ui/icon-chip";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { ListedTrack } from "@/hooks/study/use-music";
+import type { ListedTrack } from "@/hooks/music/use-music";
 
 import { trackControl, trackStatus } from "./track-control";
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { useTaskForm } from "@/hooks/study/use-task-form";
+import { useTaskForm } from "@/hooks/plan/use-task-form";
 
 import { FormSheet } from "./form-sheet";
 import { DayField, TargetField, WeekdaysField } from "./schedule-fields";

@@ -1,5 +1,5 @@
 import type { Day } from "@gunbegun/domain/days";
-import { progressOf, type Task } from "@gunbegun/domain/task";
+import { progressOf, type Task } from "@gunbegun/domain/plan/task";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice, Spinner } from "@/components/ui/notice";
-import { useLeftovers, useTasksOn } from "@/hooks/study/use-plan";
+import { useLeftovers, useTasksOn } from "@/hooks/plan/use-plan";
 import { useToday } from "@/stores/clock-store";
 
 import { DayHeading } from "./day-heading";

@@ -1,8 +1,8 @@
-import type { Task } from "@gunbegun/domain/task";
+import type { Task } from "@gunbegun/domain/plan/task";
 
 import { t } from "@/locales";
 import { showToast } from "@/services/toast";
-import { deleteTask, restoreTask } from "@/stores/plan-actions";
+import { deleteTask, restoreTask } from "@/stores/plan-store";
 
 export async function deleteWithUndo(task: Task): Promise<boolean> {
   const isDeleted = await deleteTask(task);

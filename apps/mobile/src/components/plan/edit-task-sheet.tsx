@@ -1,11 +1,11 @@
-import type { Task } from "@gunbegun/domain/task";
+import type { Task } from "@gunbegun/domain/plan/task";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { Choice } from "@/components/ui/choice";
 import { Text } from "@/components/ui/text";
-import { useTaskForm } from "@/hooks/study/use-task-form";
+import { useTaskForm } from "@/hooks/plan/use-task-form";
 import { formatDay } from "@/locales/format";
 
 import { deleteWithUndo } from "./delete-with-undo";

@@ -1,4 +1,4 @@
-import type { Task } from "@gunbegun/domain/task";
+import type { Task } from "@gunbegun/domain/plan/task";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { formatNearDay } from "@/locales/format";
 import { showToast } from "@/services/toast";
 import { useToday } from "@/stores/clock-store";
-import { editTasks, rescheduleTasks } from "@/stores/plan-actions";
+import { editTasks, rescheduleTasks } from "@/stores/plan-store";
 
 // A long list of undone work is what this card is there to avoid.
 const SHOWN_AT_FIRST = 2;

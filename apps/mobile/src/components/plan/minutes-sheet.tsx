@@ -1,5 +1,5 @@
+import { EXTRA_MINUTES_RANGE, type Task } from "@gunbegun/domain/plan/task";
 import { parseInRange } from "@gunbegun/domain/range";
-import { EXTRA_MINUTES_RANGE, type Task } from "@gunbegun/domain/task";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,7 +8,7 @@ import { Chip } from "@/components/ui/chip";
 import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
 import { formatMinutes } from "@/locales/format";
-import { editTask } from "@/stores/plan-actions";
+import { editTask } from "@/stores/plan-store";
 
 import { ChipGroup } from "./chip-group";
 import { FormSheet } from "./form-sheet";

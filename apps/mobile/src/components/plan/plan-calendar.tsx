@@ -2,11 +2,11 @@ import { addDays, daysOfMonth, monthOf, weekOf, type Day } from "@gunbegun/domai
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { weekTitle } from "@/components/road/week-title";
 import { CalendarDay, WeekdayNames } from "@/components/ui/calendar-day";
 import { MonthCalendar } from "@/components/ui/month-calendar";
 import { Pager } from "@/components/ui/swipe-area";
-import { weekTitle } from "@/components/week/week-title";
-import { usePlannedDays } from "@/hooks/study/use-plan";
+import { usePlannedDays } from "@/hooks/plan/use-plan";
 import { useToday } from "@/stores/clock-store";
 
 type Props = {
@@ -39,8 +39,8 @@ export function PlanWeek({ page, onTurn, chosen, onChoose }: Props) {
   return (
     <Pager
       title={weekTitle(page, today)}
-      previousLabel={t("week.previous")}
-      nextLabel={t("week.next")}
+      previousLabel={t("road.week.previous")}
+      nextLabel={t("road.week.next")}
       onTurn={(direction) => onTurn(addDays(page, 7 * direction))}
     >
       <WeekdayNames />

@@ -1,5 +1,5 @@
 import type { Day } from "@gunbegun/domain/days";
-import type { Task } from "@gunbegun/domain/task";
+import type { Task } from "@gunbegun/domain/plan/task";
 
 import { AddTaskSheet } from "./add-task-sheet";
 import { EditTaskSheet } from "./edit-task-sheet";

@@ -1,5 +1,5 @@
 import { addDays, monthOf, type Day, type Month, type Weekday } from "@gunbegun/domain/days";
-import { POMODORO_TARGET_RANGE } from "@gunbegun/domain/task";
+import { POMODORO_TARGET_RANGE } from "@gunbegun/domain/plan/task";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,7 +7,7 @@ import { WEEKDAYS } from "@/components/ui/calendar-day";
 import { Chip } from "@/components/ui/chip";
 import { MonthCalendar } from "@/components/ui/month-calendar";
 import { Stepper } from "@/components/ui/stepper";
-import type { TaskForm } from "@/hooks/study/use-task-form";
+import type { TaskForm } from "@/hooks/plan/use-task-form";
 import { formatNearDay, weekdayName } from "@/locales/format";
 import { useToday } from "@/stores/clock-store";
 

@@ -1,5 +1,5 @@
 import type { Day } from "@gunbegun/domain/days";
-import type { Task } from "@gunbegun/domain/task";
+import type { Task } from "@gunbegun/domain/plan/task";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ReorderableList, { useReorderableDrag } from "react-native-reorderable-list";
@@ -9,9 +9,9 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
-import { useTasksOn } from "@/hooks/study/use-plan";
+import { useTasksOn } from "@/hooks/plan/use-plan";
 import { haptics } from "@/services/haptics";
-import { placeTask } from "@/stores/plan-actions";
+import { placeTask } from "@/stores/plan-store";
 
 import { DayHeading } from "./day-heading";
 

@@ -1,4 +1,4 @@
-import type { Task } from "@gunbegun/domain/task";
+import type { Task } from "@gunbegun/domain/plan/task";
 
 import { t } from "@/locales";
 import { formatMinutes } from "@/locales/format";

@@ -1,4 +1,4 @@
-import type { Task } from "@gunbegun/domain/task";
+import type { Task } from "@gunbegun/domain/plan/task";
 import { isBlank, TEXT_LIMITS } from "@gunbegun/domain/text";
 import { SUBJECTS } from "@gunbegun/domain/tracks";
 import { useTranslation } from "react-i18next";
@@ -8,9 +8,9 @@ import { Chip } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
-import { useSuggestions } from "@/hooks/study/use-plan";
-import type { TaskForm } from "@/hooks/study/use-task-form";
-import { useUser } from "@/hooks/use-user";
+import { useUser } from "@/hooks/account/use-user";
+import { useSuggestions } from "@/hooks/plan/use-plan";
+import type { TaskForm } from "@/hooks/plan/use-task-form";
 
 import { ChipGroup } from "./chip-group";
 

@@ -1,5 +1,5 @@
-import { isCareStep } from "@gunbegun/domain/step";
-import { isOpen, type Task } from "@gunbegun/domain/task";
+import { isOpen, type Task } from "@gunbegun/domain/plan/task";
+import { isCareStep } from "@gunbegun/domain/quote/step";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { shallow } from "zustand/shallow";
@@ -12,7 +12,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { subjectTone } from "@/constants/subjects";
 import { useStart } from "@/hooks/home/use-start";
 import { useToday } from "@/stores/clock-store";
-import { editTask } from "@/stores/plan-actions";
+import { editTask } from "@/stores/plan-store";
 
 import { deleteWithUndo } from "./delete-with-undo";
 import type { OpenSheet } from "./plan-sheet";

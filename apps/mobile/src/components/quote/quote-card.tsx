@@ -1,4 +1,4 @@
-import type { Quote } from "@gunbegun/domain/quote";
+import type { Quote } from "@gunbegun/domain/quote/quote";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

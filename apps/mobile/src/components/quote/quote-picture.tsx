@@ -1,5 +1,5 @@
 import { APP_NAME } from "@gunbegun/domain/brand";
-import type { Quote } from "@gunbegun/domain/quote";
+import type { Quote } from "@gunbegun/domain/quote/quote";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ComponentRef, Ref } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,5 +1,5 @@
-import type { Quote } from "@gunbegun/domain/quote";
-import type { StepState } from "@gunbegun/domain/step";
+import type { Quote } from "@gunbegun/domain/quote/quote";
+import type { StepState } from "@gunbegun/domain/quote/step";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { IconChip } from "@/components/ui/icon-chip";
 import { Text } from "@/components/ui/text";
 import { useStart } from "@/hooks/home/use-start";
-import { useStepState } from "@/hooks/home/use-step";
+import { useStepState } from "@/hooks/quote/use-step";
 
 type Props = {
   quote: Quote;

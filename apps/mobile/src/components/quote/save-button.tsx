@@ -1,11 +1,11 @@
-import type { Quote } from "@gunbegun/domain/quote";
+import type { Quote } from "@gunbegun/domain/quote/quote";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { useStored } from "@/hooks/use-stored";
 import { haptics } from "@/services/haptics";
 import { useToday } from "@/stores/clock-store";
-import { savedQuoteShelf, toggleSavedQuote } from "@/stores/saved-quotes-store";
+import { savedQuoteShelf, toggleSavedQuote } from "@/stores/quote-store";
 
 export function SaveButton({ quote }: { quote: Quote }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { APP_NAME } from "@gunbegun/domain/brand";
-import type { Quote } from "@gunbegun/domain/quote";
+import type { Quote } from "@gunbegun/domain/quote/quote";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

@@ -1,4 +1,4 @@
-import { THEMES, type Theme } from "@gunbegun/domain/quote";
+import { THEMES, type Theme } from "@gunbegun/domain/quote/quote";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 

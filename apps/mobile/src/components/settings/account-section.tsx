@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { signOut } from "@/background/session";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { useUser } from "@/hooks/use-user";
+import { useUser } from "@/hooks/account/use-user";
+import { signOut } from "@/session/session";
 
 export function AccountSection() {
   const { t } = useTranslation();

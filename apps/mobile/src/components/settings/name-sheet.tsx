@@ -12,13 +12,13 @@ export function NameSheet({ onClose }: { onClose: () => void }) {
   const { name, type, error, submit, isPending } = useNameForm(onClose);
   return (
     <Sheet
-      title={t("entry.onboarding.name")}
+      title={t("account.entry.onboarding.name")}
       onClose={onClose}
       footer={<Button label={t("common.save")} busy={isPending} onPress={submit} />}
     >
       <Field
         hideLabel
-        label={t("entry.onboarding.name")}
+        label={t("account.entry.onboarding.name")}
         value={name}
         onChangeText={type}
         onSubmitEditing={submit}
@@ -29,7 +29,7 @@ export function NameSheet({ onClose }: { onClose: () => void }) {
         autoFocus
       />
       <Text variant="detail" color="quiet">
-        {t("entry.onboarding.nameHint")}
+        {t("account.entry.onboarding.nameHint")}
       </Text>
     </Sheet>
   );

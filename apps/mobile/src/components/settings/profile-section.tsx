@@ -7,7 +7,7 @@ import { Row, RowGroup, SwitchRow } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { TRACK_OPTIONS } from "@/constants/tracks";
 import { useProfileChange } from "@/hooks/account/use-profile-change";
-import { useExamDate, useUser } from "@/hooks/use-user";
+import { useExamDate, useUser } from "@/hooks/account/use-user";
 import { formatExamDate } from "@/locales/format";
 
 import { NameSheet } from "./name-sheet";
@@ -26,14 +26,14 @@ export function ProfileSection() {
         <Row
           icon="person-outline"
           tone="violet"
-          label={t("entry.onboarding.name")}
+          label={t("account.entry.onboarding.name")}
           detail={user.displayName}
           onPress={() => setSheet("name")}
         />
         <Row
           icon="hourglass-outline"
           tone="blue"
-          label={t("entry.examDate.label")}
+          label={t("account.entry.examDate.label")}
           detail={formatExamDate(exam)}
           onPress={() => setSheet("date")}
         />
@@ -49,7 +49,7 @@ export function ProfileSection() {
         )}
       </RowGroup>
       <Choice
-        label={t(`entry.onboarding.${user.role === "teacher" ? "teacherTrack" : "track"}`)}
+        label={t(`account.entry.onboarding.${user.role === "teacher" ? "teacherTrack" : "track"}`)}
         options={TRACK_OPTIONS}
         value={pending?.track ?? user.track}
         onChange={(track) => change({ track })}

@@ -1,4 +1,4 @@
-import { SUGGESTED_EVENING_TIME } from "@gunbegun/domain/reminders";
+import { SUGGESTED_EVENING_TIME } from "@gunbegun/domain/reminders/reminders";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,7 +9,7 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useNotificationAccess } from "@/hooks/reminders/use-notification-access";
 import { useStored } from "@/hooks/use-stored";
-import { changeSettings, settingsShelf } from "@/stores/settings-store";
+import { changeSettings, settingsShelf } from "@/stores/settings/settings-store";
 
 import { TimeSheet } from "./time-sheet";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Row, RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
-import { useCommunityIsOn } from "@/hooks/use-user";
+import { useCommunityIsOn } from "@/hooks/account/use-user";
 
 export function SafetySection() {
   const { t } = useTranslation();

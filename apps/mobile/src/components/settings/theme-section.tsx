@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Section } from "@/components/ui/section";
 import { Segmented } from "@/components/ui/segmented";
 import { useStored } from "@/hooks/use-stored";
-import { chooseTheme, THEME_CHOICES, themeShelf } from "@/stores/theme-store";
+import { chooseTheme, THEME_CHOICES, themeShelf } from "@/stores/settings/theme-store";
 
 export function ThemeSection() {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { HoldNote } from "@/components/community/hold-note";
+import { HoldNote } from "@/components/feed/hold-note";
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { useWritingHold } from "@/hooks/community/use-writing-hold";
-import { useContactForm } from "@/hooks/teachers/use-contact-form";
+import { useContactForm } from "@/hooks/chat/use-contact-form";
+import { useWritingHold } from "@/hooks/feed/use-writing-hold";
 
 export function ContactForm({ teacherId }: { teacherId: string }) {
   const { t } = useTranslation();

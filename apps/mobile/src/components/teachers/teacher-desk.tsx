@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { InboxRow } from "@/components/chat/inbox-row";
 import { Row, RowGroup } from "@/components/ui/row";
-import { useCommunityIsOn, useUser } from "@/hooks/use-user";
+import { useCommunityIsOn, useUser } from "@/hooks/account/use-user";
 
 function ApprovalRow() {
   const { t } = useTranslation();

@@ -14,9 +14,9 @@ import { Body } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
 import { TRACK_OPTIONS } from "@/constants/tracks";
+import { useUser } from "@/hooks/account/use-user";
 import { useTeacherProfile } from "@/hooks/teachers/use-teacher-profile";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
-import { useUser } from "@/hooks/use-user";
 
 export function TeacherForm() {
   const { t } = useTranslation();

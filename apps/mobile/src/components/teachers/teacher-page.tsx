@@ -4,14 +4,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { PersonLine } from "@/components/community/person-line";
+import { PersonLine } from "@/components/people/person-line";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
-import { useUser } from "@/hooks/use-user";
+import { useUser } from "@/hooks/account/use-user";
 
 import { ContactForm } from "./contact-form";
 

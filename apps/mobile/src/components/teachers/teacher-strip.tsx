@@ -4,10 +4,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
-import { Avatar } from "@/components/community/avatar";
+import { Avatar } from "@/components/people/avatar";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useServerQuery } from "@/hooks/server/use-server";
+import { useServerQuery } from "@/queries/use-server";
 
 function TeacherChip({ teacher }: { teacher: Teacher }) {
   const navigation = useNavigation();

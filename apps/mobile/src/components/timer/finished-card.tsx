@@ -1,15 +1,15 @@
 import type { Day } from "@gunbegun/domain/days";
-import { summariseDay } from "@gunbegun/domain/study-log";
-import { hasMetTarget, type Task } from "@gunbegun/domain/task";
+import { hasMetTarget, type Task } from "@gunbegun/domain/plan/task";
+import { summariseDay } from "@gunbegun/domain/road/study-log";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { useStudy } from "@/hooks/study/use-study";
+import { useStudy } from "@/hooks/use-study";
 import { haptics } from "@/services/haptics";
 import { useToday } from "@/stores/clock-store";
-import { editTask } from "@/stores/plan-actions";
+import { editTask } from "@/stores/plan-store";
 
 type Props = { day: Day; task: Task | undefined };
 

@@ -1,5 +1,5 @@
-import { tasksOn } from "@gunbegun/domain/plan";
-import { isOpen, type Task } from "@gunbegun/domain/task";
+import { tasksOn } from "@gunbegun/domain/plan/plan";
+import { isOpen, type Task } from "@gunbegun/domain/plan/task";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,7 +11,7 @@ import { Row, RowGroup } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
-import { useStudy } from "@/hooks/study/use-study";
+import { useStudy } from "@/hooks/use-study";
 import { useToday } from "@/stores/clock-store";
 import { sendToTimer } from "@/stores/timer-store";
 

@@ -1,4 +1,4 @@
-import { isTicking, type Run, type Timer } from "@gunbegun/domain/timer";
+import { isTicking, type Run, type Timer } from "@gunbegun/domain/timer/timer";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useLinkedTask, useSecondsLeft } from "@/hooks/study/use-timer";
+import { useLinkedTask, useSecondsLeft } from "@/hooks/timer/use-timer";
 import { useStored } from "@/hooks/use-stored";
 import { formatClock } from "@/locales/format";
 import { sendToTimer, timerShelf } from "@/stores/timer-store";

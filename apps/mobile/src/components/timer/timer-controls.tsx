@@ -1,4 +1,4 @@
-import { isTicking, type Timer } from "@gunbegun/domain/timer";
+import { isTicking, type Timer } from "@gunbegun/domain/timer/timer";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 

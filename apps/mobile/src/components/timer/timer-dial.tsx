@@ -1,12 +1,12 @@
 import { SECOND } from "@gunbegun/domain/days";
-import { isTicking, phaseLength, type Timer } from "@gunbegun/domain/timer";
-import type { TimerSettings } from "@gunbegun/domain/timer-settings";
+import type { TimerSettings } from "@gunbegun/domain/timer/settings";
+import { isTicking, phaseLength, type Timer } from "@gunbegun/domain/timer/timer";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
-import { useSecondsLeft } from "@/hooks/study/use-timer";
+import { useSecondsLeft } from "@/hooks/timer/use-timer";
 import { formatClock } from "@/locales/format";
 
 type Props = { timer: Timer; settings: TimerSettings };

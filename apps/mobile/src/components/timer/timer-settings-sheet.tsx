@@ -1,5 +1,5 @@
 import { parseInRange } from "@gunbegun/domain/range";
-import { TIMER_RANGES, type TimerSettings } from "@gunbegun/domain/timer-settings";
+import { TIMER_RANGES, type TimerSettings } from "@gunbegun/domain/timer/settings";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
-import { changeSettings } from "@/stores/settings-store";
+import { changeSettings } from "@/stores/settings/settings-store";
 
 const NAMES = ["focusMin", "shortMin", "longMin", "roundsBeforeLong"] as const;
 

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { useState, type ReactElement, type Ref } from "react";
 import { View } from "react-native";
 
-import type { ServerList } from "@/hooks/server/use-server-list";
+import type { ServerList } from "@/queries/use-server-list";
 
 import { Pending, Spinner } from "./notice";
 

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
-import { useOnline } from "@/hooks/server/use-server";
 import { useColors } from "@/hooks/use-theme";
+import { useOnline } from "@/queries/use-server";
 import { describeFailure } from "@/services/failure";
 
 import { Button } from "./button";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useOnline } from "@/hooks/server/use-server";
+import { useOnline } from "@/queries/use-server";
 
 import { Icon } from "./icon";
 import { Text } from "./text";

@@ -42,7 +42,7 @@ test("a new badge waits until the open sheet has gone, since iOS shows one modal
   await setAppState("background");
   await setAppState("active");
   await wait(1000);
-  expect(live("@/stores/session-store").currentUser().newBadge).toBe("learner");
+  expect(live("@/stores/account/session-store").currentUser().newBadge).toBe("learner");
   expect(hosts("Modal")).toHaveLength(1);
 
   await press("Kapat");

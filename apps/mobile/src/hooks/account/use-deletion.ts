@@ -1,19 +1,19 @@
+import { confirmsDeletion } from "@gunbegun/domain/account/deletion";
 import { SECOND } from "@gunbegun/domain/days";
-import { confirmsDeletion } from "@gunbegun/domain/deletion";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { beginDeletion, continueDeletion } from "@/background/deletion";
-import { useOnline } from "@/hooks/server/use-server";
 import { useForeground } from "@/hooks/use-foreground";
 import { useStored } from "@/hooks/use-stored";
+import { useOnline } from "@/queries/use-server";
 import { ApiError } from "@/services/api/api-error";
 import { describeFailure } from "@/services/failure";
+import { beginDeletion, continueDeletion } from "@/session/deletion";
 import {
   absentAccountShelf,
   runningDeletion,
   stalledDeletion,
-} from "@/stores/absent-accounts-store";
+} from "@/stores/account/absent-accounts-store";
 
 const RETRY_EVERY = 15 * SECOND;
 

@@ -1,12 +1,12 @@
-import { displayNameSchema } from "@gunbegun/domain/api/me";
+import { displayNameSchema } from "@gunbegun/domain/api/account/profile";
 import { isBlank } from "@gunbegun/domain/text";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useUser } from "@/hooks/use-user";
 import { describeProblem } from "@/services/failure";
 
 import { useProfileChange } from "./use-profile-change";
+import { useUser } from "./use-user";
 
 export function useNameForm(onSaved: () => void) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function useNameForm(onSaved: () => void) {
   function submit() {
     const { data, error: problem } = displayNameSchema.safeParse(name);
     if (!problem) return change({ displayName: data });
-    setError(isBlank(name) ? t("entry.onboarding.nameEmpty") : describeProblem(problem));
+    setError(isBlank(name) ? t("account.entry.onboarding.nameEmpty") : describeProblem(problem));
   }
 
   return { name, type, error, submit, isPending };

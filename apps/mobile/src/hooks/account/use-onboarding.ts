@@ -1,14 +1,14 @@
-import { onboard, onboardingSchema, type Onboarding } from "@gunbegun/domain/api/me";
+import { onboard, onboardingSchema, type Onboarding } from "@gunbegun/domain/api/account/profile";
 import { DEFAULT_SETTINGS } from "@gunbegun/domain/settings";
 import { isBlank } from "@gunbegun/domain/text";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useServerAction } from "@/hooks/server/use-server";
+import { useServerAction } from "@/queries/use-server";
 import { describeProblem } from "@/services/failure";
 import { askNotificationPermission } from "@/services/notifications";
-import { setSession } from "@/stores/session-store";
-import { changeSettings } from "@/stores/settings-store";
+import { setSession } from "@/stores/account/session-store";
+import { changeSettings } from "@/stores/settings/settings-store";
 
 const BLANK: Onboarding = { displayName: "", role: "student", track: "YKS", examDate: null };
 
@@ -35,7 +35,9 @@ export function useOnboarding() {
     const { data, error } = onboardingSchema.safeParse(profile);
     if (data) return run({ body: data });
     setNameError(
-      isBlank(profile.displayName) ? t("entry.onboarding.nameEmpty") : describeProblem(error),
+      isBlank(profile.displayName)
+        ? t("account.entry.onboarding.nameEmpty")
+        : describeProblem(error),
     );
   }
 

@@ -1,11 +1,16 @@
-import { getMe, updateMe, type ProfileChange, type User } from "@gunbegun/domain/api/me";
+import {
+  getMe,
+  updateMe,
+  type ProfileChange,
+  type User,
+} from "@gunbegun/domain/api/account/profile";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useOnline, useServerAction } from "@/hooks/server/use-server";
-import { keyOf, queryClient } from "@/services/api/queries";
+import { keyOf, queryClient } from "@/queries/client";
+import { useOnline, useServerAction } from "@/queries/use-server";
 import { showToast } from "@/services/toast";
-import { rememberUser } from "@/stores/session-store";
+import { rememberUser } from "@/stores/account/session-store";
 
 /** Takes the profile from a reply, so that an older `GET /me` still under way cannot undo it. */
 export async function adoptUser(user: User): Promise<void> {

@@ -4,14 +4,14 @@ import {
   emailSchema,
   requestCode,
   verifyCode,
-} from "@gunbegun/domain/api/auth";
+} from "@gunbegun/domain/api/account/sign-in";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { signIn } from "@/background/session";
-import { useServerAction } from "@/hooks/server/use-server";
+import { useServerAction } from "@/queries/use-server";
 import { describeFailure, describeProblem } from "@/services/failure";
 import { showToast } from "@/services/toast";
+import { signIn } from "@/session/session";
 
 /** The two steps of signing in. Every failure is shown beside its field, which keeps its text. */
 export function useSignIn() {
@@ -28,7 +28,7 @@ export function useSignIn() {
   const request = useServerAction(requestCode, {
     onFailure,
     onDone: (_, { body }) => {
-      if (sentTo) showToast(t("entry.resent"));
+      if (sentTo) showToast(t("account.entry.resent"));
       setCode("");
       setSentTo(body.email);
     },

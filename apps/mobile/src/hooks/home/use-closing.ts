@@ -1,15 +1,15 @@
 import type { Day } from "@gunbegun/domain/days";
-import { afterClosing } from "@gunbegun/domain/home";
-import { summariseDay } from "@gunbegun/domain/study-log";
+import { afterClosing } from "@gunbegun/domain/home/home";
+import { summariseDay } from "@gunbegun/domain/road/study-log";
 import { useState } from "react";
 
-import { useStudy } from "@/hooks/study/use-study";
+import { useCommunityIsOn } from "@/hooks/account/use-user";
 import { useStored } from "@/hooks/use-stored";
-import { useCommunityIsOn } from "@/hooks/use-user";
+import { useStudy } from "@/hooks/use-study";
 import { haptics } from "@/services/haptics";
 import { useToday } from "@/stores/clock-store";
 import { diaryShelf } from "@/stores/diary-store";
-import { markDayClosed } from "@/stores/visits-store";
+import { markDayClosed } from "@/stores/home/visits-store";
 
 /** The sheet keeps the day that it was opened for, also when midnight passes while it is open. */
 export function useClosing() {

@@ -1,15 +1,15 @@
 import { moodWindow } from "@gunbegun/domain/diary";
-import { daysBehindHome, viewHome, type HomeView } from "@gunbegun/domain/home";
+import { daysBehindHome, viewHome, type HomeView } from "@gunbegun/domain/home/home";
 import { useEffect } from "react";
 
-import { useStudy } from "@/hooks/study/use-study";
+import { useExamDate } from "@/hooks/account/use-user";
 import { useTodaysQuote } from "@/hooks/use-config";
 import { useStored, useStoredParts } from "@/hooks/use-stored";
-import { useExamDate } from "@/hooks/use-user";
+import { useStudy } from "@/hooks/use-study";
 import { useClock } from "@/stores/clock-store";
 import { diaryShelf } from "@/stores/diary-store";
+import { noteVisit, visitsShelf } from "@/stores/home/visits-store";
 import { timerShelf } from "@/stores/timer-store";
-import { noteVisit, visitsShelf } from "@/stores/visits-store";
 
 /** `undefined` until the phone's records have been read. The quote and countdown don't wait. */
 export function useHome(): HomeView | undefined {

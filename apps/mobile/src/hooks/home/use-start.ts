@@ -1,7 +1,7 @@
-import type { Quote } from "@gunbegun/domain/quote";
-import { GENTLE_START_MINUTES, isCareStep, oneRoundTask } from "@gunbegun/domain/step";
-import type { Task } from "@gunbegun/domain/task";
-import { isFocusing } from "@gunbegun/domain/timer";
+import type { Task } from "@gunbegun/domain/plan/task";
+import type { Quote } from "@gunbegun/domain/quote/quote";
+import { GENTLE_START_MINUTES, isCareStep, oneRoundTask } from "@gunbegun/domain/quote/step";
+import { isFocusing } from "@gunbegun/domain/timer/timer";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
@@ -10,7 +10,7 @@ import { haptics } from "@/services/haptics";
 import { stamp } from "@/services/stamp";
 import { showToast } from "@/services/toast";
 import { useToday } from "@/stores/clock-store";
-import { editTask, planStep, planTask } from "@/stores/plan-actions";
+import { editTask, planStep, planTask } from "@/stores/plan-store";
 import { sendToTimer, timerShelf } from "@/stores/timer-store";
 
 /** What "Hadi başla" does: one tap leads to where the work happens, and Start is the second. */

@@ -1,5 +1,5 @@
 import { useStored } from "@/hooks/use-stored";
-import { exactAlarmAnsweredShelf } from "@/stores/reminder-store";
+import { exactAlarmAnsweredShelf } from "@/stores/reminders-store";
 
 import { useNotificationAccess } from "./use-notification-access";
 

@@ -15,7 +15,7 @@ import {
 const MINUTE = 60_000;
 
 const timer = live("@/stores/timer-store");
-const visits = live("@/stores/visits-store");
+const visits = live("@/stores/home/visits-store");
 
 const scheduled = (kind) =>
   [...phone.notifications.scheduled.values()].filter(({ trigger }) => trigger.channelId === kind);
@@ -141,7 +141,7 @@ test("signing in on a new phone asks for the permission", async () => {
 
 test("settings that cannot be read leave the scheduled reminders alone", async () => {
   await signInAs();
-  await live("@/stores/settings-store").changeSettings({ quoteTime: "06:30" });
+  await live("@/stores/settings/settings-store").changeSettings({ quoteTime: "06:30" });
   await live("@/background/reminders").keepReminders();
   const before = times("quote");
   for (let read = 0; read < 50; read++) phone.storage.throwOnce("read", "/settings/");

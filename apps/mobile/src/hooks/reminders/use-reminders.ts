@@ -1,4 +1,4 @@
-import type { ReminderKind } from "@gunbegun/domain/reminders";
+import type { ReminderKind } from "@gunbegun/domain/reminders/reminders";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 

@@ -1,4 +1,4 @@
-import { profileChangeSchema } from "@gunbegun/domain/api/me";
+import { profileChangeSchema } from "@gunbegun/domain/api/account/profile";
 import { getPerson } from "@gunbegun/domain/api/people";
 import { listTeachers, type TeacherProfile } from "@gunbegun/domain/api/teachers";
 import { cleanText } from "@gunbegun/domain/text";
@@ -7,9 +7,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useProfileChange } from "@/hooks/account/use-profile-change";
+import { useUser } from "@/hooks/account/use-user";
 import { useDraft } from "@/hooks/use-draft";
-import { useUser } from "@/hooks/use-user";
-import { refetch } from "@/services/api/queries";
+import { refetch } from "@/queries/client";
 import { describeProblem } from "@/services/failure";
 import { showToast } from "@/services/toast";
 

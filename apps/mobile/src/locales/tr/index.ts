@@ -1,41 +1,45 @@
 import { account } from "./account";
+import { activity } from "./activity";
 import { chat } from "./chat";
+import { circle } from "./circle";
 import { common } from "./common";
-import { community } from "./community";
 import { diary } from "./diary";
-import { entry } from "./entry";
 import { errors } from "./errors";
+import { feed } from "./feed";
 import { home } from "./home";
 import { library } from "./library";
 import { moderation } from "./moderation";
 import { music } from "./music";
+import { people } from "./people";
 import { plan } from "./plan";
 import { quote } from "./quote";
 import { reminders } from "./reminders";
+import { road } from "./road";
 import { settings } from "./settings";
 import { support } from "./support";
 import { teachers } from "./teachers";
 import { timer } from "./timer";
-import { week } from "./week";
 
 export const tr = {
   account,
+  activity,
   chat,
+  circle,
   common,
-  community,
   diary,
-  entry,
   errors,
+  feed,
   home,
   library,
   moderation,
   music,
+  people,
   plan,
   quote,
   reminders,
+  road,
   settings,
   support,
   teachers,
   timer,
-  week,
 };

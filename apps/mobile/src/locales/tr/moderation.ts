@@ -49,4 +49,26 @@ export const moderation = {
     undo: { hide: "Yeniden göster", suspend: "Askıyı kaldır" },
     undone: "Geri alındı.",
   },
+  report: {
+    action: "Şikâyet et",
+    titles: {
+      post: "Paylaşımı şikâyet et",
+      comment: "Yorumu şikâyet et",
+      message: "Mesajı şikâyet et",
+      user: "Kişiyi şikâyet et",
+    },
+    hint: "Bir moderatör inceleyecek. Şikâyet ettiğin kişiye adın söylenmez.",
+    reason: "Neden",
+    reasons: {
+      spam: "Reklam ya da spam",
+      abuse: "Hakaret ya da zorbalık",
+      harmful: "Zararlı ya da tehlikeli",
+      other: "Başka bir neden",
+    },
+    context: "Önceki {{value}} mesajı da göster",
+    contextHint: "Açmazsan moderatör yalnızca bu mesajı görür.",
+    urgent: "Biri şu an tehlikedeyse yanıt bekleme, 112’yi ara.",
+    send: "Şikâyeti gönder",
+    sent: "Şikâyetin ulaştı. Söylediğin için teşekkürler.",
+  },
 } as const;

@@ -1,4 +1,4 @@
-import { refreshTokens, tokensSchema, type Tokens } from "@gunbegun/domain/api/auth";
+import { refreshTokens, tokensSchema, type Tokens } from "@gunbegun/domain/api/account/sign-in";
 
 import { ApiError, failureCode, isPassing } from "./api-error";
 import { send } from "./transport";

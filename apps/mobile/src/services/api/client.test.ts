@@ -1,15 +1,15 @@
-import { refreshTokens, requestCode } from "@gunbegun/domain/api/auth";
+import { getMe } from "@gunbegun/domain/api/account/profile";
+import { refreshTokens, requestCode } from "@gunbegun/domain/api/account/sign-in";
 import { getToday } from "@gunbegun/domain/api/circle";
 import { createPost, deletePost, getFeed } from "@gunbegun/domain/api/feed";
-import { getMe } from "@gunbegun/domain/api/me";
 import { AxiosError } from "axios";
 
 import { live, phone, server, signInAs, wait } from "@test/app";
 import { refuse } from "@test/server/route";
 
 const client = live("@/services/api/client");
-const session = live("@/background/session");
-const sessions = live("@/stores/session-store");
+const session = live("@/session/session");
+const sessions = live("@/stores/account/session-store");
 
 const POST = { body: { text: "Merhaba" } };
 const status = () => sessions.sessionShelf.peek().status;

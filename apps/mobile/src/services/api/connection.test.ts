@@ -1,4 +1,4 @@
-import { getMe } from "@gunbegun/domain/api/me";
+import { getMe } from "@gunbegun/domain/api/account/profile";
 import { getHealth } from "@gunbegun/domain/api/open";
 
 import { live, phone, server, setAppState, setNetwork, signInAs, wait } from "@test/app";

@@ -1,4 +1,4 @@
-import { refreshTokens } from "@gunbegun/domain/api/auth";
+import { refreshTokens } from "@gunbegun/domain/api/account/sign-in";
 import { IDEMPOTENCY_HEADER, pathOf, type Endpoint } from "@gunbegun/domain/api/endpoint";
 import { SECOND } from "@gunbegun/domain/days";
 import { create, isAxiosError, type AxiosError } from "axios";

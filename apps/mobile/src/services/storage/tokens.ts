@@ -1,4 +1,4 @@
-import { tokensSchema, type Tokens } from "@gunbegun/domain/api/auth";
+import { tokensSchema, type Tokens } from "@gunbegun/domain/api/account/sign-in";
 
 import { secureStore } from "./secure-store";
 

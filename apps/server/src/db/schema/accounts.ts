@@ -1,5 +1,5 @@
 import { ROLES, TEACHER_STATUSES, USER_STATUSES } from "@gunbegun/domain/community";
-import { BADGES } from "@gunbegun/domain/points";
+import { BADGES } from "@gunbegun/domain/people/points";
 import { TRACKS } from "@gunbegun/domain/tracks";
 import { sql } from "drizzle-orm";
 import { date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";

@@ -1,6 +1,6 @@
-import { ACTIVITY_KINDS } from "@gunbegun/domain/api/me";
+import { ACTIVITY_KINDS } from "@gunbegun/domain/api/activity";
 import { CHEER_KINDS } from "@gunbegun/domain/community";
-import { BADGES } from "@gunbegun/domain/points";
+import { BADGES } from "@gunbegun/domain/people/points";
 import { sql } from "drizzle-orm";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 

@@ -1,4 +1,4 @@
-import type { Activity } from "@gunbegun/domain/api/me";
+import type { Activity } from "@gunbegun/domain/api/activity";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { and, desc, eq, inArray, isNull, lte, not, or, type SQL, sql } from "drizzle-orm";
 

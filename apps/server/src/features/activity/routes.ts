@@ -1,4 +1,4 @@
-import * as api from "@gunbegun/domain/api/me";
+import * as api from "@gunbegun/domain/api/activity";
 
 import type { Route } from "../../http/route";
 import type { Call } from "../../scope";

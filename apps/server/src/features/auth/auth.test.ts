@@ -1,5 +1,10 @@
-import { logout, refreshTokens, requestCode, verifyCode } from "@gunbegun/domain/api/auth";
-import { getMe } from "@gunbegun/domain/api/me";
+import { getMe } from "@gunbegun/domain/api/account/profile";
+import {
+  logout,
+  refreshTokens,
+  requestCode,
+  verifyCode,
+} from "@gunbegun/domain/api/account/sign-in";
 import { DAY, HOUR, MINUTE } from "@gunbegun/domain/days";
 import { describe, expect, test } from "vitest";
 

@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 
-import { CODE_LENGTH } from "@gunbegun/domain/api/auth";
+import { CODE_LENGTH } from "@gunbegun/domain/api/account/sign-in";
 import { MINUTE, SECOND } from "@gunbegun/domain/days";
 import { and, eq, gt } from "drizzle-orm";
 

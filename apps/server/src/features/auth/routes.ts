@@ -1,4 +1,4 @@
-import * as api from "@gunbegun/domain/api/auth";
+import * as api from "@gunbegun/domain/api/account/sign-in";
 
 import type { Route } from "../../http/route";
 

@@ -1,4 +1,4 @@
-import type { Tokens } from "@gunbegun/domain/api/auth";
+import type { Tokens } from "@gunbegun/domain/api/account/sign-in";
 import { DAY, MINUTE } from "@gunbegun/domain/days";
 import { and, eq, gt, ne } from "drizzle-orm";
 

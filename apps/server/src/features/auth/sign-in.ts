@@ -1,4 +1,4 @@
-import type { SignIn } from "@gunbegun/domain/api/auth";
+import type { SignIn } from "@gunbegun/domain/api/account/sign-in";
 import { eq } from "drizzle-orm";
 
 import { accounts } from "../../db/schema";

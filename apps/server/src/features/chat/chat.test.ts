@@ -1,6 +1,7 @@
-import { logout } from "@gunbegun/domain/api/auth";
+import { deleteMe } from "@gunbegun/domain/api/account/profile";
+import { logout } from "@gunbegun/domain/api/account/sign-in";
+import { getUnread } from "@gunbegun/domain/api/activity";
 import * as api from "@gunbegun/domain/api/chat";
-import { deleteMe, getUnread } from "@gunbegun/domain/api/me";
 import { hideReported, listReports } from "@gunbegun/domain/api/moderation";
 import { blockUser } from "@gunbegun/domain/api/people";
 import { MINUTE, SECOND } from "@gunbegun/domain/days";

@@ -1,12 +1,7 @@
+import { deleteMe, updateMe } from "@gunbegun/domain/api/account/profile";
+import { getUnread, listActivity, markActivityRead } from "@gunbegun/domain/api/activity";
 import { checkIn, getToday, sendCheer, undoCheckIn } from "@gunbegun/domain/api/circle";
 import { deleteComment, deletePost, likePost, unlikePost } from "@gunbegun/domain/api/feed";
-import {
-  deleteMe,
-  getUnread,
-  listActivity,
-  markActivityRead,
-  updateMe,
-} from "@gunbegun/domain/api/me";
 import { dismissReport, hideReported } from "@gunbegun/domain/api/moderation";
 import { blockUser, listFriends, unblockUser } from "@gunbegun/domain/api/people";
 import { HOUR } from "@gunbegun/domain/days";

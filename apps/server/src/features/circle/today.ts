@@ -1,7 +1,7 @@
 import type { Today } from "@gunbegun/domain/api/circle";
 import { ANSWERS_ON_HOME, PAGE_SIZE } from "@gunbegun/domain/community";
 import { dayAt } from "@gunbegun/domain/days";
-import { quoteFor } from "@gunbegun/domain/quote";
+import { quoteFor } from "@gunbegun/domain/quote/quote";
 import type { Track } from "@gunbegun/domain/tracks";
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 

@@ -7,7 +7,7 @@ import {
   supportContactSchema,
 } from "@gunbegun/domain/content";
 import { addDays, type Day } from "@gunbegun/domain/days";
-import { inEffect, quoteSchema, stepSchema, type Quote } from "@gunbegun/domain/quote";
+import { inEffect, quoteSchema, stepSchema, type Quote } from "@gunbegun/domain/quote/quote";
 import { cleanLine, isBlank, TEXT_LIMITS, textLength } from "@gunbegun/domain/text";
 import { SUBJECTS, trackSchema } from "@gunbegun/domain/tracks";
 import * as z from "zod/mini";

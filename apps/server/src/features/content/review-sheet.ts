@@ -1,6 +1,6 @@
 import { APP_NAME } from "@gunbegun/domain/brand";
 import type { Content } from "@gunbegun/domain/content";
-import type { Quote, Step, Theme } from "@gunbegun/domain/quote";
+import type { Quote, Step, Theme } from "@gunbegun/domain/quote/quote";
 import { SELF_HARM_WORDING } from "@gunbegun/domain/safety/self-harm-wording";
 import escape from "escape-html";
 

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { THEMES } from "@gunbegun/domain/quote";
+import { THEMES } from "@gunbegun/domain/quote/quote";
 import { sharesContactDetails } from "@gunbegun/domain/safety/contact-details";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { fold } from "@gunbegun/domain/text";

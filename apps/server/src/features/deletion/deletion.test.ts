@@ -1,7 +1,7 @@
-import { refreshTokens, requestCode } from "@gunbegun/domain/api/auth";
+import { deleteMe, getMe, onboard } from "@gunbegun/domain/api/account/profile";
+import { refreshTokens, requestCode } from "@gunbegun/domain/api/account/sign-in";
 import { checkIn, sendCheer } from "@gunbegun/domain/api/circle";
 import { createComment, createPost, getPost, likePost } from "@gunbegun/domain/api/feed";
-import { deleteMe, getMe, onboard } from "@gunbegun/domain/api/me";
 import { dismissReport } from "@gunbegun/domain/api/moderation";
 import { blockUser } from "@gunbegun/domain/api/people";
 import { DAY } from "@gunbegun/domain/days";

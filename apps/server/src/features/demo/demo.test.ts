@@ -1,4 +1,4 @@
-import { verifyCode } from "@gunbegun/domain/api/auth";
+import { verifyCode } from "@gunbegun/domain/api/account/sign-in";
 import { listContactRequests } from "@gunbegun/domain/api/chat";
 import { getToday } from "@gunbegun/domain/api/circle";
 import { createPost, getFeed } from "@gunbegun/domain/api/feed";

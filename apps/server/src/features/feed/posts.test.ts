@@ -1,6 +1,6 @@
-import { logout } from "@gunbegun/domain/api/auth";
+import { listMyPosts, updateMe } from "@gunbegun/domain/api/account/profile";
+import { logout } from "@gunbegun/domain/api/account/sign-in";
 import { createPost, deletePost, getFeed, getPost, likePost } from "@gunbegun/domain/api/feed";
-import { listMyPosts, updateMe } from "@gunbegun/domain/api/me";
 import { hideReported } from "@gunbegun/domain/api/moderation";
 import { blockUser, unblockUser } from "@gunbegun/domain/api/people";
 import { DAY, HOUR, SECOND } from "@gunbegun/domain/days";

@@ -1,6 +1,6 @@
 import type { NewPost, Post } from "@gunbegun/domain/api/feed";
 import { dayAt } from "@gunbegun/domain/days";
-import { quoteFor } from "@gunbegun/domain/quote";
+import { quoteFor } from "@gunbegun/domain/quote/quote";
 import { and, desc, eq, type SQL } from "drizzle-orm";
 
 import { pointEntries, posts } from "../../db/schema";

@@ -1,5 +1,5 @@
+import { listMyPosts } from "@gunbegun/domain/api/account/profile";
 import * as api from "@gunbegun/domain/api/feed";
-import { listMyPosts } from "@gunbegun/domain/api/me";
 
 import type { Route } from "../../http/route";
 import { member, tokenHolder, user, writer } from "../auth/permissions";

@@ -1,7 +1,8 @@
+import { getMe, renewFriendCode, updateMe } from "@gunbegun/domain/api/account/profile";
+import { getUnread, listActivity } from "@gunbegun/domain/api/activity";
 import { listContactRequests } from "@gunbegun/domain/api/chat";
 import { getToday, sendCheer } from "@gunbegun/domain/api/circle";
 import { likePost, listComments } from "@gunbegun/domain/api/feed";
-import { getMe, getUnread, listActivity, renewFriendCode, updateMe } from "@gunbegun/domain/api/me";
 import * as api from "@gunbegun/domain/api/people";
 import { listTeachers } from "@gunbegun/domain/api/teachers";
 import { DAY } from "@gunbegun/domain/days";

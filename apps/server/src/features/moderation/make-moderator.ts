@@ -1,4 +1,4 @@
-import { cleanEmail } from "@gunbegun/domain/api/auth";
+import { cleanEmail } from "@gunbegun/domain/api/account/sign-in";
 import { eq, inArray } from "drizzle-orm";
 
 import type { Database } from "../../db/database";

@@ -1,6 +1,7 @@
+import { deleteMe, listMyPosts, updateMe } from "@gunbegun/domain/api/account/profile";
+import { listActivity } from "@gunbegun/domain/api/activity";
 import { getToday } from "@gunbegun/domain/api/circle";
 import { createPost, deletePost, getPost, likePost, listComments } from "@gunbegun/domain/api/feed";
-import { deleteMe, listActivity, listMyPosts, updateMe } from "@gunbegun/domain/api/me";
 import * as api from "@gunbegun/domain/api/moderation";
 import { expect, test } from "vitest";
 

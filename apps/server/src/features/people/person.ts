@@ -1,5 +1,5 @@
 import type { Person } from "@gunbegun/domain/api/fields";
-import { badgeFor } from "@gunbegun/domain/points";
+import { badgeFor } from "@gunbegun/domain/people/points";
 
 import type { users } from "../../db/schema";
 

@@ -1,5 +1,5 @@
 import { dayAt } from "@gunbegun/domain/days";
-import { badgeFor, POINTS, RANKS, withinCap } from "@gunbegun/domain/points";
+import { badgeFor, POINTS, RANKS, withinCap } from "@gunbegun/domain/people/points";
 import { and, eq, type SQL, sql, sum } from "drizzle-orm";
 
 import { pointEntries, users } from "../../db/schema";

@@ -1,3 +1,5 @@
+import { getMe, markBadgeSeen } from "@gunbegun/domain/api/account/profile";
+import { listActivity } from "@gunbegun/domain/api/activity";
 import {
   createComment,
   deleteComment,
@@ -7,7 +9,6 @@ import {
   listComments,
   unlikePost,
 } from "@gunbegun/domain/api/feed";
-import { getMe, listActivity, markBadgeSeen } from "@gunbegun/domain/api/me";
 import { DAY, MINUTE } from "@gunbegun/domain/days";
 import { expect, test } from "vitest";
 

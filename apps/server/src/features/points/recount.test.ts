@@ -1,3 +1,4 @@
+import { deleteMe } from "@gunbegun/domain/api/account/profile";
 import {
   createComment,
   createPost,
@@ -6,7 +7,6 @@ import {
   likePost,
   unlikePost,
 } from "@gunbegun/domain/api/feed";
-import { deleteMe } from "@gunbegun/domain/api/me";
 import {
   createReport,
   dismissReport,

@@ -1,4 +1,4 @@
-import { getMe, onboard, updateMe } from "@gunbegun/domain/api/me";
+import { getMe, onboard, updateMe } from "@gunbegun/domain/api/account/profile";
 import { expect, test } from "vitest";
 
 import { tally, times } from "../../../test/client";

@@ -1,10 +1,10 @@
 import { randomInt } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 
-import type { Onboarding, ProfileChange, User } from "@gunbegun/domain/api/me";
+import type { Onboarding, ProfileChange, User } from "@gunbegun/domain/api/account/profile";
 import { FRIEND_CODE_ALPHABET, FRIEND_CODE_LENGTH, tracksOf } from "@gunbegun/domain/community";
 import type { Day } from "@gunbegun/domain/days";
-import { badgeFor, RANKS } from "@gunbegun/domain/points";
+import { badgeFor, RANKS } from "@gunbegun/domain/people/points";
 import type { Track } from "@gunbegun/domain/tracks";
 import { eq, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";

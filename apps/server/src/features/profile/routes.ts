@@ -1,4 +1,4 @@
-import * as api from "@gunbegun/domain/api/me";
+import * as api from "@gunbegun/domain/api/account/profile";
 
 import type { Route } from "../../http/route";
 import { accountHolder, user } from "../auth/permissions";

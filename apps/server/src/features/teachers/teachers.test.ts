@@ -1,6 +1,7 @@
+import { deleteMe, getMe, updateMe } from "@gunbegun/domain/api/account/profile";
+import { getUnread, listActivity } from "@gunbegun/domain/api/activity";
 import * as chat from "@gunbegun/domain/api/chat";
 import { deleteComment, deletePost, likePost, unlikePost } from "@gunbegun/domain/api/feed";
-import { deleteMe, getMe, getUnread, listActivity, updateMe } from "@gunbegun/domain/api/me";
 import {
   approveTeacher,
   dismissReport,

@@ -1,7 +1,7 @@
+import { DELETION_PATH } from "@gunbegun/domain/account/deletion";
+import { getMe } from "@gunbegun/domain/api/account/profile";
 import { createPost, getFeed } from "@gunbegun/domain/api/feed";
-import { getMe } from "@gunbegun/domain/api/me";
 import { RATE_LIMITS } from "@gunbegun/domain/community";
-import { DELETION_PATH } from "@gunbegun/domain/deletion";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { openSite, type Site } from "../../testing/site";

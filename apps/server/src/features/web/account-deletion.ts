@@ -1,8 +1,13 @@
 import formBody from "@fastify/formbody";
-import { cleanEmail, requestCode, tokensSchema, verifyCode } from "@gunbegun/domain/api/auth";
+import { confirmsDeletion, DELETION_PATH } from "@gunbegun/domain/account/deletion";
+import { deleteMe } from "@gunbegun/domain/api/account/profile";
+import {
+  cleanEmail,
+  requestCode,
+  tokensSchema,
+  verifyCode,
+} from "@gunbegun/domain/api/account/sign-in";
 import { type ErrorCode, errorBodySchema } from "@gunbegun/domain/api/errors";
-import { deleteMe } from "@gunbegun/domain/api/me";
-import { confirmsDeletion, DELETION_PATH } from "@gunbegun/domain/deletion";
 import type {
   FastifyPluginAsync,
   FastifyReply,

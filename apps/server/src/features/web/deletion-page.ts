@@ -1,5 +1,5 @@
+import { DELETION_PATH } from "@gunbegun/domain/account/deletion";
 import { APP_NAME } from "@gunbegun/domain/brand";
-import { DELETION_PATH } from "@gunbegun/domain/deletion";
 import escape from "escape-html";
 
 export const CODE_PATH = `${DELETION_PATH}/code`;

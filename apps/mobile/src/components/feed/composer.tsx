@@ -1,0 +1,63 @@
+import { TEXT_LIMITS } from "@gunbegun/domain/text";
+import type { Track } from "@gunbegun/domain/tracks";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Field } from "@/components/ui/field";
+import { RowGroup, SwitchRow } from "@/components/ui/row";
+import { Body } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { usePostComposer } from "@/hooks/feed/use-post-composer";
+import { useWritingHold } from "@/hooks/feed/use-writing-hold";
+
+import { HoldNote } from "./hold-note";
+import { TrackSwitch } from "./track-switch";
+
+export function Composer({ track, startsAsAnswer }: { track: Track; startsAsAnswer: boolean }) {
+  const { t } = useTranslation();
+  const { field, send, isPending, question, isAnswer, setAnswer } = usePostComposer(
+    track,
+    startsAsAnswer,
+  );
+  const hold = useWritingHold();
+  return (
+    <>
+      <Body>
+        <TrackSwitch />
+        <RowGroup tone="amber">
+          <SwitchRow
+            label={t("feed.compose.asAnswer")}
+            detail={question}
+            value={isAnswer}
+            onChange={setAnswer}
+          />
+        </RowGroup>
+        {field.editable && (
+          <Field
+            hideLabel
+            multiline
+            autoFocus
+            label={t("feed.compose.field")}
+            placeholder={t(`feed.compose.${isAnswer ? "answerPlaceholder" : "placeholder"}`)}
+            limit={TEXT_LIMITS.post}
+            className="min-h-[160px]"
+            {...field}
+          />
+        )}
+        <Text variant="detail" color="quiet">
+          {t("feed.compose.audience", { track })}
+        </Text>
+      </Body>
+      <View className="gap-2 px-4 pb-4 pt-2">
+        {hold && <HoldNote hold={hold} text={field.value} />}
+        <Button
+          label={t("feed.compose.send")}
+          busy={isPending}
+          disabled={hold !== null}
+          onPress={send}
+        />
+      </View>
+    </>
+  );
+}

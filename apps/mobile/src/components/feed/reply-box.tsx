@@ -1,0 +1,53 @@
+import { isBlank } from "@gunbegun/domain/text";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+
+import { Field } from "@/components/ui/field";
+import { Icon } from "@/components/ui/icon";
+import { Touchable } from "@/components/ui/touchable";
+import { useWritingHold } from "@/hooks/feed/use-writing-hold";
+import { useColors } from "@/hooks/use-theme";
+
+import { HoldNote } from "./hold-note";
+
+type Props = {
+  label: string;
+  value: string;
+  limit: number;
+  onChangeText: (text: string) => void;
+  onSend: () => void;
+  /** `false` until the stored draft has been read. */
+  editable: boolean;
+  busy?: boolean;
+  error?: string | null;
+};
+
+/** Stays at the bottom of a `StackScreen`. Offline or suspended, it keeps the text and says why. */
+export function ReplyBox({ onSend, busy, ...field }: Props) {
+  const { t } = useTranslation();
+  const { inverse } = useColors();
+  const hold = useWritingHold();
+  return (
+    <View className="gap-2 border-t border-line px-4 py-2">
+      {hold && <HoldNote hold={hold} text={field.value} />}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Field hideLabel multiline placeholder={field.label} className="max-h-32" {...field} />
+        </View>
+        <Touchable
+          aria-label={t("feed.comment.send")}
+          aria-busy={busy}
+          disabled={busy || hold !== null || isBlank(field.value)}
+          onPress={onSend}
+          className="h-13 w-13 items-center justify-center rounded-xl bg-ink"
+        >
+          {busy ? (
+            <ActivityIndicator aria-hidden color={inverse} />
+          ) : (
+            <Icon name="arrow-up" color="inverse" />
+          )}
+        </Touchable>
+      </View>
+    </View>
+  );
+}

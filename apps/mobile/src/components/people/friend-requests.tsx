@@ -1,0 +1,38 @@
+import { listFriendRequests } from "@gunbegun/domain/api/people";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "@/components/ui/card";
+import { Pending } from "@/components/ui/notice";
+import { Section } from "@/components/ui/section";
+import { useServerList } from "@/queries/use-server-list";
+
+import { PersonLink } from "./person-line";
+import { RequestButtons } from "./request-buttons";
+
+export function FriendRequests() {
+  const { t } = useTranslation();
+  const { items, error, loadMore, refresh } = useServerList(listFriendRequests, { query: {} });
+  // They stand above the friends, where no end of the list is ever reached, so all pages are read.
+  useEffect(() => {
+    if (items && !error) loadMore();
+  }, [items, error, loadMore]);
+  if (!items?.length && !error) return null;
+  return (
+    <Section title={t("people.friends.requests")}>
+      {items?.map(({ id, person, fromId }) => {
+        const isReceived = fromId === person.id;
+        return (
+          <Card key={id} className="gap-3">
+            <PersonLink
+              person={person}
+              detail={t(isReceived ? "people.person.received" : "people.person.sent")}
+            />
+            <RequestButtons person={person} requestId={id} isReceived={isReceived} />
+          </Card>
+        );
+      })}
+      {Boolean(error) && <Pending error={error} onRetry={refresh} />}
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import { SECOND } from "@gunbegun/domain/days";
+import { useEffect, useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+import { useCommunityIsOn } from "@/hooks/account/use-user";
+import { connectChat, disconnectChat } from "@/queries/chat";
+import { useOnline } from "@/queries/use-server";
+
+/** Long enough for Home to be drawn before Socket.IO's code is loaded. */
+const HEAD_START = SECOND;
+
+function onAppStateChange(listener: () => void) {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+/** Keeps the chat's socket open while the app is in view, online, and the community is on. */
+export function useRealtime(): void {
+  const isAway = useSyncExternalStore(
+    onAppStateChange,
+    () => AppState.currentState === "background",
+  );
+  const isOnline = useOnline();
+  const isWanted = useCommunityIsOn() && isOnline && !isAway;
+  useEffect(() => {
+    const timer = isWanted ? setTimeout(() => connectChat(), HEAD_START) : undefined;
+    return () => {
+      clearTimeout(timer);
+      disconnectChat();
+    };
+  }, [isWanted]);
+}

@@ -1,0 +1,21 @@
+import type { Day } from "@gunbegun/domain/days";
+
+import {
+  joinParts,
+  monthsOf,
+  repeatShelf,
+  roundShelf,
+  taskShelf,
+  type Study,
+} from "@/stores/study-store";
+
+import { useStored, useStoredParts } from "./use-stored";
+
+/** The records of the months that hold `days`, or `undefined` until all of them have been read. */
+export function useStudy(days: readonly Day[]): Study | undefined {
+  const months = monthsOf(days);
+  const tasks = joinParts(useStoredParts(taskShelf, months));
+  const rounds = joinParts(useStoredParts(roundShelf, months));
+  const repeats = useStored(repeatShelf);
+  return tasks && rounds && repeats && { tasks, rounds, repeats };
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+
+import { ActivityRow } from "@/components/activity/activity-row";
+import { PagedList } from "@/components/ui/list";
+import { Notice } from "@/components/ui/notice";
+import { OfflinePill } from "@/components/ui/offline-pill";
+import { StackScreen } from "@/components/ui/screen";
+import { useActivity } from "@/hooks/activity/use-activity";
+
+export function ActivityScreen() {
+  const { t } = useTranslation();
+  const list = useActivity();
+  return (
+    <StackScreen title={t("activity.title")}>
+      <PagedList
+        list={list}
+        renderItem={({ item }) => <ActivityRow item={item} />}
+        empty={
+          <Notice
+            icon="notifications-outline"
+            title={t("activity.empty.title")}
+            body={t("activity.empty.body")}
+          />
+        }
+      />
+      <OfflinePill />
+    </StackScreen>
+  );
+}

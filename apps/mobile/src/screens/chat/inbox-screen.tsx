@@ -1,0 +1,27 @@
+import { listContactRequests } from "@gunbegun/domain/api/chat";
+import { useTranslation } from "react-i18next";
+
+import { InboxCard } from "@/components/chat/inbox-card";
+import { PagedList } from "@/components/ui/list";
+import { Notice } from "@/components/ui/notice";
+import { OfflinePill } from "@/components/ui/offline-pill";
+import { StackScreen } from "@/components/ui/screen";
+import { useUser } from "@/hooks/account/use-user";
+import { useServerList } from "@/queries/use-server-list";
+
+export function InboxScreen() {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const list = useServerList(listContactRequests, { query: {} });
+  const hint = role === "moderator" ? undefined : t(`chat.empty.${role}`);
+  return (
+    <StackScreen title={t("chat.inbox")}>
+      <PagedList
+        list={list}
+        renderItem={({ item }) => <InboxCard key={item.id} request={item} />}
+        empty={<Notice icon="chatbubbles-outline" title={t("chat.empty.title")} body={hint} />}
+      />
+      <OfflinePill />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { getContactRequest } from "@gunbegun/domain/api/chat";
+import { otherParty } from "@gunbegun/domain/chat/thread";
+import { useTranslation } from "react-i18next";
+
+import { Conversation } from "@/components/chat/conversation";
+import { ThreadMenu } from "@/components/chat/thread-menu";
+import { Notice, Pending } from "@/components/ui/notice";
+import { StackScreen } from "@/components/ui/screen";
+import { useUser } from "@/hooks/account/use-user";
+import { useServerQuery } from "@/queries/use-server";
+import { failureCode } from "@/services/api/api-error";
+import type { ScreenProps } from "@/types/navigation";
+
+export function ThreadScreen({ route }: ScreenProps<"Thread">) {
+  const { t } = useTranslation();
+  const userId = useUser().id;
+  const { id } = route.params;
+  const { data: request, error, refetch } = useServerQuery(getContactRequest, { params: { id } });
+  const isGone = failureCode(error) === "not_found";
+  if (!request || isGone) {
+    return (
+      <StackScreen title={t("chat.thread")}>
+        {isGone ? (
+          <Notice icon="chatbubbles-outline" title={t("chat.gone")} />
+        ) : (
+          <Pending error={error} onRetry={refetch} />
+        )}
+      </StackScreen>
+    );
+  }
+  return (
+    <StackScreen
+      title={otherParty(request, userId).displayName}
+      actions={<ThreadMenu request={request} />}
+    >
+      <Conversation key={id} request={request} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Composer } from "@/components/feed/composer";
+import { OffNotice } from "@/components/feed/off-notice";
+import { RuleList } from "@/components/feed/rule-list";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Body, StackScreen } from "@/components/ui/screen";
+import { useFeedTrack } from "@/hooks/feed/use-feed-track";
+import { useRules } from "@/hooks/feed/use-rules";
+import { useStudySummary } from "@/hooks/feed/use-study-summary";
+import type { ScreenProps } from "@/types/navigation";
+
+export function ComposeScreen({ route: { params } }: ScreenProps<"Compose">) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { track } = useFeedTrack();
+  const { areRead, accept } = useRules();
+  useStudySummary(params?.summary);
+
+  if (track && areRead === false) {
+    return (
+      <StackScreen title={t("feed.rules.title")}>
+        <Body>
+          <RuleList />
+        </Body>
+        <View className="px-4 pb-4 pt-2">
+          <Button label={t("feed.rules.accept")} onPress={accept} />
+        </View>
+      </StackScreen>
+    );
+  }
+  const rules = (
+    <IconButton
+      icon="information-circle-outline"
+      label={t("feed.rules.title")}
+      onPress={() => navigation.navigate("Rules")}
+    />
+  );
+  return (
+    <StackScreen title={t("feed.compose.title")} actions={rules}>
+      {!track && <OffNotice />}
+      {track && areRead && <Composer track={track} startsAsAnswer={params?.answer ?? false} />}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { CommentBox } from "@/components/feed/comment-box";
+import { CommentRow } from "@/components/feed/comment-row";
+import { PostDetail } from "@/components/feed/post-detail";
+import { PagedList } from "@/components/ui/list";
+import { Notice, Pending } from "@/components/ui/notice";
+import { StackScreen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { usePost } from "@/hooks/feed/use-post";
+import { useReveal } from "@/hooks/use-reveal";
+import type { ScreenProps } from "@/types/navigation";
+
+function Discussion({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const { post, error, isGone, comments } = usePost(id);
+  const { ref, reveal } = useReveal(comments);
+  if (isGone) {
+    return (
+      <Notice
+        icon="eye-off-outline"
+        title={t("feed.post.gone.title")}
+        body={t("feed.post.gone.body")}
+      />
+    );
+  }
+  if (!post) return <Pending error={error} onRetry={comments.refresh} />;
+  return (
+    <>
+      <PagedList
+        ref={ref}
+        list={comments}
+        renderItem={({ item }) => <CommentRow key={item.id} comment={item} />}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <PostDetail post={post} />
+            <Section title={t("feed.comment.title")} />
+          </View>
+        }
+        empty={
+          <Notice
+            icon="chatbubble-outline"
+            title={t("feed.comment.empty.title")}
+            body={t("feed.comment.empty.body")}
+          />
+        }
+      />
+      {!post.hidden && <CommentBox postId={id} onSent={reveal} />}
+    </>
+  );
+}
+
+export function PostScreen({ route: { params } }: ScreenProps<"Post">) {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t("feed.post.title")}>
+      <Discussion key={params.id} id={params.id} />
+    </StackScreen>
+  );
+}

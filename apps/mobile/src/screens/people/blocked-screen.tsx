@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+
+import { PersonLine } from "@/components/people/person-line";
+import { PersonRow } from "@/components/people/person-row";
+import { Button } from "@/components/ui/button";
+import { PagedList } from "@/components/ui/list";
+import { Notice } from "@/components/ui/notice";
+import { OfflinePill } from "@/components/ui/offline-pill";
+import { StackScreen } from "@/components/ui/screen";
+import { useBlocked } from "@/hooks/people/use-block";
+
+export function BlockedScreen() {
+  const { t } = useTranslation();
+  const { list, unblock, isPending } = useBlocked();
+  const label = t("people.block.undo");
+  return (
+    <StackScreen title={t("people.block.title")}>
+      <PagedList
+        list={list}
+        renderItem={({ item }) => (
+          <PersonRow
+            action={
+              <Button
+                small
+                variant="outline"
+                label={label}
+                aria-label={t("people.friends.named", { label, name: item.displayName })}
+                disabled={isPending}
+                onPress={() => unblock(item.id)}
+              />
+            }
+          >
+            <PersonLine person={item} />
+          </PersonRow>
+        )}
+        empty={
+          <Notice
+            icon="ban-outline"
+            title={t("people.block.empty.title")}
+            body={t("people.block.empty.body")}
+          />
+        }
+      />
+      <OfflinePill />
+    </StackScreen>
+  );
+}

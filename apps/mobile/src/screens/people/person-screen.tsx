@@ -1,0 +1,55 @@
+import { getPerson } from "@gunbegun/domain/api/people";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { PersonLine } from "@/components/people/person-line";
+import { Relation } from "@/components/people/relation";
+import { SafetyRows } from "@/components/people/safety-rows";
+import { Card } from "@/components/ui/card";
+import { Notice, Pending } from "@/components/ui/notice";
+import { OfflinePill } from "@/components/ui/offline-pill";
+import { Row, RowGroup } from "@/components/ui/row";
+import { Body, StackScreen } from "@/components/ui/screen";
+import { useServerQuery } from "@/queries/use-server";
+import { failureCode } from "@/services/api/api-error";
+import type { ScreenProps } from "@/types/navigation";
+
+function PersonPage({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: person, error, refetch } = useServerQuery(getPerson, { params: { id } });
+  if (failureCode(error) === "not_found") {
+    return <Notice icon="person-outline" title={t("people.person.gone")} />;
+  }
+  if (!person) return <Pending error={error} onRetry={refetch} />;
+  return (
+    <Body>
+      <Card className="gap-4">
+        <PersonLine large person={person} />
+        <Relation person={person} />
+      </Card>
+      {person.teacher && (
+        <RowGroup>
+          <Row
+            icon="school-outline"
+            tone="blue"
+            label={t("people.person.teacherPage")}
+            detail={person.teacher.subjects.join(", ")}
+            onPress={() => navigation.navigate("Teacher", { id })}
+          />
+        </RowGroup>
+      )}
+      {person.relation !== "self" && <SafetyRows person={person} />}
+    </Body>
+  );
+}
+
+export function PersonScreen({ route: { params } }: ScreenProps<"Person">) {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t("people.person.title")}>
+      <PersonPage id={params.id} />
+      <OfflinePill />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import { addDays, mondayOf, type Day } from "@gunbegun/domain/days";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { WeekPicture } from "@/components/road/week-picture";
+import { WeekQuotes } from "@/components/road/week-quotes";
+import { weekTitle } from "@/components/road/week-title";
+import { WeeklyAim } from "@/components/road/weekly-aim";
+import { Body, StackScreen } from "@/components/ui/screen";
+import { Pager } from "@/components/ui/swipe-area";
+import { useToday } from "@/stores/clock-store";
+
+export function WeekScreen() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [monday, setMonday] = useState<Day>(mondayOf(today));
+  return (
+    <StackScreen title={t("road.week.title")}>
+      <Body>
+        <Pager
+          title={weekTitle(monday, today)}
+          previousLabel={t("road.week.previous")}
+          nextLabel={t("road.week.next")}
+          isLast={monday >= mondayOf(today)}
+          onTurn={(direction) => setMonday(addDays(monday, 7 * direction))}
+        >
+          <View className="gap-3 pt-2">
+            <WeekPicture monday={monday} />
+            <WeekQuotes monday={monday} />
+          </View>
+        </Pager>
+        <WeeklyAim />
+      </Body>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import { EMPTY_LEDGER, ledgerSchema } from "@gunbegun/domain/reminders/history";
+import * as z from "zod/mini";
+
+import { createShelf } from "./shelf";
+
+/** The phone's own, so that a second account does not bring a second notification that day. */
+export const ledgerShelf = createShelf({
+  name: "reminders",
+  schema: ledgerSchema,
+  empty: EMPTY_LEDGER,
+  shared: true,
+});
+
+export const exactAlarmAnsweredShelf = createShelf({
+  name: "exact-alarm-answered",
+  schema: z.boolean(),
+  empty: false,
+  shared: true,
+});

@@ -1,0 +1,68 @@
+import * as z from "zod/mini";
+
+import { CHEER_KINDS } from "../community";
+import { badgeSchema } from "../people/points";
+
+import { endpoint } from "./endpoint";
+import { idSchema, pageOf, pageQuery, personSchema } from "./fields";
+
+export const ACTIVITY_KINDS = [
+  "comment",
+  "like",
+  "friend_request",
+  "friend_accepted",
+  "cheer",
+  "contact_request",
+  "contact_accepted",
+  "contact_declined",
+  "badge",
+  "post_under_review",
+  "teacher_approved",
+  "teacher_rejected",
+] as const;
+
+export const activitySchema = z.object({
+  id: z.string(),
+  kind: z.enum(ACTIVITY_KINDS),
+  /** `null` for a badge, a review and a moderator's decision. */
+  actor: z.nullable(personSchema),
+  postId: z.nullable(z.string()),
+  /** The contact request, for the three `contact_` kinds. */
+  requestId: z.nullable(z.string()),
+  /** The comment, or the post that was liked. */
+  text: z.nullable(z.string()),
+  badge: z.nullable(badgeSchema),
+  cheer: z.nullable(z.enum(CHEER_KINDS)),
+  /** The post under review matched the self-harm list: tell it with care and the help numbers. */
+  needsSupport: z.boolean(),
+  read: z.boolean(),
+  createdAt: z.string(),
+});
+
+/** What waits for the user. The two kinds of request count those that the user has to answer. */
+export const unreadSchema = z.object({
+  activity: z.int(),
+  messages: z.int(),
+  friendRequests: z.int(),
+  contactRequests: z.int(),
+});
+
+export type Activity = z.infer<typeof activitySchema>;
+export type ActivityKind = Activity["kind"];
+export type Unread = z.infer<typeof unreadSchema>;
+
+export const listActivity = endpoint({
+  method: "GET",
+  path: "/me/activity",
+  query: pageQuery,
+  reply: pageOf(activitySchema),
+});
+
+/** Marks `upToId`, the newest item that was shown, and all before it. */
+export const markActivityRead = endpoint({
+  method: "POST",
+  path: "/me/activity/read",
+  body: z.object({ upToId: idSchema }),
+});
+
+export const getUnread = endpoint({ method: "GET", path: "/me/unread", reply: unreadSchema });

@@ -1,0 +1,150 @@
+import { expect, test } from "vitest";
+
+import { addDays, HOUR, startOfDay } from "../days";
+import { newTask } from "../plan/task";
+import { stepTask } from "../quote/step";
+import { IDLE_TIMER } from "../timer/timer";
+
+import { afterClosing, viewHome } from "./home";
+import { NO_VISITS } from "./visits";
+
+const TODAY = "2027-01-06";
+const ago = (days) => addDays(TODAY, -days);
+const QUOTE = { id: 1, step: { kind: "study", text: "Üç soru çöz", minutes: 10 } };
+
+const task = (id, more = {}) => ({
+  ...newTask({ title: id, subject: null, pomodoroTarget: 0 }, TODAY, { id, now: 0 }),
+  ...more,
+});
+const step = (more) => ({ ...stepTask(QUOTE, TODAY, { id: "step", now: 0 }), ...more });
+const round = (day) => ({
+  startedAt: new Date(startOfDay(day) + 22 * HOUR).toISOString(),
+  minutes: 25,
+  completed: true,
+});
+const running = (phase) => ({ ...IDLE_TIMER, phase, run: { endsAt: 1 } });
+
+const view = ({ tasks = [], rounds = [], visits, ...facts }) =>
+  viewHome({
+    today: TODAY,
+    hour: 9,
+    examDate: "2027-06-19",
+    quote: QUOTE,
+    study: { tasks, rounds, repeats: [] },
+    timer: IDLE_TIMER,
+    visits: { ...NO_VISITS, ...visits },
+    moods: [],
+    ...facts,
+  });
+
+const late = task("late", { date: ago(1) });
+const A = task("a");
+const done = task("done", { done: true });
+
+test.each([
+  ["a fresh morning", {}, { main: "step", quoteLeads: true, progress: null, dayToClose: null }],
+  ["tasks, but no study yet", { tasks: [A] }, { main: "step", next: A }],
+  ["the step planned but not begun", { tasks: [step()] }, { main: "step", next: undefined }],
+  [
+    "a round under way",
+    { timer: running("focus"), tasks: [A] },
+    { main: "round", quoteLeads: false },
+  ],
+  ["a break under way", { timer: running("short"), tasks: [A, done] }, { main: "task" }],
+  ["study begun", { tasks: [A], rounds: [round(TODAY)] }, { main: "task", next: A }],
+  [
+    "study begun, and only the step left",
+    { tasks: [step(), done] },
+    { main: "task", next: { id: "step" } },
+  ],
+  [
+    "the step's round done, and a task waiting",
+    { tasks: [step({ pomodoroDone: 1 }), A], rounds: [round(TODAY)] },
+    { next: A },
+  ],
+  [
+    "only the step done, by day",
+    { tasks: [step({ done: true })] },
+    { main: "rest", dayToClose: null },
+  ],
+  [
+    "only the step done, at 19:00",
+    { tasks: [step({ done: true })], hour: 19 },
+    { main: "close", dayToClose: TODAY },
+  ],
+  ["the whole plan done, by day", { tasks: [done] }, { main: "close", progress: { percent: 100 } }],
+  [
+    "a task left in the evening",
+    { tasks: [done, A], hour: 21 },
+    { main: "task", dayToClose: TODAY },
+  ],
+  [
+    "a closed day",
+    { tasks: [A], hour: 21, visits: { closedDays: [TODAY] } },
+    { main: "rest", quoteLeads: false, dayToClose: null, isClosed: true },
+  ],
+  [
+    "still studying at 00:40",
+    { tasks: [late, A], rounds: [round(ago(1))], hour: 0 },
+    { main: "task", next: late, dayToClose: ago(1), leftovers: [] },
+  ],
+  [
+    "nothing left at 00:40",
+    { tasks: [A], rounds: [round(ago(1))], hour: 0 },
+    { main: "close", dayToClose: ago(1) },
+  ],
+  [
+    "yesterday closed at 00:40",
+    { tasks: [late], hour: 0, visits: { closedDays: [ago(1)] } },
+    { main: "rest", next: undefined },
+  ],
+  [
+    "04:00 after a late night",
+    { tasks: [late], rounds: [round(ago(1))], hour: 4 },
+    { main: "step", dayToClose: ago(1), leftovers: [late] },
+  ],
+  ["noon after a late night", { tasks: [late], hour: 12 }, { dayToClose: null, leftovers: [late] }],
+  ["two days away", { visits: { lastQuoteDate: ago(3) } }, { main: "step" }],
+  [
+    "three days away",
+    { tasks: [task("old", { date: ago(4) })], visits: { lastQuoteDate: ago(4) } },
+    { main: "return", leftovers: [] },
+  ],
+  [
+    "back, and reopened",
+    { visits: { lastQuoteDate: TODAY, returnedOn: TODAY } },
+    { main: "return" },
+  ],
+  ["back, and begun", { tasks: [done, A], visits: { lastQuoteDate: ago(9) } }, { main: "task" }],
+  ["the exam's eve", { examDate: ago(-1) }, { main: "rest" }],
+  [
+    "exam day",
+    { examDate: TODAY, tasks: [late, A], hour: 20 },
+    { main: "rest", next: undefined, dayToClose: null, leftovers: [] },
+  ],
+  ["two low days", { moods: ["low", "ok", "bad"] }, { showsQuietCard: false }],
+  ["three low days", { moods: ["low", "low", "bad"] }, { showsQuietCard: true }],
+  [
+    "three low days, dismissed six days ago",
+    { moods: ["low", "low", "bad"], visits: { quietCardDismissedOn: ago(6) } },
+    { showsQuietCard: false },
+  ],
+  [
+    "three low days, dismissed a week ago",
+    { moods: ["low", "low", "bad"], visits: { quietCardDismissedOn: ago(7) } },
+    { showsQuietCard: true },
+  ],
+])("Home with %s", (_, facts, expected) => {
+  expect(view(facts)).toMatchObject(expected);
+});
+
+test.each([
+  [true, "good", true, "share"],
+  [true, null, true, "share"],
+  [true, "bad", true, "support"],
+  [false, "bad", false, "support"],
+  [false, "good", true, null],
+  [true, "good", false, null],
+])("after closing (studied %s, mood %s, community %s) comes %s", (counts, mood, isOn, offer) => {
+  expect(afterClosing({ counts }, mood, isOn)).toBe(offer);
+});

@@ -1,0 +1,70 @@
+import * as z from "zod/mini";
+
+import { daySchema, type Day, type Instant } from "../days";
+import type { Range } from "../range";
+
+export const POMODORO_TARGET_RANGE: Range = { min: 0, max: 12, step: 1 };
+export const EXTRA_MINUTES_RANGE: Range = { min: 0, max: 720, step: 15 };
+
+/** What the student types about a task, whether it happens once or repeats. */
+export const taskFieldsSchema = z.object({
+  title: z.string(),
+  subject: z.nullable(z.string()),
+  pomodoroTarget: z.int(),
+});
+
+export const taskSchema = z.extend(taskFieldsSchema, {
+  id: z.string(),
+  date: daySchema,
+  done: z.boolean(),
+  order: z.int(),
+  pomodoroDone: z.int(),
+  createdAt: z.string(),
+  /** Minutes studied away from the timer. They count while the task is ticked. */
+  extraMinutes: z.optional(z.int()),
+  /** Left unfinished on purpose, so it is no longer offered. */
+  letGo: z.optional(z.boolean()),
+  /** The weekly repeat that this task is one day of. */
+  repeatId: z.optional(z.string()),
+  /** The quote whose small step this task is. */
+  quoteId: z.optional(z.int()),
+  /** The length of its first round, where that is not the usual focus length. */
+  roundMinutes: z.optional(z.int()),
+});
+
+export type TaskFields = z.infer<typeof taskFieldsSchema>;
+export type Task = z.infer<typeof taskSchema>;
+/** Enough to find a task: its date says where it is kept. */
+export type TaskRef = Pick<Task, "id" | "date">;
+/** What a pure function needs from outside in order to create a record. */
+export type Stamp = { id: string; now: Instant };
+
+export const newTask = (fields: TaskFields, date: Day, { id, now }: Stamp): Task => ({
+  ...fields,
+  id,
+  date,
+  done: false,
+  order: 0,
+  pomodoroDone: 0,
+  createdAt: new Date(now).toISOString(),
+});
+
+export const isOpen = (task: Task): boolean => !task.done && !task.letGo;
+
+export const hasMetTarget = (task: Task): boolean =>
+  task.pomodoroTarget > 0 && task.pomodoroDone >= task.pomodoroTarget;
+
+/** The first open task that still needs a round, or else the first that only needs its tick. */
+export function nextTask(tasks: readonly Task[]): Task | undefined {
+  const open = tasks.filter(isOpen);
+  return open.find((task) => !hasMetTarget(task)) ?? open[0];
+}
+
+export type Progress = { done: number; total: number; percent: number };
+
+/** A day without tasks has no progress, rather than 0%. */
+export function progressOf(tasks: readonly Task[]): Progress | null {
+  if (tasks.length === 0) return null;
+  const done = tasks.filter((task) => task.done).length;
+  return { done, total: tasks.length, percent: Math.round((100 * done) / tasks.length) };
+}

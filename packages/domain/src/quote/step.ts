@@ -1,0 +1,43 @@
+import type { Day } from "../days";
+import { hasMetTarget, newTask, type Stamp, type Task } from "../plan/task";
+import { isFocusing, type Timer } from "../timer/timer";
+
+import type { Quote } from "./quote";
+
+export type StepState = "waiting" | "planned" | "running" | "done";
+
+export const GENTLE_START_MINUTES = 5;
+
+/** A task that is done in one round of a length of its own. */
+export const oneRoundTask = (title: string, minutes: number, day: Day, stamp: Stamp): Task => ({
+  ...newTask({ title, subject: null, pomodoroTarget: 1 }, day, stamp),
+  roundMinutes: minutes,
+});
+
+/** A quote's small step as a task. A care step runs no round. */
+export function stepTask({ id, step }: Quote, day: Day, stamp: Stamp): Task {
+  const task =
+    step.kind === "study"
+      ? oneRoundTask(step.text, step.minutes, day, stamp)
+      : newTask({ title: step.text, subject: null, pomodoroTarget: 0 }, day, stamp);
+  return { ...task, quoteId: id };
+}
+
+export const findStep = (dayTasks: readonly Task[], quote: Quote): Task | undefined =>
+  dayTasks.find((task) => task.quoteId === quote.id);
+
+export const isCareStep = (task: Task): boolean =>
+  task.quoteId !== undefined && task.roundMinutes === undefined;
+
+/** A study step is done with its one round, ticked or not. */
+export const isStepDone = (task: Task): boolean => task.done || hasMetTarget(task);
+
+export function stepState(task: Task | undefined, timer: Timer): StepState {
+  if (!task) return "waiting";
+  if (isStepDone(task)) return "done";
+  return isFocusing(timer) && timer.task?.id === task.id ? "running" : "planned";
+}
+
+/** The five-minute start of a student who is back, if it is already in the day's plan. */
+export const findGentleStart = (dayTasks: readonly Task[]): Task | undefined =>
+  dayTasks.find((task) => task.roundMinutes !== undefined && task.quoteId === undefined);
