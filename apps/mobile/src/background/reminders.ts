@@ -11,6 +11,7 @@ import {
   pendingNotifications,
   scheduleNotification,
 } from "@/services/notifications";
+import { createQueue } from "@/services/queue";
 import { wallClock } from "@/services/wall-clock";
 import { sessionShelf } from "@/stores/account/session-store";
 import { configShelf, loadConfig } from "@/stores/config-store";
@@ -81,14 +82,11 @@ async function reconcile({ renew = false }: Options): Promise<void> {
   }
 }
 
-let lastRun: Promise<unknown> = Promise.resolve();
+const inTurn = createQueue();
 
 /** Makes the system's notifications agree with the phone's records. Calls take turns. */
-export function reconcileReminders(options: Options = {}): Promise<void> {
-  const run = lastRun.then(() => reconcile(options));
-  lastRun = run.catch(() => undefined);
-  return run;
-}
+export const reconcileReminders = (options: Options = {}): Promise<void> =>
+  inTurn(() => reconcile(options));
 
 /** For callers that cannot act on a failure: the next start, change or background run tries again. */
 export const keepReminders = (options?: Options): Promise<void> =>

@@ -1,67 +1,33 @@
-import { daySchema } from "@gunbegun/domain/days";
-import {
-  getPathFromState,
-  type LinkingOptions,
-  type PathConfigMap,
-} from "@react-navigation/native";
+import { getPathFromState, type LinkingOptions } from "@react-navigation/native";
 
 import type { Session } from "@/stores/account/session-store";
-import type { StackParams } from "@/types/navigation";
 
-const flag = (value: string) => value === "true";
-const day = (value: string) => daySchema.safeParse(value).data;
+import { ENTRIES, OPEN_SCREENS, SIGNED_IN_SCREENS, TABS, type Declaration } from "./screens";
 
-const OPEN_PATHS: PathConfigMap<StackParams> = {
-  Support: { path: "support", parse: { care: flag } },
-  Breathing: "breathing",
-  Privacy: "privacy",
-};
+export type Status = Exclude<Session["status"], "first-launch">;
 
-const SIGNED_IN_PATHS: PathConfigMap<StackParams> = {
-  Tabs: {
-    screens: { Home: "", Plan: "plan", Study: "study", Community: "community", Profile: "profile" },
-  },
-  Quotes: "quotes",
-  Week: "week",
-  Pomodoro: "pomodoro",
-  Music: "music",
-  Library: "library",
-  Diary: "diary",
-  DiaryEntry: { path: "diary/:day", parse: { day } },
-  Compose: { path: "compose", parse: { answer: flag, summary: day } },
-  Post: "posts/:id",
-  Person: "people/:id",
-  Friends: "friends",
-  Activity: "activity",
-  Rules: "rules",
-  Blocked: "blocked",
-  Moderation: "moderation",
-  Teacher: "teachers/:id",
-  TeacherProfile: "teacher-profile",
-  Inbox: "inbox",
-  Thread: "inbox/:id",
-  Settings: "settings",
-  DeleteAccount: "delete-account",
-};
+/** The stack's screens in a state of the session, apart from the tabs. The first one opens. */
+export const screensFor = (status: Status): Record<string, Declaration> => ({
+  ...(status === "signed-in" ? SIGNED_IN_SCREENS : ENTRIES[status]),
+  ...OPEN_SCREENS,
+});
 
-const ENTRIES: Partial<Record<Session["status"], keyof StackParams>> = {
-  onboarding: "Onboarding",
-  deleting: "DeletionPending",
-};
+const addressesOf = (screens: Record<string, Declaration>) =>
+  Object.fromEntries(
+    Object.entries(screens).map(([name, { path, parse }]) => [name, { path, parse }]),
+  );
 
-/** Every screen has an address, so that a reload of the web build stays where it was. */
-export function linkingFor(status: Session["status"]): LinkingOptions<StackParams> {
-  const entry = ENTRIES[status] ?? "Welcome";
-  const isSignedIn = status === "signed-in";
+export function linkingFor(status: Status): LinkingOptions<ReactNavigation.RootParamList> {
+  const screens = {
+    ...(status === "signed-in" && { Tabs: { screens: addressesOf(TABS) } }),
+    ...addressesOf(screensFor(status)),
+  };
+  const [first] = Object.keys(screens) as (keyof ReactNavigation.RootParamList)[];
   return {
     prefixes: ["gunbegun://"],
     // The web build lives under `/app/`, so Home keeps the last slash.
     getPathFromState: (state, config) =>
       getPathFromState(state, config).replace(/^\/app$/, "/app/"),
-    config: {
-      path: "app",
-      initialRouteName: isSignedIn ? "Tabs" : entry,
-      screens: { ...OPEN_PATHS, ...(isSignedIn ? SIGNED_IN_PATHS : { [entry]: "" }) },
-    },
+    config: { path: "app", initialRouteName: first, screens },
   };
 }

@@ -1,6 +1,8 @@
+import type { User } from "@gunbegun/domain/api/account/profile";
 import { APP_NAME } from "@gunbegun/domain/brand";
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 
+import { WhileSignedIn } from "@/components/app/while-signed-in";
 import { Later } from "@/components/ui/later";
 import { PALETTES, type Scheme } from "@/constants/theme";
 import { UserContext } from "@/hooks/account/use-user";
@@ -8,13 +10,13 @@ import { useServerSync } from "@/hooks/use-server-sync";
 import { useStored } from "@/hooks/use-stored";
 import { useScheme } from "@/hooks/use-theme";
 import { useClockKeeping } from "@/hooks/use-time-keeping";
-import { sessionShelf, userOf, type Session } from "@/stores/account/session-store";
+import { sessionShelf, userOf } from "@/stores/account/session-store";
 import { configShelf } from "@/stores/config-store";
 import { awaitFirstPaint } from "@/stores/paint-store";
 import { useStorageHealth } from "@/stores/storage-health";
 
-import { linkingFor } from "./linking";
-import { EntryStack, SignedInStack } from "./stacks";
+import { linkingFor, type Status } from "./linking";
+import { Stack } from "./stack";
 
 const DOCUMENT_TITLE = { formatter: () => APP_NAME };
 
@@ -32,20 +34,24 @@ function ServerSync({ isSignedIn }: { isSignedIn: boolean }) {
   return null;
 }
 
-function Navigation({ session }: { session: Session }) {
-  const user = userOf(session);
+function Navigation({ status, user }: { status: Status; user: User | null }) {
   const theme = navigationTheme(useScheme());
   useClockKeeping();
   return (
     <UserContext value={user}>
       <NavigationContainer
-        key={user?.id ?? session.status}
+        key={user?.id ?? status}
         theme={theme}
-        linking={linkingFor(session.status)}
+        linking={linkingFor(status)}
         documentTitle={DOCUMENT_TITLE}
         onReady={awaitFirstPaint}
       >
-        {user ? <SignedInStack /> : <EntryStack status={session.status} />}
+        <Stack status={status} />
+        {user && (
+          <Later>
+            <WhileSignedIn />
+          </Later>
+        )}
       </NavigationContainer>
       <Later>
         <ServerSync isSignedIn={user !== null} />
@@ -60,5 +66,7 @@ export function Root() {
   const hasConfig = useStored(configShelf) !== undefined;
   const isConfigUnreadable = useStorageHealth((problems) => configShelf.keyOf() in problems);
   if (!session || session.status === "first-launch") return null;
-  return hasConfig || isConfigUnreadable ? <Navigation session={session} /> : null;
+  return hasConfig || isConfigUnreadable ? (
+    <Navigation status={session.status} user={userOf(session)} />
+  ) : null;
 }

@@ -3,18 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { TimerBar } from "@/components/timer/timer-bar";
-import { Icon, type IconName } from "@/components/ui/icon";
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { TabParams } from "@/types/navigation";
 
-const TABS: { name: keyof TabParams; icon: IconName; chosenIcon: IconName }[] = [
-  { name: "Home", icon: "sunny-outline", chosenIcon: "sunny" },
-  { name: "Plan", icon: "calendar-outline", chosenIcon: "calendar" },
-  { name: "Study", icon: "timer-outline", chosenIcon: "timer" },
-  { name: "Community", icon: "people-outline", chosenIcon: "people" },
-  { name: "Profile", icon: "person-outline", chosenIcon: "person" },
-];
+import { TABS } from "./screens";
+
+const NAMES = Object.keys(TABS) as (keyof typeof TABS)[];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -23,7 +18,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View className="bg-page" style={{ paddingBottom: insets.bottom }}>
       <TimerBar />
       <View role="tablist" className="flex-row border-t border-line">
-        {TABS.map(({ name, icon, chosenIcon }) => {
+        {NAMES.map((name) => {
+          const [icon, chosenIcon] = TABS[name].icons;
           const isChosen = name === current;
           const color = isChosen ? "ink" : "quiet";
           return (

@@ -3,16 +3,10 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { CommunityScreen } from "@/screens/feed/community-screen";
-import { HomeScreen } from "@/screens/home/home-screen";
-import { PlanScreen } from "@/screens/plan/plan-screen";
-import { ProfileScreen } from "@/screens/road/profile-screen";
-import { StudyScreen } from "@/screens/timer/study-screen";
-import type { TabParams } from "@/types/navigation";
-
+import { TABS } from "./screens";
 import { TabBar } from "./tab-bar";
 
-const Tab = createBottomTabNavigator<TabParams>();
+const Tab = createBottomTabNavigator();
 
 const OPTIONS = { headerShown: false };
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
@@ -27,11 +21,9 @@ const renderTabPage = ({ children }: { children: ReactNode }) => <TabPage>{child
 export function Tabs() {
   return (
     <Tab.Navigator screenOptions={OPTIONS} tabBar={renderTabBar} screenLayout={renderTabPage}>
-      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
-      <Tab.Screen name="Plan" getComponent={() => PlanScreen} />
-      <Tab.Screen name="Study" getComponent={() => StudyScreen} />
-      <Tab.Screen name="Community" getComponent={() => CommunityScreen} />
-      <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
+      {Object.entries(TABS).map(([name, { screen }]) => (
+        <Tab.Screen key={name} name={name} getComponent={screen} />
+      ))}
     </Tab.Navigator>
   );
 }

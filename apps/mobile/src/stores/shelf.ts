@@ -1,4 +1,3 @@
-import type * as z from "zod/mini";
 import { createStore, type StoreApi } from "zustand";
 
 import { onOutsideChange } from "@/services/storage/outside-changes";
@@ -9,7 +8,9 @@ import {
   ownerPrefix,
   readRecord,
   setAside,
+  versionOf,
   writeRecord,
+  type Format,
 } from "@/services/storage/records";
 
 import { clearTrouble, clearTroublesUnder, reportTrouble, watchWrite } from "./storage-health";
@@ -22,6 +23,8 @@ import { clearTrouble, clearTroublesUnder, reportTrouble, watchWrite } from "./s
 export type Shelf<T> = {
   /** The parts that have been read, by key. */
   store: StoreApi<Record<string, T>>;
+  /** The version in which its records are written. */
+  version: number;
   keyOf: (part?: string) => string;
   /** Resolves to `undefined` when the part could not be read. */
   load: (part?: string) => Promise<T | undefined>;
@@ -34,9 +37,8 @@ export type Shelf<T> = {
   parts: () => Promise<string[] | undefined>;
 };
 
-type Definition<T> = {
+type Definition<T> = Format<T> & {
   name: string;
-  schema: z.ZodMiniType<T>;
   /** The value of a part that was never written. Setting `null` removes a part. */
   empty: T;
   /** Belongs to the phone, whoever is signed in. */
@@ -78,7 +80,7 @@ export async function eraseAccount(id: string): Promise<void> {
   await watchWrite(disk.flush());
 }
 
-export function createShelf<T>({ name, schema, empty, shared }: Definition<T>): Shelf<T> {
+export function createShelf<T>({ name, empty, shared, ...format }: Definition<T>): Shelf<T> {
   const store = createStore<Record<string, T>>(() => ({}));
   const reads = new Map<string, Promise<void>>();
   const keyOf = (part = "") => `${shared ? PHONE : owner}${name}/${part}`;
@@ -89,7 +91,7 @@ export function createShelf<T>({ name, schema, empty, shared }: Definition<T>): 
   }
 
   async function read(key: string) {
-    const reading = await readRecord(key, schema).catch(() => undefined);
+    const reading = await readRecord(key, format).catch(() => undefined);
     reads.delete(key);
     if (isErased(key)) return;
     if (!reading) return reportTrouble(key, { trouble: "read", retry: () => loadKey(key) });
@@ -116,7 +118,7 @@ export function createShelf<T>({ name, schema, empty, shared }: Definition<T>): 
     if (before === undefined) throw new Error(`${name} was written before it was read`);
     if (before === value) return;
     // The disk first, so that a listener's own change to this part is the one that stays.
-    void watchWrite(writeRecord(key, value));
+    void watchWrite(writeRecord(key, format, value));
     store.setState({ [key]: value });
   }
 
@@ -142,6 +144,7 @@ export function createShelf<T>({ name, schema, empty, shared }: Definition<T>): 
 
   return {
     store,
+    version: versionOf(format),
     keyOf,
     load: (part) => loadKey(keyOf(part)),
     peek: (part) => store.getState()[keyOf(part)],

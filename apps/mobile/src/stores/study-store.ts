@@ -7,6 +7,8 @@ import { dayOfRound, roundSchema, type Round } from "@gunbegun/domain/timer/roun
 import * as z from "zod/mini";
 import { shallow } from "zustand/shallow";
 
+import { createQueue } from "@/services/queue";
+
 import { createShelf, type Shelf } from "./shelf";
 
 /** The tasks and rounds of some months, and every routine. */
@@ -42,14 +44,8 @@ export const monthsOf = (days: readonly Day[]): Month[] => [...new Set(days.map(
 export const joinParts = <T>(parts: readonly (readonly T[] | undefined)[]): T[] | undefined =>
   parts.includes(undefined) ? undefined : parts.flatMap((part) => part ?? []);
 
-let lastChange: Promise<unknown> = Promise.resolve();
-
 /** Runs one change at a time, so that none acts on what another is about to replace. */
-export function inTurn<T>(change: () => Promise<T>): Promise<T> {
-  const result = lastChange.then(change, change);
-  lastChange = result;
-  return result;
-}
+export const inTurn = createQueue();
 
 function setIfChanged<T>(shelf: Shelf<readonly T[]>, items: readonly T[], month: Month) {
   if (!shallow(shelf.peek(month), items)) shelf.set(items, month);

@@ -44,7 +44,7 @@ export const STAND_INS: Record<string, () => unknown> = {
     ...asDefault({
       expoConfig: {
         scheme: "gunbegun",
-        version: "0.1.0",
+        version: "0.2.0",
         extra: { apiUrl: "https://api.invalid" },
       },
     }),

@@ -10,7 +10,6 @@ import { formatNearDay } from "@/locales/format";
 import { useToday } from "@/stores/clock-store";
 import { saveDraft } from "@/stores/draft-store";
 import { POST_DRAFT } from "@/stores/feed-store";
-import type { StackParams } from "@/types/navigation";
 
 /** Counts alone, and none that is zero. It is never given a title, a mood or diary text. */
 export function summarySentence(summary: DaySummary, today: Day): string {
@@ -23,7 +22,7 @@ export function summarySentence(summary: DaySummary, today: Day): string {
 
 /** Adds the day's sentence to the post's draft, once, after whatever is already there. */
 export function useStudySummary(day: Day | undefined): void {
-  const navigation = useNavigation<NavigationProp<StackParams, "Compose">>();
+  const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, "Compose">>();
   const today = useToday();
   const study = useStudy(day ? [day] : []);
   const { text, isReady } = useDraft(POST_DRAFT);

@@ -1,5 +1,6 @@
 import { getContactRequest } from "@gunbegun/domain/api/chat";
 import { otherParty } from "@gunbegun/domain/chat/thread";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Conversation } from "@/components/chat/conversation";
@@ -9,9 +10,8 @@ import { StackScreen } from "@/components/ui/screen";
 import { useUser } from "@/hooks/account/use-user";
 import { useServerQuery } from "@/queries/use-server";
 import { failureCode } from "@/services/api/api-error";
-import type { ScreenProps } from "@/types/navigation";
 
-export function ThreadScreen({ route }: ScreenProps<"Thread">) {
+export function ThreadScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   const userId = useUser().id;
   const { id } = route.params;

@@ -1,6 +1,6 @@
 import type { Day } from "@gunbegun/domain/days";
 import { diaryDay } from "@gunbegun/domain/diary";
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,7 +13,6 @@ import { useStored } from "@/hooks/use-stored";
 import { formatDayAndWeekday, formatFullDate } from "@/locales/format";
 import { useToday } from "@/stores/clock-store";
 import { deleteDiaryEntry, diaryShelf } from "@/stores/diary-store";
-import type { ScreenProps } from "@/types/navigation";
 
 function EntryPage({ asked }: { asked: Day | undefined }) {
   const { t } = useTranslation();
@@ -56,7 +55,7 @@ function EntryPage({ asked }: { asked: Day | undefined }) {
   );
 }
 
-export function DiaryEntryScreen({ route }: ScreenProps<"DiaryEntry">) {
+export function DiaryEntryScreen({ route }: StaticScreenProps<{ day: Day }>) {
   // A link may name no day, or one that is not a date.
   const asked: Day | undefined = route.params?.day;
   return <EntryPage key={asked} asked={asked} />;

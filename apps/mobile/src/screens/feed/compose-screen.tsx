@@ -1,4 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
+import type { Day } from "@gunbegun/domain/days";
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,9 +12,11 @@ import { Body, StackScreen } from "@/components/ui/screen";
 import { useFeedTrack } from "@/hooks/feed/use-feed-track";
 import { useRules } from "@/hooks/feed/use-rules";
 import { useStudySummary } from "@/hooks/feed/use-study-summary";
-import type { ScreenProps } from "@/types/navigation";
 
-export function ComposeScreen({ route: { params } }: ScreenProps<"Compose">) {
+/** `answer` answers today's question; `summary` starts from that day's counts. */
+type Params = { answer?: boolean; summary?: Day };
+
+export function ComposeScreen({ route: { params } }: StaticScreenProps<Params | undefined>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { track } = useFeedTrack();

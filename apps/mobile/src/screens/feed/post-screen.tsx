@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,7 +11,6 @@ import { StackScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { usePost } from "@/hooks/feed/use-post";
 import { useReveal } from "@/hooks/use-reveal";
-import type { ScreenProps } from "@/types/navigation";
 
 function Discussion({ id }: { id: string }) {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ function Discussion({ id }: { id: string }) {
   );
 }
 
-export function PostScreen({ route: { params } }: ScreenProps<"Post">) {
+export function PostScreen({ route: { params } }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   return (
     <StackScreen title={t("feed.post.title")}>

@@ -1,5 +1,5 @@
 import { getPerson } from "@gunbegun/domain/api/people";
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { PersonLine } from "@/components/people/person-line";
@@ -12,7 +12,6 @@ import { Row, RowGroup } from "@/components/ui/row";
 import { Body, StackScreen } from "@/components/ui/screen";
 import { useServerQuery } from "@/queries/use-server";
 import { failureCode } from "@/services/api/api-error";
-import type { ScreenProps } from "@/types/navigation";
 
 function PersonPage({ id }: { id: string }) {
   const { t } = useTranslation();
@@ -44,7 +43,7 @@ function PersonPage({ id }: { id: string }) {
   );
 }
 
-export function PersonScreen({ route: { params } }: ScreenProps<"Person">) {
+export function PersonScreen({ route: { params } }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   return (
     <StackScreen title={t("people.person.title")}>

@@ -1,3 +1,5 @@
+import type { GuidanceCard as Guidance } from "@gunbegun/domain/content";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { GuidanceCard } from "@/components/support/guidance-card";
@@ -8,9 +10,11 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useConfig } from "@/hooks/use-config";
 import { formatFullDate } from "@/locales/format";
-import type { ScreenProps } from "@/types/navigation";
 
-export function SupportScreen({ route }: ScreenProps<"Support">) {
+/** `care` opens with a word to someone whose text matched the self-harm list. */
+type Params = { card?: Guidance["id"]; care?: boolean };
+
+export function SupportScreen({ route }: StaticScreenProps<Params | undefined>) {
   const { t } = useTranslation();
   const { guidance, review } = useConfig();
   const asked = guidance.find(({ id }) => id === route.params?.card);

@@ -1,5 +1,5 @@
 import { getPerson } from "@gunbegun/domain/api/people";
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { TeacherPage } from "@/components/teachers/teacher-page";
@@ -8,9 +8,8 @@ import { Notice, Pending } from "@/components/ui/notice";
 import { Body, StackScreen } from "@/components/ui/screen";
 import { useServerQuery } from "@/queries/use-server";
 import { failureCode } from "@/services/api/api-error";
-import type { ScreenProps } from "@/types/navigation";
 
-export function TeacherScreen({ route }: ScreenProps<"Teacher">) {
+export function TeacherScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id } = route.params;

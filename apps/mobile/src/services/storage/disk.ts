@@ -1,6 +1,8 @@
 import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
 import * as z from "zod/mini";
 
+import { createQueue } from "@/services/queue";
+
 type Backend = Pick<AsyncStorageStatic, "getItem" | "setItem" | "removeItem" | "getAllKeys">;
 
 /** A key and its new text; `null` removes the key. */
@@ -30,7 +32,7 @@ export function createDisk(backend: Backend) {
   const waiting = new Map<string, string | null>();
   let hasJournal = false;
   let recovery: Promise<void> | undefined;
-  let lastJob: Promise<void> = Promise.resolve();
+  const inTurn = createQueue();
 
   async function readJournal() {
     const text = await backend.getItem(JOURNAL_KEY);
@@ -70,16 +72,14 @@ export function createDisk(backend: Backend) {
     if (hasJournal) await writeWaiting();
   }
 
-  const inOrder = (job: () => Promise<void>) => (lastJob = lastJob.then(job, job));
-
   /** Resolves once all that was written before this call is on the disk. */
-  const flush = () => inOrder(writeWaiting);
+  const flush = () => inTurn(writeWaiting);
 
   return {
     flush,
 
     /** Key by key and with no journal, so that it works on a full disk. Safe to repeat. */
-    erase: (prefix: string): Promise<void> => inOrder(() => eraseUnder(prefix)),
+    erase: (prefix: string): Promise<void> => inTurn(() => eraseUnder(prefix)),
 
     write(key: string, text: string | null): Promise<void> {
       waiting.set(key, text);

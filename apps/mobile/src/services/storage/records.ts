@@ -3,34 +3,54 @@ import * as z from "zod/mini";
 
 import { createDisk } from "./disk";
 
-/** The version of the stored format. Raise it, with a migration, when a stored schema changes. */
-export const FORMAT = 1;
+/** Turns a record of one version into the next. Throws when the record makes no sense. */
+export type Migration = (data: unknown) => unknown;
+
+/**
+ * How one kind of record is stored. Its first version is 1, and each migration adds one. A record
+ * is migrated as it is read, and stays as it was on the disk until it is next changed.
+ */
+export type Format<T> = { schema: z.ZodMiniType<T>; migrations?: readonly Migration[] };
+
+/** A migration from records that fit `before`, which need name only the fields that it reads. */
+export const migration =
+  <Before>(before: z.ZodMiniType<Before>, change: (data: Before) => unknown): Migration =>
+  (data) =>
+    change(before.parse(data));
+
+/** For a version that only adds optional fields, which an older app would drop when it writes. */
+export const unchanged: Migration = (data) => data;
+
+export const versionOf = ({ migrations = [] }: Format<unknown>): number => migrations.length + 1;
 
 export type Reading<T> =
   | { status: "found"; value: T }
   | { status: "missing" | "newer" }
   | { status: "unreadable"; text: string };
 
-const envelopeSchema = z.object({ v: z.int(), data: z.optional(z.unknown()) });
+const envelopeSchema = z.object({ v: z.int().check(z.minimum(1)), data: z.optional(z.unknown()) });
 
 export const disk = createDisk(AsyncStorage);
 
 /** The start of every key of one account, or of the phone itself. */
 export const ownerPrefix = (owner: string): string => `gunbegun/${owner}/`;
 
-function decode<T>(text: string, schema: z.ZodMiniType<T>): Reading<T> {
+function decode<T>(text: string, format: Format<T>): Reading<T> {
   try {
     const { v, data } = envelopeSchema.parse(JSON.parse(text));
-    return v > FORMAT ? { status: "newer" } : { status: "found", value: schema.parse(data) };
+    if (v > versionOf(format)) return { status: "newer" };
+    const due = format.migrations?.slice(v - 1) ?? [];
+    const migrated = due.reduce((record, migrate) => migrate(record), data);
+    return { status: "found", value: format.schema.parse(migrated) };
   } catch {
     return { status: "unreadable", text };
   }
 }
 
 /** Rejects when the storage itself fails. */
-export async function readRecord<T>(key: string, schema: z.ZodMiniType<T>): Promise<Reading<T>> {
+export async function readRecord<T>(key: string, format: Format<T>): Promise<Reading<T>> {
   const text = await disk.read(key);
-  return text === null ? { status: "missing" } : decode(text, schema);
+  return text === null ? { status: "missing" } : decode(text, format);
 }
 
 /** Text that makes no sense is moved out of the way, never replaced. */
@@ -39,8 +59,8 @@ export async function setAside(key: string, text: string): Promise<void> {
 }
 
 /** `null` removes the record. */
-export const writeRecord = (key: string, data: unknown): Promise<void> =>
-  disk.write(key, data === null ? null : JSON.stringify({ v: FORMAT, data }));
+export const writeRecord = <T>(key: string, format: Format<T>, data: T): Promise<void> =>
+  disk.write(key, data === null ? null : JSON.stringify({ v: versionOf(format), data }));
 
 /** What follows `prefix` in the keys of its records, in order. */
 export const listRecords = async (prefix: string): Promise<string[]> =>

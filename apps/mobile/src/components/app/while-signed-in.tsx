@@ -4,7 +4,7 @@ import { useReminders } from "@/hooks/reminders/use-reminders";
 import { useTimerKeeping } from "@/hooks/use-time-keeping";
 
 /** What keeps running beside every screen while someone is signed in. */
-export function Companions() {
+export function WhileSignedIn() {
   useTimerKeeping();
   useReminders();
   useRealtime();
