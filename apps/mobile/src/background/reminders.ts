@@ -1,3 +1,5 @@
+import { addDays, dayAt } from "@gunbegun/domain/days";
+import { isClosed } from "@gunbegun/domain/home/closing";
 import { EMPTY_LEDGER, reminderChanges, type Reminder } from "@gunbegun/domain/reminders/history";
 import { occasions, type Occasion } from "@gunbegun/domain/reminders/reminders";
 import { replaceEqualDeep } from "@tanstack/react-query";
@@ -15,9 +17,9 @@ import { createQueue } from "@/services/queue";
 import { wallClock } from "@/services/wall-clock";
 import { sessionShelf } from "@/stores/account/session-store";
 import { configShelf, loadConfig } from "@/stores/config-store";
-import { visitsShelf } from "@/stores/home/visits-store";
 import { ledgerShelf } from "@/stores/reminders-store";
 import { settingsShelf } from "@/stores/settings/settings-store";
+import { closingShelf, loadStudy, taskShelf } from "@/stores/study-store";
 import { timerShelf } from "@/stores/timer-store";
 
 type Options = {
@@ -41,14 +43,16 @@ async function wantedReminders(): Promise<Reminder[]> {
   if (!session) throw new Error("The session could not be read");
   if (session.status !== "signed-in" || (await notificationAccess()) !== "granted") return [];
 
-  const [settings, timer, visits, { quotes }] = await Promise.all([
+  const today = dayAt(Date.now());
+  const closable = [addDays(today, -1), today];
+  const [settings, timer, study, { quotes }] = await Promise.all([
     settingsShelf.load(),
     timerShelf.load(),
-    visitsShelf.load(),
+    loadStudy(closable),
     loadConfig(),
   ]);
-  if (!settings || !timer || !visits) throw new Error("The reminders' records could not be read");
-  const { closedDays } = visits;
+  if (!settings || !timer || !study) throw new Error("The reminders' records could not be read");
+  const closedDays = closable.filter((day) => isClosed(study, day));
   return occasions({ now: Date.now(), wallClock, settings, quotes, closedDays, timer }).map(
     (occasion) => ({
       id: occasion.id,
@@ -100,7 +104,7 @@ export async function clearReminders(): Promise<void> {
 
 /** Reconciles after each change of what reminders depend on. Returns the way to stop. */
 export function followRecords(): () => void {
-  const stops = [settingsShelf, timerShelf, visitsShelf, configShelf].map(({ store }) =>
+  const stops = [settingsShelf, timerShelf, closingShelf, taskShelf, configShelf].map(({ store }) =>
     store.subscribe(() => void keepReminders()),
   );
   return () => stops.forEach((stop) => stop());

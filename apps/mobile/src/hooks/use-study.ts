@@ -1,6 +1,7 @@
 import type { Day } from "@gunbegun/domain/days";
 
 import {
+  closingShelf,
   joinParts,
   monthsOf,
   repeatShelf,
@@ -16,6 +17,7 @@ export function useStudy(days: readonly Day[]): Study | undefined {
   const months = monthsOf(days);
   const tasks = joinParts(useStoredParts(taskShelf, months));
   const rounds = joinParts(useStoredParts(roundShelf, months));
+  const closings = joinParts(useStoredParts(closingShelf, months));
   const repeats = useStored(repeatShelf);
-  return tasks && rounds && repeats && { tasks, rounds, repeats };
+  return tasks && rounds && closings && repeats && { tasks, rounds, closings, repeats };
 }

@@ -1,8 +1,8 @@
 import { monthOf, type Day, type Month } from "@gunbegun/domain/days";
-import type { Plan } from "@gunbegun/domain/plan/plan";
+import { closingSchema, type Closable, type Closing } from "@gunbegun/domain/home/closing";
 import { repeatSchema, type Repeat } from "@gunbegun/domain/plan/repeat";
 import { taskSchema, type Task } from "@gunbegun/domain/plan/task";
-import { totalOf, totalSchema, type StudyLog, type Total } from "@gunbegun/domain/road/study-log";
+import { totalOf, totalSchema, type Total } from "@gunbegun/domain/road/study-log";
 import { dayOfRound, roundSchema, type Round } from "@gunbegun/domain/timer/round";
 import * as z from "zod/mini";
 import { shallow } from "zustand/shallow";
@@ -11,8 +11,8 @@ import { createQueue } from "@/services/queue";
 
 import { createShelf, type Shelf } from "./shelf";
 
-/** The tasks and rounds of some months, and every routine. */
-export type Study = Plan & StudyLog;
+/** The records of some months, and every routine. */
+export type Study = Closable;
 
 export const taskShelf = createShelf<readonly Task[]>({
   name: "tasks",
@@ -23,6 +23,12 @@ export const taskShelf = createShelf<readonly Task[]>({
 export const roundShelf = createShelf<readonly Round[]>({
   name: "rounds",
   schema: z.array(roundSchema),
+  empty: [],
+});
+
+export const closingShelf = createShelf<readonly Closing[]>({
+  name: "closings",
+  schema: z.array(closingSchema),
   empty: [],
 });
 
@@ -51,6 +57,29 @@ function setIfChanged<T>(shelf: Shelf<readonly T[]>, items: readonly T[], month:
   if (!shallow(shelf.peek(month), items)) shelf.set(items, month);
 }
 
+const loadMonths = (months: readonly Month[]) =>
+  Promise.all([
+    repeatShelf.load(),
+    ...[taskShelf, roundShelf, closingShelf].flatMap((shelf) =>
+      months.map((month) => shelf.load(month)),
+    ),
+  ]);
+
+function peekMonths(months: readonly Month[]): Study | undefined {
+  const tasks = joinParts(months.map((month) => taskShelf.peek(month)));
+  const rounds = joinParts(months.map((month) => roundShelf.peek(month)));
+  const closings = joinParts(months.map((month) => closingShelf.peek(month)));
+  const repeats = repeatShelf.peek();
+  return tasks && rounds && closings && repeats && { tasks, rounds, closings, repeats };
+}
+
+/** The records of the months that hold `days`, or `undefined` when they could not be read. */
+export async function loadStudy(days: readonly Day[]): Promise<Study | undefined> {
+  const months = monthsOf(days);
+  await loadMonths(months);
+  return peekMonths(months);
+}
+
 /** Totals that were lost are counted again, from every month that holds a record. */
 async function monthsWithoutTotals(): Promise<Month[]> {
   const totals = await totalShelf.load();
@@ -67,17 +96,12 @@ export async function rewriteStudy(
   change: (study: Study) => Partial<Study>,
 ): Promise<boolean> {
   const months = [...new Set([...monthsOf(days), ...(await monthsWithoutTotals())])];
-  await Promise.all([
-    repeatShelf.load(),
-    ...months.flatMap((month) => [taskShelf.load(month), roundShelf.load(month)]),
-  ]);
+  await loadMonths(months);
   // As they are now: while the slowest part was read, the others or the account may have changed.
-  const tasks = joinParts(months.map((month) => taskShelf.peek(month)));
-  const rounds = joinParts(months.map((month) => roundShelf.peek(month)));
-  const [repeats, totals] = [repeatShelf.peek(), totalShelf.peek()];
-  if (!tasks || !rounds || !repeats || !totals) return false;
+  const [before, totals] = [peekMonths(months), totalShelf.peek()];
+  if (!before || !totals) return false;
 
-  const study = { tasks, rounds, repeats, ...change({ tasks, rounds, repeats }) };
+  const study = { ...before, ...change(before) };
   repeatShelf.set(study.repeats);
   for (const month of months) {
     const log = {
@@ -86,6 +110,11 @@ export async function rewriteStudy(
     };
     setIfChanged(taskShelf, log.tasks, month);
     setIfChanged(roundShelf, log.rounds, month);
+    setIfChanged(
+      closingShelf,
+      study.closings.filter(({ day }) => monthOf(day) === month),
+      month,
+    );
     const total = totalOf(log);
     if (!shallow(totals[month], total))
       void totalShelf.update((all) => ({ ...all, [month]: total }));

@@ -24,13 +24,13 @@ const round = (day) => ({
 });
 const running = (phase) => ({ ...IDLE_TIMER, phase, run: { endsAt: 1 } });
 
-const view = ({ tasks = [], rounds = [], visits, ...facts }) =>
+const view = ({ tasks = [], rounds = [], closings = [], visits, ...facts }) =>
   viewHome({
     today: TODAY,
     hour: 9,
     examDate: "2027-06-19",
     quote: QUOTE,
-    study: { tasks, rounds, repeats: [] },
+    study: { tasks, rounds, repeats: [], closings },
     timer: IDLE_TIMER,
     visits: { ...NO_VISITS, ...visits },
     moods: [],
@@ -80,7 +80,7 @@ test.each([
   ],
   [
     "a closed day",
-    { tasks: [A], hour: 21, visits: { closedDays: [TODAY] } },
+    { tasks: [A], hour: 21, closings: [{ day: TODAY, finished: 0, openTaskIds: ["a"] }] },
     { main: "rest", quoteLeads: false, dayToClose: null, isClosed: true },
   ],
   [
@@ -95,7 +95,7 @@ test.each([
   ],
   [
     "yesterday closed at 00:40",
-    { tasks: [late], hour: 0, visits: { closedDays: [ago(1)] } },
+    { tasks: [late], hour: 0, closings: [{ day: ago(1), finished: 0, openTaskIds: ["late"] }] },
     { main: "rest", next: undefined },
   ],
   [

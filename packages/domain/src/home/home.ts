@@ -1,12 +1,13 @@
 import { addDays, type Day } from "../days";
 import { hasLowStretch, type Mood } from "../diary";
-import { CARRY_OVER_DAYS, leftovers, tasksOn, type Plan } from "../plan/plan";
+import { CARRY_OVER_DAYS, leftovers, tasksOn } from "../plan/plan";
 import { isOpen, nextTask, progressOf, type Progress, type Task } from "../plan/task";
 import type { Quote } from "../quote/quote";
 import { findGentleStart, findStep } from "../quote/step";
-import { summariseDay, type DaySummary, type StudyLog } from "../road/study-log";
+import { summariseDay, type DaySummary } from "../road/study-log";
 import { isFocusing, type Timer } from "../timer/timer";
 
+import { isClosed, type Closable } from "./closing";
 import { countdownTo } from "./countdown";
 import { visit, type Visits } from "./visits";
 
@@ -16,7 +17,7 @@ export type HomeFacts = {
   examDate: Day;
   quote: Quote;
   /** Must span `daysBehindHome`. */
-  study: Plan & StudyLog;
+  study: Closable;
   timer: Timer;
   visits: Visits;
   /** The moods written within `moodWindow`. */
@@ -56,13 +57,13 @@ export function partOfDay(hour: number): PartOfDay {
   return hour < EVENING ? "day" : "evening";
 }
 
-function dayFacts({ study, visits }: HomeFacts, day: Day) {
+function dayFacts({ study }: HomeFacts, day: Day) {
   const summary = summariseDay(study, day);
   return {
     day,
     tasks: tasksOn(study, day),
     hasBegun: summary.counts || summary.minutes > 0,
-    isClosed: visits.closedDays.includes(day),
+    isClosed: isClosed(study, day),
   };
 }
 

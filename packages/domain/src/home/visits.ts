@@ -7,8 +7,8 @@ export const visitsSchema = z.object({
   /** The last day on which Home, and so the quote, was seen. */
   lastQuoteDate: z.nullable(daySchema),
   returnedOn: z.nullable(daySchema),
-  /** The latest days that were closed. Only today and yesterday can be. */
-  closedDays: z.array(daySchema),
+  /** The last two days that release 0.1.0 closed, until they have become closings. */
+  closedDays: z.optional(z.array(daySchema)),
   quietCardDismissedOn: z.nullable(daySchema),
 });
 
@@ -17,7 +17,6 @@ export type Visits = z.infer<typeof visitsSchema>;
 export const NO_VISITS: Visits = {
   lastQuoteDate: null,
   returnedOn: null,
-  closedDays: [],
   quietCardDismissedOn: null,
 };
 
@@ -30,8 +29,3 @@ export function visit(visits: Visits, today: Day): Visits {
   const isReturn = last !== null && daysBetween(last, today) > DAYS_AWAY;
   return { ...visits, lastQuoteDate: today, returnedOn: isReturn ? today : null };
 }
-
-export const closeDay = (visits: Visits, day: Day): Visits => ({
-  ...visits,
-  closedDays: [...new Set([...visits.closedDays, day])].slice(-2),
-});

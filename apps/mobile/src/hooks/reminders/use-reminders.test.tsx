@@ -99,11 +99,11 @@ test("the times follow Settings, and a closed day has no evening reminder", asyn
   expect(times("quote")).not.toContain(wallClock("2027-01-08", "08:00"));
 
   await press(/^Akşam hatırlat/, "switch");
-  expect(phone.notifications.scheduled.has("evening/2027-01-07")).toBe(true);
-  await act(() => visits.markDayClosed("2027-01-07"));
+  expect(phone.notifications.scheduled.has("evening/2027-01-06")).toBe(true);
+  await act(() => visits.markDayClosed("2027-01-06"));
   await wait();
-  expect(phone.notifications.scheduled.has("evening/2027-01-07")).toBe(false);
-  expect(phone.notifications.scheduled.has("evening/2027-01-08")).toBe(true);
+  expect(phone.notifications.scheduled.has("evening/2027-01-06")).toBe(false);
+  expect(phone.notifications.scheduled.has("evening/2027-01-07")).toBe(true);
 
   await press(/^Akşam hatırlat/, "switch");
   expect(times("evening")).toEqual([]);
