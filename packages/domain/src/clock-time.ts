@@ -1,4 +1,9 @@
+import * as z from "zod/mini";
+
 import { parseInRange, type Range } from "./range";
+
+/** `HH:mm`. Times compare and sort as plain strings. */
+export const clockTimeSchema = z.iso.time({ precision: -1 });
 
 export const HOUR_RANGE: Range = { min: 0, max: 23, step: 1 };
 export const MINUTE_RANGE: Range = { min: 0, max: 59, step: 5 };

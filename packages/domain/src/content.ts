@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { daySchema } from "./days";
+import { paperSchema } from "./papers";
 import { quoteSchema } from "./quote/quote";
 import { trackSchema } from "./tracks";
 
@@ -49,6 +50,7 @@ export const contentSchema = z.object({
   supportContacts: z.array(supportContactSchema),
   guidance: z.array(guidanceCardSchema),
   examDates: z.record(trackSchema, examDateSchema),
+  papers: z.record(trackSchema, z.array(paperSchema)),
   review: reviewSchema,
 });
 

@@ -1,12 +1,11 @@
 import * as z from "zod/mini";
 
+import { clockTimeSchema } from "./clock-time";
 import { DEFAULT_WEEKLY_AIM } from "./road/study-log";
 import { DEFAULT_TIMER_SETTINGS, timerSettingsSchema } from "./timer/settings";
 
-/** `HH:mm` on the phone's own wall clock. */
-const clockTimeSchema = z.iso.time({ precision: -1 });
-
 export const settingsSchema = z.extend(timerSettingsSchema, {
+  /** Both times are on the phone's own wall clock. */
   quoteTime: clockTimeSchema,
   /** `null` while the evening reminder is off. */
   eveningTime: z.nullable(clockTimeSchema),

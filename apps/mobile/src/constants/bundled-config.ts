@@ -2,6 +2,7 @@ import examDates from "@content/exam-dates.json";
 import guidance from "@content/guidance.json";
 import library from "@content/library.json";
 import music from "@content/music.json";
+import papers from "@content/papers.json";
 import quotes from "@content/quotes.json";
 import review from "@content/review.json";
 import supportContacts from "@content/support-contacts.json";
@@ -18,6 +19,7 @@ export const BUNDLED_CONFIG = {
   supportContacts,
   guidance,
   examDates,
+  papers,
   review,
   community: { YKS: true, LGS: true },
 } as Config;

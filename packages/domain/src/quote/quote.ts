@@ -17,6 +17,10 @@ export const stepSchema = z.object({
   kind: z.enum(["study", "care"]),
   text: z.string(),
   minutes: z.int(),
+  /** How many questions the step asks for, where it names a number. */
+  questions: z.optional(z.int()),
+  /** The subject that the step names. It is one that both tracks have. */
+  subject: z.optional(z.string()),
   /** The screen that a care step names. A care step without one is simply ticked. */
   opens: z.optional(z.enum(["breathing", "diary"])),
 });

@@ -7,12 +7,18 @@ import {
   supportContactSchema,
 } from "@gunbegun/domain/content";
 import { addDays, type Day } from "@gunbegun/domain/days";
+import {
+  paperFieldSchema,
+  paperSchema,
+  paperSubjectSchema,
+  paperTestSchema,
+  sessionSchema,
+} from "@gunbegun/domain/papers";
 import { inEffect, quoteSchema, stepSchema, type Quote } from "@gunbegun/domain/quote/quote";
 import { cleanLine, isBlank, TEXT_LIMITS, textLength } from "@gunbegun/domain/text";
-import { SUBJECTS, trackSchema } from "@gunbegun/domain/tracks";
+import { SUBJECTS, trackSchema, type Track } from "@gunbegun/domain/tracks";
 import * as z from "zod/mini";
 
-const STEP_MINUTES = { least: 5, most: 25 };
 const NAME = 60;
 const SENTENCE = 140;
 const PARAGRAPH = 240;
@@ -46,14 +52,25 @@ const unique = <Entry>(field: keyof Entry & string) =>
 
 const notEmpty = z.minLength(1, "needs at least one entry");
 
-const minutesRule = `must be from ${STEP_MINUTES.least} to ${STEP_MINUTES.most}`;
+function between(least: number, most: number) {
+  const rule = `must be from ${least} to ${most}`;
+  return z.int().check(z.gte(least, rule), z.lte(most, rule));
+}
+
+const notASubject = (track: Track) =>
+  `is not a subject of ${track}; use one of ${SUBJECTS[track].join(", ")}`;
+
+// Both tracks get the same quote.
+const SHARED_SUBJECTS = SUBJECTS.YKS.filter((subject) => SUBJECTS.LGS.includes(subject));
 
 const step = narrow(stepSchema, {
   // A step becomes a task, so it has a task's limit.
   text: line(TEXT_LIMITS.taskTitle),
-  minutes: z
-    .int()
-    .check(z.gte(STEP_MINUTES.least, minutesRule), z.lte(STEP_MINUTES.most, minutesRule)),
+  minutes: between(5, 25),
+  questions: z.optional(between(1, 50)),
+  subject: z.optional(
+    z.enum(SHARED_SUBJECTS, `must be a subject of both tracks: ${SHARED_SUBJECTS.join(", ")}`),
+  ),
 }).check(
   z.refine(({ kind, opens }) => kind === "care" || !opens, {
     path: ["opens"],
@@ -101,8 +118,7 @@ const libraryEntry = narrow(libraryEntrySchema, {
 }).check(
   z.superRefine(({ track, subject }, context) => {
     if (SUBJECTS[track].includes(subject)) return;
-    const message = `is not a subject of ${track}; use one of ${SUBJECTS[track].join(", ")}`;
-    context.addIssue({ code: "custom", path: ["subject"], message });
+    context.addIssue({ code: "custom", path: ["subject"], message: notASubject(track) });
   }),
 );
 
@@ -133,6 +149,56 @@ const guidanceCard = narrow(guidanceCardSchema, {
   tips: z.array(line(PARAGRAPH)).check(notEmpty),
 });
 
+const session = narrow(sessionSchema, {
+  name: z.optional(line(NAME)),
+  day: between(0, 1),
+  minutes: between(1, 300),
+});
+
+const paperTest = (track: Track) =>
+  narrow(paperTestSchema, {
+    id: line(NAME),
+    name: line(NAME),
+    questions: between(1, 200),
+    subjects: z.array(
+      narrow(paperSubjectSchema, {
+        name: z.enum(SUBJECTS[track], notASubject(track)),
+        questions: between(1, 200),
+      }),
+    ),
+  }).check(
+    z.superRefine(({ questions, subjects }, context) => {
+      const sum = subjects.reduce((total, subject) => total + subject.questions, 0);
+      if (sum === questions) return;
+      const message = `add up to ${sum}, and the test has ${questions} questions`;
+      context.addIssue({ code: "custom", path: ["subjects"], message });
+    }),
+  );
+
+const paperField = narrow(paperFieldSchema, {
+  id: line(NAME),
+  name: line(NAME),
+  tests: z.array(z.string()).check(notEmpty),
+});
+
+const paper = (track: Track) =>
+  narrow(paperSchema, {
+    id: line(NAME),
+    name: line(NAME),
+    wrongDivisor: between(1, 10),
+    sessions: z.array(session).check(notEmpty),
+    tests: z.array(paperTest(track)).check(notEmpty, unique("id")),
+    fields: z.optional(z.array(paperField).check(notEmpty, unique("id"))),
+  }).check(
+    z.refine(
+      ({ tests, fields = [] }) =>
+        fields.flatMap((field) => field.tests).every((id) => tests.some((test) => test.id === id)),
+      { path: ["fields"], error: "name a test id that the paper does not have" },
+    ),
+  );
+
+const papersOf = (track: Track) => z.array(paper(track)).check(notEmpty, unique("id"));
+
 const CARD_IDS = guidanceCardSchema.shape.id.options;
 
 /** The rules for each file of the content folder. */
@@ -148,5 +214,6 @@ export const EDITORIAL = {
       unique("id"),
     ),
   examDates: z.record(trackSchema, narrow(examDateSchema, {})),
+  papers: z.strictObject({ YKS: papersOf("YKS"), LGS: papersOf("LGS") }),
   review: z.nullable(narrow(reviewSchema.def.innerType, { name: line(NAME), title: line(NAME) })),
 };

@@ -1,8 +1,11 @@
+import { existsSync } from "node:fs";
 import { readFile, stat } from "node:fs/promises";
 import { join } from "node:path";
 
 import type { Content, MusicTrack } from "@gunbegun/domain/content";
 import type * as z from "zod/mini";
+
+import { SHIPPED_CONTENT_DIR } from "../../paths";
 
 import { EDITORIAL } from "./editorial";
 import { causeOf, placeOf, syntaxProblem } from "./problems";
@@ -49,6 +52,10 @@ async function load<Value>(
   );
 }
 
+/** For a file that an operator's folder may lack, because it was copied from an earlier release. */
+const loadOrShipped: typeof load = (dir, file, schema) =>
+  load(existsSync(join(dir, file)) ? dir : SHIPPED_CONTENT_DIR, file, schema);
+
 async function loadMusic(dir: string): Promise<MusicTrack[]> {
   const file = "music.json";
   const tracks = await load(dir, file, EDITORIAL.music);
@@ -82,10 +89,11 @@ export async function loadContent(dir: string): Promise<Content> {
     load(dir, "support-contacts.json", EDITORIAL.supportContacts),
     load(dir, "guidance.json", EDITORIAL.guidance),
     load(dir, "exam-dates.json", EDITORIAL.examDates),
+    loadOrShipped(dir, "papers.json", EDITORIAL.papers),
     load(dir, "review.json", EDITORIAL.review),
   ] as const;
   await rejectProblems([...loads]);
-  const [quotes, library, music, supportContacts, guidance, examDates, review] =
+  const [quotes, library, music, supportContacts, guidance, examDates, papers, review] =
     await Promise.all(loads);
-  return { quotes, library, music, supportContacts, guidance, examDates, review };
+  return { quotes, library, music, supportContacts, guidance, examDates, papers, review };
 }

@@ -60,6 +60,7 @@ test.each([
   ["music", "music.json"],
   ["supportContacts", "support-contacts.json"],
   ["guidance", "guidance.json"],
+  ["papers", "papers.json"],
 ])("the app, which bundles %s untidied, has the same text as the server", (field, file) => {
   const text = new TextDecoder().decode(readFileSync(join(SHIPPED_CONTENT_DIR, file)));
   expect(JSON.parse(text)).toEqual(content[field]);
