@@ -32,6 +32,9 @@ export const editTasks = (refs: readonly TaskRef[], patch: TaskPatch) =>
 
 export const editTask = (ref: TaskRef, patch: TaskPatch) => editTasks([ref], patch);
 
+/** The one way in which any screen ticks a task, or takes its tick back. */
+export const tickTask = (ref: TaskRef, done = true) => editTask(ref, { done });
+
 export const deleteTask = (ref: TaskRef) =>
   changeStudy([ref.date], (plan) => removeTask(plan, ref));
 

@@ -76,8 +76,9 @@ export function reorderTask(plan: Plan, ref: TaskRef, position: number): Plan {
   return list.map((each, order) => ({ ...each, order })).reduce(putTask, plan);
 }
 
-/** A missed day of a routine is never carried over: the routine comes round by itself. */
-export const canCarryOver = (task: Task): boolean => isOpen(task) && !task.repeatId;
+/** A routine comes round by itself, and each day brings a step of its own. */
+export const canCarryOver = (task: Task): boolean =>
+  isOpen(task) && !task.repeatId && task.quoteId === undefined;
 
 /** The past week's unfinished tasks, to be offered for today. */
 export function leftovers(plan: Plan, today: Day): Task[] {

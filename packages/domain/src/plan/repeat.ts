@@ -33,6 +33,7 @@ export const occurrence = (repeat: Repeat, date: Day): Task => ({
   title: repeat.title,
   subject: repeat.subject,
   pomodoroTarget: repeat.pomodoroTarget,
+  questionTarget: repeat.questionTarget,
   pomodoroDone: 0,
   done: false,
   order: -1,

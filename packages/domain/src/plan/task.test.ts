@@ -1,6 +1,14 @@
 import { expect, test } from "vitest";
 
-import { hasMetTarget, newTask, nextTask, progressOf, taskSchema, type Task } from "./task";
+import {
+  hasMetTarget,
+  newTask,
+  nextTask,
+  progressOf,
+  questionsOf,
+  taskSchema,
+  type Task,
+} from "./task";
 
 const task = (id: string, change: Partial<Task> = {}): Task => ({
   ...newTask({ title: id, subject: null, pomodoroTarget: 0 }, "2027-01-06", { id, now: 0 }),
@@ -48,4 +56,15 @@ test("a task is read back as it was stored", () => {
     roundMinutes: 5,
   });
   expect(taskSchema.parse(JSON.parse(JSON.stringify(full)))).toEqual(full);
+});
+
+test.for([
+  [{}, 0],
+  [{ done: true }, 0],
+  [{ questionTarget: 40 }, 0],
+  [{ questionTarget: 40, done: true }, 40],
+  [{ questionTarget: 40, solved: { count: 28 } }, 28],
+  [{ questionTarget: 40, done: true, solved: { count: 0 } }, 0],
+] as const)("%j counts %i questions", ([change, count]) => {
+  expect(questionsOf(task("a", change))).toBe(count);
 });

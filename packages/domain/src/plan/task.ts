@@ -4,6 +4,7 @@ import { daySchema, type Day, type Instant } from "../days";
 import type { Range } from "../range";
 
 export const POMODORO_TARGET_RANGE: Range = { min: 0, max: 12, step: 1 };
+export const QUESTIONS_RANGE: Range = { min: 0, max: 999, step: 5 };
 export const EXTRA_MINUTES_RANGE: Range = { min: 0, max: 720, step: 15 };
 
 /** What the student types about a task, whether it happens once or repeats. */
@@ -11,6 +12,15 @@ export const taskFieldsSchema = z.object({
   title: z.string(),
   subject: z.nullable(z.string()),
   pomodoroTarget: z.int(),
+  /** How many questions the student means to solve. */
+  questionTarget: z.optional(z.int()),
+});
+
+/** The questions that were really solved. The wrong and the blank ones are among the count. */
+const solvedSchema = z.object({
+  count: z.int(),
+  wrong: z.optional(z.int()),
+  blank: z.optional(z.int()),
 });
 
 export const taskSchema = z.extend(taskFieldsSchema, {
@@ -20,11 +30,12 @@ export const taskSchema = z.extend(taskFieldsSchema, {
   order: z.int(),
   pomodoroDone: z.int(),
   createdAt: z.string(),
+  solved: z.optional(solvedSchema),
   /** Minutes studied away from the timer. They count while the task is ticked. */
   extraMinutes: z.optional(z.int()),
   /** Left unfinished on purpose, so it is no longer offered. */
   letGo: z.optional(z.boolean()),
-  /** The weekly repeat that this task is one day of. */
+  /** The routine that this task is one day of. */
   repeatId: z.optional(z.string()),
   /** The quote whose small step this task is. */
   quoteId: z.optional(z.int()),
@@ -33,6 +44,7 @@ export const taskSchema = z.extend(taskFieldsSchema, {
 });
 
 export type TaskFields = z.infer<typeof taskFieldsSchema>;
+export type Solved = z.infer<typeof solvedSchema>;
 export type Task = z.infer<typeof taskSchema>;
 /** Enough to find a task: its date says where it is kept. */
 export type TaskRef = Pick<Task, "id" | "date">;
@@ -50,6 +62,12 @@ export const newTask = (fields: TaskFields, date: Day, { id, now }: Stamp): Task
 });
 
 export const isOpen = (task: Task): boolean => !task.done && !task.letGo;
+
+/** The count that the student gave, or else the target once the task is ticked. */
+export const questionsOf = ({ solved, done, questionTarget = 0 }: Task): number =>
+  solved?.count ?? (done ? questionTarget : 0);
+
+export const addsUp = ({ count, wrong = 0, blank = 0 }: Solved): boolean => wrong + blank <= count;
 
 export const hasMetTarget = (task: Task): boolean =>
   task.pomodoroTarget > 0 && task.pomodoroDone >= task.pomodoroTarget;

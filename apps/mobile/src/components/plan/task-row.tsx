@@ -12,7 +12,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { subjectTone } from "@/constants/subjects";
 import { useStart } from "@/hooks/home/use-start";
 import { useToday } from "@/stores/clock-store";
-import { editTask } from "@/stores/plan-store";
+import { tickTask } from "@/stores/plan-store";
 
 import { deleteWithUndo } from "./delete-with-undo";
 import type { OpenSheet } from "./plan-sheet";
@@ -36,11 +36,7 @@ function Row({ task, onOpen, onSort }: Props) {
   return (
     <SwipeToDelete onDelete={() => deleteWithUndo(task)}>
       <Card bare tone={subjectTone(task.subject)} className="flex-row items-center px-1">
-        <Checkbox
-          label={title}
-          checked={done}
-          onChange={(value) => void editTask(task, { done: value })}
-        />
+        <Checkbox label={title} checked={done} onChange={(value) => void tickTask(task, value)} />
         <Touchable
           aria-label={[t("plan.task.edit", { title }), details].filter(Boolean).join(", ")}
           accessibilityActions={[{ name: "delete", label: t("common.delete") }]}

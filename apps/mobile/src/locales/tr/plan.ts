@@ -24,6 +24,14 @@ export const plan = {
     letGo: "Bırakıldı",
     deleted: "Görev silindi.",
   },
+  questions: {
+    ask: "Kaç soru çözdün?",
+    all: "Hepsini: {{value}} soru",
+    mistakes: "Yanlış ve boş ekle",
+    wrong: "Yanlış",
+    blank: "Boş",
+    tooMany: "Yanlış ve boşların toplamı, çözdüğün soru sayısını geçemez.",
+  },
   sort: {
     begin: "Sırala",
     end: "Bitti",
