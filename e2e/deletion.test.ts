@@ -3,7 +3,7 @@ import { logout } from "@gunbegun/domain/api/account/sign-in";
 import { createPost, getPost, likePost } from "@gunbegun/domain/api/feed";
 import type { Page } from "@playwright/test";
 
-import { askForCode, button, enter, field, stored, text } from "./support/app";
+import { askForCode, button, enter, field, sheet, stored, text } from "./support/app";
 import { checkScreen } from "./support/checks";
 import { DEMO_CODE, type Account } from "./support/demo";
 import { expect, test } from "./support/fixtures";
@@ -111,6 +111,7 @@ test("an ended session asks for a sign-in to finish, and someone else's deletes 
   await expect(page.getByRole("tab", { name: "Ana Sayfa" })).toBeVisible();
   await page.goto("./settings");
   await button(page, /^Çıkış yap/).click();
+  await button(sheet(page), "Çıkış yap").click();
   await expect(text(page, /Silmeyi bitirmek için/)).toContainText(student.email);
 
   await signIn(page, student.email);

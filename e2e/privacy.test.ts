@@ -89,6 +89,7 @@ test("two people share a phone, and neither sees the other's records", async ({ 
   const switchTo = async ({ email }) => {
     await page.goto("settings");
     await button(page, /^Çıkış yap/).click();
+    await button(page.getByRole("dialog"), "Çıkış yap").click();
     await expect(field(page, "E-posta")).toBeVisible();
     await enter(page, email);
   };

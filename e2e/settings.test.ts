@@ -38,6 +38,15 @@ test("a student changes their name, track and exam date", async ({ page, demo })
     track: "LGS",
     examDateIsOfficial: false,
   });
+  await expect(button(page, /^Sınav tarihi/)).toContainText("11 Haziran 2028 (tahmini)");
+
+  await page.getByRole("radio", { name: "YKS" }).click();
+  await expect(button(sheet(page), "11 Haziran 2028 kalsın")).toBeVisible();
+  await checkScreen(page, "settings-track");
+  await button(sheet(page), "YKS tarihi: 17 Haziran 2028 (tahmini)").click();
+  await expect(button(page, /^Sınav tarihi/)).toContainText("17 Haziran 2028 (tahmini)");
+  await page.goto("./");
+  await expect(text(page, "YKS · 17 Haziran 2028 (tahmini)")).toBeVisible();
 });
 
 test("offline, the profile asks for a connection and the phone's own settings work", async ({
@@ -64,6 +73,10 @@ test("offline, the profile asks for a connection and the phone's own settings wo
   await expect(text(page, /internet bağlantısı gerekiyor/)).toBeVisible();
   await expect(page.getByRole("radio", { name: "YKS" })).toBeChecked();
 
+  await button(page, /^Çıkış yap/).click();
+  await expect(sheet(page)).toContainText("bağlantı gelene kadar yeniden giremez");
+  await button(sheet(page), "Vazgeç").click();
+
   await context.setOffline(false);
   await page.reload();
   await expect(button(page, /^Günün sözünün saati/)).toContainText("06:05");
@@ -84,6 +97,9 @@ test("a teacher opens contact, and signing out keeps their records", async ({ pa
   await button(page, /^Çıkış yap/).scrollIntoViewIfNeeded();
   await checkScreen(page, "settings-end");
   await button(page, /^Çıkış yap/).click();
+  await expect(sheet(page)).toContainText(teacher.email);
+  await checkScreen(page, "sign-out");
+  await button(sheet(page), "Çıkış yap").click();
   await expect(field(page, "E-posta")).toBeVisible();
   expect(await stored(page, "settings")).toMatchObject([{ eveningTime: "21:00" }]);
 

@@ -28,6 +28,13 @@ test("a new student signs in, is told what is wrong, and loses nothing typed", a
   await button(page, /Sınav tarihi/).click();
   await checkScreen(page, "exam-date");
   await button(sheet(page), "20 Haziran 2027").click();
+  await page.getByRole("radio", { name: "YKS" }).click();
+  await expect(button(sheet(page), "YKS tarihi: 19 Haziran 2027")).toBeVisible();
+  await button(sheet(page), "20 Haziran 2027 kalsın").click();
+
+  await button(page, "Desteğe ihtiyacın var mı?").click();
+  await expect(button(page, /112 numarasını ara/)).toBeVisible();
+  await goBack(page);
   await button(page, "Başlayalım").click();
   await expect(text(page, "165 gün kaldı")).toBeVisible();
 });

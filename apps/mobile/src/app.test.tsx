@@ -71,6 +71,7 @@ describe("coming in", () => {
     await press("Profil", "tab");
     await press("Ayarlar");
     await press(/Çıkış yap/);
+    await press("Çıkış yap");
     await signIn(user.email);
     await press("Plan", "tab");
     sees("Türev");

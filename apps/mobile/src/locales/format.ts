@@ -66,9 +66,11 @@ export function formatAge(time: string, now: Instant): string {
   return formatDay(dayAt(Date.parse(time)));
 }
 
-/** 13 Haziran 2027 (tahmini) */
-export const formatExamDate = ({ date, estimated }: ExamDate, format = formatFullDate): string =>
-  estimated ? t("account.entry.examDate.estimated", { date: format(date) }) : format(date);
+/** 13 Haziran 2027 (tahmini). Given `today`, the year is left out when it is this one. */
+export function formatExamDate({ date, estimated }: ExamDate, today?: Day): string {
+  const text = date.slice(0, 4) === today?.slice(0, 4) ? formatDay(date) : formatFullDate(date);
+  return estimated ? t("account.entry.examDate.estimated", { date: text }) : text;
+}
 
 /** 06:24 */
 export const formatClock = (seconds: number): string =>

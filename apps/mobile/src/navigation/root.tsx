@@ -13,7 +13,6 @@ import { useClockKeeping } from "@/hooks/use-time-keeping";
 import { sessionShelf, userOf } from "@/stores/account/session-store";
 import { configShelf } from "@/stores/config-store";
 import { awaitFirstPaint } from "@/stores/paint-store";
-import { useStorageHealth } from "@/stores/storage-health";
 
 import { linkingFor, type Status } from "./linking";
 import { Stack } from "./stack";
@@ -64,9 +63,6 @@ function Navigation({ status, user }: { status: Status; user: User | null }) {
 export function Root() {
   const session = useStored(sessionShelf);
   const hasConfig = useStored(configShelf) !== undefined;
-  const isConfigUnreadable = useStorageHealth((problems) => configShelf.keyOf() in problems);
   if (!session || session.status === "first-launch") return null;
-  return hasConfig || isConfigUnreadable ? (
-    <Navigation status={session.status} user={userOf(session)} />
-  ) : null;
+  return hasConfig ? <Navigation status={session.status} user={userOf(session)} /> : null;
 }

@@ -33,7 +33,7 @@ async function leave(): Promise<void> {
   await absentAccountShelf.load();
   await Promise.all([user && noteAbsent({ ...user, deletion: null }), showEntry()]);
   queryClient.clear();
-  await Promise.all([clearTokens(), clearReminders().catch(ignore), stopMusic()]);
+  await Promise.allSettled([clearTokens(), clearReminders(), stopMusic()]);
 }
 
 async function onEnded(reason: SessionEnd): Promise<void> {

@@ -15,6 +15,7 @@ export const configShelf = createShelf<Partial<Config>>({
   schema: z.partial(configSchema),
   empty: {},
   shared: true,
+  cache: true,
 });
 
 export const withBundled = (changes: Partial<Config> | undefined): Config => ({

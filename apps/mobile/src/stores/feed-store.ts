@@ -20,6 +20,7 @@ export const celebratedShelf = createShelf<Badge | null>({
   name: "celebrated",
   schema: z.nullable(badgeSchema),
   empty: null,
+  cache: true,
 });
 
 /** The first page of each track's feed, for reading without a connection. */
@@ -27,6 +28,7 @@ export const savedFeedShelf = createShelf<Post[]>({
   name: "saved-feed",
   schema: z.array(postSchema),
   empty: [],
+  cache: true,
 });
 
 /** Likes and unlikes that are shown but not yet settled with the server, by post. */

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { migration, unchanged } from "@/services/storage/records";
 import { live, phone, restartModules, wait } from "@test/app";
 
 const shelves = live("@/stores/shelf");
@@ -12,9 +13,10 @@ const troubles = () =>
   Object.values(health.useStorageHealth.getState()).map(({ trouble }) => trouble);
 const stored = () => Object.fromEntries(phone.storage.data);
 
-async function start(account = "ece") {
+async function start(account = "ece", definition = {}) {
   await restartModules();
-  const notes = shelves.createShelf({ name: "notes", schema: z.array(z.string()), empty: [] });
+  const schema = z.array(z.string());
+  const notes = shelves.createShelf({ name: "notes", schema, empty: [], ...definition });
   shelves.openAccount(account);
   return notes;
 }
@@ -198,4 +200,56 @@ describe("erasing an account", () => {
     await shelves.eraseAccount("ece");
     expect(stored()).toEqual(OTHER);
   });
+});
+
+describe("a kind of record whose format has changed", () => {
+  // The first version was one text, the second a list, and the third changed no stored value.
+  const migrations = [migration(z.string(), (text) => text.split(",")), unchanged];
+
+  test.each([
+    [1, "a,b"],
+    [2, ["a", "b"]],
+    [3, ["a", "b"]],
+  ])("opens from version %i, and is rewritten only when it changes", async (v, data) => {
+    phone.storage.data.set(KEY, record(data, v));
+    const notes = await start("ece", { migrations });
+    expect(await notes.load("may")).toEqual(["a", "b"]);
+    await wait();
+    expect(stored()).toEqual({ [KEY]: record(data, v) });
+
+    await notes.update(add("c"), "may");
+    await wait();
+    expect([stored(), troubles()]).toEqual([{ [KEY]: record(["a", "b", "c"], 3) }, []]);
+  });
+
+  test("sets aside a record that its migration cannot read", async () => {
+    const notes = await start("ece", { migrations });
+    expect(await notes.load("may")).toEqual([]);
+    await wait();
+    expect([Object.values(stored()), troubles()]).toEqual([[record(["old"])], ["set-aside"]]);
+  });
+
+  test("leaves the next version alone, and other kinds at their own", async () => {
+    phone.storage.data.set(KEY, record(["new"], 4));
+    const notes = await start("ece", { migrations });
+    const marks = shelves.createShelf({ name: "marks", schema: z.int(), empty: 0 });
+    expect([await notes.update(add("c"), "may"), await marks.update(() => 7)]).toEqual([
+      false,
+      true,
+    ]);
+    await wait();
+    expect(stored()).toEqual({ [KEY]: record(["new"], 4), "gunbegun/ece/marks/": record(7) });
+  });
+});
+
+test.each([
+  ["has another shape", () => phone.storage.data.set(KEY, record({ old: true }))],
+  ["is newer", () => phone.storage.data.set(KEY, record(["new"], 2))],
+  ["cannot be read", () => phone.storage.throwOnce("read", KEY)],
+])("a cache that %s is replaced, and nobody is told", async (_, spoil) => {
+  const notes = await start("ece", { cache: true });
+  spoil();
+  await notes.update(add("one"), "may");
+  await wait();
+  expect([stored(), troubles()]).toEqual([{ [KEY]: record(["one"]) }, []]);
 });

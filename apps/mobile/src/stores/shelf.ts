@@ -43,6 +43,8 @@ type Definition<T> = Format<T> & {
   empty: T;
   /** Belongs to the phone, whoever is signed in. */
   shared?: true;
+  /** A copy of what the server holds. One that cannot be read counts as empty, and nobody is told. */
+  cache?: true;
 };
 
 const PHONE = ownerPrefix("phone");
@@ -80,7 +82,8 @@ export async function eraseAccount(id: string): Promise<void> {
   await watchWrite(disk.flush());
 }
 
-export function createShelf<T>({ name, empty, shared, ...format }: Definition<T>): Shelf<T> {
+export function createShelf<T>(definition: Definition<T>): Shelf<T> {
+  const { name, empty, shared, cache, ...format } = definition;
   const store = createStore<Record<string, T>>(() => ({}));
   const reads = new Map<string, Promise<void>>();
   const keyOf = (part = "") => `${shared ? PHONE : owner}${name}/${part}`;
@@ -94,6 +97,7 @@ export function createShelf<T>({ name, empty, shared, ...format }: Definition<T>
     const reading = await readRecord(key, format).catch(() => undefined);
     reads.delete(key);
     if (isErased(key)) return;
+    if (cache && reading?.status !== "found") return store.setState({ [key]: empty });
     if (!reading) return reportTrouble(key, { trouble: "read", retry: () => loadKey(key) });
     if (reading.status === "newer") {
       reportTrouble(key, { trouble: "newer" });

@@ -1,4 +1,5 @@
-import { addDays, type Day } from "@gunbegun/domain/days";
+import { guessNextYear } from "@gunbegun/domain/account/exam-date";
+import type { Day } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
 import { useTranslation } from "react-i18next";
 
@@ -16,14 +17,11 @@ type Props = {
   onClose: () => void;
 };
 
-// Whole weeks, so that the guess falls on the same day of the week.
-const ABOUT_A_YEAR = 52 * 7;
-
 export function ExamDateSheet({ track, ...picker }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const official = useConfig().examDates[track];
-  const nextYear = addDays(official.date, ABOUT_A_YEAR);
+  const nextYear = guessNextYear(official);
   return (
     <DaySheet title={t("account.entry.examDate.label")} earliest={today} {...picker}>
       {official.date >= today && (

@@ -15,7 +15,8 @@ import type { Tone } from "@/constants/theme";
 import { useExamDate, useUser } from "@/hooks/account/use-user";
 import { useStored } from "@/hooks/use-stored";
 import { t } from "@/locales";
-import { formatDay, formatExamDate } from "@/locales/format";
+import { formatExamDate } from "@/locales/format";
+import { useToday } from "@/stores/clock-store";
 import { totalShelf } from "@/stores/study-store";
 
 type GlanceProps = {
@@ -58,13 +59,14 @@ export function CountdownGlance({ countdown: { days, season } }: { countdown: Co
   const { t } = useTranslation();
   const { track } = useUser();
   const exam = useExamDate();
+  const today = useToday();
   const totals = useStored(totalShelf);
   const isAhead = season !== "exam" && season !== "passed";
   return (
     <Glance
       tone="blue"
       mark={<IconChip icon="hourglass" tone="blue" />}
-      label={`${track} · ${formatExamDate(exam, formatDay)}`}
+      label={`${track} · ${formatExamDate(exam, today)}`}
       value={isAhead ? t("home.countdown.left", { days }) : t(`home.countdown.${season}`)}
       detail={totals && describeRoad(roadSoFar(totals))}
     />

@@ -1,11 +1,11 @@
+import { ownExamDateOf } from "@gunbegun/domain/account/exam-date";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ExamDateSheet } from "@/components/account/exam-date-sheet";
-import { Choice } from "@/components/ui/choice";
+import { TrackChoice } from "@/components/account/track-choice";
 import { Row, RowGroup, SwitchRow } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
-import { TRACK_OPTIONS } from "@/constants/tracks";
 import { useProfileChange } from "@/hooks/account/use-profile-change";
 import { useExamDate, useUser } from "@/hooks/account/use-user";
 import { formatExamDate } from "@/locales/format";
@@ -48,11 +48,11 @@ export function ProfileSection() {
           />
         )}
       </RowGroup>
-      <Choice
-        label={t(`account.entry.onboarding.${user.role === "teacher" ? "teacherTrack" : "track"}`)}
-        options={TRACK_OPTIONS}
-        value={pending?.track ?? user.track}
-        onChange={(track) => change({ track })}
+      <TrackChoice
+        isTeacher={user.role === "teacher"}
+        track={pending?.track ?? user.track}
+        ownDate={ownExamDateOf(user)}
+        onChange={change}
         hint={t("settings.profile.trackHint")}
       />
       {sheet === "name" && <NameSheet onClose={close} />}

@@ -1,5 +1,6 @@
+import { examDateFor, ownExamDateOf } from "@gunbegun/domain/account/exam-date";
 import type { User } from "@gunbegun/domain/api/account/profile";
-import type { Day } from "@gunbegun/domain/days";
+import type { ExamDate } from "@gunbegun/domain/content";
 import { createContext, use } from "react";
 
 import { useConfig } from "@/hooks/use-config";
@@ -13,11 +14,9 @@ export function useUser(): User {
   return user;
 }
 
-/** A student who kept the official date follows its corrections; one who typed a date keeps it. */
-export function useExamDate(): { date: Day; estimated: boolean } {
-  const { track, examDate, examDateIsOfficial } = useUser();
-  const official = useConfig().examDates[track];
-  return examDateIsOfficial ? official : { date: examDate, estimated: false };
+export function useExamDate(): ExamDate {
+  const user = useUser();
+  return examDateFor(ownExamDateOf(user), useConfig().examDates[user.track]);
 }
 
 export function useCommunityIsOn(): boolean {

@@ -115,6 +115,7 @@ test("signing out leaves no notification", async () => {
   await send("start");
   expect(phone.notifications.scheduled.size).toBeGreaterThan(56);
   await press(/^Çıkış yap/);
+  await press("Çıkış yap");
   expect(await screen.findByLabelText("E-posta")).toBeVisible();
   expect(phone.notifications.scheduled.size).toBe(0);
 });

@@ -116,6 +116,12 @@ export const account = {
       estimated: "{{date}} (tahmini)",
       official: "Resmî tarihi kullan: {{date}}",
       nextYear: "Bir sonraki yıl gireceğim",
+      onSwitch: {
+        title: "Tarih de değişsin mi?",
+        body: "Sınav tarihini {{from}} için kendin seçmiştin. {{to}} için hangisine gün sayalım?",
+        take: "{{track}} tarihi: {{date}}",
+        keep: "{{date}} kalsın",
+      },
     },
   },
 } as const;

@@ -33,5 +33,10 @@ export const settings = {
     title: "Hesap",
     signOut: "Çıkış yap",
     signOutHint: "Planın ve günlüğün bu telefonda kalır.",
+    signOutTitle: "Çıkış yapılsın mı?",
+    signOutBody:
+      "Planın ve günlüğün bu telefonda kalır. Onları yeniden görmek için {{email}} adresine gelecek kodla girmen gerekecek.",
+    signOutOffline:
+      "Şu an çevrimdışısın. Çıkarsan, bağlantı gelene kadar yeniden giremez, planını ve günlüğünü açamazsın. Hiçbiri silinmez.",
   },
 } as const;

@@ -1,15 +1,18 @@
+import { examDateFor } from "@gunbegun/domain/account/exam-date";
 import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { ExamDateSheet } from "@/components/account/exam-date-sheet";
+import { TrackChoice } from "@/components/account/track-choice";
+import { SupportButton } from "@/components/support/support-button";
 import { Button } from "@/components/ui/button";
 import { Choice } from "@/components/ui/choice";
 import { Field } from "@/components/ui/field";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Body, Page } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { TRACK_OPTIONS } from "@/constants/tracks";
 import { useOnboarding } from "@/hooks/account/use-onboarding";
 import { useConfig } from "@/hooks/use-config";
 import { formatExamDate } from "@/locales/format";
@@ -23,8 +26,7 @@ export function OnboardingScreen() {
   const { profile, change, quoteTime, setQuoteTime, nameError, submit, isPending } =
     useOnboarding();
   const [isPickingDate, setPickingDate] = useState(false);
-  const official = useConfig().examDates[profile.track];
-  const exam = profile.examDate ? { date: profile.examDate, estimated: false } : official;
+  const exam = examDateFor(profile.examDate, useConfig().examDates[profile.track]);
   return (
     <Page>
       <Body className="pt-6">
@@ -53,13 +55,11 @@ export function OnboardingScreen() {
           onChange={(role) => change({ role })}
           hint={profile.role === "teacher" ? t("account.entry.onboarding.teacherHint") : undefined}
         />
-        <Choice
-          label={t(
-            `account.entry.onboarding.${profile.role === "teacher" ? "teacherTrack" : "track"}`,
-          )}
-          options={TRACK_OPTIONS}
-          value={profile.track}
-          onChange={(track) => change({ track })}
+        <TrackChoice
+          isTeacher={profile.role === "teacher"}
+          track={profile.track}
+          ownDate={profile.examDate}
+          onChange={change}
         />
         <RowGroup>
           <Row
@@ -89,12 +89,15 @@ export function OnboardingScreen() {
           busy={isPending}
           onPress={submit}
         />
-        <Button
-          small
-          variant="ghost"
-          label={t("account.entry.onboarding.otherAccount")}
-          onPress={signOut}
-        />
+        <View className="flex-row flex-wrap items-center justify-between">
+          <SupportButton />
+          <Button
+            small
+            variant="ghost"
+            label={t("account.entry.onboarding.otherAccount")}
+            onPress={signOut}
+          />
+        </View>
       </Body>
       {isPickingDate && (
         <ExamDateSheet
