@@ -2,6 +2,7 @@ import type { Day } from "@gunbegun/domain/days";
 
 import {
   closingShelf,
+  examShelf,
   joinParts,
   monthsOf,
   repeatShelf,
@@ -17,7 +18,10 @@ export function useStudy(days: readonly Day[]): Study | undefined {
   const months = monthsOf(days);
   const tasks = joinParts(useStoredParts(taskShelf, months));
   const rounds = joinParts(useStoredParts(roundShelf, months));
+  const exams = joinParts(useStoredParts(examShelf, months));
   const closings = joinParts(useStoredParts(closingShelf, months));
   const repeats = useStored(repeatShelf);
-  return tasks && rounds && closings && repeats && { tasks, rounds, closings, repeats };
+  return (
+    tasks && rounds && exams && closings && repeats && { tasks, rounds, exams, closings, repeats }
+  );
 }

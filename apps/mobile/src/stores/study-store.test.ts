@@ -1,6 +1,5 @@
 import { addDays, dayAt, MINUTE, monthOf } from "@gunbegun/domain/days";
 import { tasksOn } from "@gunbegun/domain/plan/plan";
-import { dayOfRound } from "@gunbegun/domain/timer/round";
 import * as fc from "fast-check";
 
 import { live, phone, wait } from "@test/app";
@@ -13,10 +12,10 @@ const ids = (records) => records.map(({ id }) => id).sort();
 
 /** Worked out from the records alone, without the app's own sums. */
 function recount({ tasks, rounds }, month) {
-  const ownRounds = rounds.filter((round) => monthOf(dayOfRound(round)) === month);
+  const ownRounds = rounds.filter((round) => monthOf(round.day) === month);
   const ticked = tasks.filter((task) => task.done && monthOf(task.date) === month);
   const days = [
-    ...ownRounds.filter(({ completed }) => completed).map(dayOfRound),
+    ...ownRounds.filter(({ completed }) => completed).map(({ day }) => day),
     ...ticked.map(({ date }) => date),
   ];
   const minutes = [

@@ -1,13 +1,15 @@
-import { monthOf, type Day, type Month } from "@gunbegun/domain/days";
+import { dayAt, monthOf, type Day, type Month } from "@gunbegun/domain/days";
 import { closingSchema, type Closable, type Closing } from "@gunbegun/domain/home/closing";
 import { repeatSchema, type Repeat } from "@gunbegun/domain/plan/repeat";
 import { taskSchema, type Task } from "@gunbegun/domain/plan/task";
+import { practiceExamSchema, type PracticeExam } from "@gunbegun/domain/practice-exams/exam";
 import { totalOf, totalSchema, type Total } from "@gunbegun/domain/road/study-log";
-import { dayOfRound, roundSchema, type Round } from "@gunbegun/domain/timer/round";
+import { roundSchema, type Round } from "@gunbegun/domain/timer/round";
 import * as z from "zod/mini";
 import { shallow } from "zustand/shallow";
 
 import { createQueue } from "@/services/queue";
+import { migration } from "@/services/storage/records";
 
 import { createShelf, type Shelf } from "./shelf";
 
@@ -23,6 +25,17 @@ export const taskShelf = createShelf<readonly Task[]>({
 export const roundShelf = createShelf<readonly Round[]>({
   name: "rounds",
   schema: z.array(roundSchema),
+  migrations: [
+    migration(z.array(z.looseObject({ startedAt: z.string() })), (rounds) =>
+      rounds.map((round) => ({ ...round, day: dayAt(Date.parse(round.startedAt)) })),
+    ),
+  ],
+  empty: [],
+});
+
+export const examShelf = createShelf<readonly PracticeExam[]>({
+  name: "exams",
+  schema: z.array(practiceExamSchema),
   empty: [],
 });
 
@@ -60,7 +73,7 @@ function setIfChanged<T>(shelf: Shelf<readonly T[]>, items: readonly T[], month:
 const loadMonths = (months: readonly Month[]) =>
   Promise.all([
     repeatShelf.load(),
-    ...[taskShelf, roundShelf, closingShelf].flatMap((shelf) =>
+    ...[taskShelf, roundShelf, examShelf, closingShelf].flatMap((shelf) =>
       months.map((month) => shelf.load(month)),
     ),
   ]);
@@ -68,9 +81,12 @@ const loadMonths = (months: readonly Month[]) =>
 function peekMonths(months: readonly Month[]): Study | undefined {
   const tasks = joinParts(months.map((month) => taskShelf.peek(month)));
   const rounds = joinParts(months.map((month) => roundShelf.peek(month)));
+  const exams = joinParts(months.map((month) => examShelf.peek(month)));
   const closings = joinParts(months.map((month) => closingShelf.peek(month)));
   const repeats = repeatShelf.peek();
-  return tasks && rounds && closings && repeats && { tasks, rounds, closings, repeats };
+  return (
+    tasks && rounds && exams && closings && repeats && { tasks, rounds, exams, closings, repeats }
+  );
 }
 
 /** The records of the months that hold `days`, or `undefined` when they could not be read. */
@@ -84,7 +100,9 @@ export async function loadStudy(days: readonly Day[]): Promise<Study | undefined
 async function monthsWithoutTotals(): Promise<Month[]> {
   const totals = await totalShelf.load();
   if (!totals || Object.keys(totals).length > 0) return [];
-  return joinParts(await Promise.all([taskShelf.parts(), roundShelf.parts()])) ?? [];
+  return (
+    joinParts(await Promise.all([taskShelf.parts(), roundShelf.parts(), examShelf.parts()])) ?? []
+  );
 }
 
 /**
@@ -106,10 +124,12 @@ export async function rewriteStudy(
   for (const month of months) {
     const log = {
       tasks: study.tasks.filter((task) => monthOf(task.date) === month),
-      rounds: study.rounds.filter((round) => monthOf(dayOfRound(round)) === month),
+      rounds: study.rounds.filter((round) => monthOf(round.day) === month),
+      exams: study.exams.filter((exam) => monthOf(exam.day) === month),
     };
     setIfChanged(taskShelf, log.tasks, month);
     setIfChanged(roundShelf, log.rounds, month);
+    setIfChanged(examShelf, log.exams, month);
     setIfChanged(
       closingShelf,
       study.closings.filter(({ day }) => monthOf(day) === month),

@@ -136,3 +136,17 @@ test("ticks that pile up behind a slow disk end the round once", async () => {
     rounds: [{ minutes: 25 }],
   });
 });
+
+test("a round of the first release keeps the day on which it began, after midnight too", async () => {
+  const old = { id: "a", taskId: null, minutes: 25, completed: true, subject: "Türkçe" };
+  const data = [
+    { ...old, startedAt: "2026-12-30T15:00:00.000Z" },
+    { ...old, id: "b", startedAt: "2026-12-30T21:20:00.000Z" },
+  ];
+  phone.storage.data.set("gunbegun/ece/rounds/2026-12", JSON.stringify({ v: 1, data }));
+  await restartStores();
+  expect((await readStudy()).rounds).toEqual([
+    { ...data[0], day: "2026-12-30" },
+    { ...data[1], day: "2026-12-31" },
+  ]);
+});

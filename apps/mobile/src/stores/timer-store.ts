@@ -1,4 +1,4 @@
-import { dayOfRound, recordRound } from "@gunbegun/domain/timer/round";
+import { recordRound } from "@gunbegun/domain/timer/round";
 import { advance, IDLE_TIMER, timerSchema, type TimerEvent } from "@gunbegun/domain/timer/timer";
 
 import { stamp } from "@/services/stamp";
@@ -19,7 +19,7 @@ export function sendToTimer(event: TimerEvent): Promise<boolean> {
     if (!ended) return timerShelf.update(() => timer);
 
     const link = before.task;
-    return rewriteStudy([dayOfRound(ended), ...(link ? [link.date] : [])], (study) => {
+    return rewriteStudy([ended.day, ...(link ? [link.date] : [])], (study) => {
       timerShelf.set(timer);
       return recordRound(study, ended, link);
     });

@@ -19,6 +19,7 @@ const task = (id, more = {}) => ({
 const step = (more) => ({ ...stepTask(QUOTE, TODAY, { id: "step", now: 0 }), ...more });
 const round = (day) => ({
   startedAt: new Date(startOfDay(day) + 22 * HOUR).toISOString(),
+  day,
   minutes: 25,
   completed: true,
 });
@@ -30,7 +31,7 @@ const view = ({ tasks = [], rounds = [], closings = [], visits, ...facts }) =>
     hour: 9,
     examDate: "2027-06-19",
     quote: QUOTE,
-    study: { tasks, rounds, repeats: [], closings },
+    study: { tasks, rounds, exams: [], repeats: [], closings },
     timer: IDLE_TIMER,
     visits: { ...NO_VISITS, ...visits },
     moods: [],

@@ -14,6 +14,7 @@ const round = (time: string, minutes: number, change: Partial<Round> = {}): Roun
   id: time,
   taskId: null,
   startedAt: new Date(`${time}+03:00`).toISOString(),
+  day: time.slice(0, 10),
   minutes,
   completed: true,
   subject: null,
@@ -21,6 +22,7 @@ const round = (time: string, minutes: number, change: Partial<Round> = {}): Roun
 });
 
 const LOG = {
+  exams: [],
   tasks: [
     task("2026-12-22", { done: true, subject: "Kimya", extraMinutes: 20 }),
     task("2026-12-29", { done: true, subject: "Tarih", extraMinutes: 90 }),

@@ -2,11 +2,16 @@ import * as z from "zod/mini";
 
 import { weekOf, type Day, type Month } from "../days";
 import type { Task } from "../plan/task";
+import type { PracticeExam } from "../practice-exams/exam";
 import type { Range } from "../range";
-import { dayOfRound, type Round } from "../timer/round";
+import type { Round } from "../timer/round";
 
-/** The stored tasks and rounds of some months. */
-export type StudyLog = { tasks: readonly Task[]; rounds: readonly Round[] };
+/** The stored tasks, rounds and mock exams of some months. */
+export type StudyLog = {
+  tasks: readonly Task[];
+  rounds: readonly Round[];
+  exams: readonly PracticeExam[];
+};
 
 export type DaySummary = {
   day: Day;
@@ -26,7 +31,7 @@ type Effort = { day: Day; subject: string | null; minutes: number; rounds: numbe
 
 const effortsOf = ({ tasks, rounds }: StudyLog): Effort[] => [
   ...rounds.map((round) => ({
-    day: dayOfRound(round),
+    day: round.day,
     subject: round.subject,
     minutes: round.minutes,
     rounds: Number(round.completed),

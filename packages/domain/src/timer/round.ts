@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { dayAt, type Day } from "../days";
+import { daySchema } from "../days";
 import { findTask, patchTask, type Plan } from "../plan/plan";
 import type { TaskRef } from "../plan/task";
 
@@ -9,6 +9,8 @@ export const roundSchema = z.object({
   id: z.string(),
   taskId: z.nullable(z.string()),
   startedAt: z.string(),
+  /** The day that it counts for, which after midnight can be the day before it began. */
+  day: daySchema,
   minutes: z.int(),
   completed: z.boolean(),
   /** Copied from the task, so that the week's picture outlives the task's deletion. */
@@ -17,9 +19,6 @@ export const roundSchema = z.object({
 
 export type Round = z.infer<typeof roundSchema>;
 export type EndedRound = Omit<Round, "subject">;
-
-/** A round belongs to the day on which it began. */
-export const dayOfRound = (round: EndedRound): Day => dayAt(Date.parse(round.startedAt));
 
 type Records = Plan & { rounds: readonly Round[] };
 

@@ -80,6 +80,7 @@ function endRun(timer: Timer, next: Partial<Timer>, now: Instant): Outcome {
     id: run.id,
     taskId: task?.id ?? null,
     startedAt: new Date(run.startedAt).toISOString(),
+    day: dayAt(run.startedAt),
     minutes: Math.floor((run.lengthMs - left) / MINUTE),
     completed: left === 0,
   };
