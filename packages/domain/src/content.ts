@@ -37,6 +37,45 @@ export const guidanceCardSchema = z.object({
 
 export const examDateSchema = z.object({ date: daySchema, estimated: z.boolean() });
 
+/** The moments that can have a note. `quote/note.ts` says when each of them is. */
+export const NOTE_IDS = [
+  "100-days",
+  "50-days",
+  "30-days",
+  "7-days",
+  "6-days",
+  "5-days",
+  "4-days",
+  "3-days",
+  "2-days",
+  "eve",
+  "night",
+  "morning",
+  "between",
+  "second-morning",
+  "afterwards",
+  "day-after",
+  "week-after",
+  "typed-eve",
+  "typed-day",
+  "typed-day-after",
+  "estimated-day-after",
+] as const;
+
+export const noteSchema = z.object({
+  title: z.string(),
+  body: z.string(),
+  /** The breathing exercise, or another of Support's cards. */
+  opens: z.optional(guidanceCardSchema.shape.id),
+});
+
+export const eveItemSchema = z.object({ id: z.string(), text: z.string() });
+
+export const trackNotesSchema = z.object({
+  days: z.partialRecord(z.enum(NOTE_IDS), noteSchema),
+  eveList: z.array(eveItemSchema),
+});
+
 /** A counsellor's review of the content, named only when one has really taken place. */
 export const reviewSchema = z.nullable(
   z.object({ name: z.string(), title: z.string(), date: daySchema }),
@@ -51,6 +90,7 @@ export const contentSchema = z.object({
   guidance: z.array(guidanceCardSchema),
   examDates: z.record(trackSchema, examDateSchema),
   papers: z.record(trackSchema, z.array(paperSchema)),
+  notes: z.record(trackSchema, trackNotesSchema),
   review: reviewSchema,
 });
 
@@ -66,5 +106,8 @@ export type LibraryEntry = z.infer<typeof libraryEntrySchema>;
 export type MusicTrack = z.infer<typeof musicTrackSchema>;
 export type GuidanceCard = z.infer<typeof guidanceCardSchema>;
 export type ExamDate = z.infer<typeof examDateSchema>;
+export type NoteId = (typeof NOTE_IDS)[number];
+export type Note = z.infer<typeof noteSchema>;
+export type EveItem = z.infer<typeof eveItemSchema>;
 export type Content = z.infer<typeof contentSchema>;
 export type Config = z.infer<typeof configSchema>;

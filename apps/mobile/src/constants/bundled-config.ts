@@ -2,6 +2,7 @@ import examDates from "@content/exam-dates.json";
 import guidance from "@content/guidance.json";
 import library from "@content/library.json";
 import music from "@content/music.json";
+import notes from "@content/notes.json";
 import papers from "@content/papers.json";
 import quotes from "@content/quotes.json";
 import review from "@content/review.json";
@@ -20,6 +21,7 @@ export const BUNDLED_CONFIG = {
   guidance,
   examDates,
   papers,
+  notes,
   review,
   community: { YKS: true, LGS: true },
 } as Config;

@@ -25,11 +25,13 @@ const round = (day) => ({
 });
 const running = (phase) => ({ ...IDLE_TIMER, phase, run: { endsAt: 1 } });
 
+const examOn = (date) => ({ date, lastDay: date });
+
 const view = ({ tasks = [], rounds = [], closings = [], visits, ...facts }) =>
   viewHome({
     today: TODAY,
     hour: 9,
-    examDate: "2027-06-19",
+    exam: examOn("2027-06-19"),
     quote: QUOTE,
     study: { tasks, rounds, exams: [], repeats: [], closings },
     timer: IDLE_TIMER,
@@ -117,10 +119,10 @@ test.each([
     { main: "return" },
   ],
   ["back, and begun", { tasks: [done, A], visits: { lastQuoteDate: ago(9) } }, { main: "task" }],
-  ["the exam's eve", { examDate: ago(-1) }, { main: "rest" }],
+  ["the exam's eve", { exam: examOn(ago(-1)) }, { main: "rest" }],
   [
     "exam day",
-    { examDate: TODAY, tasks: [late, A], hour: 20 },
+    { exam: examOn(TODAY), tasks: [late, A], hour: 20 },
     { main: "rest", next: undefined, dayToClose: null, leftovers: [] },
   ],
   ["two low days", { moods: ["low", "ok", "bad"] }, { showsQuietCard: false }],

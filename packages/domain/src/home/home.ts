@@ -8,13 +8,13 @@ import { summariseDay, type DaySummary } from "../road/study-log";
 import { isFocusing, type Timer } from "../timer/timer";
 
 import { isClosed, type Closable } from "./closing";
-import { countdownTo } from "./countdown";
+import { countdownTo, type Exam } from "./countdown";
 import { visit, type Visits } from "./visits";
 
 export type HomeFacts = {
   today: Day;
   hour: number;
-  examDate: Day;
+  exam: Exam;
   quote: Quote;
   /** Must span `daysBehindHome`. */
   study: Closable;
@@ -83,7 +83,7 @@ export function viewHome(facts: HomeFacts): HomeView {
   const { hour, study, timer, visits } = facts;
   const today = dayFacts(facts, facts.today);
   const yesterday = dayFacts(facts, addDays(today.day, -1));
-  const countdown = countdownTo(facts.examDate, today.day);
+  const countdown = countdownTo(facts.exam, today.day);
   const isExamDay = countdown.season === "exam";
   const isReturn = visit(visits, today.day).returnedOn === today.day;
   const isNight = partOfDay(hour) === "night";

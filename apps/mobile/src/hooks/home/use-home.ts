@@ -2,7 +2,7 @@ import { moodWindow } from "@gunbegun/domain/diary";
 import { daysBehindHome, viewHome, type HomeView } from "@gunbegun/domain/home/home";
 import { useEffect } from "react";
 
-import { useExamDate } from "@/hooks/account/use-user";
+import { useExam } from "@/hooks/home/use-exam";
 import { useTodaysQuote } from "@/hooks/use-config";
 import { useStored, useStoredParts } from "@/hooks/use-stored";
 import { useStudy } from "@/hooks/use-study";
@@ -15,7 +15,7 @@ import { timerShelf } from "@/stores/timer-store";
 export function useHome(): HomeView | undefined {
   const today = useClock((clock) => clock.today);
   const hour = useClock((clock) => clock.hour);
-  const examDate = useExamDate().date;
+  const exam = useExam();
   const quote = useTodaysQuote();
   const study = useStudy(daysBehindHome(today));
   const timer = useStored(timerShelf);
@@ -25,9 +25,6 @@ export function useHome(): HomeView | undefined {
   useEffect(() => void noteVisit(today), [today]);
 
   return (
-    study &&
-    timer &&
-    visits &&
-    viewHome({ today, hour, examDate, quote, study, timer, visits, moods })
+    study && timer && visits && viewHome({ today, hour, exam, quote, study, timer, visits, moods })
   );
 }

@@ -11,7 +11,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Later } from "@/components/ui/later";
 import { Pill } from "@/components/ui/pill";
 import { Body, TabScreen } from "@/components/ui/screen";
-import { useExamDate, useUser } from "@/hooks/account/use-user";
+import { useUser } from "@/hooks/account/use-user";
+import { useExam } from "@/hooks/home/use-exam";
 import { useScheme } from "@/hooks/use-theme";
 import { formatDayAndWeekday } from "@/locales/format";
 import { useClock, useToday } from "@/stores/clock-store";
@@ -44,7 +45,7 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const part = useClock(({ hour }) => partOfDay(hour));
-  const countdown = countdownTo(useExamDate().date, today);
+  const countdown = countdownTo(useExam(), today);
   const Day = useUser().role === "teacher" ? TeacherDay : StudentDay;
   return (
     <TabScreen title={t(`home.greeting.${part}`)} actions={<HeaderActions />}>

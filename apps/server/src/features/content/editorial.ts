@@ -1,10 +1,14 @@
 import {
+  eveItemSchema,
   examDateSchema,
   guidanceCardSchema,
   libraryEntrySchema,
   musicTrackSchema,
+  NOTE_IDS,
+  noteSchema,
   reviewSchema,
   supportContactSchema,
+  trackNotesSchema,
 } from "@gunbegun/domain/content";
 import { addDays, type Day } from "@gunbegun/domain/days";
 import {
@@ -199,6 +203,13 @@ const paper = (track: Track) =>
 
 const papersOf = (track: Track) => z.array(paper(track)).check(notEmpty, unique("id"));
 
+const note = narrow(noteSchema, { title: line(NAME), body: line(PARAGRAPH) });
+
+const trackNotes = narrow(trackNotesSchema, {
+  days: z.partialRecord(z.enum(NOTE_IDS), note),
+  eveList: z.array(narrow(eveItemSchema, { id: line(NAME), text: line(NAME) })).check(unique("id")),
+});
+
 const CARD_IDS = guidanceCardSchema.shape.id.options;
 
 /** The rules for each file of the content folder. */
@@ -215,5 +226,6 @@ export const EDITORIAL = {
     ),
   examDates: z.record(trackSchema, narrow(examDateSchema, {})),
   papers: z.strictObject({ YKS: papersOf("YKS"), LGS: papersOf("LGS") }),
+  notes: z.record(trackSchema, trackNotes),
   review: z.nullable(narrow(reviewSchema.def.innerType, { name: line(NAME), title: line(NAME) })),
 };

@@ -90,10 +90,11 @@ export async function loadContent(dir: string): Promise<Content> {
     load(dir, "guidance.json", EDITORIAL.guidance),
     load(dir, "exam-dates.json", EDITORIAL.examDates),
     loadOrShipped(dir, "papers.json", EDITORIAL.papers),
+    loadOrShipped(dir, "notes.json", EDITORIAL.notes),
     load(dir, "review.json", EDITORIAL.review),
   ] as const;
   await rejectProblems([...loads]);
-  const [quotes, library, music, supportContacts, guidance, examDates, papers, review] =
+  const [quotes, library, music, supportContacts, guidance, examDates, papers, notes, review] =
     await Promise.all(loads);
-  return { quotes, library, music, supportContacts, guidance, examDates, papers, review };
+  return { quotes, library, music, supportContacts, guidance, examDates, papers, notes, review };
 }

@@ -61,6 +61,7 @@ test.each([
   ["supportContacts", "support-contacts.json"],
   ["guidance", "guidance.json"],
   ["papers", "papers.json"],
+  ["notes", "notes.json"],
 ])("the app, which bundles %s untidied, has the same text as the server", (field, file) => {
   const text = new TextDecoder().decode(readFileSync(join(SHIPPED_CONTENT_DIR, file)));
   expect(JSON.parse(text)).toEqual(content[field]);

@@ -1,0 +1,8 @@
+import { examOf, type Exam } from "@gunbegun/domain/home/countdown";
+
+import { useUser } from "@/hooks/account/use-user";
+import { useConfig } from "@/hooks/use-config";
+
+export function useExam(): Exam {
+  return examOf(useUser(), useConfig());
+}
