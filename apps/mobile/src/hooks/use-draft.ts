@@ -1,4 +1,4 @@
-import { clearSentDraft, draftShelf, saveDraft, type Draft } from "@/stores/draft-store";
+import { draftShelf, saveDraft } from "@/stores/draft-store";
 
 import { useStored } from "./use-stored";
 
@@ -11,6 +11,5 @@ export function useDraft(place: string) {
     /** Typing before this would replace a draft that has not been read yet. */
     isReady: draft !== undefined,
     setText: (text: string) => void saveDraft(place, text),
-    clearSent: (sent: Draft) => clearSentDraft(place, sent),
   };
 }

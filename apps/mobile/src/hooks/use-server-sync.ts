@@ -1,29 +1,16 @@
-import { getMe } from "@gunbegun/domain/api/account/profile";
-import { getConfig } from "@gunbegun/domain/api/open";
-import { HOUR } from "@gunbegun/domain/days";
-import { focusManager, useQuery } from "@tanstack/react-query";
+import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { queryOf } from "@/queries/client";
-import { useServerQuery } from "@/queries/use-server";
+import { useProfileSync } from "@/queries/account";
+import { useConfigSync } from "@/queries/config";
 import { watchConnection } from "@/services/api/connection";
-import { rememberUser } from "@/stores/account/session-store";
-import { rememberConfig } from "@/stores/config-store";
 
 import { useForeground } from "./use-foreground";
 
-/** Keeps the phone's copies of `/config` and the profile fresh. Screens read only the copies. */
+/** Follows the connection, and reads again what is on screen when the app comes back. */
 export function useServerSync(isSignedIn: boolean): void {
   useEffect(watchConnection, []);
   useForeground(() => focusManager.onFocus());
-
-  const config = useQuery({ ...queryOf(getConfig, {}), staleTime: HOUR }).data;
-  useEffect(() => {
-    if (config) void rememberConfig(config);
-  }, [config]);
-
-  const user = useServerQuery(getMe, {}, isSignedIn).data;
-  useEffect(() => {
-    if (user) void rememberUser(user);
-  }, [user]);
+  useConfigSync();
+  useProfileSync(isSignedIn);
 }

@@ -1,95 +1,93 @@
-import { getUnread, listActivity } from "@gunbegun/domain/api/activity";
+import { getUnread } from "@gunbegun/domain/api/activity";
 import {
+  acceptContactRequest,
+  closeContactRequest,
+  declineContactRequest,
   getContactRequest,
   joinAckSchema,
   listContactRequests,
   listMessages,
+  markThreadRead,
+  newMessageSchema,
   sendAckSchema,
+  sendContactRequest,
+  type ContactRequest,
   type Message,
   type NewMessage,
 } from "@gunbegun/domain/api/chat";
-import type { Endpoint } from "@gunbegun/domain/api/endpoint";
-import type { Page } from "@gunbegun/domain/api/fields";
-import { getPerson } from "@gunbegun/domain/api/people";
-import { placeOf } from "@gunbegun/domain/chat/thread";
-import type { InfiniteData, QueryKey } from "@tanstack/react-query";
-import { create } from "zustand";
+import { latestFirst } from "@gunbegun/domain/chat/thread";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
 
 import { ApiError } from "@/services/api/api-error";
-import { openSocket, type ChatSocket } from "@/services/realtime/chat-socket";
+import { call } from "@/services/api/client";
 
-import { keyOf, queryClient } from "./client";
+import { addToThread, REQUEST_VIEWS } from "./chat-cache";
+import { keyOf, queryClient, refetch } from "./client";
+import { mutationOf, type Mutation } from "./mutation";
+import { connect, useIsConnected } from "./realtime";
+import { useServerQuery } from "./use-server";
+import { useServerList } from "./use-server-list";
 
-/** The endpoints whose answers change with the state of a contact request. */
-export const requestViews = (): Endpoint[] => [
-  getContactRequest,
-  listContactRequests,
-  getUnread,
-  getPerson,
-  listActivity,
-];
+export const useInbox = () => useServerList(listContactRequests, { query: {} });
 
-export const useChatConnected = create<boolean>(() => false);
-
-let socket: ChatSocket | undefined;
-
-/** A read that is under way may have begun before the change, so it is dropped first. */
-async function reread(queryKey: QueryKey): Promise<void> {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
-
-function rereadAll(endpoints: Endpoint[]): void {
-  for (const endpoint of endpoints) void reread(keyOf(endpoint));
-}
-
-function addToThread(message: Message): void {
-  const key = keyOf(listMessages, { params: { id: message.requestId }, query: {} });
-  const state = queryClient.getQueryState<InfiniteData<Page<Message>>>(key);
-  const [latest, ...earlier] = state?.data?.pages ?? [];
-  if (!state?.data || !latest) return void reread(key);
-  const place = placeOf(message, latest.items.at(-1)?.seq ?? 0);
-  if (place === "known") return;
-  if (place === "next") {
-    const pages = [{ ...latest, items: [...latest.items, message] }, ...earlier];
-    queryClient.setQueryData(key, { ...state.data, pages });
-  }
-  if (place === "after-gap" || state.fetchStatus !== "idle" || state.isInvalidated)
-    void reread(key);
-}
-
-function onMessage(message: Message): void {
-  addToThread(message);
-  rereadAll([listContactRequests, getUnread]);
-}
-
-/** The socket only announces. What was missed while it was down is read from the server. */
-export const connectChat = (): ChatSocket =>
-  (socket ??= openSocket({
-    connect() {
-      useChatConnected.setState(true);
-      rereadAll([listMessages, getContactRequest, listContactRequests, getUnread]);
-    },
-    disconnect: () => useChatConnected.setState(false),
-    "message:new": onMessage,
-    "request:update": () => rereadAll(requestViews()),
-  }));
-
-export function disconnectChat(): void {
-  socket?.close();
-  socket = undefined;
-  useChatConnected.setState(false);
-}
+export const useContactRequest = (id: string) =>
+  useServerQuery(getContactRequest, { params: { id } });
 
 /** A thread that the server no longer lets this user join is read again, to show why. */
-export async function joinThread(requestId: string): Promise<void> {
-  const ack = joinAckSchema.parse(await connectChat().ask("thread:join", { requestId }));
-  if (!ack.ok) await reread(keyOf(getContactRequest, { params: { id: requestId } }));
+async function joinThread(requestId: string): Promise<void> {
+  const ack = joinAckSchema.parse(await connect().ask("thread:join", { requestId }));
+  if (!ack.ok) await refetch(getContactRequest);
 }
 
-/** Rejects with an `ApiError`. Sending again with the same `clientId` creates nothing twice. */
-export async function sendMessage(message: NewMessage): Promise<void> {
-  const ack = sendAckSchema.parse(await connectChat().ask("message:send", message));
-  if (!ack.ok) throw ApiError.fromBody(ack);
-  addToThread(ack.message);
+async function markRead(id: string, seq: number): Promise<void> {
+  await call(markThreadRead, { params: { id }, body: { seq } });
+  await refetch(getUnread, listContactRequests);
 }
+
+// Neither is worth a word to the user: both are done again on the next connection.
+const ignore = () => undefined;
+
+/** A thread's messages, the latest first. Those that arrive while it is in view count as read. */
+export function useMessages(id: string, readerId: string) {
+  const isConnected = useIsConnected();
+  const isFocused = useIsFocused();
+  const list = useServerList(listMessages, { params: { id }, query: {} });
+  const items = list.items && latestFirst(list.items);
+  const seq = items?.find(({ senderId }) => senderId !== readerId)?.seq;
+
+  useEffect(() => {
+    if (isConnected) joinThread(id).catch(ignore);
+  }, [id, isConnected]);
+
+  useEffect(() => {
+    if (seq && isFocused) markRead(id, seq).catch(ignore);
+  }, [id, seq, isFocused, isConnected]);
+
+  return { ...list, items };
+}
+
+/** Goes over the socket, with the key as the message's `clientId`. */
+export const messageMutation: Mutation<NewMessage, Message> = {
+  check: (message) => newMessageSchema.safeParse(message).error,
+  async send({ requestId, text }, clientId) {
+    const reply = await connect().ask("message:send", { requestId, text, clientId });
+    const ack = sendAckSchema.parse(reply);
+    if (ack.ok) return ack.message;
+    void refetch(getContactRequest, listMessages);
+    throw ApiError.fromBody(ack);
+  },
+  apply: addToThread,
+};
+
+export const contactMutation = mutationOf(sendContactRequest, { stale: REQUEST_VIEWS });
+
+const answering = {
+  apply: (request: ContactRequest) =>
+    queryClient.setQueryData(keyOf(getContactRequest, { params: { id: request.id } }), request),
+  stale: REQUEST_VIEWS,
+};
+
+export const acceptContactMutation = mutationOf(acceptContactRequest, answering);
+export const declineContactMutation = mutationOf(declineContactRequest, answering);
+export const closeContactMutation = mutationOf(closeContactRequest, answering);

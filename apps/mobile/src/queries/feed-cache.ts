@@ -79,14 +79,12 @@ export function borrowListed(id: string): void {
   if (listed) queryClient.setQueryData(key, listed, { updatedAt: 0 });
 }
 
-/** Reads the feeds from the top, instead of reading again every page that was scrolled through. */
-export function rewindFeeds(): Promise<void> {
+/** The next read of a feed starts from its top, instead of going through every page again. */
+export const dropLaterPages = (): void =>
   rewrite<Pages>(getFeed, ({ pages, pageParams }) => ({
     pages: pages.slice(0, 1),
     pageParams: pageParams.slice(0, 1),
   }));
-  return queryClient.invalidateQueries({ queryKey: keyOf(getFeed) });
-}
 
 /** Empties the feeds too, which brings the one on screen back to its newest post. */
 export const restartFeeds = (): Promise<void> =>

@@ -1,21 +1,24 @@
 import { getFeed } from "@gunbegun/domain/api/feed";
 import { PAGE_SIZE } from "@gunbegun/domain/community";
 import { act, renderHook } from "@testing-library/react-native";
-import { createElement } from "react";
 
 import { live, server, signInAs, wait } from "@test/app";
 
 const query = live("@tanstack/react-query");
+const navigation = live("@react-navigation/native");
 const hooks = live("@/queries/use-server-list");
 
 async function openFeed() {
   const user = await signInAs();
   for (let index = 0; index <= PAGE_SIZE; index++) server.feed.add(user, { text: `${index}` });
   const client = live("@/queries/client").queryClient;
-  const wrapper = ({ children }) => createElement(query.QueryClientProvider, { client }, children);
-  const { result } = await renderHook(() => hooks.useServerList(getFeed, { query: {} }), {
-    wrapper,
-  });
+  const wrapper = ({ children }) => (
+    <query.QueryClientProvider client={client}>
+      <navigation.NavigationContainer>{children}</navigation.NavigationContainer>
+    </query.QueryClientProvider>
+  );
+  const useFeed = () => hooks.useServerList(getFeed, { query: {} });
+  const { result } = await renderHook(useFeed, { wrapper });
   await wait(10);
   return result;
 }

@@ -1,11 +1,12 @@
 import type { Endpoint, InputOf } from "@gunbegun/domain/api/endpoint";
 import type { Page } from "@gunbegun/domain/api/fields";
-import { onlineManager, useInfiniteQuery } from "@tanstack/react-query";
+import { useIsFocused } from "@react-navigation/native";
+import { useInfiniteQuery, type InfiniteData } from "@tanstack/react-query";
 import type * as z from "zod/mini";
 
 import { call } from "@/services/api/client";
 
-import { keyOf } from "./client";
+import { keyOf, queryClient, refresh } from "./client";
 
 type ListEndpoint = Omit<Endpoint, "params" | "query" | "body"> & {
   reply: z.ZodMiniType<Page<unknown>>;
@@ -22,18 +23,32 @@ export type ServerList<Item> = {
   retry: () => Promise<unknown>;
 };
 
-/** A paged list. Its cache entry is under `keyOf(endpoint, input)`, as TanStack's infinite data. */
+type Options = {
+  /** Only this many pages at the end, where the reader of a long list is, are read again. */
+  pagesReadAgain?: number;
+};
+
+/** A paged list, read like `useServerQuery`. Its cache entry is TanStack's infinite data. */
 export function useServerList<E extends ListEndpoint>(
   endpoint: E,
   input: InputOf<E>,
+  options?: Options,
 ): ServerList<z.output<E["reply"]>["items"][number]>;
-export function useServerList(endpoint: ListEndpoint, input: { query?: object }) {
+export function useServerList(
+  endpoint: ListEndpoint,
+  input: { query?: object },
+  { pagesReadAgain = Infinity }: Options = {},
+) {
   const pages = useInfiniteQuery({
     queryKey: keyOf(endpoint, input),
-    queryFn: ({ pageParam: cursor }) =>
-      call(endpoint, { ...input, query: { ...input.query, cursor } }),
+    queryFn: ({ queryKey, pageParam: cursor }) => {
+      const held = queryClient.getQueryData<InfiniteData<Page<unknown>>>(queryKey);
+      const kept = held?.pages.slice(0, -pagesReadAgain)[held.pageParams.indexOf(cursor)];
+      return kept ?? call(endpoint, { ...input, query: { ...input.query, cursor } });
+    },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    subscribed: useIsFocused(),
   });
   return {
     items: pages.data?.pages.flatMap((page) => page.items),
@@ -42,8 +57,7 @@ export function useServerList(endpoint: ListEndpoint, input: { query?: object })
     loadMore: () => {
       if (pages.hasNextPage && !pages.isFetching) void pages.fetchNextPage();
     },
-    // Offline, a refetch would wait for the connection, and the pull's spinner with it.
-    refresh: async () => onlineManager.isOnline() && pages.refetch(),
+    refresh: () => refresh(endpoint),
     retry: () => (pages.isFetchNextPageError ? pages.fetchNextPage() : pages.refetch()),
   };
 }

@@ -10,17 +10,22 @@ async function type(text) {
 
 beforeEach(() => restartStores());
 
-test("the same text keeps its key, and other text gets another", async () => {
-  const { key } = await type("Merhaba");
+test("a draft keeps its key through corrections, until it is emptied", async () => {
+  const { key } = await type("Merhba");
   expect((await type("Merhaba")).key).toBe(key);
-  expect((await type("Merhaba!")).key).not.toBe(key);
+  await type("");
+  expect((await type("Merhaba")).key).not.toBe(key);
 });
 
-test("a sent draft is cleared, unless the student has typed on", async () => {
+test.each([
+  ["Merhaba ", undefined],
+  ["Merhaba Bir şey daha", "Bir şey daha"],
+  ["Selam", "Selam"],
+])("once “Merhaba” is sent, “%s” leaves %j", async (typed, left) => {
   const sent = await type("Merhaba");
-  const longer = await type("Merhaba, bir şey daha");
+  await type(typed);
   await drafts.clearSentDraft("post", sent);
-  expect(drafts.draftShelf.peek("post")).toEqual(longer);
-  await drafts.clearSentDraft("post", longer);
-  expect(drafts.draftShelf.peek("post")).toBeNull();
+  const draft = drafts.draftShelf.peek("post");
+  expect(draft?.text).toBe(left);
+  expect(draft?.key).not.toBe(sent.key);
 });

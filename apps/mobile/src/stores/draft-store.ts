@@ -19,13 +19,22 @@ export const draftShelf = createShelf<Draft | null>({
   empty: null,
 });
 
-/** The server refuses a key that comes with other text, so each change of the text gets its own. */
+/** A draft keeps its key through corrections, so that one whose reply was lost is not sent twice. */
 export const saveDraft = (place: string, text: string) =>
   draftShelf.update((draft) => {
     if (text === "") return null;
-    return text === draft?.text ? draft : { text, key: newId() };
+    return text === draft?.text ? draft : { key: newId(), ...draft, text };
   }, place);
 
-/** Clears a draft that was sent, unless the student has typed on since. */
+/** For a draft whose key the server has used. What is left of the text counts as a new one. */
+export const renewDraftKey = (place: string) =>
+  draftShelf.update((draft) => draft && { ...draft, key: newId() }, place);
+
+/** Takes what was sent out of its draft, and leaves what has been typed since. */
 export const clearSentDraft = (place: string, sent: Draft) =>
-  draftShelf.update((draft) => (draft?.key === sent.key ? null : draft), place);
+  draftShelf.update((draft) => {
+    if (draft?.key !== sent.key) return draft;
+    const [typed, gone] = [draft.text.trimStart(), sent.text.trim()];
+    const text = typed.startsWith(gone) ? typed.slice(gone.length).trimStart() : draft.text;
+    return text === "" ? null : { ...draft, text, key: newId() };
+  }, place);

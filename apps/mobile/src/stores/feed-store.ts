@@ -31,8 +31,5 @@ export const savedFeedShelf = createShelf<Post[]>({
   cache: true,
 });
 
-/** Likes and unlikes that are shown but not yet settled with the server, by post. */
-export const useLikeWishes = create<Partial<Record<string, boolean>>>(() => ({}));
-
 /** The feed that a teacher or moderator switched to. `owner` ties it to an account and its track. */
 export const useTrackChoice = create<{ owner?: string; track?: Track }>(() => ({}));

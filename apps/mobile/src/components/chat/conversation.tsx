@@ -7,9 +7,9 @@ import { ReplyBox } from "@/components/feed/reply-box";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/account/use-user";
-import { useThread } from "@/hooks/chat/use-thread";
 import { useThreadComposer } from "@/hooks/chat/use-thread-composer";
-import { useChatConnected } from "@/queries/chat";
+import { useMessages } from "@/queries/chat";
+import { useIsConnected } from "@/queries/realtime";
 import { useOnline } from "@/queries/use-server";
 
 import { MessageList } from "./message-list";
@@ -18,7 +18,7 @@ import { RequestActions } from "./request-actions";
 /** Says when the messages on screen may be behind. Being offline is said by the reply box. */
 function LagNote({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
-  const isConnected = useChatConnected();
+  const isConnected = useIsConnected();
   if (!useOnline()) return null;
   if (isConnected) {
     return error ? (
@@ -35,9 +35,10 @@ function LagNote({ error, onRetry }: { error: unknown; onRetry: () => unknown })
 export function Conversation({ request }: { request: ContactRequest }) {
   const { t } = useTranslation();
   const { id, state, teacherId } = request;
-  const messages = useThread(id);
+  const userId = useUser().id;
+  const messages = useMessages(id, userId);
   const composer = useThreadComposer(id, messages.items);
-  const isToAnswer = useUser().id === teacherId && state === "pending";
+  const isToAnswer = userId === teacherId && state === "pending";
   return (
     <>
       <MessageList request={request} messages={messages} />

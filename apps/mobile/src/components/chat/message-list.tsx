@@ -32,7 +32,7 @@ function ThreadStart({ request, messages }: Props) {
   const { items, error, refresh, loadMore } = messages;
   const earliest = items?.at(-1)?.seq ?? 1;
 
-  // The wish outlasts a refresh, which would swallow the tap or cancel the page that it asked for.
+  // The tap is remembered, since a refresh would swallow it or cancel the page that it asked for.
   const [askedBefore, askBefore] = useState<number>();
   const isAsking = askedBefore === earliest && !error;
   useEffect(() => {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { useUser } from "@/hooks/account/use-user";
-import { useContactRequest } from "@/hooks/chat/use-contact-request";
+import { useRequestActions } from "@/hooks/chat/use-request-actions";
 
 type Props = { request: ContactRequest; onAccepted?: () => void };
 
@@ -12,7 +12,7 @@ type Props = { request: ContactRequest; onAccepted?: () => void };
 export function RequestActions({ request, onAccepted }: Props) {
   const { t } = useTranslation();
   const isTeacher = useUser().id === request.teacherId;
-  const { accept, decline, close, isPending } = useContactRequest(request.id, ({ state }) => {
+  const { accept, decline, close, isPending } = useRequestActions(request.id, ({ state }) => {
     if (state === "accepted") onAccepted?.();
   });
   const shared = { small: true, disabled: isPending, className: "grow" };

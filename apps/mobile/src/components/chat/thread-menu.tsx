@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { useUser } from "@/hooks/account/use-user";
-import { useContactRequest } from "@/hooks/chat/use-contact-request";
+import { useRequestActions } from "@/hooks/chat/use-request-actions";
 
 /** The header's buttons: the other person's card, where one reports or blocks, and closing. */
 export function ThreadMenu({ request }: { request: ContactRequest }) {
@@ -15,7 +15,7 @@ export function ThreadMenu({ request }: { request: ContactRequest }) {
   const navigation = useNavigation();
   const { id } = otherParty(request, useUser().id);
   const [isAsking, setAsking] = useState(false);
-  const { close, isPending } = useContactRequest(request.id, () => setAsking(false));
+  const { close, isPending } = useRequestActions(request.id, () => setAsking(false));
   return (
     <>
       <IconButton

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useCheckIn } from "@/hooks/circle/use-circle";
-import { useWritingHold } from "@/hooks/feed/use-writing-hold";
+import { useWhyCannotSend } from "@/hooks/feed/use-why-cannot-send";
 import { useOnline } from "@/queries/use-server";
 
 function headline(t: TFunction, { checkedIn, checkInCount }: Today): string {
@@ -25,7 +25,7 @@ export function CheckIn({ circle }: { circle: Today | undefined }) {
   const { t } = useTranslation();
   const { join, leave, isPending } = useCheckIn();
   const isOnline = useOnline();
-  const button = { small: true, busy: isPending, disabled: useWritingHold() !== null };
+  const button = { small: true, busy: isPending, disabled: useWhyCannotSend() !== null };
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
       <View className="shrink grow basis-[8rem] gap-0.5">

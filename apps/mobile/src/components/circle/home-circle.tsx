@@ -15,8 +15,8 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useCommunityIsOn, useUser } from "@/hooks/account/use-user";
 import { useUnread } from "@/hooks/activity/use-unread";
-import { useCircle } from "@/hooks/circle/use-circle";
 import { useTodaysQuote } from "@/hooks/use-config";
+import { useCircle } from "@/queries/circle";
 
 import { CheckIn } from "./check-in";
 import { CircleFriends } from "./circle-friends";

@@ -9,14 +9,14 @@ import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/account/use-user";
-import { useDeleteComment } from "@/hooks/feed/use-post";
+import { useDelete } from "@/hooks/feed/use-post";
 
 import { Age } from "./age";
 import { HiddenPill } from "./hidden-pill";
 
 function DeleteSheet({ id, onClose }: { id: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const { remove, isPending } = useDeleteComment(id, onClose);
+  const { remove, isPending } = useDelete("comment", id, onClose);
   return (
     <ConfirmSheet
       title={t("feed.comment.delete")}

@@ -9,9 +9,9 @@ import { RowGroup, SwitchRow } from "@/components/ui/row";
 import { Body } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { usePostComposer } from "@/hooks/feed/use-post-composer";
-import { useWritingHold } from "@/hooks/feed/use-writing-hold";
+import { useWhyCannotSend } from "@/hooks/feed/use-why-cannot-send";
 
-import { HoldNote } from "./hold-note";
+import { CannotSendNote } from "./cannot-send-note";
 import { TrackSwitch } from "./track-switch";
 
 export function Composer({ track, startsAsAnswer }: { track: Track; startsAsAnswer: boolean }) {
@@ -20,7 +20,7 @@ export function Composer({ track, startsAsAnswer }: { track: Track; startsAsAnsw
     track,
     startsAsAnswer,
   );
-  const hold = useWritingHold();
+  const cannotSend = useWhyCannotSend();
   return (
     <>
       <Body>
@@ -50,11 +50,11 @@ export function Composer({ track, startsAsAnswer }: { track: Track; startsAsAnsw
         </Text>
       </Body>
       <View className="gap-2 px-4 pb-4 pt-2">
-        {hold && <HoldNote hold={hold} text={field.value} />}
+        {cannotSend && <CannotSendNote reason={cannotSend} text={field.value} />}
         <Button
           label={t("feed.compose.send")}
           busy={isPending}
-          disabled={hold !== null}
+          disabled={cannotSend !== null}
           onPress={send}
         />
       </View>

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { useDeletePost } from "@/hooks/feed/use-post";
+import { useDelete } from "@/hooks/feed/use-post";
 
 export function DeletePostButton({ id, onDeleted }: { id: string; onDeleted?: () => void }) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
-  const { remove, isPending } = useDeletePost(id, () => {
+  const { remove, isPending } = useDelete("post", id, () => {
     setAsking(false);
     onDeleted?.();
   });

@@ -1,4 +1,3 @@
-import { listMyPosts } from "@gunbegun/domain/api/account/profile";
 import type { Post } from "@gunbegun/domain/api/feed";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,8 +10,7 @@ import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useFeedTrack } from "@/hooks/feed/use-feed-track";
-import { useFreshOnFocus } from "@/queries/use-fresh-on-focus";
-import { useServerList } from "@/queries/use-server-list";
+import { useOwnPosts } from "@/queries/feed";
 
 import { Age } from "./age";
 import { DeletePostButton } from "./delete-post-button";
@@ -55,8 +53,7 @@ function OwnPost({ post }: { post: Post }) {
 
 export function OwnPosts({ head }: { head: ReactNode }) {
   const { t } = useTranslation();
-  const list = useServerList(listMyPosts, { query: {} });
-  useFreshOnFocus(listMyPosts);
+  const list = useOwnPosts();
   return (
     <PagedList
       list={list}

@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { useCircle } from "@/hooks/circle/use-circle";
 import { useTodaysQuote } from "@/hooks/use-config";
+import { useCircle } from "@/queries/circle";
 
 import { AnswerButton } from "./answer-button";
 

@@ -5,10 +5,10 @@ import { ActivityIndicator, View } from "react-native";
 import { Field } from "@/components/ui/field";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
-import { useWritingHold } from "@/hooks/feed/use-writing-hold";
+import { useWhyCannotSend } from "@/hooks/feed/use-why-cannot-send";
 import { useColors } from "@/hooks/use-theme";
 
-import { HoldNote } from "./hold-note";
+import { CannotSendNote } from "./cannot-send-note";
 
 type Props = {
   label: string;
@@ -26,10 +26,10 @@ type Props = {
 export function ReplyBox({ onSend, busy, ...field }: Props) {
   const { t } = useTranslation();
   const { inverse } = useColors();
-  const hold = useWritingHold();
+  const cannotSend = useWhyCannotSend();
   return (
     <View className="gap-2 border-t border-line px-4 py-2">
-      {hold && <HoldNote hold={hold} text={field.value} />}
+      {cannotSend && <CannotSendNote reason={cannotSend} text={field.value} />}
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Field hideLabel multiline placeholder={field.label} className="max-h-32" {...field} />
@@ -37,7 +37,7 @@ export function ReplyBox({ onSend, busy, ...field }: Props) {
         <Touchable
           aria-label={t("feed.comment.send")}
           aria-busy={busy}
-          disabled={busy || hold !== null || isBlank(field.value)}
+          disabled={busy || cannotSend !== null || isBlank(field.value)}
           onPress={onSend}
           className="h-13 w-13 items-center justify-center rounded-xl bg-ink"
         >

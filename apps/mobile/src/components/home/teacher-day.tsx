@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { HomeCircle } from "@/components/circle/home-circle";
 import { ArchiveLink } from "@/components/quote/archive-link";
 import { QuoteCard } from "@/components/quote/quote-card";
-import { TeacherDesk } from "@/components/teachers/teacher-desk";
+import { TeacherShortcuts } from "@/components/teachers/teacher-shortcuts";
 import { useTodaysQuote } from "@/hooks/use-config";
 
 import { CountdownGlance } from "./glance-cards";
@@ -14,7 +14,7 @@ import { SeasonCard } from "./season-card";
 export function TeacherDay({ countdown }: { countdown: Countdown }) {
   return (
     <>
-      <TeacherDesk />
+      <TeacherShortcuts />
       <HomeCircle />
       <QuoteCard featured quote={useTodaysQuote()} />
       <View className="flex-row">

@@ -1,13 +1,8 @@
-import {
-  listModerationActions,
-  listPendingTeachers,
-  listReports,
-} from "@gunbegun/domain/api/moderation";
 import { useTranslation } from "react-i18next";
 
 import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
-import { useServerList } from "@/queries/use-server-list";
+import { useModerationActions, usePendingTeachers, useReports } from "@/queries/moderation";
 
 import { ActionCard } from "./action-card";
 import { ApplicantCard } from "./applicant-card";
@@ -17,7 +12,7 @@ export function ReportQueue() {
   const { t } = useTranslation();
   return (
     <PagedList
-      list={useServerList(listReports, { query: {} })}
+      list={useReports()}
       renderItem={({ item }) => <ReportCard item={item} />}
       empty={<Notice icon="checkmark-done" title={t("moderation.reports.empty")} />}
     />
@@ -28,7 +23,7 @@ export function TeacherQueue() {
   const { t } = useTranslation();
   return (
     <PagedList
-      list={useServerList(listPendingTeachers, { query: {} })}
+      list={usePendingTeachers()}
       renderItem={({ item }) => <ApplicantCard key={item.id} teacher={item} />}
       empty={<Notice icon="checkmark-done" title={t("moderation.teachers.empty")} />}
     />
@@ -39,7 +34,7 @@ export function ActionRecord() {
   const { t } = useTranslation();
   return (
     <PagedList
-      list={useServerList(listModerationActions, { query: {} })}
+      list={useModerationActions()}
       renderItem={({ item }) => <ActionCard key={item.id} action={item} />}
       empty={<Notice icon="time-outline" title={t("moderation.actions.empty")} />}
     />

@@ -22,13 +22,14 @@ export function ReportSheet({ targetType, targetId, onClose }: Props) {
   const { t } = useTranslation();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [withContext, setWithContext] = useState(false);
-  const { report, isPending } = useReport(onClose);
+  const report = reason && { targetType, targetId, reason, withContext };
+  const { submit, isPending } = useReport(report, onClose);
   const send = (
     <Button
       label={t("moderation.report.send")}
       disabled={!reason}
       busy={isPending}
-      onPress={() => reason && report({ targetType, targetId, reason, withContext })}
+      onPress={submit}
     />
   );
   return (

@@ -1,18 +1,17 @@
-import { listFriendRequests } from "@gunbegun/domain/api/people";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/ui/card";
 import { Pending } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
-import { useServerList } from "@/queries/use-server-list";
+import { useFriendRequests } from "@/queries/people";
 
 import { PersonLink } from "./person-line";
 import { RequestButtons } from "./request-buttons";
 
 export function FriendRequests() {
   const { t } = useTranslation();
-  const { items, error, loadMore, refresh } = useServerList(listFriendRequests, { query: {} });
+  const { items, error, loadMore, refresh } = useFriendRequests();
   // They stand above the friends, where no end of the list is ever reached, so all pages are read.
   useEffect(() => {
     if (items && !error) loadMore();

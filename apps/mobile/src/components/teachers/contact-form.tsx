@@ -2,18 +2,18 @@ import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { HoldNote } from "@/components/feed/hold-note";
+import { CannotSendNote } from "@/components/feed/cannot-send-note";
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useContactForm } from "@/hooks/chat/use-contact-form";
-import { useWritingHold } from "@/hooks/feed/use-writing-hold";
+import { useWhyCannotSend } from "@/hooks/feed/use-why-cannot-send";
 
 export function ContactForm({ teacherId }: { teacherId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hold = useWritingHold();
+  const cannotSend = useWhyCannotSend();
   const { field, send, isPending, refusedAs } = useContactForm(teacherId);
   return (
     <Section title={t("teachers.contact.title")}>
@@ -28,10 +28,10 @@ export function ContactForm({ teacherId }: { teacherId: string }) {
         className="min-h-24"
         {...field}
       />
-      {hold && <HoldNote hold={hold} text={field.value} />}
+      {cannotSend && <CannotSendNote reason={cannotSend} text={field.value} />}
       <Button
         label={t("teachers.contact.send")}
-        disabled={hold !== null}
+        disabled={cannotSend !== null}
         busy={isPending}
         onPress={send}
       />

@@ -1,4 +1,4 @@
-import { listTeachers, type Teacher } from "@gunbegun/domain/api/teachers";
+import type { Teacher } from "@gunbegun/domain/api/teachers";
 import type { Track } from "@gunbegun/domain/tracks";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -7,7 +7,7 @@ import { ScrollView, View } from "react-native";
 import { Avatar } from "@/components/people/avatar";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useServerQuery } from "@/queries/use-server";
+import { useFeaturedTeachers } from "@/queries/teachers";
 
 function TeacherChip({ teacher }: { teacher: Teacher }) {
   const navigation = useNavigation();
@@ -35,7 +35,7 @@ function TeacherChip({ teacher }: { teacher: Teacher }) {
 /** The track's featured teachers. With none to show it takes no room, and the feed is whole. */
 export function TeacherStrip({ track }: { track: Track }) {
   const { t } = useTranslation();
-  const teachers = useServerQuery(listTeachers, { query: { track } }).data?.items;
+  const teachers = useFeaturedTeachers(track);
   if (!teachers?.length) return null;
   return (
     <View className="gap-2">

@@ -3,7 +3,7 @@ import { useEffect, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 import { useCommunityIsOn } from "@/hooks/account/use-user";
-import { connectChat, disconnectChat } from "@/queries/chat";
+import { connect, disconnect } from "@/queries/realtime";
 import { useOnline } from "@/queries/use-server";
 
 /** Long enough for Home to be drawn before Socket.IO's code is loaded. */
@@ -23,10 +23,10 @@ export function useRealtime(): void {
   const isOnline = useOnline();
   const isWanted = useCommunityIsOn() && isOnline && !isAway;
   useEffect(() => {
-    const timer = isWanted ? setTimeout(() => connectChat(), HEAD_START) : undefined;
+    const timer = isWanted ? setTimeout(() => connect(), HEAD_START) : undefined;
     return () => {
       clearTimeout(timer);
-      disconnectChat();
+      disconnect();
     };
   }, [isWanted]);
 }

@@ -1,20 +1,17 @@
-import { getToday } from "@gunbegun/domain/api/circle";
-import { getPost } from "@gunbegun/domain/api/feed";
-import { createReport, type NewReport } from "@gunbegun/domain/api/moderation";
+import type { NewReport } from "@gunbegun/domain/api/moderation";
 import { useTranslation } from "react-i18next";
 
-import { useServerAction } from "@/queries/use-server";
+import { reportMutation } from "@/queries/moderation";
+import { useSubmit } from "@/queries/mutation";
 import { showToast } from "@/services/toast";
 
-export function useReport(onSent: () => void) {
+/** `body` is `null` until a reason has been chosen. */
+export function useReport(body: NewReport | null, onSent: () => void) {
   const { t } = useTranslation();
-  const { run, isPending } = useServerAction(createReport, {
-    // This report may be the one that hides the post.
-    changes: [getPost, getToday],
+  return useSubmit(reportMutation, () => (body ? { body } : undefined), {
     onDone: () => {
       onSent();
       showToast(t("moderation.report.sent"));
     },
   });
-  return { report: (body: NewReport) => run({ body }), isPending };
 }

@@ -1,14 +1,13 @@
-import { renewFriendCode } from "@gunbegun/domain/api/account/profile";
-import { sendFriendRequest } from "@gunbegun/domain/api/people";
 import { APP_NAME } from "@gunbegun/domain/brand";
 import { FRIEND_CODE_LENGTH } from "@gunbegun/domain/community";
 import { findFriendCode, showFriendCode } from "@gunbegun/domain/people/friend-code";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { adoptUser } from "@/hooks/account/use-profile-change";
 import { useUser } from "@/hooks/account/use-user";
-import { useServerAction } from "@/queries/use-server";
+import { renewFriendCodeMutation } from "@/queries/account";
+import { useAction, useSubmit } from "@/queries/mutation";
+import { askFriendMutation } from "@/queries/people";
 import { isPassing } from "@/services/api/api-error";
 import { describeFailure } from "@/services/failure";
 import { shareText } from "@/services/share";
@@ -19,9 +18,8 @@ import { announceRequest } from "./use-friends";
 export function useOwnCode(onRenewed: () => void) {
   const { t } = useTranslation();
   const code = showFriendCode(useUser().friendCode);
-  const { run, isPending } = useServerAction(renewFriendCode, {
-    onDone: async (user) => {
-      await adoptUser(user);
+  const { run, isPending } = useAction(renewFriendCodeMutation, {
+    onDone: () => {
       onRenewed();
       showToast(t("people.friends.renewed"));
     },
@@ -37,10 +35,17 @@ export function useAddByCode() {
   const { t } = useTranslation();
   const [value, setValue] = useState("");
   const [error, setError] = useState<string | null>(null);
-  const { run, isPending } = useServerAction(sendFriendRequest, {
+
+  function read() {
+    const code = findFriendCode(value);
+    setError(code ? null : t("people.friends.malformed", { value: FRIEND_CODE_LENGTH }));
+    return code ? { body: { code } } : undefined;
+  }
+
+  const { submit: send, isPending } = useSubmit(askFriendMutation, read, {
     onDone: (request) => {
       setValue("");
-      return announceRequest(request);
+      announceRequest(request);
     },
     onFailure: (failure) => {
       if (isPassing(failure)) return false;
@@ -48,12 +53,6 @@ export function useAddByCode() {
       return true;
     },
   });
-
-  function send() {
-    const code = findFriendCode(value);
-    setError(code ? null : t("people.friends.malformed", { value: FRIEND_CODE_LENGTH }));
-    if (code && !isPending) run({ body: { code } });
-  }
 
   function onChangeText(typed: string) {
     setValue(typed);

@@ -1,12 +1,11 @@
-import { markBadgeSeen } from "@gunbegun/domain/api/account/profile";
 import { NavigationContainerRefContext } from "@react-navigation/native";
 import { use, useSyncExternalStore } from "react";
 
-import { adoptUser } from "@/hooks/account/use-profile-change";
 import { useUser } from "@/hooks/account/use-user";
 import { useIsQuiet } from "@/hooks/activity/use-quiet";
 import { useStored } from "@/hooks/use-stored";
-import { useServerAction } from "@/queries/use-server";
+import { badgeSeenMutation } from "@/queries/account";
+import { useAction } from "@/queries/mutation";
 import { celebratedShelf } from "@/stores/feed-store";
 
 /** Not over Support, the diary or anything that is being written. */
@@ -28,7 +27,7 @@ export function useNewBadge() {
   const celebrated = useStored(celebratedShelf);
   const isDue = useIsGoodMoment() && celebrated !== undefined && celebrated !== newBadge;
   // The phone remembers it too, so a failure is nothing to tell the student about.
-  const { run } = useServerAction(markBadgeSeen, { onDone: adoptUser, onFailure: () => true });
+  const { run } = useAction(badgeSeenMutation, { onFailure: () => true });
   function dismiss() {
     void celebratedShelf.update(() => newBadge);
     run({});

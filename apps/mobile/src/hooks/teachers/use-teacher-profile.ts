@@ -1,15 +1,13 @@
 import { profileChangeSchema } from "@gunbegun/domain/api/account/profile";
-import { getPerson } from "@gunbegun/domain/api/people";
-import { listTeachers, type TeacherProfile } from "@gunbegun/domain/api/teachers";
+import type { TeacherProfile } from "@gunbegun/domain/api/teachers";
 import { cleanText } from "@gunbegun/domain/text";
 import { SUBJECTS } from "@gunbegun/domain/tracks";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useProfileChange } from "@/hooks/account/use-profile-change";
+import { useProfileForm } from "@/hooks/account/use-profile-change";
 import { useUser } from "@/hooks/account/use-user";
 import { useDraft } from "@/hooks/use-draft";
-import { refetch } from "@/queries/client";
 import { describeProblem } from "@/services/failure";
 import { showToast } from "@/services/toast";
 
@@ -22,7 +20,7 @@ export function useTeacherProfile() {
   const { t } = useTranslation();
   const user = useUser();
   const { subjects, bio, tracks, acceptsContact } = user;
-  const { draft, isReady, setText, clearSent } = useDraft("teacher-bio");
+  const { draft, isReady, setText } = useDraft("teacher-bio");
   const [edits, setEdits] = useState<Partial<TeacherProfile>>({});
   const [problem, setProblem] = useState<string>();
   const profile = { subjects, bio: draft?.text ?? bio, tracks, acceptsContact, ...edits };
@@ -35,13 +33,16 @@ export function useTeacherProfile() {
   const isTouched = draft !== null || Object.keys(edits).length > 0;
   const isDirty = isTouched && fingerprint(wanted) !== fingerprint(user);
 
-  function discard() {
-    if (draft) void clearSent(draft);
+  const discard = () => setText("");
+
+  function read() {
+    const { data, error } = profileChangeSchema.safeParse(wanted);
+    setProblem(error && describeProblem(error));
+    return data;
   }
 
-  const { change, isPending } = useProfileChange(() => {
+  const { submit: save, isPending } = useProfileForm(read, () => {
     showToast(t("teachers.profile.saved"));
-    void refetch(listTeachers, getPerson);
     discard();
   });
 
@@ -55,12 +56,6 @@ export function useTeacherProfile() {
   function toggleSubject(subject: string) {
     const others = profile.subjects.filter((each) => each !== subject);
     edit({ subjects: profile.subjects.includes(subject) ? others : [...others, subject] });
-  }
-
-  function save() {
-    const { data, error } = profileChangeSchema.safeParse(wanted);
-    setProblem(error && describeProblem(error));
-    if (data) change(data);
   }
 
   return {

@@ -17,7 +17,9 @@ export const chat = {
     lapsed: "Süresi doldu",
     closed: "Kapatıldı",
   },
+  arrivedBefore: "İsteğin öğretmene daha önce ulaşmış. {{outcome}}",
   explained: {
+    accepted: "Kabul edildi; sohbetiniz gelen kutunda.",
     toAnswer: "Kabul edersen bire bir sohbet açılır.",
     pending: "Öğretmen kabul edince burada yazışabilirsiniz.",
     declined: "Bu istek kabul edilmedi. Öğretmenlerin her isteğe vakti yetmeyebiliyor.",

@@ -22,6 +22,8 @@ export const feed = {
     title: "Topluluk şu an kapalı",
     body: "Günün sözü, planın ve sayacın her zamanki gibi seninle.",
   },
+  sentBefore:
+    "Bunun önceki hâli yerine ulaşmış; bu hâli gönderilmedi. Yine de göndermek istersen önce eskisine bir bak.",
   keptOffline: "Çevrimdışısın. Yazdığın burada bekler; bağlantı gelince gönderebilirsin.",
   post: {
     title: "Paylaşım",

@@ -5,7 +5,7 @@ import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
 import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
-import { useActivity } from "@/hooks/activity/use-activity";
+import { useActivity } from "@/queries/activity";
 
 export function ActivityScreen() {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { listContactRequests } from "@gunbegun/domain/api/chat";
 import { useTranslation } from "react-i18next";
 
 import { InboxCard } from "@/components/chat/inbox-card";
@@ -7,12 +6,12 @@ import { Notice } from "@/components/ui/notice";
 import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
 import { useUser } from "@/hooks/account/use-user";
-import { useServerList } from "@/queries/use-server-list";
+import { useInbox } from "@/queries/chat";
 
 export function InboxScreen() {
   const { t } = useTranslation();
   const { role } = useUser();
-  const list = useServerList(listContactRequests, { query: {} });
+  const list = useInbox();
   const hint = role === "moderator" ? undefined : t(`chat.empty.${role}`);
   return (
     <StackScreen title={t("chat.inbox")}>

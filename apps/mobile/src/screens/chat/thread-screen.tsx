@@ -1,4 +1,3 @@
-import { getContactRequest } from "@gunbegun/domain/api/chat";
 import { otherParty } from "@gunbegun/domain/chat/thread";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -8,14 +7,14 @@ import { ThreadMenu } from "@/components/chat/thread-menu";
 import { Notice, Pending } from "@/components/ui/notice";
 import { StackScreen } from "@/components/ui/screen";
 import { useUser } from "@/hooks/account/use-user";
-import { useServerQuery } from "@/queries/use-server";
+import { useContactRequest } from "@/queries/chat";
 import { failureCode } from "@/services/api/api-error";
 
 export function ThreadScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   const userId = useUser().id;
   const { id } = route.params;
-  const { data: request, error, refetch } = useServerQuery(getContactRequest, { params: { id } });
+  const { data: request, error, refetch } = useContactRequest(id);
   const isGone = failureCode(error) === "not_found";
   if (!request || isGone) {
     return (

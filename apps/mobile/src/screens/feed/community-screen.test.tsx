@@ -95,9 +95,11 @@ test("a page that failed is asked for again, and those before it are left alone"
   expect(again).not.toEqual(second);
 });
 
-test("a short absence keeps a scrolled feed as it is, and a long one reads its top alone", async () => {
+test("a short absence reads a scrolled feed's last pages again, and a long one its top alone", async () => {
   await openScrolledFeed();
-  expect(server.callsTo(getFeed).length).toBeGreaterThan(1);
+  await scrollToEnd();
+  await scrollToEnd();
+  expect(server.callsTo(getFeed).at(-1).input.query.cursor).toBe("60");
 
   async function readsAfter(absence: number) {
     await setAppState("background");
@@ -107,7 +109,7 @@ test("a short absence keeps a scrolled feed as it is, and a long one reads its t
     await wait(SECOND);
     return server.callsTo(getFeed).length - before;
   }
-  expect(await readsAfter(5 * MINUTE)).toBe(0);
+  expect(await readsAfter(5 * MINUTE)).toBe(3);
   expect(await readsAfter(30 * MINUTE)).toBe(1);
 });
 

@@ -1,4 +1,3 @@
-import { getUnread } from "@gunbegun/domain/api/activity";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
@@ -10,13 +9,11 @@ import { OfflinePill } from "@/components/ui/offline-pill";
 import { TabScreen } from "@/components/ui/screen";
 import { useUnread } from "@/hooks/activity/use-unread";
 import { useFeedTrack } from "@/hooks/feed/use-feed-track";
-import { useFreshOnFocus } from "@/queries/use-fresh-on-focus";
 
 function HeaderButtons() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { friendRequests, messages, contactRequests } = useUnread();
-  useFreshOnFocus(getUnread);
   return (
     <>
       <WaitingButton

@@ -9,8 +9,8 @@ import { PagedList } from "@/components/ui/list";
 import { Notice, Pending } from "@/components/ui/notice";
 import { StackScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
-import { usePost } from "@/hooks/feed/use-post";
 import { useReveal } from "@/hooks/use-reveal";
+import { usePost } from "@/queries/feed";
 
 function Discussion({ id }: { id: string }) {
   const { t } = useTranslation();

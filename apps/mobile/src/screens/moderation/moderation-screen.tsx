@@ -9,7 +9,7 @@ import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { useUser } from "@/hooks/account/use-user";
-import { refreshQueues } from "@/hooks/moderation/use-moderation";
+import { refreshQueues } from "@/queries/moderation";
 
 const VIEWS = ["reports", "teachers", "actions"] as const;
 

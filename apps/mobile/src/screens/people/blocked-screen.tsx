@@ -7,11 +7,13 @@ import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
 import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
-import { useBlocked } from "@/hooks/people/use-block";
+import { useUnblock } from "@/hooks/people/use-block";
+import { useBlocks } from "@/queries/people";
 
 export function BlockedScreen() {
   const { t } = useTranslation();
-  const { list, unblock, isPending } = useBlocked();
+  const list = useBlocks();
+  const { unblock, isPending } = useUnblock();
   const label = t("people.block.undo");
   return (
     <StackScreen title={t("people.block.title")}>

@@ -1,4 +1,4 @@
-import { listFriends, type Friend } from "@gunbegun/domain/api/people";
+import type { Friend } from "@gunbegun/domain/api/people";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,13 +16,12 @@ import { Notice } from "@/components/ui/notice";
 import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
-import { refreshFriends } from "@/hooks/people/use-friends";
-import { useServerList } from "@/queries/use-server-list";
+import { useFriends } from "@/queries/people";
 
 export function FriendsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const friends = useServerList(listFriends, { query: {} });
+  const friends = useFriends();
   const [cheering, setCheering] = useState<Friend | null>(null);
   // The requests will have failed too, and one notice is enough.
   const hasFailed = Boolean(friends.error) && !friends.items;
@@ -36,7 +35,7 @@ export function FriendsScreen() {
   return (
     <StackScreen title={t("people.friends.title")} actions={blocked}>
       <PagedList
-        list={{ ...friends, refresh: refreshFriends }}
+        list={friends}
         renderItem={({ item }) => (
           <PersonRow action={<CheerButton friend={item} onCheer={setCheering} />}>
             <PersonLink person={item} detail={item.checkedIn && t("people.friends.isIn")} />

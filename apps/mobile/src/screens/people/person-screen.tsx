@@ -1,4 +1,3 @@
-import { getPerson } from "@gunbegun/domain/api/people";
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
@@ -10,13 +9,13 @@ import { Notice, Pending } from "@/components/ui/notice";
 import { OfflinePill } from "@/components/ui/offline-pill";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Body, StackScreen } from "@/components/ui/screen";
-import { useServerQuery } from "@/queries/use-server";
+import { usePerson } from "@/queries/people";
 import { failureCode } from "@/services/api/api-error";
 
 function PersonPage({ id }: { id: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: person, error, refetch } = useServerQuery(getPerson, { params: { id } });
+  const { data: person, error, refetch } = usePerson(id);
   if (failureCode(error) === "not_found") {
     return <Notice icon="person-outline" title={t("people.person.gone")} />;
   }

@@ -1,16 +1,15 @@
-import { getMe } from "@gunbegun/domain/api/account/profile";
 import { useTranslation } from "react-i18next";
 
 import { OwnPosts } from "@/components/feed/own-posts";
 import { ProfileHead } from "@/components/people/profile-head";
 import { Body, TabScreen } from "@/components/ui/screen";
 import { useFeedTrack } from "@/hooks/feed/use-feed-track";
-import { useFreshOnFocus } from "@/queries/use-fresh-on-focus";
+import { useFreshProfile } from "@/queries/account";
 
 export function ProfileScreen() {
   const { t } = useTranslation();
   const hasCommunity = useFeedTrack().track !== undefined;
-  useFreshOnFocus(getMe);
+  useFreshProfile();
   const head = <ProfileHead hasCommunity={hasCommunity} />;
   return (
     <TabScreen title={t("people.profile.title")}>

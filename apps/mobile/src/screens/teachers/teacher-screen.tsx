@@ -1,4 +1,3 @@
-import { getPerson } from "@gunbegun/domain/api/people";
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
@@ -6,14 +5,14 @@ import { TeacherPage } from "@/components/teachers/teacher-page";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice, Pending } from "@/components/ui/notice";
 import { Body, StackScreen } from "@/components/ui/screen";
-import { useServerQuery } from "@/queries/use-server";
+import { usePerson } from "@/queries/people";
 import { failureCode } from "@/services/api/api-error";
 
 export function TeacherScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id } = route.params;
-  const { data: person, error, refetch } = useServerQuery(getPerson, { params: { id } });
+  const { data: person, error, refetch } = usePerson(id);
   const isGone = failureCode(error) === "not_found" || person?.teacher === null;
   const more = person && person.relation !== "self" && !isGone && (
     <IconButton

@@ -20,7 +20,7 @@ function ApprovalRow() {
 }
 
 /** What waits for a teacher. For anyone else, and with the community off, it draws nothing. */
-export function TeacherDesk() {
+export function TeacherShortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role, teacherStatus, acceptsContact } = useUser();

@@ -4,14 +4,14 @@ import { View } from "react-native";
 import { SupportButton } from "@/components/support/support-button";
 import { Text } from "@/components/ui/text";
 
-type Props = { hold: string; text: string };
+type Props = { reason: string; text: string };
 
 /** Says why `text` cannot be sent. Sending is what opens Support, so help is offered here instead. */
-export function HoldNote({ hold, text }: Props) {
+export function CannotSendNote({ reason, text }: Props) {
   return (
     <View className="items-start">
       <Text role="status" variant="detail" color="quiet">
-        {hold}
+        {reason}
       </Text>
       {mentionsSelfHarm(text) && <SupportButton />}
     </View>

@@ -1,0 +1,74 @@
+import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useSubmit, type Mutation } from "@/queries/mutation";
+import { failureCode, isPassing, type FailureCode } from "@/services/api/api-error";
+import { describeFailure, describeProblem } from "@/services/failure";
+import { clearSentDraft, draftShelf, renewDraftKey, type Draft } from "@/stores/draft-store";
+
+import { useDraft } from "./use-draft";
+
+/** Why the text was not taken, with the server's code when the server said so. */
+type Refusal = { message: string; code?: FailureCode };
+
+type Options<Input, Reply> = {
+  /** Where the draft is kept. */
+  place: string;
+  inputOf: (text: string) => Input;
+  onSent?: (reply: Reply) => void;
+};
+
+/**
+ * Text that others will read, from its draft to the server. A refusal stands beside the field and
+ * a passing failure gets the retry toast; either way the draft stays.
+ */
+export function useDraftSending<Input, Reply>(
+  mutation: Mutation<Input, Reply>,
+  { place, inputOf, onSent }: Options<NoInfer<Input>, Reply>,
+) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { draft, text, isReady, setText } = useDraft(place);
+  const [refusal, setRefusal] = useState<Refusal>();
+
+  // From the shelf, since the retry toast can outlive this screen.
+  function read() {
+    const sent = draftShelf.peek(place);
+    // First, so that Support opens whatever becomes of the sending.
+    if (mentionsSelfHarm(sent?.text ?? "")) navigation.navigate("Support", { care: true });
+    const input = inputOf(sent?.text ?? "");
+    const problem = mutation.check(input);
+    setRefusal(problem && { message: describeProblem(problem) });
+    return problem || !sent ? undefined : { ...input, key: sent.key, sent };
+  }
+
+  function onFailure(failure: unknown, { sent }: { sent: Draft }): boolean {
+    // It has turned up on the server meanwhile, or has been given up.
+    if (draftShelf.peek(place)?.key !== sent.key) return true;
+    if (isPassing(failure)) return false;
+    const code = failureCode(failure);
+    // An earlier attempt did arrive: with other text, or it has been deleted since.
+    if (code === "key_reused" || code === "not_found") void renewDraftKey(place);
+    const message = code === "key_reused" ? t("feed.sentBefore") : describeFailure(failure);
+    setRefusal({ message, code });
+    return true;
+  }
+
+  const { submit, isPending } = useSubmit<Input & { sent: Draft }, Reply>(mutation, read, {
+    onDone: async (reply, { sent }) => {
+      await clearSentDraft(place, sent);
+      onSent?.(reply);
+    },
+    onFailure,
+  });
+
+  function onChangeText(typed: string) {
+    setRefusal(undefined);
+    setText(typed);
+  }
+
+  const field = { value: text, onChangeText, editable: isReady, error: refusal?.message };
+  return { draft, field, send: submit, isPending, refusedAs: refusal?.code };
+}
