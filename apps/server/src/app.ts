@@ -3,18 +3,16 @@ import Fastify, { type FastifyInstance } from "fastify";
 import { Server } from "socket.io";
 
 import type { Database } from "./db/database";
+import { accountRoutes } from "./features/account/routes";
 import { activityRoutes } from "./features/activity/routes";
-import { authRoutes } from "./features/auth/routes";
 import { chatRoutes } from "./features/chat/routes";
 import { serveChat } from "./features/chat/socket";
 import { circleRoutes } from "./features/circle/routes";
 import { contentRoutes } from "./features/content/routes";
 import { feedRoutes } from "./features/feed/routes";
-import { friendRoutes } from "./features/friends/routes";
 import { healthRoutes } from "./features/health/routes";
 import { moderationRoutes } from "./features/moderation/routes";
 import { peopleRoutes } from "./features/people/routes";
-import { profileRoutes } from "./features/profile/routes";
 import { teacherRoutes } from "./features/teachers/routes";
 import { ApiError } from "./http/api-error";
 import { acceptEmptyBodies, parseQuery } from "./http/lenient-input";
@@ -47,13 +45,11 @@ const MAX_INPUT_BYTES = 16 * 1024;
 
 const FEATURES = [
   healthRoutes,
-  authRoutes,
-  profileRoutes,
+  accountRoutes,
   activityRoutes,
   feedRoutes,
   circleRoutes,
   peopleRoutes,
-  friendRoutes,
   teacherRoutes,
   chatRoutes,
   moderationRoutes,

@@ -6,16 +6,16 @@ import { readContent } from "./commands/content";
 import { acceptJobs } from "./commands/jobs";
 import { type OpenDatabase, openDatabase } from "./db/database";
 import { relaySockets } from "./db/socket-relay";
-import { seedDemo } from "./features/demo/seed-demo";
-import { sweep } from "./features/sweep/sweep";
-import { accountDeletion } from "./features/web/account-deletion";
-import { webApp } from "./features/web/web-app";
+import { seedDemo } from "./demo/seed-demo";
+import { accountDeletion } from "./features/account/deletion-form";
 import { type Chore, startHousekeeping } from "./housekeeping";
 import { closeConnectionsOnStop } from "./http/draining";
 import { addSecurityHeaders } from "./http/security-headers";
+import { webApp } from "./http/web-app";
 import { createMailer } from "./mailer";
 import { OperatorError } from "./operator-error";
 import type { Settings } from "./settings";
+import { sweep } from "./sweep";
 
 export interface RunningServer {
   url: string;

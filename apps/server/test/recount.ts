@@ -9,13 +9,13 @@ const checks = {
     where comment_count <> (select count(*) from comments where post_id = posts.id and not hidden)`,
   checkInCount: sql`select from circle_totals totals
     where check_ins <> (select count(*) from check_ins where (day, track) = (totals.day, totals.track))`,
-  ledgerSum: sql`select from users where points <>
+  pointsSum: sql`select from users where points <>
     (select coalesce(sum(amount), 0) from point_entries where user_id = users.id and not withheld)`,
   dailyCap: sql`select from point_entries where capped_on is not null
     group by user_id, capped_on having sum(amount) > ${DAILY_POINT_CAP}`,
 };
 
-/** From the rows alone, without the ledger. It holds while nobody has reached the daily cap. */
+/** From the rows alone, without the point entries. It holds while nobody has reached the daily cap. */
 const pointsFromRows = sql`select from users where points <>
   ${POINTS.post} * (select count(*) from posts where author_id = users.id and visibility <> 'hidden')
   + ${POINTS.comment} * (select count(*) from comments where author_id = users.id and not hidden)

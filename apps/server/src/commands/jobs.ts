@@ -10,7 +10,7 @@ import { NO_SCHEMA, schemaVersionOf } from "../db/migrate";
 import { makeModerator } from "../features/moderation/make-moderator";
 import { OperatorError } from "../operator-error";
 
-import { askServer, offerDesk } from "./desk";
+import { askServer, openJobPort } from "./job-port";
 
 const jobSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("backup"), file: z.string() }),
@@ -61,4 +61,4 @@ export async function runJob(location: DatabaseLocation, job: Job): Promise<stri
 
 /** Lets `runJob` reach an embedded database that this process holds. */
 export const acceptJobs = (dir: string, db: Database) =>
-  offerDesk(dir, (job) => perform(db, jobSchema.parse(job)));
+  openJobPort(dir, (job) => perform(db, jobSchema.parse(job)));

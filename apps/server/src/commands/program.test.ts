@@ -55,7 +55,7 @@ test("a moderator is made while the server runs, and while it does not", async (
 test("the running server takes no job from someone who cannot read its folder", async () => {
   const site = await testSite();
   const student = await signUp((await site.start()).url, site.mailbox);
-  const { url } = JSON.parse(readFileSync(join(site.dir, "data/desk.json"), "utf8"));
+  const { url } = JSON.parse(readFileSync(join(site.dir, "data/job-port.json"), "utf8"));
   const response = await fetch(url, {
     method: "POST",
     headers: { "content-type": "application/json" },

@@ -3,7 +3,7 @@ import { setFlagsFromString } from "node:v8";
 import { APP_NAME } from "@gunbegun/domain/brand";
 import { SECOND } from "@gunbegun/domain/days";
 
-import { hasWebBuild } from "../features/web/web-app";
+import { hasWebBuild } from "../http/web-app";
 import { type RunningServer, startServer } from "../server";
 import type { Settings } from "../settings";
 

@@ -69,7 +69,7 @@ export const likes = pgTable(
   ],
 );
 
-/** The ledger. `users.points` is the sum of a user's entries that are not withheld. */
+/** `users.points` is the sum of a user's entries that are not withheld. */
 export const pointEntries = pgTable(
   "point_entries",
   {

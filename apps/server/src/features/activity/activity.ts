@@ -2,12 +2,12 @@ import type { Activity } from "@gunbegun/domain/api/activity";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { and, desc, eq, inArray, isNull, lte, not, or, type SQL, sql } from "drizzle-orm";
 
+import { openTracks } from "../../access/permissions";
+import { personColumns, toPerson } from "../../access/person";
+import { notBlocked } from "../../access/relations";
 import { activities, comments, posts, users } from "../../db/schema";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Call } from "../../scope";
-import { openTracks } from "../auth/permissions";
-import { personColumns, toPerson } from "../people/person";
-import { notBlocked } from "../people/relations";
 
 /** The bell has no room for a larger number. */
 const UNREAD_CEILING = 99;

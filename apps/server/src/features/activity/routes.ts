@@ -1,10 +1,10 @@
 import * as api from "@gunbegun/domain/api/activity";
 
+import { member } from "../../access/permissions";
 import type { Route } from "../../http/route";
 import type { Call } from "../../scope";
-import { member } from "../auth/permissions";
 import { countInbox } from "../chat/inbox";
-import { countFriendRequests } from "../friends/requests";
+import { countFriendRequests } from "../people/friend-requests";
 
 import { countUnreadActivity, listActivity, markActivityRead } from "./activity";
 

@@ -8,12 +8,12 @@ import { and, desc, eq, sql } from "drizzle-orm";
 import { contactRequests, messages } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, toPage } from "../../http/paging";
+import { userRoom } from "../../notify/rooms";
 import type { Call } from "../../scope";
 import { spend } from "../../writes/rate-limit";
 import { write } from "../../writes/transaction";
 import { supportFor } from "../feed/post-view";
 
-import { userRoom } from "./rooms";
 import { lockThread, ownThread, type Thread, toMessage } from "./thread";
 
 export async function listMessages(

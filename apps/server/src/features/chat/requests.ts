@@ -4,11 +4,11 @@ import { and, eq } from "drizzle-orm";
 
 import { contactRequests, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
+import { notify } from "../../notify/activity";
 import type { Call } from "../../scope";
 import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
 import { lockPair, write } from "../../writes/transaction";
-import { notify } from "../activity/notify";
 import { supportFor } from "../feed/post-view";
 import { availableTeacher } from "../teachers/teachers";
 

@@ -1,7 +1,7 @@
 import * as api from "@gunbegun/domain/api/chat";
 
+import { member, writer } from "../../access/permissions";
 import type { Route } from "../../http/route";
-import { member, writer } from "../auth/permissions";
 
 import { listInbox, markThreadRead } from "./inbox";
 import { listMessages } from "./messages";

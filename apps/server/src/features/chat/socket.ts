@@ -2,13 +2,13 @@ import { joinThreadSchema, newMessageSchema } from "@gunbegun/domain/api/chat";
 import type { FastifyBaseLogger } from "fastify";
 import type * as z from "zod/mini";
 
+import { accessTokenIn, identify } from "../../access/identity";
+import { inCommunity, notSuspended, viewerOf } from "../../access/permissions";
 import { invalidInput, toRefusal } from "../../http/refusals";
+import { sessionRoom, userRoom } from "../../notify/rooms";
 import type { Call, Connection, Realtime, Scope } from "../../scope";
-import { accessTokenIn, identify } from "../auth/identity";
-import { inCommunity, notSuspended, viewerOf } from "../auth/permissions";
 
 import { sendMessage } from "./messages";
-import { sessionRoom, userRoom } from "./rooms";
 import { readThread } from "./thread";
 
 type Handler = (call: Call, input: unknown) => Promise<object>;

@@ -4,13 +4,12 @@ import { TRACKS } from "@gunbegun/domain/tracks";
 import { and, eq, gt, inArray, ne, not, or, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
+import { personColumns, toPerson } from "../../access/person";
+import { between, notBlocked } from "../../access/relations";
 import { contactRequests, messages, users } from "../../db/schema";
 import { found } from "../../http/api-error";
+import { userRoom } from "../../notify/rooms";
 import type { Call, Scope } from "../../scope";
-import { personColumns, toPerson } from "../people/person";
-import { between, notBlocked } from "../people/relations";
-
-import { userRoom } from "./rooms";
 
 export type Thread = typeof contactRequests.$inferSelect;
 

@@ -2,10 +2,9 @@ import { dayAt } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
 import { eq, lt } from "drizzle-orm";
 
+import { addToTotal } from "../../counts/circle-totals";
 import { checkIns, circleTotals } from "../../db/schema";
 import type { Call, Scope } from "../../scope";
-
-import { addToTotal } from "./totals";
 
 /** Takes the place of the viewer's earlier check-in, which may be on the other track. */
 export async function addCheckIn(call: Call, track: Track): Promise<void> {

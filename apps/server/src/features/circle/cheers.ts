@@ -3,14 +3,14 @@ import { type CheerKind, PAGE_SIZE } from "@gunbegun/domain/community";
 import { dayAt } from "@gunbegun/domain/days";
 import { desc, eq, type SQL } from "drizzle-orm";
 
+import { personColumns, toPerson } from "../../access/person";
+import type { Reader } from "../../access/relations";
 import { cheers, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
+import { notify } from "../../notify/activity";
 import type { Call } from "../../scope";
 import { createOnce } from "../../writes/idempotency";
-import { notify } from "../activity/notify";
-import { selectFriends } from "../friends/friends";
-import { personColumns, toPerson } from "../people/person";
-import type { Reader } from "../people/relations";
+import { selectFriends } from "../people/friends";
 
 type NewCheer = { toId: string; kind: CheerKind };
 

@@ -1,7 +1,7 @@
 import * as api from "@gunbegun/domain/api/circle";
 
+import { member, writer } from "../../access/permissions";
 import type { Route } from "../../http/route";
-import { member, writer } from "../auth/permissions";
 
 import { sendCheer } from "./cheers";
 import { checkIn, readToday, undoCheckIn } from "./today";

@@ -5,18 +5,19 @@ import { quoteFor } from "@gunbegun/domain/quote/quote";
 import type { Track } from "@gunbegun/domain/tracks";
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 
+import { chooseTrack } from "../../access/permissions";
+import { isVisible } from "../../access/posts";
+import { notBlocked } from "../../access/relations";
+import { selectTotals } from "../../counts/circle-totals";
 import { perDatabase } from "../../db/per-database";
 import { checkIns, cheers, posts } from "../../db/schema";
 import type { Call } from "../../scope";
 import { write } from "../../writes/transaction";
-import { chooseTrack } from "../auth/permissions";
-import { authors, isVisible, selectPosts, toPost } from "../feed/post-view";
-import { selectFriends, toFriend } from "../friends/friends";
-import { notBlocked } from "../people/relations";
+import { authors, selectPosts, toPost } from "../feed/post-view";
+import { selectFriends, toFriend } from "../people/friends";
 
 import { addCheckIn, removeCheckIn } from "./check-ins";
 import { selectCheers, toCheer } from "./cheers";
-import { selectTotals } from "./totals";
 
 /** The whole school asks these at eight, so they are built and planned once. */
 const queriesOf = perDatabase((db) => {

@@ -1,18 +1,18 @@
 import type { Comment } from "@gunbegun/domain/api/feed";
 import { and, eq, inArray, not, type SQL, sql } from "drizzle-orm";
 
+import { personColumns, toPerson } from "../../access/person";
+import { notBlocked } from "../../access/relations";
+import { award, awardCapped, revoke, withhold } from "../../counts/points";
 import { comments, pointEntries, posts, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
+import { notify } from "../../notify/activity";
+import { flagForSupport } from "../../notify/moderators";
 import type { Call, Scope } from "../../scope";
 import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
 import { write } from "../../writes/transaction";
-import { notify } from "../activity/notify";
-import { flagForSupport } from "../moderation/support-flag";
-import { personColumns, toPerson } from "../people/person";
-import { notBlocked } from "../people/relations";
-import { award, awardCapped, revoke, withhold } from "../points/ledger";
 
 import { lockOpenPost, lockPosts, supportFor } from "./post-view";
 import { readPost } from "./posts";

@@ -3,14 +3,14 @@ import { dayAt } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
 import { type SQL, sql } from "drizzle-orm";
 
+import { asked, toIdentity, tokenLookup } from "../../access/identity";
+import { chooseTrack, type TokenCall, viewerOf } from "../../access/permissions";
+import { friendIds, notBlocked } from "../../access/relations";
+import type { StoredToken } from "../../access/tokens";
 import { perDatabase } from "../../db/per-database";
 import { posts, users } from "../../db/schema";
 import { type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import { Serialized } from "../../http/route";
-import { asked, toIdentity, tokenLookup } from "../auth/identity";
-import { chooseTrack, type TokenCall, viewerOf } from "../auth/permissions";
-import type { StoredToken } from "../auth/tokens";
-import { friendIds, notBlocked } from "../people/relations";
 
 import { readStamp, renderPosts, stampFor } from "./post-cache";
 import { authors } from "./post-view";

@@ -1,12 +1,12 @@
 import type { LikeState } from "@gunbegun/domain/api/feed";
 import { and, eq, sql } from "drizzle-orm";
 
+import { awardCapped, revoke } from "../../counts/points";
 import { activities, likes, pointEntries, posts } from "../../db/schema";
+import { notify } from "../../notify/activity";
 import type { Call, Scope } from "../../scope";
 import { spend } from "../../writes/rate-limit";
 import { write } from "../../writes/transaction";
-import { notify } from "../activity/notify";
-import { awardCapped, revoke } from "../points/ledger";
 
 import { lockOpenPost, lockPosts } from "./post-view";
 

@@ -2,12 +2,12 @@ import type { Track } from "@gunbegun/domain/tracks";
 import { and, eq, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 
+import { personColumns } from "../../access/person";
+import type { UserKey } from "../../access/relations";
 import { batched } from "../../db/batch";
 import type { Database } from "../../db/database";
 import { perDatabase } from "../../db/per-database";
 import { posts } from "../../db/schema";
-import { personColumns } from "../people/person";
-import type { UserKey } from "../people/relations";
 
 import { authors, likedBy, toPost } from "./post-view";
 

@@ -1,15 +1,15 @@
 import type { Post } from "@gunbegun/domain/api/feed";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
-import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
+import { personColumns, toPerson } from "../../access/person";
+import { inReach, isVisible } from "../../access/posts";
+import { type Reader, type UserKey } from "../../access/relations";
+import { outdateScores } from "../../counts/teacher-scores";
 import { likes, posts, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import type { Call, Scope } from "../../scope";
-import { openTracks } from "../auth/permissions";
-import { personColumns, toPerson } from "../people/person";
-import { notBlocked, type Reader, type UserKey } from "../people/relations";
-import { outdateScores } from "../teachers/scores";
 
 export const authors = alias(users, "authors");
 
@@ -17,15 +17,6 @@ export const authors = alias(users, "authors");
 export const likedBy = (viewer: UserKey) => sql<boolean>`(
   select true from ${likes} where ${likes.userId} = ${viewer} and ${likes.postId} = ${posts.id}
 ) is not null`;
-
-export const isVisible = eq(posts.visibility, "visible");
-
-/** On one of the viewer's tracks, by someone they may see. Hidden or not. */
-export const inReach = (call: Call) =>
-  and(inArray(posts.track, openTracks(call)), notBlocked(call.viewer.id, posts.authorId));
-
-export const readable = (call: Call) =>
-  and(inReach(call), call.viewer.role === "moderator" ? undefined : isVisible);
 
 export const selectPosts = ({ db, viewer }: Reader, condition: SQL | undefined) =>
   db

@@ -3,20 +3,21 @@ import { dayAt } from "@gunbegun/domain/days";
 import { quoteFor } from "@gunbegun/domain/quote/quote";
 import { and, desc, eq, type SQL } from "drizzle-orm";
 
+import { chooseTrack } from "../../access/permissions";
+import { readable } from "../../access/posts";
+import { countAnswer } from "../../counts/circle-totals";
+import { award, revoke } from "../../counts/points";
 import { pointEntries, posts } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import { invalidInput } from "../../http/refusals";
+import { flagForSupport } from "../../notify/moderators";
 import type { Call, Scope } from "../../scope";
 import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
 import { write } from "../../writes/transaction";
-import { chooseTrack } from "../auth/permissions";
-import { countAnswer } from "../circle/totals";
-import { flagForSupport } from "../moderation/support-flag";
-import { award, revoke } from "../points/ledger";
 
-import { lockPosts, readable, selectPosts, toOwnPost, toPost } from "./post-view";
+import { lockPosts, selectPosts, toOwnPost, toPost } from "./post-view";
 
 export async function createPost(call: Call, draft: NewPost): Promise<Post> {
   const id = await createOnce(call, (call) => insertPost(call, draft));
@@ -86,14 +87,14 @@ export async function removePost(scope: Scope, id: string): Promise<void> {
   await scope.db.delete(posts).where(eq(posts.id, id));
 }
 
-type Standing = Pick<typeof posts.$inferInsert, "visibility" | "cleared">;
+type Visibility = Pick<typeof posts.$inferInsert, "visibility" | "cleared">;
 
 /** Gives the post back, if there is one that meets the condition. */
-export async function setStanding(scope: Scope, condition: SQL | undefined, standing: Standing) {
+export async function setVisibility(scope: Scope, condition: SQL | undefined, change: Visibility) {
   const [post] = await lockPosts(scope, condition);
   if (!post) return undefined;
-  await scope.db.update(posts).set(standing).where(eq(posts.id, post.id));
+  await scope.db.update(posts).set(change).where(eq(posts.id, post.id));
   await countAnswer(scope, post, -1);
-  await countAnswer(scope, { ...post, ...standing }, 1);
+  await countAnswer(scope, { ...post, ...change }, 1);
   return post;
 }

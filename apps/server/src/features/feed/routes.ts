@@ -1,8 +1,8 @@
 import { listMyPosts } from "@gunbegun/domain/api/account/profile";
 import * as api from "@gunbegun/domain/api/feed";
 
+import { member, tokenHolder, user, writer } from "../../access/permissions";
 import type { Route } from "../../http/route";
-import { member, tokenHolder, user, writer } from "../auth/permissions";
 
 import { createComment, deleteOwnComment, listComments } from "./comments";
 import { readFeed } from "./feed";

@@ -1,10 +1,10 @@
 import { getHealth } from "@gunbegun/domain/api/open";
 import { sql } from "drizzle-orm";
 
+import { anyone } from "../../access/permissions";
 import { ApiError } from "../../http/api-error";
 import type { Route } from "../../http/route";
 import type { Scope } from "../../scope";
-import { anyone } from "../auth/permissions";
 
 async function checkHealth({ db }: Scope) {
   await db.execute(sql`select 1`).catch((cause: unknown) => {

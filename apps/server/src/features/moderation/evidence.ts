@@ -1,12 +1,12 @@
 import type { ReportTarget } from "@gunbegun/domain/community";
 import { and, desc, eq, ne } from "drizzle-orm";
 
+import { inReach } from "../../access/posts";
 import { contactRequests, messages, posts, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import type { Call } from "../../scope";
 import { viewerIsParty } from "../chat/thread";
 import { readComment } from "../feed/comments";
-import { inReach } from "../feed/post-view";
 import { knownUser } from "../people/people";
 
 export type Evidence = { authorId: string; text: string };

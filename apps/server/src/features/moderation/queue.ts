@@ -3,10 +3,10 @@ import { REPORT_CONTEXT_MESSAGES, type ReportReason } from "@gunbegun/domain/com
 import { and, desc, eq, lt, lte, min, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
+import { toPerson } from "../../access/person";
 import { comments, messages, placeInQueue, posts, reports, users } from "../../db/schema";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Scope } from "../../scope";
-import { toPerson } from "../people/person";
 
 import { joinEvidence } from "./evidence";
 import { toReport } from "./reports";

@@ -2,10 +2,10 @@ import type { ModerationAction } from "@gunbegun/domain/api/moderation";
 import { desc, eq } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
+import { personColumns, toPerson } from "../../access/person";
 import { moderationActions, users } from "../../db/schema";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Call, Scope } from "../../scope";
-import { personColumns, toPerson } from "../people/person";
 
 export type Action = typeof moderationActions.$inferSelect;
 

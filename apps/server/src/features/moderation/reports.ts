@@ -3,15 +3,15 @@ import { REPORTS_TO_HIDE } from "@gunbegun/domain/community";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { and, eq, isNotNull, not } from "drizzle-orm";
 
+import { isVisible } from "../../access/posts";
 import { posts, reports } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
+import { notify } from "../../notify/activity";
 import type { Call, Scope } from "../../scope";
 import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
 import { lockName } from "../../writes/transaction";
-import { notify } from "../activity/notify";
-import { isVisible } from "../feed/post-view";
-import { setStanding } from "../feed/posts";
+import { setVisibility } from "../feed/posts";
 
 import { EVIDENCE, joinEvidence } from "./evidence";
 
@@ -89,6 +89,6 @@ async function reviewIfReportedEnough(scope: Scope, postId: string): Promise<voi
   const reporters = await db.$count(reports, and(openOn(postId), isNotNull(reports.reporterId)));
   if (reporters < REPORTS_TO_HIDE) return;
   const unjudged = and(eq(posts.id, postId), isVisible, not(posts.cleared));
-  const post = await setStanding(scope, unjudged, { visibility: "under_review" });
+  const post = await setVisibility(scope, unjudged, { visibility: "under_review" });
   if (post) await notify(scope, { userId: post.authorId, kind: "post_under_review", postId });
 }

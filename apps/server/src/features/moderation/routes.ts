@@ -1,7 +1,7 @@
 import * as api from "@gunbegun/domain/api/moderation";
 
+import { member, moderator } from "../../access/permissions";
 import type { Route } from "../../http/route";
-import { member, moderator } from "../auth/permissions";
 
 import { dismissReport, hideReported, suspendReported, undoAction } from "./decisions";
 import { listQueue } from "./queue";

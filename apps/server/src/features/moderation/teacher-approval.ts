@@ -2,13 +2,13 @@ import type { PendingTeacher } from "@gunbegun/domain/api/moderation";
 import type { Teacher } from "@gunbegun/domain/api/teachers";
 import { and, eq } from "drizzle-orm";
 
+import { openScores } from "../../counts/teacher-scores";
 import { users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
+import { notify } from "../../notify/activity";
 import type { Call, Scope } from "../../scope";
 import { write } from "../../writes/transaction";
-import { notify } from "../activity/notify";
-import { openScores } from "../teachers/scores";
 import { toTeacher } from "../teachers/teachers";
 
 import { record } from "./record";

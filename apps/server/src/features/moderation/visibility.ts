@@ -1,18 +1,18 @@
 import type { ReportTarget } from "@gunbegun/domain/community";
 import { and, eq, ne } from "drizzle-orm";
 
+import { withhold } from "../../counts/points";
 import { activities, messages, pointEntries, posts } from "../../db/schema";
 import type { Scope } from "../../scope";
 import { setCommentHidden } from "../feed/comments";
-import { setStanding } from "../feed/posts";
-import { withhold } from "../points/ledger";
+import { setVisibility } from "../feed/posts";
 
 type SetHidden = (scope: Scope, id: string, hidden: boolean) => Promise<unknown>;
 
 /** A moderator has decided, so the post is under review no longer, and reports won't hide it. */
 const setPostHidden: SetHidden = async (scope, id, hidden) => {
   const { db } = scope;
-  await setStanding(scope, eq(posts.id, id), {
+  await setVisibility(scope, eq(posts.id, id), {
     visibility: hidden ? "hidden" : "visible",
     cleared: !hidden,
   });

@@ -1,5 +1,7 @@
 import { and, desc, eq, ne } from "drizzle-orm";
 
+import { personColumns, toPerson } from "../../access/person";
+import { friendshipBetween } from "../../access/relations";
 import { blocks, friendships, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
@@ -9,8 +11,6 @@ import { closeThreadsWith } from "../chat/requests";
 import { announceRequest } from "../chat/thread";
 
 import { knownUser } from "./people";
-import { personColumns, toPerson } from "./person";
-import { friendshipBetween } from "./relations";
 
 export async function block(call: Call, otherId: string): Promise<void> {
   if (otherId === call.viewer.id) throw new ApiError("forbidden");

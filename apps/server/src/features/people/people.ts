@@ -1,15 +1,14 @@
 import type { PersonCard } from "@gunbegun/domain/api/people";
 import { and, eq, exists, inArray, or } from "drizzle-orm";
 
+import { openTracks } from "../../access/permissions";
+import { toPerson } from "../../access/person";
+import { friendshipBetween, notBlocked, onTracks } from "../../access/relations";
 import { comments, contactRequests, friendships, posts, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import type { Call } from "../../scope";
-import { openTracks } from "../auth/permissions";
 import { isLive, threadsWith } from "../chat/thread";
 import { toTeacherProfile } from "../teachers/teachers";
-
-import { toPerson } from "./person";
-import { friendshipBetween, notBlocked, onTracks } from "./relations";
 
 /** Someone on the viewer's tracks, or who has left but whose name the viewer can still meet. */
 export function knownUser(call: Call, id: string) {

@@ -1,7 +1,7 @@
 import * as api from "@gunbegun/domain/api/teachers";
 
+import { member } from "../../access/permissions";
 import type { Route } from "../../http/route";
-import { member } from "../auth/permissions";
 
 import { listFeaturedTeachers } from "./teachers";
 

@@ -4,13 +4,12 @@ import { FEATURED_TEACHERS, tracksOf } from "@gunbegun/domain/community";
 import type { Track } from "@gunbegun/domain/tracks";
 import { and, desc, eq } from "drizzle-orm";
 
+import { chooseTrack } from "../../access/permissions";
+import { toPerson } from "../../access/person";
+import { notBlocked, onTracks } from "../../access/relations";
+import { recountStaleScores } from "../../counts/teacher-scores";
 import { teacherScores, users } from "../../db/schema";
 import type { Call } from "../../scope";
-import { chooseTrack } from "../auth/permissions";
-import { toPerson } from "../people/person";
-import { notBlocked, onTracks } from "../people/relations";
-
-import { recountStaleScores } from "./scores";
 
 type UserRow = typeof users.$inferSelect;
 

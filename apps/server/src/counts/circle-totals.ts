@@ -1,0 +1,59 @@
+import { type Day, dayAt } from "@gunbegun/domain/days";
+import type { Track } from "@gunbegun/domain/tracks";
+import { and, eq, type Placeholder, sql } from "drizzle-orm";
+
+import { isVisible } from "../access/posts";
+import { blockedIds, type Reader } from "../access/relations";
+import { checkIns, circleTotals, posts } from "../db/schema";
+import type { Scope } from "../scope";
+
+type Circle = { day: Day; track: Track };
+
+export async function addToTotal(
+  { db }: Scope,
+  { day, track }: Circle,
+  total: "checkIns" | "answers",
+  change: number,
+): Promise<void> {
+  await db
+    .insert(circleTotals)
+    .values({ day, track, [total]: change })
+    .onConflictDoUpdate({
+      target: [circleTotals.day, circleTotals.track],
+      set: { [total]: sql`${circleTotals[total]} + ${change}` },
+    });
+}
+
+/** Counts a post in or out, if it is a visible answer. The totals of past days are not kept. */
+export async function countAnswer(
+  scope: Scope,
+  { answerDay: day, track, visibility }: typeof posts.$inferSelect,
+  change: 1 | -1,
+): Promise<void> {
+  if (day === null || day < dayAt(scope.now) || visibility !== "visible") return;
+  await addToTotal(scope, { day, track }, "answers", change);
+}
+
+/** With whether the viewer is in, and how many of the answers a block keeps from them. */
+export function selectTotals({ db, viewer }: Reader, day: Placeholder, track: Placeholder) {
+  const ownCheckIn = and(
+    eq(checkIns.userId, viewer.id),
+    eq(checkIns.day, day),
+    eq(checkIns.track, track),
+  );
+  const blockedAnswers = and(
+    sql`${posts.authorId} = any(array${blockedIds(viewer.id)})`,
+    eq(posts.answerDay, day),
+    eq(posts.track, track),
+    isVisible,
+  );
+  return db
+    .select({
+      totals: circleTotals,
+      own: checkIns.userId,
+      blocked: db.$count(posts, blockedAnswers),
+    })
+    .from(circleTotals)
+    .leftJoin(checkIns, ownCheckIn)
+    .where(and(eq(circleTotals.day, day), eq(circleTotals.track, track)));
+}

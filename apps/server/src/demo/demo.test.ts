@@ -1,0 +1,70 @@
+import { verifyCode } from "@gunbegun/domain/api/account/sign-in";
+import { listContactRequests } from "@gunbegun/domain/api/chat";
+import { getToday } from "@gunbegun/domain/api/circle";
+import { createPost, getFeed } from "@gunbegun/domain/api/feed";
+import { listPendingTeachers, listReports } from "@gunbegun/domain/api/moderation";
+import { listTeachers } from "@gunbegun/domain/api/teachers";
+import { startOfDay } from "@gunbegun/domain/days";
+import { expect, test } from "vitest";
+
+import { miscounts } from "../../test/recount";
+import { NOON, onEachDatabase } from "../../test/world";
+
+import { seedDemo } from "./seed-demo";
+
+async function signIn(world, name) {
+  const client = world.visitor();
+  const reply = await client.call(verifyCode, {
+    body: { email: `${name}@example.com`, code: "000000" },
+  });
+  return Object.assign(client.keep(reply), { user: reply.user });
+}
+
+onEachDatabase(() => {
+  test.for([
+    ["at noon", NOON],
+    ["at midnight", startOfDay("2027-08-01")],
+  ])("the demo is lively when it starts %s", async ([, now], { world }) => {
+    world.now = now;
+    await world.start({}, { demo: true });
+    await seedDemo(world.app.scope());
+    const [student, teacher, moderator, lgs] = await Promise.all(
+      ["ogrenci", "ogretmen", "moderator", "ada"].map((name) => signIn(world, name)),
+    );
+
+    for (const { user } of [student, teacher, moderator]) {
+      expect(user).toMatchObject({
+        track: "YKS",
+        examDateIsOfficial: true,
+        isSample: true,
+        newBadge: null,
+      });
+    }
+    expect(await student.call(getToday)).toMatchObject({
+      checkedIn: false,
+      friends: [{}, {}],
+      answers: [{ author: { isTeacher: true } }, {}],
+      cheers: [{}],
+    });
+    expect((await lgs.call(getToday)).answerCount).toBe(1);
+    const { items } = await student.call(getFeed);
+    const written = items.map(({ createdAt }) => Date.parse(createdAt));
+    expect([now, ...written]).toEqual([now, ...written].toSorted((one, other) => other - one));
+    expect(items.map(({ author }) => author.isSample)).not.toContain(false);
+    expect((await student.call(listTeachers)).items).toHaveLength(6);
+    expect((await teacher.call(listContactRequests)).items).toMatchObject([
+      { state: "pending" },
+      { state: "accepted" },
+    ]);
+    expect((await moderator.call(listReports)).items).toHaveLength(1);
+    expect((await moderator.call(listPendingTeachers)).items).toHaveLength(1);
+    expect(await teacher.outcome(createPost, { body: { text: "Günaydın" } })).toBe("ok");
+    expect(await miscounts(world.db)).toEqual([]);
+  });
+
+  test("the demo starts with a track switched off", async ({ world }) => {
+    await world.start({}, { demo: true, community: { YKS: true, LGS: false } });
+    await seedDemo(world.app.scope());
+    expect(await (await signIn(world, "ada")).outcome(getFeed)).toBe("community_off");
+  });
+});

@@ -1,0 +1,135 @@
+import { randomInt } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+
+import type { Onboarding, ProfileChange, User } from "@gunbegun/domain/api/account/profile";
+import { FRIEND_CODE_ALPHABET, FRIEND_CODE_LENGTH, tracksOf } from "@gunbegun/domain/community";
+import type { Day } from "@gunbegun/domain/days";
+import { badgeFor, RANKS } from "@gunbegun/domain/people/points";
+import type { Track } from "@gunbegun/domain/tracks";
+import { eq, sql } from "drizzle-orm";
+import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
+
+import { notSuspended } from "../../access/permissions";
+import { perDatabase } from "../../db/per-database";
+import { accounts, users } from "../../db/schema";
+import { ApiError } from "../../http/api-error";
+import type { Call, Scope } from "../../scope";
+import { lockAccount, transact, write } from "../../writes/transaction";
+
+type UserRow = typeof users.$inferSelect;
+
+const randomFriendCode = () =>
+  Array.from({ length: FRIEND_CODE_LENGTH }, () =>
+    FRIEND_CODE_ALPHABET.charAt(randomInt(FRIEND_CODE_ALPHABET.length)),
+  ).join("");
+
+const ownExamDate = ({ content }: Scope, track: Track, chosen: Day | null) =>
+  chosen === content.examDates[track].date ? null : chosen;
+
+function toUser({ content }: Scope, row: UserRow, email: string): User {
+  const badge = badgeFor(row.points);
+  return {
+    id: row.id,
+    email,
+    displayName: row.displayName,
+    role: row.role,
+    track: row.track,
+    tracks: tracksOf(row),
+    examDate: row.ownExamDate ?? content.examDates[row.track].date,
+    examDateIsOfficial: row.ownExamDate === null,
+    teacherStatus: row.teacherStatus,
+    acceptsContact: row.acceptsContact,
+    subjects: row.subjects,
+    bio: row.bio,
+    points: row.points,
+    badge,
+    newBadge: RANKS[badge] > RANKS[row.seenBadge] ? badge : null,
+    status: row.status,
+    friendCode: row.friendCode,
+    isSample: row.isSample,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+const profileQuery = perDatabase((db) =>
+  db
+    .select()
+    .from(users)
+    .innerJoin(accounts, eq(accounts.id, users.id))
+    .where(eq(users.id, sql.placeholder("accountId")))
+    .prepare("profile"),
+);
+
+export async function findProfile(scope: Scope, accountId: string): Promise<User | null> {
+  const [row] = await profileQuery(scope.db).execute({ accountId });
+  return row ? toUser(scope, row.users, row.accounts.email) : null;
+}
+
+export async function readProfile(scope: Scope, accountId: string): Promise<User> {
+  const profile = await findProfile(scope, accountId);
+  if (!profile) throw new ApiError("account_deleted");
+  return profile;
+}
+
+/** A repeat, such as the retry of a lost reply, changes the profile but never the role. */
+export const createProfile = (scope: Scope, id: string, { role, ...answers }: Onboarding) =>
+  transact(scope, async (scope) => {
+    await lockAccount(scope, id);
+    const existing = await findProfile(scope, id);
+    if (existing) return applyChange({ ...scope, viewer: existing }, answers);
+    await scope.db.insert(users).values({
+      id,
+      role,
+      displayName: answers.displayName,
+      track: answers.track,
+      ownExamDate: ownExamDate(scope, answers.track, answers.examDate),
+      teacherStatus: role === "teacher" ? "pending" : "none",
+      friendCode: randomFriendCode(),
+      createdAt: new Date(scope.now),
+    });
+    return readProfile(scope, id);
+  });
+
+export const changeProfile = (call: Call, change: ProfileChange) =>
+  write(call, (call) => applyChange(call, change));
+
+async function applyChange(call: Call, wanted: ProfileChange): Promise<User> {
+  const current = await readProfile(call, call.viewer.id);
+  const change = withoutEchoes(wanted, current);
+  checkAllowed(call, change);
+  const { tracks, examDate, subjects, ...plain } = change;
+  const preferred = change.track ?? current.track;
+  // A teacher who gives up their own track moves to the one that they kept.
+  const track = tracks && !tracks.includes(preferred) ? (tracks[0] ?? preferred) : preferred;
+  return save(call, {
+    ...plain,
+    track,
+    // With a single track there is nothing to remember: it is `track`, and moves with it.
+    teacherTracks: tracks && (new Set(tracks).size > 1 ? tracks : []),
+    subjects: subjects && [...new Set(subjects)],
+    ownExamDate: examDate === undefined ? undefined : ownExamDate(call, track, examDate),
+  });
+}
+
+/** A form may send back every field that it shows. Only those that differ are a change. */
+function withoutEchoes(wanted: ProfileChange, current: Record<string, unknown>): ProfileChange {
+  return Object.fromEntries(
+    Object.entries(wanted).filter(([field, value]) => !isDeepStrictEqual(value, current[field])),
+  );
+}
+
+function checkAllowed(call: Call, change: ProfileChange): void {
+  const { acceptsContact, subjects, bio, tracks, displayName } = change;
+  const ofTeacher = [acceptsContact, subjects, bio, tracks].some((value) => value !== undefined);
+  if (ofTeacher && call.viewer.role !== "teacher") throw new ApiError("forbidden");
+  if (ofTeacher || displayName !== undefined) notSuspended(call);
+}
+
+async function save(call: Call, values: PgUpdateSetSource<typeof users>): Promise<User> {
+  await call.db.update(users).set(values).where(eq(users.id, call.viewer.id));
+  return readProfile(call, call.viewer.id);
+}
+
+export const renewFriendCode = (call: Call) => save(call, { friendCode: randomFriendCode() });
+
+export const markBadgeSeen = (call: Call) => save(call, { seenBadge: users.topBadge });
