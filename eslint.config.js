@@ -2,9 +2,17 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import expo from "eslint-config-expo/flat.js";
 
 const APP = "apps/mobile/src";
+const SERVER = "apps/server/src";
 const TESTS = ["**/*.test.{ts,tsx}"];
 
-/** An import goes down this list, never up. */
+/** An import goes down the list of folders, never up. */
+const inOrder = (root, folders) =>
+  folders.slice(1).map((folder, index) => ({
+    target: `${root}/${folder}`,
+    from: folders.slice(0, index + 1).map((above) => `${root}/${above}`),
+    message: "An import goes down the list of layers in docs/architecture.md, never up.",
+  }));
+
 const LAYERS = [
   "navigation",
   "screens",
@@ -20,11 +28,29 @@ const LAYERS = [
   "types",
 ];
 
-const layering = LAYERS.slice(1).map((layer, index) => ({
-  target: `${APP}/${layer}`,
-  from: LAYERS.slice(0, index + 1).map((above) => `${APP}/${above}`),
-  message: "An import goes down the list of layers in docs/architecture.md, never up.",
-}));
+const SERVER_LAYERS = [
+  "commands",
+  "backup",
+  "demo",
+  "features/account",
+  "features/activity",
+  "features/moderation",
+  "features/circle",
+  "features/people",
+  "features/chat",
+  "features/teachers",
+  "features/feed",
+  "features/content",
+  "features/health",
+  "counts",
+  "notify",
+  "access",
+  "writes",
+  "http",
+  "db",
+];
+
+const layering = [...inOrder(APP, LAYERS), ...inOrder(SERVER, SERVER_LAYERS)];
 
 const NETWORK = [`${APP}/services/api`, `${APP}/services/realtime`];
 

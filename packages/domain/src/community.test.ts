@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { cleanFriendCode, tracksOf } from "./community";
+import { cleanFriendCode, tracksOf, isCommunityOn, openTracksOf } from "./community";
 
 const both = { track: "LGS", teacherTracks: ["YKS", "LGS"] };
 
@@ -15,4 +15,11 @@ test("only a moderator or an approved teacher has two tracks", () => {
 
 test("a friend code is read as people type it", () => {
   expect(cleanFriendCode(" ab3ş-7k 9ü\n")).toBe("AB3S7K9U");
+});
+
+test("the community is on for someone while one of their tracks has it on", () => {
+  const switches = { YKS: true, LGS: false };
+  expect(openTracksOf(["YKS", "LGS"], switches)).toEqual(["YKS"]);
+  expect(isCommunityOn(["YKS", "LGS"], switches)).toBe(true);
+  expect(isCommunityOn(["LGS"], switches)).toBe(false);
 });

@@ -68,6 +68,17 @@ export function tracksOf(member: Membership): Track[] {
   return TRACKS.filter((track) => track === member.track || member.teacherTracks.includes(track));
 }
 
+/** Which tracks' communities the operator has left on. */
+export type CommunitySwitches = Record<Track, boolean>;
+
+/** Those of someone's `tracks` whose community is on. */
+export const openTracksOf = (tracks: readonly Track[], switches: CommunitySwitches): Track[] =>
+  tracks.filter((track) => switches[track]);
+
+/** The community is on for someone while any one of their `tracks` has it on. */
+export const isCommunityOn = (tracks: readonly Track[], switches: CommunitySwitches): boolean =>
+  openTracksOf(tracks, switches).length > 0;
+
 /** Without the look-alikes 0, O, 1, I and L, since a code is read aloud and copied by hand. */
 export const FRIEND_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 export const FRIEND_CODE_LENGTH = 8;

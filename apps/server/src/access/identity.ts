@@ -1,8 +1,8 @@
 import { tracksOf } from "@gunbegun/domain/community";
 import type { Instant } from "@gunbegun/domain/days";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
-import { batched } from "../db/batch";
+import { asked, batched, LOOKUPS } from "../db/batch";
 import type { Database } from "../db/database";
 import { perDatabase } from "../db/per-database";
 import { accessTokens, accounts, sessions, users } from "../db/schema";
@@ -20,11 +20,7 @@ export interface Identity {
   viewer: Viewer | null;
 }
 
-/** A field of the object that a lookup was given, for use in its `extra`. */
-export const asked = (field: string, type: "text" | "uuid" | "bigint" | "date" = "text") =>
-  sql.raw(`(asked.fields ->> '${field}')::${type}`);
-
-const selectIdentities = (db: Database, extra: SQL<string>) =>
+const selectIdentities = (db: Database) =>
   db
     .select({
       sessionId: sessions.id,
@@ -39,11 +35,8 @@ const selectIdentities = (db: Database, extra: SQL<string>) =>
         teacherStatus: users.teacherStatus,
         teacherTracks: users.teacherTracks,
       },
-      extra,
     })
-    .from(
-      sql`jsonb_array_elements(${sql.placeholder("batch")}::text::jsonb) with ordinality as asked (fields, place)`,
-    )
+    .from(LOOKUPS.table)
     .leftJoin(sessions, eq(sessions.id, asked("sessionId", "uuid")))
     .leftJoin(
       accessTokens,
@@ -51,26 +44,14 @@ const selectIdentities = (db: Database, extra: SQL<string>) =>
     )
     .leftJoin(accounts, eq(accounts.id, sessions.accountId))
     .leftJoin(users, eq(users.id, sessions.accountId))
-    // Always true. Without it PostgreSQL plans for a hundred lookups, and may read whole tables.
-    .where(sql`jsonb_typeof(asked.fields) = 'object'`)
-    .orderBy(sql`asked.place`);
+    .where(LOOKUPS.few)
+    .orderBy(LOOKUPS.order);
 
-type IdentityRow = Awaited<ReturnType<typeof selectIdentities>>[number];
+const lookupOf = perDatabase((db) => batched(selectIdentities(db).prepare("identity")));
 
-/**
- * Looks up access tokens. It runs on every call and is never cached, which is why suspension and
- * deletion apply at once in every process. `extra` lets a hot route ride on the same trip.
- */
-export function tokenLookup<Asked extends StoredToken>(
-  db: Database,
-  name: string,
-  extra: SQL<string> = sql`''`,
-) {
-  const query = selectIdentities(db, extra).prepare(name);
-  return batched((batch: readonly Asked[]) => query.execute({ batch: JSON.stringify(batch) }));
-}
-
-export function toIdentity(row: IdentityRow, now: Instant): Identity {
+/** Never cached, which is why suspension and deletion apply at once in every process. */
+export async function identify({ db, now }: Scope, token: StoredToken): Promise<Identity> {
+  const row = await lookupOf(db)(token);
   if (!row.sessionId) throw new ApiError("unauthorized");
   const { accountId, user } = row;
   const deleting = row.deleting ?? true;
@@ -79,12 +60,6 @@ export function toIdentity(row: IdentityRow, now: Instant): Identity {
     throw new ApiError(deleting ? "account_deleted" : "unauthorized");
   }
   return { accountId, deleting, expiresAt, viewer: user && { ...user, tracks: tracksOf(user) } };
-}
-
-const lookupOf = perDatabase((db) => tokenLookup(db, "identity"));
-
-export async function identify({ db, now }: Scope, token: StoredToken): Promise<Identity> {
-  return toIdentity(await lookupOf(db)(token), now);
 }
 
 export function accessTokenIn(text: unknown): StoredToken {

@@ -1,3 +1,4 @@
+import { isCommunityOn, openTracksOf } from "@gunbegun/domain/community";
 import type { Track } from "@gunbegun/domain/tracks";
 
 import { ApiError } from "../http/api-error";
@@ -6,11 +7,6 @@ import type { Call, Scope, Viewer } from "../scope";
 import { idempotencyOf } from "../writes/idempotency";
 
 import { accessTokenIn, identify, type Identity } from "./identity";
-import type { StoredToken } from "./tokens";
-
-export interface TokenCall extends Scope {
-  token: StoredToken;
-}
 
 export interface AccountCall extends Scope {
   identity: Identity;
@@ -27,17 +23,17 @@ export function viewerOf({ deleting, viewer }: Identity): Viewer {
 
 /** The viewer's tracks whose community is switched on. */
 export const openTracks = ({ viewer, settings }: Call): Track[] =>
-  viewer.tracks.filter((track) => settings.community[track]);
+  openTracksOf(viewer.tracks, settings.community);
 
 /** The track that a call names, or else the viewer's own. */
 export function chooseTrack({ viewer, settings }: Call, track = viewer.track): Track {
   if (!viewer.tracks.includes(track)) throw new ApiError("not_found");
-  if (!settings.community[track]) throw new ApiError("community_off");
+  if (!isCommunityOn([track], settings.community)) throw new ApiError("community_off");
   return track;
 }
 
-export const inCommunity: Requirement = (call) => {
-  if (openTracks(call).length === 0) throw new ApiError("community_off");
+export const inCommunity: Requirement = ({ viewer, settings }) => {
+  if (!isCommunityOn(viewer.tracks, settings.community)) throw new ApiError("community_off");
 };
 
 export const notSuspended: Requirement = ({ viewer }) => {
@@ -50,15 +46,9 @@ const isModerator: Requirement = ({ viewer }) => {
 
 export const anyone: Permission<Scope> = (scope) => scope;
 
-/** Checks only the token's shape. The route's own query has to look it up. */
-export const tokenHolder: Permission<TokenCall> = (scope, { headers }) => ({
-  ...scope,
-  token: accessTokenIn(headers.authorization?.replace(/^Bearer +/i, "")),
-});
-
 /** Signed in, perhaps before onboarding or in the middle of deletion. */
-export const accountHolder: Permission<AccountCall> = async (scope, request) => {
-  const { token } = await tokenHolder(scope, request);
+export const accountHolder: Permission<AccountCall> = async (scope, { headers }) => {
+  const token = accessTokenIn(headers.authorization?.replace(/^Bearer +/i, ""));
   return { ...scope, identity: await identify(scope, token) };
 };
 

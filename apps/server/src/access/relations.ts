@@ -9,13 +9,14 @@ import {
   type Placeholder,
   type SQL,
   sql,
+  type SQLWrapper,
 } from "drizzle-orm";
 
 import type { Database } from "../db/database";
 import { blocks, friendships, users } from "../db/schema";
 
-/** A user's id, or the column or placeholder that holds one. */
-export type UserKey = string | Column | Placeholder;
+/** A user's id, or the column, placeholder or expression that holds one. */
+export type UserKey = string | SQLWrapper;
 
 /** Whom a query is built for: a call's viewer or, in a prepared query, a placeholder. */
 export type Reader = { db: Database; viewer: { id: string | Placeholder } };

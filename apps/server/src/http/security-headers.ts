@@ -1,8 +1,5 @@
-import { IncomingMessage, ServerResponse } from "node:http";
-import { Socket } from "node:net";
-
+import helmet from "@fastify/helmet";
 import type { FastifyInstance } from "fastify";
-import helmet from "helmet";
 
 import type { Settings } from "../settings";
 
@@ -27,18 +24,14 @@ const CONTENT_POLICY = {
 
 /** On for every server, so that the browser tests run under the policy that students get. */
 export function addSecurityHeaders(app: FastifyInstance, { publicUrl }: Settings): void {
-  const setHeaders = helmet({
+  app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: publicUrl?.startsWith("https:") ? { includeSubDomains: false } : false,
     xFrameOptions: { action: "deny" },
   });
-  // They are the same for every call, so helmet is asked once.
-  const sample = new ServerResponse(new IncomingMessage(new Socket()));
-  setHeaders(sample.req, sample, () => undefined);
   // Replies are private, unless their route sets a rule of its own.
-  const headers = { ...sample.getHeaders(), "cache-control": "no-store" };
   app.addHook("onRequest", (_, reply, done) => {
-    reply.headers(headers);
+    reply.header("cache-control", "no-store");
     done();
   });
 }

@@ -1,15 +1,8 @@
+import { THEME_NAMES } from "@gunbegun/domain/quote/theme-names";
+
 export const quote = {
   today: "Günün sözü · {{theme}}",
-  themes: {
-    starting: "Başlamak",
-    focus: "Odak",
-    mistakes: "Hatalar",
-    patience: "Sabır",
-    rest: "Dinlenmek",
-    anxiety: "Kaygı",
-    "self-trust": "Kendine güven",
-    friendship: "Arkadaşlık",
-  },
+  themes: THEME_NAMES,
   save: "Sözü kaydet",
   unsave: "Kaydedilenlerden çıkar",
   share: {

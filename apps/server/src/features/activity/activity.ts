@@ -1,9 +1,9 @@
 import type { Activity } from "@gunbegun/domain/api/activity";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
-import { and, desc, eq, inArray, isNull, lte, not, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, isNull, lte, not, or, type SQL, sql } from "drizzle-orm";
 
-import { openTracks } from "../../access/permissions";
 import { personColumns, toPerson } from "../../access/person";
+import { isVisible, readable } from "../../access/posts";
 import { notBlocked } from "../../access/relations";
 import { activities, comments, posts, users } from "../../db/schema";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
@@ -34,10 +34,7 @@ const stillShown = (call: Call) =>
     and(
       notBlocked(call.viewer.id, activities.actorId),
       sql`${comments.hidden} is not true`,
-      or(
-        isNull(activities.postId),
-        and(eq(posts.visibility, "visible"), inArray(posts.track, openTracks(call))),
-      ),
+      or(isNull(activities.postId), and(readable(call), isVisible)),
     ),
   );
 

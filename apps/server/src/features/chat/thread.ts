@@ -1,5 +1,5 @@
 import type { ContactRequest, ContactState, Message } from "@gunbegun/domain/api/chat";
-import { CONTACT_REQUEST_LIFETIME } from "@gunbegun/domain/community";
+import { CONTACT_REQUEST_LIFETIME, openTracksOf } from "@gunbegun/domain/community";
 import { TRACKS } from "@gunbegun/domain/tracks";
 import { and, eq, gt, inArray, ne, not, or, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
@@ -38,10 +38,7 @@ export const viewerIsParty = ({ viewer }: Call) =>
 export const ownThreads = (call: Call) =>
   and(
     viewerIsParty(call),
-    inArray(
-      contactRequests.track,
-      TRACKS.filter((track) => call.settings.community[track]),
-    ),
+    inArray(contactRequests.track, openTracksOf(TRACKS, call.settings.community)),
     notBlocked(call.viewer.id, contactRequests.studentId),
     notBlocked(call.viewer.id, contactRequests.teacherId),
   );

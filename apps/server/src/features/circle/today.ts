@@ -6,7 +6,7 @@ import type { Track } from "@gunbegun/domain/tracks";
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 
 import { chooseTrack } from "../../access/permissions";
-import { isVisible } from "../../access/posts";
+import { isVisible, shownTo } from "../../access/posts";
 import { notBlocked } from "../../access/relations";
 import { selectTotals } from "../../counts/circle-totals";
 import { perDatabase } from "../../db/per-database";
@@ -28,7 +28,7 @@ const queriesOf = perDatabase((db) => {
     eq(posts.answerDay, day),
     eq(posts.track, track),
     isVisible,
-    notBlocked(viewerId, posts.authorId),
+    shownTo({ id: viewerId, role: sql.placeholder("role") }),
   );
   const latest = (condition: SQL | undefined, count: number) =>
     selectPosts(reader, and(answering, condition)).orderBy(desc(posts.seq)).limit(count);
@@ -53,7 +53,12 @@ const queriesOf = perDatabase((db) => {
 export async function readToday(call: Call, wanted?: Track): Promise<Today> {
   const queries = queriesOf(call.db);
   const day = dayAt(call.now);
-  const values = { viewerId: call.viewer.id, day, track: chooseTrack(call, wanted) };
+  const values = {
+    viewerId: call.viewer.id,
+    role: call.viewer.role,
+    day,
+    track: chooseTrack(call, wanted),
+  };
   const [[circle], friends, teachers, anyones, cheers] = await Promise.all([
     queries.totals.execute(values),
     queries.friends.execute(values),

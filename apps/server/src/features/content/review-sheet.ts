@@ -1,22 +1,13 @@
 import { APP_NAME } from "@gunbegun/domain/brand";
 import type { Content } from "@gunbegun/domain/content";
-import type { Quote, Step, Theme } from "@gunbegun/domain/quote/quote";
+import type { Quote, Step } from "@gunbegun/domain/quote/quote";
+import { THEME_NAMES } from "@gunbegun/domain/quote/theme-names";
 import { SELF_HARM_WORDING } from "@gunbegun/domain/safety/self-harm-wording";
 import escape from "escape-html";
 
 /** A table cell, as lines of plain text. */
 type Cell = string | (string | undefined)[];
 
-const THEME_NAMES: Record<Theme, string> = {
-  starting: "Başlamak",
-  focus: "Odak",
-  mistakes: "Hatalar",
-  patience: "Sabır",
-  rest: "Dinlenmek",
-  anxiety: "Kaygı",
-  "self-trust": "Kendine güven",
-  friendship: "Arkadaşlık",
-};
 const STEP_KINDS: Record<Step["kind"], string> = { study: "çalışma", care: "kendine bakım" };
 const SCREENS = { breathing: "nefes ekranını açar", diary: "günlüğü açar" };
 

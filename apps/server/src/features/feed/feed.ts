@@ -1,77 +1,83 @@
 import type { FeedFilter } from "@gunbegun/domain/api/feed";
 import { dayAt } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
-import { type SQL, sql } from "drizzle-orm";
+import { and, eq, lt, type SQL, sql } from "drizzle-orm";
 
-import { asked, toIdentity, tokenLookup } from "../../access/identity";
-import { chooseTrack, type TokenCall, viewerOf } from "../../access/permissions";
-import { friendIds, notBlocked } from "../../access/relations";
-import type { StoredToken } from "../../access/tokens";
+import { chooseTrack } from "../../access/permissions";
+import { shownTo } from "../../access/posts";
+import { friendIds } from "../../access/relations";
+import { asked, batched, LOOKUPS } from "../../db/batch";
 import { perDatabase } from "../../db/per-database";
 import { posts, users } from "../../db/schema";
 import { type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import { Serialized } from "../../http/route";
+import type { Call } from "../../scope";
 
-import { readStamp, renderPosts, stampFor } from "./post-cache";
+import { cacheKeyFor, readCacheKey, renderPosts } from "./post-cache";
 import { authors } from "./post-view";
 
-// The busiest call takes one trip to the database, which it shares with those that came in with
-// it. The trip checks the token and decides afresh which posts the viewer may see, but returns only
-// their stamps. The cache turns a stamp into JSON and decides nothing, so it cannot show a post
-// that has been hidden, deleted or blocked.
+// The database decides afresh which posts are on the viewer's page, but returns only their cache
+// keys. The cache turns a key into JSON, so it cannot show a post that was hidden, deleted or blocked.
 
 type FeedQuery = { track?: Track; filter?: FeedFilter; cursor?: Cursor };
-type PageRequest = StoredToken & { track?: Track; cursor: string; day?: string };
 
 const FIRST_PAGE = String(Number.MAX_SAFE_INTEGER);
 const [START, COMMA] = [Buffer.from('{"items":['), Buffer.from(",")];
 const pageLimit = sql.raw(String(PAGE_AND_ONE));
 
-/** `users` is the viewer's row, from the query around it. */
-const onPage = sql`${posts.track} = coalesce(${asked("track")}, ${users.track})
-  and ${posts.seq} < ${asked("cursor", "bigint")}
-  and (${posts.visibility} = 'visible' or ${users.role} = 'moderator')`;
+const viewer = { id: asked("id", "uuid"), role: asked("role") };
 
-const answersToday = sql`${onPage} and ${posts.answerDay} = ${asked("day", "date")}`;
+const onPage = and(
+  eq(posts.track, asked("track")),
+  lt(posts.seq, asked("cursor", "bigint")),
+  shownTo(viewer),
+);
+
+const answersToday = and(onPage, eq(posts.answerDay, asked("day", "date")));
 
 // Each friend's latest, so that quiet friends don't cost a walk through the whole track.
 const byFriends = sql`${posts.id} = any(array(
-  select latest.id from ${friendIds(users.id)} as friend (id), lateral (
+  select latest.id from ${friendIds(viewer.id)} as friend (id), lateral (
     select ${posts.id} from ${posts} where ${posts.authorId} = friend.id and ${onPage}
     order by ${posts.seq} desc limit ${pageLimit}
   ) as latest
 ))`;
 
-const pageStamps = (condition: SQL) => sql<string>`array_to_string(array(
-  select ${stampFor(users.id)}
+const pageKeys = (condition: SQL | undefined) => sql`array(
+  select ${cacheKeyFor(viewer.id)}
   from (
     select ${posts.id}, ${posts.seq}, ${posts.authorId}, ${posts.likeCount}, ${posts}.xmin from ${posts}
-    where ${condition} and ${notBlocked(users.id, posts.authorId)}
-    order by ${posts.seq} desc limit ${pageLimit}
+    where ${condition} order by ${posts.seq} desc limit ${pageLimit}
   ) as ${posts}
   join ${users} as ${authors} on ${authors.id} = ${posts.authorId}
   order by ${posts.seq} desc
-), ',')`;
+)`;
 
-const lookupsOf = perDatabase((db) => ({
-  all: tokenLookup<PageRequest>(db, "feed", pageStamps(onPage)),
-  today: tokenLookup<PageRequest>(db, "feed_today", pageStamps(answersToday)),
-  friends: tokenLookup<PageRequest>(db, "feed_friends", pageStamps(byFriends)),
-}));
+const lookupsOf = perDatabase((db) => {
+  const lookup = (name: string, condition: SQL | undefined) =>
+    batched(
+      db
+        .select({ keys: sql<string>`array_to_string(${pageKeys(condition)}, ',')` })
+        .from(LOOKUPS.table)
+        .where(LOOKUPS.few)
+        .orderBy(LOOKUPS.order)
+        .prepare(name),
+    );
+  return {
+    all: lookup("feed", onPage),
+    today: lookup("feed_today", answersToday),
+    friends: lookup("feed_friends", byFriends),
+  };
+});
 
-export async function readFeed(
-  scope: TokenCall,
-  { track, filter, cursor = FIRST_PAGE }: FeedQuery,
-) {
-  const { db, now, token } = scope;
-  const day = filter && dayAt(now);
-  const row = await lookupsOf(db)[filter ?? "all"]({ ...token, track, cursor, day });
-  const call = { ...scope, viewer: viewerOf(toIdentity(row, now)) };
-  const shownTrack = chooseTrack(call, track);
-  const stamps = row.extra ? row.extra.split(",").map(readStamp) : [];
-  const { items, nextCursor } = toPage(stamps, (stamp) => stamp);
-  const rendered = await renderPosts(db, shownTrack, items);
+export async function readFeed(call: Call, { filter, cursor = FIRST_PAGE, ...query }: FeedQuery) {
+  const { id, role } = call.viewer;
+  const track = chooseTrack(call, query.track);
+  const day = filter && dayAt(call.now);
+  const { keys } = await lookupsOf(call.db)[filter ?? "all"]({ id, role, track, cursor, day });
+  const page = toPage(keys ? keys.split(",").map(readCacheKey) : [], (key) => key);
+  const rendered = await renderPosts(call, track, page.items);
   const list = rendered.flatMap((post, index) => (index > 0 ? [COMMA, post] : [post]));
-  const end = Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`);
+  const end = Buffer.from(`],"nextCursor":${JSON.stringify(page.nextCursor)}}`);
   return new Serialized(Buffer.concat([START, ...list, end]));
 }

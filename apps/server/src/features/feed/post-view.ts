@@ -4,7 +4,7 @@ import { and, eq, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import { personColumns, toPerson } from "../../access/person";
-import { inReach, isVisible } from "../../access/posts";
+import { isVisible, readable } from "../../access/posts";
 import { type Reader, type UserKey } from "../../access/relations";
 import { outdateScores } from "../../counts/teacher-scores";
 import { likes, posts, users } from "../../db/schema";
@@ -65,4 +65,4 @@ export async function lockPosts(scope: Scope, condition: SQL | undefined) {
 
 /** A post that the viewer may like or comment on. */
 export const lockOpenPost = (call: Call, id: string) =>
-  lockPosts(call, and(eq(posts.id, id), inReach(call), isVisible)).then(found);
+  lockPosts(call, and(eq(posts.id, id), readable(call), isVisible)).then(found);

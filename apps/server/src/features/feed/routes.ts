@@ -1,7 +1,7 @@
 import { listMyPosts } from "@gunbegun/domain/api/account/profile";
 import * as api from "@gunbegun/domain/api/feed";
 
-import { member, tokenHolder, user, writer } from "../../access/permissions";
+import { member, user, writer } from "../../access/permissions";
 import type { Route } from "../../http/route";
 
 import { createComment, deleteOwnComment, listComments } from "./comments";
@@ -10,7 +10,7 @@ import { like, unlike } from "./likes";
 import { createPost, deleteOwnPost, listOwnPosts, readPost } from "./posts";
 
 export function feedRoutes(route: Route): void {
-  route(api.getFeed, tokenHolder, (call, { query }) => readFeed(call, query));
+  route(api.getFeed, member, (call, { query }) => readFeed(call, query));
   route(listMyPosts, user, (call, { query }) => listOwnPosts(call, query.cursor));
   route(api.createPost, writer, (call, { body }) => createPost(call, body));
   route(api.getPost, member, (call, { params }) => readPost(call, params.id));

@@ -1,7 +1,7 @@
 import type { ReportTarget } from "@gunbegun/domain/community";
 import { and, desc, eq, ne } from "drizzle-orm";
 
-import { inReach } from "../../access/posts";
+import { readable } from "../../access/posts";
 import { contactRequests, messages, posts, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import type { Call } from "../../scope";
@@ -18,7 +18,7 @@ const ofPost = (call: Call, id: string) =>
   call.db
     .select({ authorId: posts.authorId, text: posts.text })
     .from(posts)
-    .where(and(eq(posts.id, id), inReach(call), ne(posts.visibility, "hidden")))
+    .where(and(eq(posts.id, id), readable(call, ne(posts.visibility, "hidden"))))
     .then(found);
 
 // A block stops neither of the next two, or an abuser could block their victim to escape a report.
