@@ -1,7 +1,6 @@
-module.exports = (api) => {
-  api.cache(true);
-  return {
-    presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
-    plugins: [require.resolve("./plugins/lazy-own-imports")],
-  };
-};
+const WITH_CLASSES = [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"];
+
+// Only the app's own code has classes. NativeWind would wrap each view of every library too.
+module.exports = (api) => ({
+  presets: api.caller((caller) => caller?.isNodeModule) ? ["babel-preset-expo"] : WITH_CLASSES,
+});

@@ -16,13 +16,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-const styled = withNativeWind(config, {
-  input: "./src/global.css",
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
-
-module.exports = withLeanLibraries({
-  ...styled,
-  transformerPath: require.resolve("./plugins/style-transformer"),
-});
+module.exports = withLeanLibraries(
+  withNativeWind(config, {
+    input: "./src/global.css",
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  }),
+);

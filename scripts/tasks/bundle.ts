@@ -25,7 +25,9 @@ function checkStyles(dir: string): void {
   const { fileMetadata }: Metadata = JSON.parse(readFileSync(join(dir, "metadata.json"), "utf8"));
   for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
     if (!readFileSync(join(dir, bundle)).includes(STYLESHEET_MARK)) {
-      throw new Error(`The ${platform} bundle has no styles. See plugins/style-transformer.js.`);
+      throw new Error(
+        `The ${platform} bundle has no styles. Did another Expo command start meanwhile?`,
+      );
     }
   }
 }

@@ -1,8 +1,14 @@
 import "./global.css";
+import "./locales";
 
-import { launch } from "./launch";
+import { registerRootComponent } from "expo";
 
-// With DevTools or a test driver attached, an error object made under the script's top level, as
-// React makes some, has Chromium parse the whole bundle a second time.
-if (process.env.EXPO_OS === "web") queueMicrotask(() => launch());
-else launch();
+import { App } from "./app";
+import { defineUpkeep } from "./background/upkeep";
+import { continueDeletion } from "./session/deletion";
+import { openSession } from "./session/session";
+
+// The system may start the app for the background task alone, and then mounts no component.
+defineUpkeep(continueDeletion);
+void openSession();
+registerRootComponent(App);

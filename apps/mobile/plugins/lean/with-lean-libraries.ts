@@ -1,15 +1,14 @@
 import type { MetroConfig } from "expo/metro-config";
 
 import { leanIcons } from "./icons";
-import { leanPresets } from "./reanimated";
 import { leanZod } from "./zod";
 
 /**
- * Gives a release the parts of three libraries that the code uses, which saves about 1 MB. The dev
+ * Gives a release the parts of two libraries that the code uses, which saves about 1 MB. The dev
  * server keeps them whole, so that a new icon or schema needs no restart.
  */
 export async function withLeanLibraries(config: MetroConfig): Promise<MetroConfig> {
-  const files = new Map(Object.entries({ ...leanZod(), ...leanPresets(), ...(await leanIcons()) }));
+  const files = new Map(Object.entries({ ...leanZod(), ...(await leanIcons()) }));
   const inner = config.resolver?.resolveRequest;
   return {
     ...config,
