@@ -220,7 +220,7 @@ test("a rejected teacher is told, and goes on as a student", async ({ page, demo
   await expect(card(page, teacher.displayName)).toHaveCount(0);
 
   const own = await otherPhone(teacher.email);
-  await expect(text(own, "Haftanın ritmi")).toBeVisible();
+  await expect(text(own, "Bu hafta")).toBeVisible();
   await button(own, "Bildirimler, 1 yeni").click();
   await expect(text(own, /^Öğretmen başvurun onaylanmadı/)).toBeVisible();
 });

@@ -13,7 +13,7 @@ async function openOn(page, day, time) {
   await page.goto("about:blank");
   await page.clock.setFixedTime(istanbul(`${addDays(MONDAY, day - 1)} ${time}`));
   await page.goto("./");
-  await expect(text(page, "Haftanın ritmi")).toBeVisible();
+  await expect(text(page, "Bu hafta")).toBeVisible();
 }
 
 async function plan(page, ...titles) {

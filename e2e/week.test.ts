@@ -38,15 +38,15 @@ test("the week stands beside the one before, and earlier weeks are a swipe away"
 
   await expect(text(page, "1 sa 55 dk")).toBeVisible();
   await expect(text(page, "3 / 4 gün")).toBeVisible();
-  await expect(bars(page, "Pazartesi: 1 sa 30 dk. Önceki hafta 1 sa")).toBeVisible();
-  await expect(bars(page, "Perşembe: süre yok. Görev bitirdin")).toBeVisible();
+  await expect(bars(page, "Pazartesi: 1 sa 30 dk. Önceki hafta 1 sa. güneş doğdu")).toBeVisible();
+  await expect(bars(page, "Perşembe: süre yok. güneş doğdu")).toBeVisible();
   await expect(bars(page, "Fizik: 25 dk")).toBeVisible();
   await expect(bars(page, "Tarih: süre yok. Önceki hafta 40 dk")).toBeVisible();
   await expect(text(page, quoteOn("2027-01-14").text)).toBeVisible();
   await expect(button(page, "Sonraki hafta")).toBeDisabled();
-  await checkScreen(page, "week", bars(page, "Salı: 25 dk"));
+  await checkScreen(page, "week", bars(page, "Salı: 25 dk. güneş doğdu"));
 
-  await swipe(page, bars(page, "Salı: 25 dk"), 150);
+  await swipe(page, bars(page, "Salı: 25 dk. güneş doğdu"), 150);
   await expect(text(page, "4 – 10 Ocak")).toBeVisible();
   await expect(text(page, "1 sa 40 dk")).toBeVisible();
   await expect(text(page, quoteOn("2027-01-14").text)).toBeHidden();

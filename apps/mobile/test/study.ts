@@ -7,6 +7,9 @@ import { live, restartModules, wait } from "./app";
 
 const shelves = live<typeof import("@/stores/shelf")>("@/stores/shelf");
 export const study = live<typeof import("@/stores/study-store")>("@/stores/study-store");
+export const totals = live<typeof import("@/stores/road/totals-store")>(
+  "@/stores/road/totals-store",
+);
 export const plan = live<typeof import("@/stores/plan-store")>("@/stores/plan-store");
 export const timer = live<typeof import("@/stores/timer-store")>("@/stores/timer-store");
 
@@ -25,7 +28,7 @@ export const taskOn = (date: Day, title = "Paragraf"): Task =>
 /** Every record of study, once the writes under way have landed. */
 export async function readStudy() {
   await wait();
-  const { taskShelf, roundShelf, repeatShelf, totalShelf } = study;
+  const { taskShelf, roundShelf, repeatShelf } = study;
   const [taskMonths = [], roundMonths = []] = await Promise.all([
     taskShelf.parts(),
     roundShelf.parts(),
@@ -34,7 +37,7 @@ export async function readStudy() {
     tasks: (await Promise.all(taskMonths.map(taskShelf.load))).flat(),
     rounds: (await Promise.all(roundMonths.map(roundShelf.load))).flat(),
     repeats: await repeatShelf.load(),
-    totals: await totalShelf.load(),
+    totals: (await totals.totalShelf.load())?.months,
     timer: await timer.timerShelf.load(),
   };
 }

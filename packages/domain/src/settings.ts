@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 import { clockTimeSchema } from "./clock-time";
-import { DEFAULT_WEEKLY_AIM } from "./road/study-log";
+import { DEFAULT_WEEKLY_AIM } from "./road/week";
 import { DEFAULT_TIMER_SETTINGS, timerSettingsSchema } from "./timer/settings";
 
 export const settingsSchema = z.extend(timerSettingsSchema, {

@@ -29,6 +29,8 @@ export type Shelf<T> = {
   /** Resolves to `undefined` when the part could not be read. */
   load: (part?: string) => Promise<T | undefined>;
   peek: (part?: string) => T | undefined;
+  /** Like `load`, but keeps nothing new in memory: for a walk through years of parts. */
+  glance: (part?: string) => Promise<T | undefined>;
   /** For a part that has been read. Parts set in one tick reach the disk together or not at all. */
   set: (value: T, part?: string) => void;
   /** Shows at once if the part has been read. Resolves to `false` when it could not be changed. */
@@ -43,7 +45,7 @@ type Definition<T> = Format<T> & {
   empty: T;
   /** Belongs to the phone, whoever is signed in. */
   shared?: true;
-  /** A copy of what the server holds. One that cannot be read counts as empty, and nobody is told. */
+  /** A copy of what can be fetched or worked out again. One that cannot be read counts as empty, and nobody is told. */
   cache?: true;
 };
 
@@ -116,6 +118,13 @@ export function createShelf<T>(definition: Definition<T>): Shelf<T> {
     return store.getState()[key];
   }
 
+  async function glanceAt(key: string) {
+    if (key in store.getState()) return store.getState()[key];
+    const reading = await readRecord(key, format).catch(() => undefined);
+    if (reading?.status === "found") return reading.value;
+    return reading?.status === "missing" ? empty : loadKey(key);
+  }
+
   function setKey(key: string, value: T) {
     if (!isWritable(key)) return;
     const before = store.getState()[key];
@@ -152,6 +161,7 @@ export function createShelf<T>(definition: Definition<T>): Shelf<T> {
     keyOf,
     load: (part) => loadKey(keyOf(part)),
     peek: (part) => store.getState()[keyOf(part)],
+    glance: (part) => glanceAt(keyOf(part)),
     set: (value, part) => setKey(keyOf(part), value),
     update: (change, part) => updateKey(keyOf(part), change),
     parts: () => listParts(keyOf()),

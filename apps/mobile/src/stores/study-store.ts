@@ -3,7 +3,7 @@ import { closingSchema, type Closable, type Closing } from "@gunbegun/domain/hom
 import { repeatSchema, type Repeat } from "@gunbegun/domain/plan/repeat";
 import { taskSchema, type Task } from "@gunbegun/domain/plan/task";
 import { practiceExamSchema, type PracticeExam } from "@gunbegun/domain/practice-exams/exam";
-import { totalOf, totalSchema, type Total } from "@gunbegun/domain/road/study-log";
+import { logOf, type StudyLog } from "@gunbegun/domain/road/study-log";
 import { roundSchema, type Round } from "@gunbegun/domain/timer/round";
 import * as z from "zod/mini";
 import { shallow } from "zustand/shallow";
@@ -11,6 +11,7 @@ import { shallow } from "zustand/shallow";
 import { createQueue } from "@/services/queue";
 import { migration } from "@/services/storage/records";
 
+import { countMonth, hasTotals, loadTotals } from "./road/totals-store";
 import { createShelf, type Shelf } from "./shelf";
 
 /** The records of some months, and every routine. */
@@ -49,12 +50,6 @@ export const repeatShelf = createShelf<readonly Repeat[]>({
   name: "repeats",
   schema: z.array(repeatSchema),
   empty: [],
-});
-
-export const totalShelf = createShelf<Record<Month, Total>>({
-  name: "totals",
-  schema: z.record(z.string(), totalSchema),
-  empty: {},
 });
 
 export const monthsOf = (days: readonly Day[]): Month[] => [...new Set(days.map(monthOf))];
@@ -96,13 +91,22 @@ export async function loadStudy(days: readonly Day[]): Promise<Study | undefined
   return peekMonths(months);
 }
 
-/** Totals that were lost are counted again, from every month that holds a record. */
-async function monthsWithoutTotals(): Promise<Month[]> {
-  const totals = await totalShelf.load();
-  if (!totals || Object.keys(totals).length > 0) return [];
-  return (
-    joinParts(await Promise.all([taskShelf.parts(), roundShelf.parts(), examShelf.parts()])) ?? []
-  );
+/** Every month that holds a task, a round or a mock exam, in order. */
+export async function studiedMonths(): Promise<Month[] | undefined> {
+  const lists = await Promise.all([taskShelf, roundShelf, examShelf].map(({ parts }) => parts()));
+  const months = joinParts(lists);
+  return months && [...new Set(months)].sort();
+}
+
+/** One month's records, which are not kept in memory. */
+export async function glanceAtMonth(month: Month): Promise<StudyLog | undefined> {
+  const [tasks, rounds, exams, closings] = await Promise.all([
+    taskShelf.glance(month),
+    roundShelf.glance(month),
+    examShelf.glance(month),
+    closingShelf.glance(month),
+  ]);
+  return tasks && rounds && exams && closings && { tasks, rounds, exams, closings };
 }
 
 /**
@@ -113,31 +117,21 @@ export async function rewriteStudy(
   days: readonly Day[],
   change: (study: Study) => Partial<Study>,
 ): Promise<boolean> {
-  const months = [...new Set([...monthsOf(days), ...(await monthsWithoutTotals())])];
-  await loadMonths(months);
+  const months = monthsOf(days);
+  await Promise.all([loadMonths(months), loadTotals(months)]);
   // As they are now: while the slowest part was read, the others or the account may have changed.
-  const [before, totals] = [peekMonths(months), totalShelf.peek()];
-  if (!before || !totals) return false;
+  const before = peekMonths(months);
+  if (!before || !hasTotals(months)) return false;
 
   const study = { ...before, ...change(before) };
   repeatShelf.set(study.repeats);
   for (const month of months) {
-    const log = {
-      tasks: study.tasks.filter((task) => monthOf(task.date) === month),
-      rounds: study.rounds.filter((round) => monthOf(round.day) === month),
-      exams: study.exams.filter((exam) => monthOf(exam.day) === month),
-    };
+    const log = logOf(study, (day) => monthOf(day) === month);
     setIfChanged(taskShelf, log.tasks, month);
     setIfChanged(roundShelf, log.rounds, month);
     setIfChanged(examShelf, log.exams, month);
-    setIfChanged(
-      closingShelf,
-      study.closings.filter(({ day }) => monthOf(day) === month),
-      month,
-    );
-    const total = totalOf(log);
-    if (!shallow(totals[month], total))
-      void totalShelf.update((all) => ({ ...all, [month]: total }));
+    setIfChanged(closingShelf, log.closings, month);
+    countMonth(month, log);
   }
   return true;
 }

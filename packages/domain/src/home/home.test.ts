@@ -149,5 +149,5 @@ test.each([
   [false, "good", true, null],
   [true, "good", false, null],
 ])("after closing (studied %s, mood %s, community %s) comes %s", (counts, mood, isOn, offer) => {
-  expect(afterClosing({ counts }, mood, isOn)).toBe(offer);
+  expect(afterClosing({ sun: Number(counts) }, mood, isOn)).toBe(offer);
 });

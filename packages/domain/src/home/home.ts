@@ -62,7 +62,7 @@ function dayFacts({ study }: HomeFacts, day: Day) {
   return {
     day,
     tasks: tasksOn(study, day),
-    hasBegun: summary.counts || summary.minutes > 0,
+    hasBegun: summary.sun > 0 || summary.minutes > 0,
     isClosed: isClosed(study, day),
   };
 }
@@ -133,5 +133,5 @@ export function afterClosing(
   isCommunityOn: boolean,
 ): "support" | "share" | null {
   if (mood === "bad") return "support";
-  return isCommunityOn && summary.counts ? "share" : null;
+  return isCommunityOn && summary.sun > 0 ? "share" : null;
 }

@@ -1,122 +1,90 @@
-import * as z from "zod/mini";
-
-import { weekOf, type Day, type Month } from "../days";
-import type { Task } from "../plan/task";
-import type { PracticeExam } from "../practice-exams/exam";
-import type { Range } from "../range";
+import type { Day } from "../days";
+import type { Closing } from "../home/closing";
+import { questionsOf, type Task } from "../plan/task";
+import { studyOfExam, type PracticeExam } from "../practice-exams/exam";
 import type { Round } from "../timer/round";
 
-/** The stored tasks, rounds and mock exams of some months. */
+import { sunOf, type Sun } from "./sun";
+
+/** The stored records of some months. */
 export type StudyLog = {
   tasks: readonly Task[];
   rounds: readonly Round[];
   exams: readonly PracticeExam[];
+  /** One for each day that was ever closed. */
+  closings: readonly Closing[];
 };
 
 export type DaySummary = {
   day: Day;
+  sun: Sun;
   tasksDone: number;
   /** Completed rounds. */
   rounds: number;
+  exams: number;
   minutes: number;
-  /** One completed round or one ticked task makes a day count. */
-  counts: boolean;
+  questions: number;
 };
 
-export const WEEKLY_AIM_RANGE: Range = { min: 1, max: 7, step: 1 };
-export const DEFAULT_WEEKLY_AIM = 4;
+/** The minutes and questions that one record adds, and what they were spent on. */
+export type Effort = {
+  subject: string | null;
+  /** The task or the mock exam behind it, which names study that has no subject. */
+  source: Task | PracticeExam | undefined;
+  minutes: number;
+  questions: number;
+};
 
-/** One piece of study, from a round or from a ticked task. */
-type Effort = { day: Day; subject: string | null; minutes: number; rounds: number; ticks: number };
-
-const effortsOf = ({ tasks, rounds }: StudyLog): Effort[] => [
-  ...rounds.map((round) => ({
-    day: round.day,
-    subject: round.subject,
-    minutes: round.minutes,
-    rounds: Number(round.completed),
-    ticks: 0,
-  })),
-  ...tasks
-    .filter((task) => task.done)
-    .map(({ date, subject, extraMinutes = 0 }) => ({
-      day: date,
-      subject,
-      minutes: extraMinutes,
-      rounds: 0,
-      ticks: 1,
-    })),
-];
-
-const sum = <T>(items: readonly T[], amount: (item: T) => number): number =>
+export const sum = <T>(items: readonly T[], amount: (item: T) => number): number =>
   items.reduce((total, item) => total + amount(item), 0);
 
-function summarise(efforts: readonly Effort[], day: Day): DaySummary {
-  const own = efforts.filter((effort) => effort.day === day);
-  const tasksDone = sum(own, (effort) => effort.ticks);
-  const rounds = sum(own, (effort) => effort.rounds);
-  const minutes = sum(own, (effort) => effort.minutes);
-  return { day, tasksDone, rounds, minutes, counts: tasksDone + rounds > 0 };
-}
-
-export const summariseDay = (log: StudyLog, day: Day): DaySummary => summarise(effortsOf(log), day);
-
-export const totalSchema = z.object({ days: z.int(), minutes: z.int() });
-export type Total = z.infer<typeof totalSchema>;
-
-export function totalOf(log: StudyLog): Total {
-  const efforts = effortsOf(log);
-  const counted = efforts.filter(({ ticks, rounds }) => ticks + rounds > 0);
-  return {
-    days: new Set(counted.map(({ day }) => day)).size,
-    minutes: sum(efforts, (effort) => effort.minutes),
-  };
-}
-
-/** The road already walked, from a total for each month, so that no start reads years of records. */
-export const roadSoFar = (totals: Record<Month, Total>): Total => ({
-  days: sum(Object.values(totals), (total) => total.days),
-  minutes: sum(Object.values(totals), (total) => total.minutes),
+/** The records of the days that pass `isWanted`. */
+export const logOf = (log: StudyLog, isWanted: (day: Day) => boolean): StudyLog => ({
+  tasks: log.tasks.filter(({ date }) => isWanted(date)),
+  rounds: log.rounds.filter(({ day }) => isWanted(day)),
+  exams: log.exams.filter(({ day }) => isWanted(day)),
+  closings: log.closings.filter(({ day }) => isWanted(day)),
 });
 
-export type WeekSummary = {
-  days: DaySummary[];
-  daysStudied: number;
-  minutes: number;
-  /** Most minutes first; study without a subject is under `null`. */
-  subjects: { subject: string | null; minutes: number }[];
-};
-
-/** Monday to Sunday of the week that holds `day`. */
-export function summariseWeek(log: StudyLog, day: Day): WeekSummary {
-  const week = weekOf(day);
-  const efforts = effortsOf(log).filter((effort) => week.includes(effort.day));
-  const days = week.map((each) => summarise(efforts, each));
-  const subjects = [...new Set(efforts.map(({ subject }) => subject))]
-    .map((subject) => ({
-      subject,
-      minutes: sum(efforts, (effort) => (effort.subject === subject ? effort.minutes : 0)),
-    }))
-    .filter(({ minutes }) => minutes > 0)
-    .sort((a, b) => b.minutes - a.minutes);
-  return {
-    days,
-    subjects,
-    daysStudied: days.filter(({ counts }) => counts).length,
-    minutes: sum(days, ({ minutes }) => minutes),
-  };
+function effortsOfExam(source: PracticeExam): Effort[] {
+  const { subject, minutes, questions } = studyOfExam(source);
+  return [
+    { subject, source, minutes, questions: 0 },
+    ...questions.map((test) => ({
+      subject: test.subject,
+      source,
+      minutes: 0,
+      questions: test.count,
+    })),
+  ];
 }
 
-export type SubjectPair = { subject: string | null; minutes: number; before: number };
-
-/** Each subject of either week with its minutes in both, this week's first. */
-export function pairSubjects(week: WeekSummary, before: WeekSummary): SubjectPair[] {
-  const minutesIn = ({ subjects }: WeekSummary, wanted: string | null) =>
-    subjects.find(({ subject }) => subject === wanted)?.minutes ?? 0;
-  const subjects = new Set([...week.subjects, ...before.subjects].map(({ subject }) => subject));
-  return [...subjects].map((subject) => ({
+export const effortsOf = ({ tasks, rounds, exams }: StudyLog): Effort[] => [
+  ...rounds.map(({ subject, taskId, minutes }) => ({
     subject,
-    minutes: minutesIn(week, subject),
-    before: minutesIn(before, subject),
-  }));
+    source: tasks.find(({ id }) => id === taskId),
+    minutes,
+    questions: 0,
+  })),
+  ...tasks.map((task) => ({
+    subject: task.subject,
+    source: task,
+    minutes: task.done ? (task.extraMinutes ?? 0) : 0,
+    questions: questionsOf(task),
+  })),
+  ...exams.flatMap(effortsOfExam),
+];
+
+export function summariseDay(log: StudyLog, day: Day): DaySummary {
+  const own = logOf(log, (other) => other === day);
+  const efforts = effortsOf(own);
+  return {
+    day,
+    sun: sunOf(own, day),
+    tasksDone: own.tasks.filter(({ done }) => done).length,
+    rounds: own.rounds.filter(({ completed }) => completed).length,
+    exams: own.exams.length,
+    minutes: sum(efforts, ({ minutes }) => minutes),
+    questions: sum(efforts, ({ questions }) => questions),
+  };
 }

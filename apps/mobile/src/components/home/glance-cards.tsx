@@ -1,6 +1,6 @@
 import type { Countdown } from "@gunbegun/domain/home/countdown";
 import type { Progress } from "@gunbegun/domain/plan/task";
-import { roadSoFar, type Total } from "@gunbegun/domain/road/study-log";
+import type { Total } from "@gunbegun/domain/road/totals";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,11 +13,10 @@ import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
 import type { Tone } from "@/constants/theme";
 import { useExamDate, useUser } from "@/hooks/account/use-user";
-import { useStored } from "@/hooks/use-stored";
+import { useRoadTotal } from "@/hooks/road/use-totals";
 import { t } from "@/locales";
 import { formatExamDate } from "@/locales/format";
 import { useToday } from "@/stores/clock-store";
-import { totalShelf } from "@/stores/study-store";
 
 type GlanceProps = {
   tone: Tone;
@@ -48,7 +47,7 @@ function Glance({ tone, mark, label, value, detail, onPress }: GlanceProps) {
   );
 }
 
-function describeRoad({ days, minutes }: Total): string {
+function describeRoad({ suns: days, minutes }: Total): string {
   if (days === 0) return t("home.countdown.noRoadYet");
   if (minutes === 0) return t("home.countdown.roadInDays", { days });
   if (minutes < 120) return t("home.countdown.roadInMinutes", { days, minutes });
@@ -60,7 +59,7 @@ export function CountdownGlance({ countdown: { days, season } }: { countdown: Co
   const { track } = useUser();
   const exam = useExamDate();
   const today = useToday();
-  const totals = useStored(totalShelf);
+  const total = useRoadTotal();
   const isAhead = season !== "exam" && season !== "passed";
   return (
     <Glance
@@ -68,7 +67,7 @@ export function CountdownGlance({ countdown: { days, season } }: { countdown: Co
       mark={<IconChip icon="hourglass" tone="blue" />}
       label={`${track} · ${formatExamDate(exam, today)}`}
       value={isAhead ? t("home.countdown.left", { days }) : t(`home.countdown.${season}`)}
-      detail={totals && describeRoad(roadSoFar(totals))}
+      detail={total && describeRoad(total)}
     />
   );
 }

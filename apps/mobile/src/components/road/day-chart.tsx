@@ -1,18 +1,20 @@
 import { weekdayOf } from "@gunbegun/domain/days";
-import type { DaySummary, WeekSummary } from "@gunbegun/domain/road/study-log";
+import type { DaySummary } from "@gunbegun/domain/road/study-log";
+import type { WeekSummary } from "@gunbegun/domain/road/week";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
 import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/hooks/use-theme";
 import { weekdayName } from "@/locales/format";
+import { useToday } from "@/stores/clock-store";
 
-import { describeMinutes } from "./describe-minutes";
+import { describeBars, describeSun } from "./describe";
+import { SunMark } from "./sun-mark";
 
-const HEIGHT = 120;
+const HEIGHT = 96;
 const SHORTEST_BAR = 4;
 // With a floor under the scale, five minutes do not tower like five hours.
 const SMALLEST_SCALE = 60;
@@ -22,30 +24,33 @@ function bar(minutes: number, scale: number) {
   return { y: HEIGHT - height, height, rx: 3 };
 }
 
-function Column({ day, before, scale }: { day: DaySummary; before: number; scale: number }) {
-  const { t } = useTranslation();
+/** Without a scale, a week has no minutes and only its suns are drawn. */
+type ColumnProps = { summary: DaySummary; before: number; scale: number | undefined };
+
+function Column({ summary: { day, sun, minutes, questions }, before, scale }: ColumnProps) {
   const colors = useColors();
-  const weekday = weekdayOf(day.day);
-  const label = describeMinutes(weekdayName(weekday), day.minutes, before);
-  const isTicksOnly = day.counts && day.minutes === 0;
+  const isOpen = day >= useToday();
+  const bars = describeBars(weekdayName(weekdayOf(day)), { minutes, questions }, before);
   return (
     <View
       accessible
       role="img"
-      aria-label={isTicksOnly ? `${label}. ${t("road.week.counted")}` : label}
+      aria-label={sun > 0 ? `${bars}. ${describeSun(sun, isOpen)}` : bars}
       className="flex-1 items-center gap-1"
     >
-      <View className="w-full items-center border-b border-line">
-        <Svg width={24} height={HEIGHT}>
-          <Rect x={0} width={7} fill={colors.outline} {...bar(before, scale)} />
-          <Rect x={9} width={15} fill={colors.accent} {...bar(day.minutes, scale)} />
-        </Svg>
-      </View>
+      <SunMark sun={sun} isOpen={isOpen} />
+      {scale !== undefined && (
+        <View className="w-full items-center border-b border-line">
+          <Svg width={24} height={HEIGHT}>
+            <Rect x={0} width={7} fill={colors.outline} {...bar(before, scale)} />
+            <Rect x={9} width={15} fill={colors.accent} {...bar(minutes, scale)} />
+          </Svg>
+        </View>
+      )}
       <Text variant="fixed" color="quiet">
-        {weekdayName(weekday, "abbreviated")}
+        {weekdayName(weekdayOf(day), "abbreviated")}
       </Text>
-      {day.minutes > 0 && <Text variant="fixed">{day.minutes}</Text>}
-      {isTicksOnly && <Icon name="checkmark" size={16} />}
+      {minutes > 0 && <Text variant="fixed">{minutes}</Text>}
     </View>
   );
 }
@@ -63,21 +68,31 @@ function Key({ label, className }: { label: string; className: string }) {
 
 export function DayChart({ week, before }: { week: WeekSummary; before: WeekSummary }) {
   const { t } = useTranslation();
-  const scale = Math.max(
-    SMALLEST_SCALE,
-    ...[...week.days, ...before.days].map(({ minutes }) => minutes),
-  );
+  const hasMinutes = week.minutes > 0;
+  const longest = Math.max(...[...week.days, ...before.days].map(({ minutes }) => minutes));
   return (
     <Card className="gap-3">
       <View className="flex-row">
-        {week.days.map((day, index) => (
-          <Column key={day.day} day={day} before={before.days[index]?.minutes ?? 0} scale={scale} />
+        {week.days.map((summary, index) => (
+          <Column
+            key={summary.day}
+            summary={summary}
+            before={before.days[index]?.minutes ?? 0}
+            scale={hasMinutes ? Math.max(SMALLEST_SCALE, longest) : undefined}
+          />
         ))}
       </View>
-      <View aria-hidden className="flex-row flex-wrap gap-x-4">
-        <Key label={t("road.week.current")} className="bg-accent" />
-        {before.minutes > 0 && <Key label={t("road.week.previous")} className="bg-outline" />}
-      </View>
+      {hasMinutes && before.minutes > 0 && (
+        <View aria-hidden className="flex-row flex-wrap gap-x-4">
+          <Key label={t("road.week.current")} className="bg-accent" />
+          <Key label={t("road.week.previous")} className="bg-outline" />
+        </View>
+      )}
+      {!hasMinutes && (
+        <Text variant="detail" color="quiet">
+          {t("road.week.addMinutes")}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { SubjectPair } from "@gunbegun/domain/road/study-log";
+import type { TopicPair } from "@gunbegun/domain/road/week";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
@@ -9,7 +9,7 @@ import { subjectTone } from "@/constants/subjects";
 import { useColors, useTone } from "@/hooks/use-theme";
 import { formatMinutes } from "@/locales/format";
 
-import { describeMinutes } from "./describe-minutes";
+import { describeAmounts, describeBars, topicName } from "./describe";
 
 function Bar({ share, height, color }: { share: number; height: number; color: string }) {
   if (share === 0) return null;
@@ -20,23 +20,26 @@ function Bar({ share, height, color }: { share: number; height: number; color: s
   );
 }
 
-function SubjectBars({ subject, minutes, before, scale }: SubjectPair & { scale: number }) {
+function TopicBars({ topic, scale }: { topic: TopicPair; scale: number }) {
+  const { minutes, questions, before } = topic;
   const { t } = useTranslation();
   const { outline } = useColors();
-  const { fill } = useTone(subjectTone(subject));
-  const name = subject ?? t("road.week.noSubject");
+  const { fill } = useTone(subjectTone(topic.kind === "subject" ? topic.name : null));
+  const name = topicName(topic);
   return (
     <View
       accessible
       role="img"
-      aria-label={describeMinutes(name, minutes, before)}
+      aria-label={describeBars(name, { minutes, questions }, before)}
       className="gap-1"
     >
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="label" className="shrink">
           {name}
         </Text>
-        {minutes > 0 && <Text variant="label">{formatMinutes(minutes)}</Text>}
+        <Text variant="label" className="shrink">
+          {describeAmounts({ minutes, questions })}
+        </Text>
       </View>
       <Bar share={minutes / scale} height={10} color={fill} />
       <Bar share={before / scale} height={4} color={outline} />
@@ -49,12 +52,12 @@ function SubjectBars({ subject, minutes, before, scale }: SubjectPair & { scale:
   );
 }
 
-export function SubjectChart({ subjects }: { subjects: readonly SubjectPair[] }) {
-  const scale = Math.max(...subjects.flatMap(({ minutes, before }) => [minutes, before]));
+export function SubjectChart({ topics }: { topics: readonly TopicPair[] }) {
+  const scale = Math.max(1, ...topics.flatMap(({ minutes, before }) => [minutes, before]));
   return (
     <Card className="gap-4">
-      {subjects.map((pair) => (
-        <SubjectBars key={pair.subject ?? ""} {...pair} scale={scale} />
+      {topics.map((topic) => (
+        <TopicBars key={topic.key} topic={topic} scale={scale} />
       ))}
     </Card>
   );

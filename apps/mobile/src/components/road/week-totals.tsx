@@ -1,4 +1,4 @@
-import type { WeekSummary } from "@gunbegun/domain/road/study-log";
+import type { WeekSummary } from "@gunbegun/domain/road/week";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -6,6 +6,8 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import type { Tone } from "@/constants/theme";
 import { formatMinutes } from "@/locales/format";
+
+import { describeAmounts, describeDays } from "./describe";
 
 type Props = {
   week: WeekSummary;
@@ -34,11 +36,11 @@ function Total({ label, value, note, tone }: TotalProps) {
 
 export function WeekTotals({ week, before, aim }: Props) {
   const { t } = useTranslation();
-  const days = (value: number) => t("road.week.days", { value });
+  const days = (value: number) => describeAmounts({ days: value });
+  const questions = (value: number) => describeAmounts({ questions: value });
   const earlier = (amount: number, format: (amount: number) => string) =>
     amount > 0 && t("road.week.beforeWas", { value: format(amount) });
-  const isOnTheWay = aim !== undefined && week.daysStudied < aim;
-  const hasMetAim = aim !== undefined && !isOnTheWay;
+  const hasMetAim = aim !== undefined && week.daysStudied >= aim;
   return (
     <View className="flex-row flex-wrap gap-3">
       {week.minutes > 0 && (
@@ -53,12 +55,16 @@ export function WeekTotals({ week, before, aim }: Props) {
         <Total
           tone="amber"
           label={t("road.week.rhythm")}
-          value={
-            isOnTheWay
-              ? t("road.week.daysOfAim", { value: week.daysStudied, aim })
-              : days(week.daysStudied)
-          }
+          value={describeDays(week.daysStudied, aim)}
           note={hasMetAim ? t("road.week.aimMet") : earlier(before.daysStudied, days)}
+        />
+      )}
+      {week.questions > 0 && (
+        <Total
+          tone="green"
+          label={t("road.week.solved")}
+          value={questions(week.questions)}
+          note={earlier(before.questions, questions)}
         />
       )}
     </View>

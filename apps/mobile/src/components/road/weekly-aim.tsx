@@ -1,5 +1,5 @@
 import { parseInRange } from "@gunbegun/domain/range";
-import { WEEKLY_AIM_RANGE } from "@gunbegun/domain/road/study-log";
+import { WEEKLY_AIM_RANGE } from "@gunbegun/domain/road/week";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -71,12 +71,4 @@ export const home = {
     open: "Desteğe göz at",
     dismiss: "Şimdi değil",
   },
-  rhythm: {
-    title: "Haftanın ritmi",
-    aim: "Hedef: {{aim}} gün",
-    progress: "{{days}} / {{aim}} gün",
-    reached: "{{days}} gün · hedefin tamam",
-    open: "Haftanın resmini aç. Çalıştığın günler: {{days}}",
-    noDays: "henüz yok",
-  },
 } as const;

@@ -4,7 +4,7 @@ import { daysBehindHome } from "@gunbegun/domain/home/home";
 import { useClock } from "@/stores/clock-store";
 import { diaryShelf } from "@/stores/diary-store";
 import { savedQuoteShelf } from "@/stores/quote-store";
-import { loadStudy, totalShelf } from "@/stores/study-store";
+import { loadStudy } from "@/stores/study-store";
 import { timerShelf } from "@/stores/timer-store";
 
 import { visitsShelf } from "./visits-store";
@@ -15,7 +15,7 @@ import { visitsShelf } from "./visits-store";
  */
 export function readAheadForHome(): void {
   const { today } = useClock.getState();
-  for (const shelf of [totalShelf, timerShelf, visitsShelf, savedQuoteShelf]) void shelf.load();
+  for (const shelf of [timerShelf, visitsShelf, savedQuoteShelf]) void shelf.load();
   void loadStudy(daysBehindHome(today));
   for (const day of moodWindow(today)) void diaryShelf.load(day);
 }
