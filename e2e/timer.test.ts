@@ -37,7 +37,7 @@ test("two taps lead from the quote to a running round, which answers back", asyn
   await button(page, "Tur bitti, eline sağlık").click();
   await expect(text(page, `Bugün 1 tur, ${step.minutes} dakika çalıştın.`)).toBeVisible();
   await checkScreen(page, "timer-finished");
-  await button(page, "Görevi tamamla").click();
+  await expect(button(page, "Bir göreve bağla")).toBeVisible();
   await expect
     .poll(() => stored(page, "tasks"))
     .toMatchObject([{ title: step.text, done: true, pomodoroDone: 1 }]);

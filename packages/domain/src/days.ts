@@ -34,6 +34,9 @@ export const startOfDay = (day: Day): Instant => dayNumber(day) * DAY - ISTANBUL
 /** The hour in Istanbul, 0 to 23. */
 export const hourAt = (now: Instant): number => Math.floor(((now + ISTANBUL_OFFSET) % DAY) / HOUR);
 
+/** Until this hour, a student may still be living yesterday. */
+export const NIGHT_ENDS = 4;
+
 export const addDays = (day: Day, count: number): Day => fromDayNumber(dayNumber(day) + count);
 
 export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);

@@ -27,13 +27,14 @@ const tickTimer = () => void sendToTimer({ type: "tick" });
 /** Ends a round when its time has come, on whichever screen, and after a restart. */
 export function useTimerKeeping(): void {
   const timer = useStored(timerShelf);
-  const isRunning = timer !== undefined && isTicking(timer);
+  // A paused round ends too, after some hours.
+  const pace = timer?.run && (isTicking(timer) ? SECOND / 2 : MINUTE);
   const hour = useClock((clock) => clock.hour);
   useForeground(tickTimer);
   useEffect(tickTimer, [hour]);
   useEffect(() => {
-    if (!isRunning) return;
-    const interval = setInterval(tickTimer, SECOND / 2);
+    if (!pace) return;
+    const interval = setInterval(tickTimer, pace);
     return () => clearInterval(interval);
-  }, [isRunning]);
+  }, [pace]);
 }

@@ -4,7 +4,7 @@ import { repeatSchema, type Repeat } from "@gunbegun/domain/plan/repeat";
 import { taskSchema, type Task } from "@gunbegun/domain/plan/task";
 import { practiceExamSchema, type PracticeExam } from "@gunbegun/domain/practice-exams/exam";
 import { logOf, type StudyLog } from "@gunbegun/domain/road/study-log";
-import { roundSchema, type Round } from "@gunbegun/domain/timer/round";
+import { isDoneByRounds, roundSchema, type Round } from "@gunbegun/domain/timer/round";
 import * as z from "zod/mini";
 import { shallow } from "zustand/shallow";
 
@@ -20,6 +20,12 @@ export type Study = Closable;
 export const taskShelf = createShelf<readonly Task[]>({
   name: "tasks",
   schema: z.array(taskSchema),
+  migrations: [
+    // The first release left a step unticked after its round.
+    migration(z.array(taskSchema), (tasks) =>
+      tasks.map((task) => (isDoneByRounds(task) ? { ...task, done: true } : task)),
+    ),
+  ],
   empty: [],
 });
 

@@ -1,8 +1,8 @@
 import { MINUTE } from "@gunbegun/domain/days";
 import { timeLeft } from "@gunbegun/domain/timer/timer";
 
-import { phone, setClock, wait } from "@test/app";
-import { plan, readStudy, restartStores, taskOn, timer } from "@test/study";
+import { live, phone, setClock, wait } from "@test/app";
+import { plan, readStudy, restartStores, study, taskOn, timer } from "@test/study";
 
 async function send(type) {
   await timer.sendToTimer({ type });
@@ -64,14 +64,14 @@ test.each([0, 1, 2, 3, 4, 5, 6])(
   },
 );
 
-test("paused at 23:00 with 15 left and resumed at 07:00, it records 25 minutes", async () => {
+test("paused at 23:00 with 15 left and resumed at 01:00, it records 25 minutes", async () => {
   await startRound("2027-01-06 22:50");
   setClock("2027-01-06 23:00");
   await send("pause");
-  await reopen("2027-01-07 07:00");
+  await reopen("2027-01-07 01:00");
   expect([minutesLeft(), (await readStudy()).rounds]).toEqual([15, []]);
   await send("start");
-  setClock("2027-01-07 07:15");
+  setClock("2027-01-07 01:15");
   await send("tick");
   expect((await readStudy()).rounds).toMatchObject([
     { startedAt: "2027-01-06T19:50:00.000Z", minutes: 25, completed: true },
@@ -149,4 +149,55 @@ test("a round of the first release keeps the day on which it began, after midnig
     { ...data[0], day: "2026-12-30" },
     { ...data[1], day: "2026-12-31" },
   ]);
+});
+
+test("a round paused under the first release goes on as an ordinary round", async () => {
+  const run = { id: "a", startedAt: 1799215320000, lengthMs: 600000, leftMs: 540000, endsAt: null };
+  const data = { phase: "focus", roundsDone: 0, task: null, ownMinutes: 10, run };
+  const record = { v: 1, data: { ...data, justCompleted: null, touchedAt: 1799215380000 } };
+  phone.storage.data.set("gunbegun/ece/timer/", JSON.stringify(record));
+  await reopen("2027-01-06 09:30");
+  expect(timer.timerShelf.peek()).toMatchObject({ ...data, mode: { kind: "rounds" } });
+});
+
+test("a round begun at 00:20 on the 1st, for yesterday's task, is kept in the month before", async () => {
+  await restartStores("2027-02-01 00:20");
+  const task = taskOn("2027-01-31");
+  await plan.planTask(task);
+  await timer.sendToTimer({ type: "focus", task });
+  await wait();
+  await reopen("2027-02-01 00:50");
+  expect(await study.roundShelf.load("2027-01")).toMatchObject([{ day: "2027-01-31" }]);
+  expect(timer.timerShelf.peek().justCompleted).toBe("2027-01-31");
+});
+
+test("the round after a task was ticked is not for that task", async () => {
+  const task = await startRound("2027-01-06 09:00");
+  await plan.tickTask(task);
+  await wait();
+  await reopen("2027-01-06 09:25");
+  await send("focus");
+  await reopen("2027-01-06 09:50");
+  expect((await readStudy()).rounds).toMatchObject([{ taskId: task.id }, { taskId: null }]);
+});
+
+test("a removed round leaves its task's count, also in the month to which the task moved", async () => {
+  const rounds = live("@/stores/round-store");
+  const task = await startRound("2027-01-31 09:00");
+  await reopen("2027-01-31 09:25");
+  await plan.rescheduleTasks([task], "2027-02-01");
+  const [round] = (await readStudy()).rounds;
+  await rounds.deleteRound(round);
+  expect(await readStudy()).toMatchObject({ rounds: [], tasks: [{ pomodoroDone: 0 }] });
+  await rounds.restoreRound(round);
+  expect(await readStudy()).toMatchObject({ rounds: [round], tasks: [{ pomodoroDone: 1 }] });
+});
+
+test("a step of the first release whose round was done is ticked, and no other task is", async () => {
+  const own = { ...taskOn("2027-01-06"), pomodoroTarget: 1, pomodoroDone: 1 };
+  const step = { ...own, id: "step", roundMinutes: 10, quoteId: 1 };
+  const data = [own, step, { ...step, id: "waiting", pomodoroDone: 0 }];
+  phone.storage.data.set("gunbegun/ece/tasks/2027-01", JSON.stringify({ v: 1, data }));
+  await restartStores();
+  expect((await readStudy()).tasks).toEqual([own, { ...step, done: true }, data[2]]);
 });

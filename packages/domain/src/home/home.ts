@@ -1,4 +1,4 @@
-import { addDays, type Day } from "../days";
+import { addDays, NIGHT_ENDS, type Day } from "../days";
 import { hasLowStretch, type Mood } from "../diary";
 import { CARRY_OVER_DAYS, leftovers, tasksOn } from "../plan/plan";
 import { isOpen, nextTask, progressOf, type Progress, type Task } from "../plan/task";
@@ -45,7 +45,6 @@ export type HomeView = {
 /** The first and the last day whose tasks and rounds Home looks at. */
 export const daysBehindHome = (today: Day): Day[] => [addDays(today, -CARRY_OVER_DAYS), today];
 
-const NIGHT_ENDS = 4;
 const NOON = 12;
 const EVENING = 19;
 

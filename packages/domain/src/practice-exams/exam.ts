@@ -11,11 +11,8 @@ const testResultSchema = z.object({
   wrong: z.int(),
 });
 
-/** A mock exam. It keeps a copy of its paper's figures, so a corrected paper changes no old net. */
-export const practiceExamSchema = z.object({
-  id: z.string(),
-  day: daySchema,
-  createdAt: z.string(),
+/** What an exam copies from its paper, so that a corrected paper changes no old net. */
+export const examPaperSchema = z.object({
   /** Exams of one paper are compared with each other. */
   paperId: z.string(),
   paperName: z.string(),
@@ -26,8 +23,35 @@ export const practiceExamSchema = z.object({
   tests: z.array(testResultSchema),
 });
 
+export const practiceExamSchema = z.extend(examPaperSchema, {
+  id: z.string(),
+  day: daySchema,
+  createdAt: z.string(),
+});
+
+/** What the timer runs in one go: a whole paper, or one session of a paper that has several. */
+export const sittingSchema = z.object({
+  name: z.string(),
+  minutes: z.int(),
+  paper: examPaperSchema,
+});
+
+export type ExamPaper = z.infer<typeof examPaperSchema>;
+export type Sitting = z.infer<typeof sittingSchema>;
 export type TestResult = z.infer<typeof testResultSchema>;
 export type PracticeExam = z.infer<typeof practiceExamSchema>;
+
+/** Enough to find an exam: its day says where it is kept. */
+export type ExamRef = Pick<PracticeExam, "id" | "day">;
+
+export const putExam = (exams: readonly PracticeExam[], exam: PracticeExam): PracticeExam[] => [
+  ...exams.filter(({ id }) => id !== exam.id),
+  exam,
+];
+
+/** An exam that the timer ran has no answers until the student enters them. */
+export const hasAnswers = ({ tests }: ExamPaper): boolean =>
+  tests.some(({ right, wrong }) => right + wrong > 0);
 
 export type ExamStudy = {
   minutes: number;

@@ -1,5 +1,5 @@
 import type { Day } from "../days";
-import { hasMetTarget, newTask, type Stamp, type Task } from "../plan/task";
+import { newTask, type Stamp, type Task } from "../plan/task";
 import { isFocusing, type Timer } from "../timer/timer";
 
 import type { Quote } from "./quote";
@@ -29,12 +29,9 @@ export const findStep = (dayTasks: readonly Task[], quote: Quote): Task | undefi
 export const isCareStep = (task: Task): boolean =>
   task.quoteId !== undefined && task.roundMinutes === undefined;
 
-/** A study step is done with its one round, ticked or not. */
-export const isStepDone = (task: Task): boolean => task.done || hasMetTarget(task);
-
 export function stepState(task: Task | undefined, timer: Timer): StepState {
   if (!task) return "waiting";
-  if (isStepDone(task)) return "done";
+  if (task.done) return "done";
   return isFocusing(timer) && timer.task?.id === task.id ? "running" : "planned";
 }
 

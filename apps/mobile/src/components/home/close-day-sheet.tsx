@@ -1,7 +1,6 @@
 import { addDays, type Day } from "@gunbegun/domain/days";
 import { canCarryOver, tasksOn } from "@gunbegun/domain/plan/plan";
 import type { Task } from "@gunbegun/domain/plan/task";
-import { isStepDone } from "@gunbegun/domain/quote/step";
 import { summariseDay } from "@gunbegun/domain/road/study-log";
 import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useTranslation } from "react-i18next";
@@ -25,9 +24,7 @@ import type { Study } from "@/stores/study-store";
 function Tally({ study, day }: { study: Study; day: Day }) {
   const { t } = useTranslation();
   const { tasksDone, minutes } = summariseDay(study, day);
-  const steps = tasksOn(study, day).filter(
-    (task) => task.quoteId !== undefined && isStepDone(task),
-  );
+  const steps = tasksOn(study, day).filter((task) => task.quoteId !== undefined && task.done);
   const figures = [
     { value: tasksDone, label: t("home.close.tasks") },
     { value: minutes, label: t("home.close.minutes") },

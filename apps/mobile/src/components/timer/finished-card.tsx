@@ -7,9 +7,10 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useStudy } from "@/hooks/use-study";
+import { formatDay } from "@/locales/format";
 import { haptics } from "@/services/haptics";
 import { useToday } from "@/stores/clock-store";
-import { editTask } from "@/stores/plan-store";
+import { tickTask } from "@/stores/plan-store";
 
 type Props = { day: Day; task: Task | undefined };
 
@@ -26,9 +27,13 @@ export function FinishedCard({ day, task }: Props) {
         {t("timer.finished.title")}
       </Text>
       <Text color="quiet">
-        {t(day === today ? "timer.finished.today" : "timer.finished.earlier", { rounds, minutes })}
+        {t(day === today ? "timer.finished.today" : "timer.finished.earlier", {
+          rounds,
+          minutes,
+          day: formatDay(day),
+        })}
       </Text>
-      {task && !task.done && hasMetTarget(task) && (
+      {task && hasMetTarget(task) && (
         <Button
           small
           variant="outline"
@@ -37,7 +42,7 @@ export function FinishedCard({ day, task }: Props) {
           className="mt-2 self-start"
           onPress={() => {
             haptics.success();
-            void editTask(task, { done: true });
+            void tickTask(task);
           }}
         />
       )}

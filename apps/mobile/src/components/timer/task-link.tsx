@@ -1,5 +1,6 @@
-import { tasksOn } from "@gunbegun/domain/plan/plan";
-import { isOpen, type Task } from "@gunbegun/domain/plan/task";
+import { addDays } from "@gunbegun/domain/days";
+import type { Task } from "@gunbegun/domain/plan/task";
+import { linkableTasks } from "@gunbegun/domain/timer/recording";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,14 +13,16 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
 import { useStudy } from "@/hooks/use-study";
-import { useToday } from "@/stores/clock-store";
+import { useClock } from "@/stores/clock-store";
 import { sendToTimer } from "@/stores/timer-store";
 
 function TaskPicker({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const today = useToday();
-  const study = useStudy([today]);
-  const tasks = study ? tasksOn(study, today).filter(isOpen) : [];
+  const { today, hour } = useClock();
+  const study = useStudy([addDays(today, -1), today]);
+  const tasks = study ? linkableTasks(study, today, hour) : [];
+  const detailOf = ({ date, subject }: Task) =>
+    [date < today && t("timer.task.yesterday"), subject].filter(Boolean).join(" · ");
   const link = (task: Task | null) => sendToTimer({ type: "link", task }).then(onClose);
   return (
     <Sheet title={t("timer.task.pick")} onClose={onClose}>
@@ -31,7 +34,7 @@ function TaskPicker({ onClose }: { onClose: () => void }) {
             <Row
               key={task.id}
               label={task.title}
-              detail={task.subject ?? undefined}
+              detail={detailOf(task)}
               onPress={() => link(task)}
             />
           ))}

@@ -1,3 +1,4 @@
+import type { Task } from "@gunbegun/domain/plan/task";
 import { isTicking, type Run, type Timer } from "@gunbegun/domain/timer/timer";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -7,10 +8,9 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useLinkedTask, useSecondsLeft } from "@/hooks/timer/use-timer";
-import { useStored } from "@/hooks/use-stored";
+import { useSecondsLeft, useTimer } from "@/hooks/timer/use-timer";
 import { formatClock } from "@/locales/format";
-import { sendToTimer, timerShelf } from "@/stores/timer-store";
+import { sendToTimer } from "@/stores/timer-store";
 
 function Digits({ run }: { run: Run }) {
   return (
@@ -20,10 +20,9 @@ function Digits({ run }: { run: Run }) {
   );
 }
 
-function Bar({ timer }: { timer: Timer }) {
+function Bar({ timer, task }: { timer: Timer; task: Task | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const task = useLinkedTask(timer);
   const { run, phase } = timer;
   const toggle = isTicking(timer) ? "pause" : "start";
   const doing = phase === "focus" && task ? task.title : t(`timer.phases.${phase}`);
@@ -51,7 +50,7 @@ function Bar({ timer }: { timer: Timer }) {
           icon="close"
           color="inverse"
           label={t("timer.finished.dismiss")}
-          onPress={() => sendToTimer({ type: "reset" })}
+          onPress={() => sendToTimer({ type: "dismiss" })}
         />
       )}
     </View>
@@ -60,6 +59,6 @@ function Bar({ timer }: { timer: Timer }) {
 
 /** Stands above the tabs while a round or a break runs, and when a round has just ended. */
 export function TimerBar() {
-  const timer = useStored(timerShelf);
-  return timer && (timer.run || timer.justCompleted) ? <Bar timer={timer} /> : null;
+  const state = useTimer();
+  return state && (state.timer.run || state.timer.justCompleted) ? <Bar {...state} /> : null;
 }

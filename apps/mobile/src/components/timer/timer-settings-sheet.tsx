@@ -1,5 +1,6 @@
 import { parseInRange } from "@gunbegun/domain/range";
 import { TIMER_RANGES, type TimerSettings } from "@gunbegun/domain/timer/settings";
+import type { Timer } from "@gunbegun/domain/timer/timer";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,23 +9,31 @@ import { Sheet } from "@/components/ui/sheet";
 import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
 import { changeSettings } from "@/stores/settings/settings-store";
+import { sendToTimer } from "@/stores/timer-store";
 
 const NAMES = ["focusMin", "shortMin", "longMin", "roundsBeforeLong"] as const;
 
 type Name = keyof TimerSettings;
-type Props = { settings: TimerSettings; isRunning: boolean; onClose: () => void };
+type Props = { settings: TimerSettings; timer: Timer; onClose: () => void };
 
 /** Closing the sheet in any way keeps what is valid; only Save insists that all of it is. */
-export function TimerSettingsSheet({ settings, isRunning, onClose }: Props) {
+export function TimerSettingsSheet({ settings, timer, onClose }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState<Partial<Record<Name, string>>>({});
   const textOf = (name: Name) => typed[name] ?? String(settings[name]);
   const valueOf = (name: Name) => parseInRange(textOf(name), TIMER_RANGES[name]);
 
+  const { run, ownMinutes: minutes } = timer;
+  const note = run
+    ? t("timer.settings.nextRound")
+    : minutes !== null && t("timer.settings.ownLength", { minutes });
+
   function save() {
     void changeSettings(
       Object.fromEntries(NAMES.map((name) => [name, valueOf(name) ?? settings[name]])),
     );
+    if (typed.focusMin !== undefined && valueOf("focusMin") !== null)
+      void sendToTimer({ type: "use-settings" });
     onClose();
   }
 
@@ -49,9 +58,9 @@ export function TimerSettingsSheet({ settings, isRunning, onClose }: Props) {
           onChange={(text) => setTyped({ ...typed, [name]: text })}
         />
       ))}
-      {isRunning && (
+      {note && (
         <Text variant="detail" color="quiet">
-          {t("timer.settings.nextRound")}
+          {note}
         </Text>
       )}
     </Sheet>

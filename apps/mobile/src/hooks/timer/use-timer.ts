@@ -1,15 +1,20 @@
 import { SECOND } from "@gunbegun/domain/days";
 import { findTask } from "@gunbegun/domain/plan/plan";
 import type { Task } from "@gunbegun/domain/plan/task";
-import { timeLeft, type Run, type Timer } from "@gunbegun/domain/timer/timer";
+import { timeLeft, withoutClosedTask, type Run, type Timer } from "@gunbegun/domain/timer/timer";
 import { useSyncExternalStore } from "react";
 
+import { useStored } from "@/hooks/use-stored";
 import { useStudy } from "@/hooks/use-study";
+import { timerShelf } from "@/stores/timer-store";
 
-/** The task that the timer is linked to, unless it has been deleted. */
-export function useLinkedTask({ task }: Timer): Task | undefined {
-  const study = useStudy(task ? [task.date] : []);
-  return task && study ? findTask(study, task) : undefined;
+/** The timer as it will act, and the task that it counts for. `undefined` until it has been read. */
+export function useTimer(): { timer: Timer; task: Task | undefined } | undefined {
+  const stored = useStored(timerShelf);
+  const study = useStudy(stored?.task ? [stored.task.date] : []);
+  if (!stored || !study) return stored && { timer: stored, task: undefined };
+  const timer = withoutClosedTask(stored, study);
+  return { timer, task: timer.task ? findTask(study, timer.task) : undefined };
 }
 
 function everyQuarterSecond(listener: () => void) {

@@ -13,7 +13,7 @@ export const timer = {
   finished: {
     title: "Tur bitti, eline sağlık",
     today: "Bugün {{rounds}} tur, {{minutes}} dakika çalıştın.",
-    earlier: "Bu tur başladığı güne yazıldı: {{rounds}} tur, {{minutes}} dakika.",
+    earlier: "Bu tur {{day}} gününe yazıldı: {{rounds}} tur, {{minutes}} dakika.",
     tick: "Görevi tamamla",
     dismiss: "Tur bildirimini kapat",
   },
@@ -22,6 +22,7 @@ export const timer = {
     pick: "Hangi görev için?",
     none: "Görevsiz çalış",
     empty: "Bugün açık görevin yok. Görevsiz çalıştığın turlar da sayılır.",
+    yesterday: "Dünden",
     done: "Tamamlandı",
     rounds: "{{done}} tur",
   },
@@ -32,5 +33,7 @@ export const timer = {
     longMin: "Uzun mola (dakika)",
     roundsBeforeLong: "Uzun molaya kaç tur",
     nextRound: "Süren tur değişmez; yeni süreler sıradakinde başlar.",
+    ownLength:
+      "Bu görevin turu {{minutes}} dakika. Odak süresini değiştirirsen senin seçtiğin geçerli olur.",
   },
 } as const;

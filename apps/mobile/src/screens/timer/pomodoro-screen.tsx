@@ -1,3 +1,4 @@
+import type { Task } from "@gunbegun/domain/plan/task";
 import type { TimerSettings } from "@gunbegun/domain/timer/settings";
 import { isFocusing, PHASES, type Timer } from "@gunbegun/domain/timer/timer";
 import { useState } from "react";
@@ -15,15 +16,16 @@ import { Spinner } from "@/components/ui/notice";
 import { Body, StackScreen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
-import { useLinkedTask } from "@/hooks/timer/use-timer";
+import { useTimer } from "@/hooks/timer/use-timer";
 import { useTodaysQuote } from "@/hooks/use-config";
 import { useStored } from "@/hooks/use-stored";
 import { settingsShelf } from "@/stores/settings/settings-store";
-import { sendToTimer, timerShelf } from "@/stores/timer-store";
+import { sendToTimer } from "@/stores/timer-store";
 
-function Pomodoro({ timer, settings }: { timer: Timer; settings: TimerSettings }) {
+type Props = { timer: Timer; task: Task | undefined; settings: TimerSettings };
+
+function Pomodoro({ timer, task, settings }: Props) {
   const { t } = useTranslation();
-  const task = useLinkedTask(timer);
   const quote = useTodaysQuote();
   return (
     <Body>
@@ -49,7 +51,7 @@ function Pomodoro({ timer, settings }: { timer: Timer; settings: TimerSettings }
 
 export function PomodoroScreen() {
   const { t } = useTranslation();
-  const timer = useStored(timerShelf);
+  const state = useTimer();
   const settings = useStored(settingsShelf);
   const [isSetting, setSetting] = useState(false);
   return (
@@ -63,11 +65,11 @@ export function PomodoroScreen() {
         />
       }
     >
-      {timer && settings ? <Pomodoro timer={timer} settings={settings} /> : <Spinner />}
-      {isSetting && settings && (
+      {state && settings ? <Pomodoro {...state} settings={settings} /> : <Spinner />}
+      {isSetting && state && settings && (
         <TimerSettingsSheet
           settings={settings}
-          isRunning={Boolean(timer?.run)}
+          timer={state.timer}
           onClose={() => setSetting(false)}
         />
       )}
