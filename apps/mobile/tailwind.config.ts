@@ -35,10 +35,6 @@ export default {
       detail: ["0.8125rem", "1.125rem"],
       caption: ["0.75rem", "1rem"],
     },
-    extend: {
-      maxWidth: { phone: "480px" },
-      keyframes: { rise: { from: { transform: "translateY(48px)" } } },
-      animation: { rise: "rise 180ms ease-out" },
-    },
+    extend: { maxWidth: { phone: "480px" } },
   },
 } satisfies Config;

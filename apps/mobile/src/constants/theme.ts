@@ -62,3 +62,6 @@ export function toneColors(tone: Tone, scheme: Scheme): ToneColors {
 const PASTELS = ["orange", "pink", "blue", "cyan", "violet", "lime", "green", "amber"] as const;
 
 export const pastelAt = (index: number): Tone => PASTELS[index % PASTELS.length] ?? "grey";
+
+/** How long a sheet, a pill or a tick takes to arrive. */
+export const MOTION_MS = 220;

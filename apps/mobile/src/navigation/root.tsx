@@ -1,18 +1,22 @@
 import type { User } from "@gunbegun/domain/api/account/profile";
 import { APP_NAME } from "@gunbegun/domain/brand";
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { useEffect } from "react";
 
 import { WhileSignedIn } from "@/components/app/while-signed-in";
 import { Later } from "@/components/ui/later";
+import { TodayContext } from "@/components/ui/today";
 import { PALETTES, type Scheme } from "@/constants/theme";
 import { UserContext } from "@/hooks/account/use-user";
 import { useServerSync } from "@/hooks/use-server-sync";
 import { useStored } from "@/hooks/use-stored";
 import { useScheme } from "@/hooks/use-theme";
 import { useClockKeeping } from "@/hooks/use-time-keeping";
+import { awaitFirstPaint } from "@/services/first-paint";
+import { dropUndoOffers } from "@/services/undo";
 import { sessionShelf, userOf } from "@/stores/account/session-store";
+import { useToday } from "@/stores/clock-store";
 import { configShelf } from "@/stores/config-store";
-import { awaitFirstPaint } from "@/stores/paint-store";
 
 import { linkingFor, type Status } from "./linking";
 import { Stack } from "./stack";
@@ -36,25 +40,29 @@ function ServerSync({ isSignedIn }: { isSignedIn: boolean }) {
 function Navigation({ status, user }: { status: Status; user: User | null }) {
   const theme = navigationTheme(useScheme());
   useClockKeeping();
+  // What one student removed is not offered to the next.
+  useEffect(() => dropUndoOffers, [user?.id]);
   return (
     <UserContext value={user}>
-      <NavigationContainer
-        key={user?.id ?? status}
-        theme={theme}
-        linking={linkingFor(status)}
-        documentTitle={DOCUMENT_TITLE}
-        onReady={awaitFirstPaint}
-      >
-        <Stack status={status} />
-        {user && (
-          <Later>
-            <WhileSignedIn />
-          </Later>
-        )}
-      </NavigationContainer>
-      <Later>
-        <ServerSync isSignedIn={user !== null} />
-      </Later>
+      <TodayContext value={useToday()}>
+        <NavigationContainer
+          key={user?.id ?? status}
+          theme={theme}
+          linking={linkingFor(status)}
+          documentTitle={DOCUMENT_TITLE}
+          onReady={awaitFirstPaint}
+        >
+          <Stack status={status} />
+          {user && (
+            <Later>
+              <WhileSignedIn />
+            </Later>
+          )}
+        </NavigationContainer>
+        <Later>
+          <ServerSync isSignedIn={user !== null} />
+        </Later>
+      </TodayContext>
     </UserContext>
   );
 }

@@ -57,7 +57,12 @@ const OWN_SWIPES = { fullScreenGestureEnabled: false };
 
 export const TABS = {
   Home: { path: "", screen: () => HomeScreen, icons: ["sunny-outline", "sunny"] },
-  Plan: { path: "plan", screen: () => PlanScreen, icons: ["calendar-outline", "calendar"] },
+  Plan: {
+    path: "plan",
+    screen: () => PlanScreen,
+    parse: { day },
+    icons: ["calendar-outline", "calendar"],
+  },
   Study: { path: "study", screen: () => StudyScreen, icons: ["timer-outline", "timer"] },
   Community: {
     path: "community",

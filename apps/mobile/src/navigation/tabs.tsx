@@ -3,7 +3,7 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { TABS } from "./screens";
+import { TABS, type Declaration } from "./screens";
 import { TabBar } from "./tab-bar";
 
 const Tab = createBottomTabNavigator();
@@ -21,7 +21,7 @@ const renderTabPage = ({ children }: { children: ReactNode }) => <TabPage>{child
 export function Tabs() {
   return (
     <Tab.Navigator screenOptions={OPTIONS} tabBar={renderTabBar} screenLayout={renderTabPage}>
-      {Object.entries(TABS).map(([name, { screen }]) => (
+      {Object.entries<Declaration>(TABS).map(([name, { screen }]) => (
         <Tab.Screen key={name} name={name} getComponent={screen} />
       ))}
     </Tab.Navigator>

@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { TapShield } from "@/components/ui/tap-shield";
 import { ThemeScope } from "@/components/ui/theme-scope";
 import { ToastHost } from "@/components/ui/toast-host";
 import { useChosenScheme } from "@/hooks/settings/use-chosen-scheme";
@@ -23,6 +24,7 @@ export function Frame({ children }: { children: ReactNode }) {
           </ErrorBoundary>
         </View>
         <ToastHost />
+        <TapShield />
       </View>
     </ThemeScope>
   );

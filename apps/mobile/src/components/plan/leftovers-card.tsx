@@ -8,7 +8,7 @@ import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { formatNearDay } from "@/locales/format";
-import { showToast } from "@/services/toast";
+import { offerUndo } from "@/services/undo";
 import { useToday } from "@/stores/clock-store";
 import { editTasks, rescheduleTasks } from "@/stores/plan-store";
 
@@ -26,10 +26,9 @@ export function LeftoversCard({ tasks }: { tasks: readonly Task[] }) {
   const take = (chosen: readonly Task[]) => void rescheduleTasks(chosen, today);
   async function letGo(chosen: readonly Task[]) {
     if (!(await editTasks(chosen, { letGo: true }))) return;
-    showToast(t(chosen.length > 1 ? "plan.leftovers.wereLetGo" : "plan.leftovers.wasLetGo"), {
-      label: t("common.undo"),
-      onPress: () => void editTasks(chosen, { letGo: undefined }),
-    });
+    offerUndo(t(chosen.length > 1 ? "plan.leftovers.wereLetGo" : "plan.leftovers.wasLetGo"), () =>
+      editTasks(chosen, { letGo: undefined }),
+    );
   }
 
   return (

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { weekTitle } from "@/components/road/week-title";
 import { CalendarDay, WeekdayNames } from "@/components/ui/calendar-day";
 import { MonthCalendar } from "@/components/ui/month-calendar";
-import { Pager } from "@/components/ui/swipe-area";
+import { Pager } from "@/components/ui/pager";
 import { usePlannedDays } from "@/hooks/plan/use-plan";
 import { useToday } from "@/stores/clock-store";
 

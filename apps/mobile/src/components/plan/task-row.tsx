@@ -7,6 +7,7 @@ import { shallow } from "zustand/shallow";
 import { Card } from "@/components/ui/card";
 import { Checkbox } from "@/components/ui/checkbox";
 import { IconButton } from "@/components/ui/icon-button";
+import { SwipeToDelete } from "@/components/ui/swipe-to-delete";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { subjectTone } from "@/constants/subjects";
@@ -16,7 +17,6 @@ import { tickTask } from "@/stores/plan-store";
 
 import { deleteWithUndo } from "./delete-with-undo";
 import type { OpenSheet } from "./plan-sheet";
-import { SwipeToDelete } from "./swipe-to-delete";
 import { taskDetails } from "./task-details";
 
 type Props = { task: Task; onOpen: (sheet: OpenSheet) => void; onSort: () => void };

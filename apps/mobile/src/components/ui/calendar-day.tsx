@@ -1,11 +1,12 @@
 import type { Day } from "@gunbegun/domain/days";
+import { use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { formatFullDate, weekdayName } from "@/locales/format";
-import { useToday } from "@/stores/clock-store";
 
 import { Text } from "./text";
+import { TodayContext } from "./today";
 import { Touchable } from "./touchable";
 
 type Props = {
@@ -20,7 +21,7 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export function CalendarDay({ day, chosen, dotted, disabled, onPress }: Props) {
   const { t } = useTranslation();
-  const ring = day === useToday() ? "border-ink" : "border-transparent";
+  const ring = day === use(TodayContext) ? "border-ink" : "border-transparent";
   const label = [
     formatFullDate(day),
     dotted && t("common.calendar.hasTasks"),

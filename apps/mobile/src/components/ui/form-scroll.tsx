@@ -1,47 +1,36 @@
-import { useRef, type ComponentRef } from "react";
-import { ScrollView, type FocusEvent, type ScrollViewProps } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import type { ScrollViewProps } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardEvents,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 
-/** Room under a field for its counter or its error. */
-const MARGIN = 32;
+/** Room under a field for its error, and for the buttons that stand on the keyboard. */
+const CLEARANCE = 120;
 
 /**
- * Keeps the field that is being typed in above the keyboard. The keyboard only makes this view
- * shorter, and iOS then leaves the field where it was, out of sight.
+ * Keeps the field that is being typed in above the keyboard. The keyboard lifts a sheet as it
+ * comes, so the field is measured only once both have come to rest.
  */
 export function FormScroll(props: ScrollViewProps) {
-  const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
-  const field = useRef<FocusEvent["target"]>(undefined);
-  const view = useRef({ offset: 0, height: 0 });
-
-  /** Of a field that is taller than the view, only one end can be shown. */
-  function reveal(end: "top" | "bottom") {
-    const content = scroll.current?.getInnerViewRef();
-    if (!content || typeof field.current !== "object") return;
-    field.current.measureLayout(content, (_x, top, _width, height) => {
-      const wanted = top + height + MARGIN - view.current.height;
-      const y = end === "top" ? Math.min(top, wanted) : wanted;
-      if (y > view.current.offset) scroll.current?.scrollTo({ y, animated: false });
-    });
-  }
-
+  const scroll = useRef<KeyboardAwareScrollViewRef>(null);
+  const [isKeyboardUp, setKeyboardUp] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      KeyboardEvents.addListener("keyboardDidShow", () => setKeyboardUp(true)),
+      KeyboardEvents.addListener("keyboardWillHide", () => setKeyboardUp(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  useEffect(() => {
+    if (isKeyboardUp) scroll.current?.assureFocusedInputVisible();
+  }, [isKeyboardUp]);
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
       ref={scroll}
-      onFocus={(event) => {
-        // A sheet's events also rise to the screen that renders it.
-        event.stopPropagation();
-        field.current = event.target;
-      }}
-      onBlur={({ target }) => {
-        if (field.current === target) field.current = undefined;
-      }}
-      onScroll={({ nativeEvent }) => (view.current.offset = nativeEvent.contentOffset.y)}
-      onLayout={({ nativeEvent: { layout } }) => {
-        const hasShrunk = layout.height < view.current.height;
-        view.current.height = layout.height;
-        if (hasShrunk) reveal("top");
-      }}
-      onContentSizeChange={() => reveal("bottom")}
+      enabled={isKeyboardUp}
+      bottomOffset={CLEARANCE}
       {...props}
     />
   );

@@ -2,8 +2,8 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { View } from "react-native";
 
 import type { ColorRole, Tone } from "@/constants/theme";
+import { useHasPainted } from "@/hooks/use-has-painted";
 import { useColors, useTone } from "@/hooks/use-theme";
-import { useHasPainted } from "@/stores/paint-store";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

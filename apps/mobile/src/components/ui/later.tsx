@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from "react";
 
-import { useHasPainted } from "@/stores/paint-store";
+import { useHasPainted } from "@/hooks/use-has-painted";
 
 /** At the app's start, holds its children back until the first screen is on the display. */
 export function Later({ children }: { children: ReactNode }) {

@@ -7,7 +7,7 @@ import type { DateData, MarkedDates, Theme } from "react-native-calendars/src/ty
 import { monthName } from "@/locales/format";
 
 import { CalendarDay, WeekdayNames } from "./calendar-day";
-import { Pager } from "./swipe-area";
+import { Pager } from "./pager";
 
 type Props = {
   month: Month;

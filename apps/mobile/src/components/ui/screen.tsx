@@ -1,13 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { createContext, use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FormScroll } from "./form-scroll";
 import { IconButton } from "./icon-button";
 import { KeyboardAvoidingView } from "./keyboard";
 import { Text } from "./text";
+import { UndoBar } from "./undo-bar";
 
 type Props = {
   title: string;
@@ -15,6 +16,14 @@ type Props = {
   actions?: ReactNode;
   children: ReactNode;
 };
+
+/** Only a `Page` has fields. The tabs leave out the keyboard's library, and Reanimated with it. */
+const HasFields = createContext(false);
+
+const GROW = { flexGrow: 1 };
+
+/** Tabs and screens that are out of sight stay mounted. */
+const ScreenUndo = () => (useIsFocused() ? <UndoBar /> : null);
 
 /** One of the five tabs, with a large title. Its child is a `Body` or a list. */
 export function TabScreen({ title, actions, children }: Props) {
@@ -26,7 +35,8 @@ export function TabScreen({ title, actions, children }: Props) {
         </Text>
         {actions}
       </View>
-      {children}
+      <View className="flex-1">{children}</View>
+      <ScreenUndo />
     </View>
   );
 }
@@ -37,7 +47,7 @@ export function Page({ children }: { children: ReactNode }) {
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {children}
+        <HasFields value>{children}</HasFields>
       </KeyboardAvoidingView>
     </View>
   );
@@ -60,20 +70,18 @@ export function StackScreen({ title, actions, children }: Props) {
         </Text>
         {actions}
       </View>
-      {children}
+      <View className="flex-1">{children}</View>
+      <ScreenUndo />
     </Page>
   );
 }
 
 /** A screen's scrolling content, with the gutters and the gap between cards. */
 export function Body({ children, className = "" }: { children: ReactNode; className?: string }) {
+  const Scroll = use(HasFields) ? FormScroll : ScrollView;
   return (
-    <FormScroll
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName={`grow gap-3 px-4 pb-6 ${className}`}
-    >
-      {children}
-    </FormScroll>
+    <Scroll tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={GROW}>
+      <View className={`grow gap-3 px-4 pb-6 ${className}`}>{children}</View>
+    </Scroll>
   );
 }

@@ -1,7 +1,9 @@
-import { View } from "react-native";
+import { useRef, useState } from "react";
+import { View, type ViewStyle } from "react-native";
 
 import { haptics } from "@/services/haptics";
 
+import { Arrive } from "./arrive";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -14,7 +16,19 @@ type Props<Value> = {
   locked?: boolean;
 };
 
+const FILL: ViewStyle = { position: "absolute", inset: 0 };
+
 export function Segmented<Value>({ label, options, value, onChange, locked }: Props<Value>) {
+  const lefts = useRef(new Map<Value, number>());
+  // The pill belongs to the chosen option, and glides in from the one that was chosen before.
+  const [distance, setDistance] = useState(0);
+  const pill = <View className="absolute inset-0 rounded-xl bg-ink" />;
+  function choose(next: Value) {
+    if (next === value) return;
+    haptics.select();
+    setDistance((lefts.current.get(value) ?? 0) - (lefts.current.get(next) ?? 0));
+    onChange(next);
+  }
   return (
     <View
       role="radiogroup"
@@ -29,13 +43,18 @@ export function Segmented<Value>({ label, options, value, onChange, locked }: Pr
             role="radio"
             aria-checked={isChosen}
             disabled={locked && !isChosen}
-            onPress={() => {
-              if (isChosen) return;
-              haptics.select();
-              onChange(option.value);
-            }}
-            className={`min-h-11 grow items-center justify-center rounded-xl px-3 ${isChosen ? "bg-ink" : "bg-transparent"}`}
+            onLayout={({ nativeEvent }) => lefts.current.set(option.value, nativeEvent.layout.x)}
+            onPress={() => choose(option.value)}
+            className="min-h-11 grow items-center justify-center rounded-xl px-3"
           >
+            {isChosen &&
+              (distance === 0 ? (
+                pill
+              ) : (
+                <Arrive from={{ x: distance }} style={FILL}>
+                  {pill}
+                </Arrive>
+              ))}
             <Text variant="label" color={isChosen ? "inverse" : "quiet"}>
               {option.label}
             </Text>

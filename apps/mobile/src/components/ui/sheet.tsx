@@ -1,17 +1,20 @@
 import { useEffect, useState, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Platform, Pressable, View } from "react-native";
+import { Modal, Platform, Pressable, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
 
 import { useScheme } from "@/hooks/use-theme";
-import { countSheet, useSheetCount } from "@/stores/sheet-store";
 
+import { Arrive } from "./arrive";
 import { FormScroll } from "./form-scroll";
 import { IconButton } from "./icon-button";
 import { KeyboardAvoidingView, useModalKeyboard } from "./keyboard";
+import { shieldTap, TapShield } from "./tap-shield";
 import { Text } from "./text";
 import { ThemeScope } from "./theme-scope";
 import { ToastHost } from "./toast-host";
+import { UndoBar } from "./undo-bar";
 
 type Props = {
   title: string;
@@ -21,7 +24,7 @@ type Props = {
   footer?: ReactNode;
 };
 
-// A phone animates the modal as a whole, so a slide would carry the scrim along. The web uses CSS.
+// A modal's own slide would carry the scrim along, so the scrim fades and the sheet slides by itself.
 const ANIMATION = Platform.OS === "web" ? "none" : "fade";
 // Left to itself, an iPhone turns upright for every modal.
 const ORIENTATIONS: ComponentProps<typeof Modal>["supportedOrientations"] = [
@@ -29,10 +32,22 @@ const ORIENTATIONS: ComponentProps<typeof Modal>["supportedOrientations"] = [
   "landscape",
 ];
 
+/** Longer than a phone takes to put a modal away. */
+const CLOSING_MS = 500;
+
+/** How many sheets are open, or still on their way out. */
+const useSheetCount = create(() => 0);
+
+function countSheet(): () => void {
+  useSheetCount.setState((open) => open + 1);
+  return () => void setTimeout(() => useSheetCount.setState((open) => open - 1), CLOSING_MS);
+}
+
 /** Open for as long as it is rendered. A sheet that opens another renders it among its children. */
 export function Sheet({ title, onClose, children, footer }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const onShow = useModalKeyboard();
   useEffect(countSheet, []);
   return (
@@ -58,29 +73,37 @@ export function Sheet({ title, onClose, children, footer }: Props) {
             keyboardVerticalOffset={-insets.bottom}
             style={{ flex: 1 }}
           >
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="min-h-6 grow" />
-
-            <View
-              className="w-full max-w-phone shrink self-center rounded-t-3xl bg-sheet web:motion-safe:animate-rise"
-              style={{ paddingBottom: insets.bottom }}
-            >
-              <View className="flex-row items-center py-3 pl-4 pr-1.5">
-                <Text role="heading" variant="quote" className="min-w-0 flex-1">
-                  {title}
-                </Text>
-                <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-              </View>
-              <FormScroll
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-4 px-4 pb-4"
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={(event) => {
+                shieldTap(event);
+                onClose();
+              }}
+              className="min-h-6 grow"
+            />
+            <Arrive from={{ y: height / 2 }} style={{ flexShrink: 1 }}>
+              <View
+                className="w-full max-w-phone shrink self-center rounded-t-3xl bg-sheet"
+                style={{ paddingBottom: insets.bottom }}
               >
-                {children}
-              </FormScroll>
-              {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
-            </View>
+                <View className="flex-row items-center py-3 pl-4 pr-1.5">
+                  <Text role="heading" variant="quote" className="min-w-0 flex-1">
+                    {title}
+                  </Text>
+                  <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+                </View>
+                <FormScroll keyboardShouldPersistTaps="handled">
+                  <View className="gap-4 px-4 pb-4">{children}</View>
+                </FormScroll>
+                <UndoBar inSheet />
+                {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
+              </View>
+            </Arrive>
           </KeyboardAvoidingView>
         </View>
         <ToastHost />
+        <TapShield />
       </ThemeScope>
     </Modal>
   );

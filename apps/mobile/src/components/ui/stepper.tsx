@@ -33,6 +33,7 @@ export function Stepper({ label, range, value, onChange }: Props) {
         </Text>
         <View className="flex-row items-center rounded-xl border border-outline bg-card">
           <IconButton
+            rapid
             icon="remove"
             label={t("common.decrease", { label })}
             disabled={number !== null && number <= range.min}
@@ -47,6 +48,7 @@ export function Stepper({ label, range, value, onChange }: Props) {
             className={`min-h-11 w-14 p-0 text-center font-semibold text-ink ${ONE_LINE}`}
           />
           <IconButton
+            rapid
             icon="add"
             label={t("common.increase", { label })}
             disabled={number === range.max}

@@ -7,7 +7,8 @@ import {
   tasksOn,
 } from "@gunbegun/domain/plan/plan";
 import type { Task } from "@gunbegun/domain/plan/task";
-import { useState } from "react";
+import { useNavigation, type NavigationProp } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import { useShallow } from "zustand/shallow";
 
 import { useStudy } from "@/hooks/use-study";
@@ -16,13 +17,24 @@ import { useToday } from "@/stores/clock-store";
 const SUGGESTIONS = 6;
 const SUGGESTION_DAYS = 28;
 
-/** The day whose tasks are listed, and the day on whose page the calendar is open. */
-export function useChosenDay() {
+/**
+ * The day whose tasks are listed, and the day on whose page the calendar is open. Another screen
+ * can ask for a day.
+ */
+export function useChosenDay(asked: Day | undefined) {
   const today = useToday();
   const [state, setState] = useState({ today, day: today, page: today });
   if (state.today !== today) {
     // Whoever was looking at today still is after midnight.
     setState(state.day === state.today ? { today, day: today, page: today } : { ...state, today });
+  }
+  const navigation = useNavigation<NavigationProp<{ Plan: { day?: Day } }>>();
+  // The request is used up, so that the same day can be asked for again.
+  useEffect(() => {
+    if (asked) navigation.setParams({ day: undefined });
+  }, [asked, navigation]);
+  if (asked && (state.day !== asked || state.page !== asked)) {
+    setState({ today, day: asked, page: asked });
   }
   return {
     day: state.day,

@@ -8,9 +8,9 @@ import {
 } from "@gunbegun/domain/road/totals";
 import { useEffect } from "react";
 
+import { useHasPainted } from "@/hooks/use-has-painted";
 import { useStored, useStoredParts } from "@/hooks/use-stored";
 import { useToday } from "@/stores/clock-store";
-import { useHasPainted } from "@/stores/paint-store";
 import { completeTotals, recountMonth } from "@/stores/road/recount";
 import { dayTotalShelf, totalShelf } from "@/stores/road/totals-store";
 import { useStorageHealth } from "@/stores/storage-health";

@@ -22,7 +22,7 @@ export const plan = {
     roundsOfTarget: "{{value}} / {{target}} tur",
     repeats: "Tekrarlanıyor",
     letGo: "Bırakıldı",
-    deleted: "Görev silindi.",
+    deleted: "Silindi: {{title}}",
   },
   questions: {
     ask: "Kaç soru çözdün?",

@@ -1,4 +1,5 @@
-import { mondayOf, monthOf } from "@gunbegun/domain/days";
+import { mondayOf, monthOf, type Day } from "@gunbegun/domain/days";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
@@ -18,10 +19,10 @@ import { useToday } from "@/stores/clock-store";
 /** On a shorter display, a whole month would leave room for only a task or two. */
 const ROOM_FOR_A_MONTH = 700;
 
-export function PlanScreen() {
+export function PlanScreen({ route }: StaticScreenProps<{ day?: Day } | undefined>) {
   const { t } = useTranslation();
   const today = useToday();
-  const { day, page, choose, turnTo } = useChosenDay();
+  const { day, page, choose, turnTo } = useChosenDay(route.params?.day);
   const { height, fontScale } = useWindowDimensions();
   const [showsMonth, setShowsMonth] = useState(height / fontScale >= ROOM_FOR_A_MONTH);
   const [isSorting, setSorting] = useState(false);

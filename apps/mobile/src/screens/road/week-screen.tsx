@@ -7,8 +7,8 @@ import { WeekPicture } from "@/components/road/week-picture";
 import { WeekQuotes } from "@/components/road/week-quotes";
 import { weekTitle } from "@/components/road/week-title";
 import { WeeklyAim } from "@/components/road/weekly-aim";
+import { Pager } from "@/components/ui/pager";
 import { Body, StackScreen } from "@/components/ui/screen";
-import { Pager } from "@/components/ui/swipe-area";
 import { useToday } from "@/stores/clock-store";
 
 export function WeekScreen() {

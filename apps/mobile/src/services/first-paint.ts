@@ -1,10 +1,10 @@
-import { create } from "zustand";
+import { createStore } from "zustand";
 
 /** Whether the first screen is on the display. Whatever it can do without waits for this. */
-export const useHasPainted = create(() => false);
+export const hasPainted = createStore(() => false);
 
 /** Call it once the first screen is mounted. */
 export function awaitFirstPaint(): void {
   // A frame's callback runs before its paint, and a timeout set there runs after.
-  requestAnimationFrame(() => setTimeout(() => useHasPainted.setState(true)));
+  requestAnimationFrame(() => setTimeout(() => hasPainted.setState(true)));
 }

@@ -1,5 +1,10 @@
 import type { ReactNode } from "react";
-import { PanResponder, View } from "react-native";
+import { View } from "react-native";
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from "react-native-gesture-handler";
 
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
@@ -11,21 +16,28 @@ type Props = {
 };
 
 const SLOP = 16;
-const DISTANCE = 48;
+const DISTANCE = 32;
+const AS_TALL_AS_ITS_CONTENT = { flexGrow: 0 };
 
 /** Turns a page sideways, and leaves vertical drags to the scroll view. */
 function SwipeArea({ onSwipe, children }: Props) {
-  const { panHandlers } = PanResponder.create({
-    onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => Math.abs(dx) > SLOP + Math.abs(dy),
-    onPanResponderTerminationRequest: () => false,
-    onPanResponderRelease: (_, { dx }) => {
-      if (Math.abs(dx) > DISTANCE - SLOP) onSwipe(dx < 0 ? 1 : -1);
+  const pan = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: [-SLOP, SLOP],
+    failOffsetY: [-SLOP, SLOP],
+    onDeactivate: ({ translationX, canceled }) => {
+      if (!canceled && Math.abs(translationX) > DISTANCE) onSwipe(translationX < 0 ? 1 : -1);
     },
   });
+  // With a root of its own, it also works in a sheet, which is another window.
   return (
-    <View className="select-none" {...panHandlers}>
-      {children}
-    </View>
+    <GestureHandlerRootView style={AS_TALL_AS_ITS_CONTENT}>
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <View collapsable={false} className="select-none">
+          {children}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 
@@ -47,11 +59,12 @@ export function Pager({ title, previousLabel, nextLabel, isLast, onTurn, childre
   return (
     <SwipeArea onSwipe={turn}>
       <View className="flex-row items-center">
-        <IconButton icon="chevron-back" label={previousLabel} onPress={() => turn(-1)} />
+        <IconButton rapid icon="chevron-back" label={previousLabel} onPress={() => turn(-1)} />
         <Text variant="strong" aria-live="polite" className="flex-1 text-center">
           {title}
         </Text>
         <IconButton
+          rapid
           icon="chevron-forward"
           label={nextLabel}
           disabled={isLast}

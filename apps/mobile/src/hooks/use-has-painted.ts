@@ -1,0 +1,5 @@
+import { useStore } from "zustand";
+
+import { hasPainted } from "@/services/first-paint";
+
+export const useHasPainted = (): boolean => useStore(hasPainted);
