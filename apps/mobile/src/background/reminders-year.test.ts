@@ -1,5 +1,7 @@
+import { addDays, daysFrom } from "@gunbegun/domain/days";
+
 import { BUNDLED_CONFIG } from "@/constants/bundled-config";
-import { live, phone, restartModules, server, signInAs } from "@test/app";
+import { istanbul, live, phone, restartModules, server, signInAs, wait } from "@test/app";
 
 // A process cannot change its own zone under Jest, so the phone's zone is read through Intl.
 let mockZone = "Europe/Istanbul";
@@ -24,6 +26,8 @@ const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 const ZONES = ["Europe/Istanbul", "Europe/Berlin", "America/Los_Angeles", "Pacific/Kiritimati"];
 const TIMES = ["00:00", "06:30", "08:00", "12:15", "22:30", "23:55"];
+
+const FAR_FROM_EXAM = { examDate: "2029-06-16", examDateIsOfficial: false };
 
 const istanbulDay = (at) => new Date(at + 3 * HOUR).toISOString().slice(0, 10);
 
@@ -66,13 +70,21 @@ function simulation() {
       const day = istanbulDay(trigger.date);
       const clock = mockShownAt(trigger.date).slice(11);
       const onHome = await quoteOnHome(day);
-      shown.push({ kind: trigger.channelId, day, clock, text: content.body, onHome });
+      shown.push({
+        kind: trigger.channelId,
+        day,
+        clock,
+        title: content.title,
+        text: content.body,
+        onHome,
+      });
     }
     jest.setSystemTime(time);
   }
 
   const quotes = () => shown.filter(({ kind }) => kind === "quote");
-  return { passTo, quotes, mostPending: () => mostPending };
+  const evenings = () => shown.filter(({ kind }) => kind === "evening");
+  return { passTo, quotes, evenings, mostPending: () => mostPending };
 }
 
 const comeToFront = () => reminders.keepReminders({ renew: true });
@@ -105,7 +117,7 @@ test("400 days of restarts and changes bring at most one quote a day, always Hom
   const random = seeded(2027);
   const pick = (choices) => choices[Math.floor(random() * choices.length)];
   const { passTo, quotes, mostPending } = simulation();
-  await signInAs();
+  await signInAs(FAR_FROM_EXAM);
   await settings.changeSettings({ eveningTime: "21:00" });
   const done = { restart: 0, time: 0, zone: 0, back: 0, ahead: 0, list: 0, background: 0 };
   const events = {
@@ -152,7 +164,7 @@ test("four weeks without the app bring a quote every morning", async () => {
 test("the background task alone keeps them at 08:00 for a year, through summer time and with the server down", async () => {
   mockZone = "Europe/Berlin";
   const { passTo, quotes } = simulation();
-  await signInAs({}, "2027-01-06 12:00");
+  await signInAs(FAR_FROM_EXAM, "2027-01-06 12:00");
   server.fail("internal");
   for (let run = 0; run < 15; run++) {
     await passTo(Date.now() + 25 * DAY);
@@ -180,4 +192,94 @@ test.each([
   await comeToFront();
   await passTo(Date.parse("2027-01-07T23:00+03:00"));
   expect(quotes().map(({ day }) => day)).toEqual(["2027-01-06", "2027-01-07"]);
+});
+
+describe("from 110 days before the exam to 30 days after", () => {
+  const countdown = (date, ...days) => days.map((left) => [addDays(date, -left), `${left}-days`]);
+  const lastWeek = (date) => [...countdown(date, 7, 6, 5, 4, 3, 2), [addDays(date, -1), "eve"]];
+  const yksDays = (date) => [
+    ...lastWeek(date),
+    [date, "morning"],
+    [addDays(date, 1), "second-morning"],
+    [addDays(date, 2), "day-after"],
+    [addDays(date, 8), "week-after"],
+  ];
+
+  test.each([
+    {
+      name: "a YKS student",
+      track: "YKS",
+      notes: [...countdown("2027-06-19", 100, 50, 30), ...yksDays("2027-06-19")],
+      restfulEvenings: daysFrom("2027-06-18", 10),
+    },
+    {
+      name: "a YKS student whose exam is put off by a week",
+      track: "YKS",
+      correction: { on: "2027-05-10", date: "2027-06-26" },
+      notes: [
+        ...countdown("2027-06-19", 100, 50),
+        ...countdown("2027-06-26", 30),
+        ...yksDays("2027-06-26"),
+      ],
+      restfulEvenings: daysFrom("2027-06-25", 10),
+    },
+    {
+      name: "an LGS student whose estimate is announced as a day earlier",
+      track: "LGS",
+      correction: { on: "2027-04-10", date: "2027-06-12" },
+      notes: [
+        ...countdown("2027-06-13", 100),
+        ...countdown("2027-06-12", 50, 30),
+        ...lastWeek("2027-06-12"),
+        ["2027-06-12", "morning"],
+        ["2027-06-13", "day-after"],
+        ["2027-06-19", "week-after"],
+      ],
+      restfulEvenings: daysFrom("2027-06-11", 9),
+    },
+  ])("$name gets one right notification a morning", async (student) => {
+    const { track, correction } = student;
+    const { examDates, notes } = BUNDLED_CONFIG;
+    const days = daysFrom(addDays(examDates[track].date, -110), 148);
+    const { passTo, quotes, evenings } = simulation();
+    await signInAs({ track }, `${days[0]} 05:00`);
+    await settings.changeSettings({ eveningTime: "21:00" });
+
+    for (const day of days) {
+      if (day === correction?.on) {
+        const corrected = { ...examDates, [track]: { date: correction.date, estimated: false } };
+        server.accounts.config = { ...BUNDLED_CONFIG, examDates: corrected };
+      }
+      // The student never opens the app, and the system lets it work every fifth day.
+      if (days.indexOf(day) % 5 === 0) await runInBackground();
+      await passTo(istanbul(`${day} 23:00`));
+    }
+
+    const noteIds = new Map(student.notes);
+    expect(quotes()).toMatchObject(
+      days.map((day, index) => {
+        const id = noteIds.get(day);
+        const { title, body } = notes[track].days[id] ?? {
+          title: "Günün sözü",
+          body: quotes()[index].onHome,
+        };
+        return { day, title, text: body, clock: id?.endsWith("morning") ? "07:00" : "08:00" };
+      }),
+    );
+    const reminded = evenings().map(({ day }) => day);
+    expect(days.filter((day) => !reminded.includes(day))).toEqual(student.restfulEvenings);
+  });
+
+  test("a date that the student changes is followed at once, and a teacher gets no note", async () => {
+    const titleOn = (day) => phone.notifications.scheduled.get(`quote/${day}`).content.title;
+    const date = { examDate: "2027-01-20", examDateIsOfficial: false };
+    const user = await signInAs();
+    reminders.followRecords();
+    await live("@/stores/account/session-store").rememberUser({ ...user, ...date });
+    await wait();
+    expect(titleOn("2027-01-20")).toBe("Sınavın bugün");
+
+    await signInAs({ ...date, role: "teacher" });
+    expect(titleOn("2027-01-20")).toBe("Günün sözü");
+  });
 });

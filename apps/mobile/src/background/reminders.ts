@@ -1,6 +1,7 @@
 import { addDays, dayAt } from "@gunbegun/domain/days";
 import { isClosed } from "@gunbegun/domain/home/closing";
-import { EMPTY_LEDGER, reminderChanges, type Reminder } from "@gunbegun/domain/reminders/history";
+import { examOf } from "@gunbegun/domain/home/countdown";
+import { EMPTY_HISTORY, reminderChanges, type Reminder } from "@gunbegun/domain/reminders/history";
 import { occasions, type Occasion } from "@gunbegun/domain/reminders/reminders";
 import { replaceEqualDeep } from "@tanstack/react-query";
 
@@ -17,7 +18,7 @@ import { createQueue } from "@/services/queue";
 import { wallClock } from "@/services/wall-clock";
 import { sessionShelf } from "@/stores/account/session-store";
 import { configShelf, loadConfig } from "@/stores/config-store";
-import { ledgerShelf } from "@/stores/reminders-store";
+import { reminderHistoryShelf } from "@/stores/reminders-store";
 import { settingsShelf } from "@/stores/settings/settings-store";
 import { closingShelf, loadStudy, taskShelf } from "@/stores/study-store";
 import { timerShelf } from "@/stores/timer-store";
@@ -32,7 +33,10 @@ type Options = {
 
 /** Others can read a locked screen, so no reminder names a task. */
 function wordsFor(occasion: Occasion): Pick<Reminder, "title" | "body"> {
-  if (occasion.kind === "quote") return { title: t("reminders.quote"), body: occasion.quote.text };
+  if (occasion.kind === "quote") {
+    const { note, quote } = occasion;
+    return { title: note?.title ?? t("reminders.quote"), body: note?.body ?? quote.text };
+  }
   const key = occasion.kind === "round" ? occasion.ends : occasion.kind;
   return { title: t(`reminders.${key}.title`), body: t(`reminders.${key}.body`) };
 }
@@ -45,7 +49,7 @@ async function wantedReminders(): Promise<Reminder[]> {
 
   const today = dayAt(Date.now());
   const closable = [addDays(today, -1), today];
-  const [settings, timer, study, { quotes }] = await Promise.all([
+  const [settings, timer, study, config] = await Promise.all([
     settingsShelf.load(),
     timerShelf.load(),
     loadStudy(closable),
@@ -53,7 +57,10 @@ async function wantedReminders(): Promise<Reminder[]> {
   ]);
   if (!settings || !timer || !study) throw new Error("The reminders' records could not be read");
   const closedDays = closable.filter((day) => isClosed(study, day));
-  return occasions({ now: Date.now(), wallClock, settings, quotes, closedDays, timer }).map(
+  const { quotes, notes } = config;
+  const exam = session.user.role === "teacher" ? null : examOf(session.user, config);
+  const now = Date.now();
+  return occasions({ now, wallClock, settings, quotes, notes, exam, closedDays, timer }).map(
     (occasion) => ({
       id: occasion.id,
       kind: occasion.kind,
@@ -65,13 +72,13 @@ async function wantedReminders(): Promise<Reminder[]> {
 
 async function reconcile({ renew = false }: Options): Promise<void> {
   const wanted = await wantedReminders();
-  const ledger = (await ledgerShelf.load()) ?? EMPTY_LEDGER;
+  const history = (await reminderHistoryShelf.load()) ?? EMPTY_HISTORY;
   const pending = await pendingNotifications();
   const { cancel, schedule, spent } = reminderChanges({
     now: Date.now(),
     wanted,
     pending,
-    ledger,
+    history,
     renew,
   });
 
@@ -82,7 +89,9 @@ async function reconcile({ renew = false }: Options): Promise<void> {
     if (schedule.length > 0) await makeChannels();
     for (const one of schedule) await scheduleNotification(one).then(() => armed.add(one.id));
   } finally {
-    await ledgerShelf.update((old) => replaceEqualDeep(old, { armed: [...armed].sort(), spent }));
+    await reminderHistoryShelf.update((old) =>
+      replaceEqualDeep(old, { armed: [...armed].sort(), spent }),
+    );
   }
 }
 
@@ -104,8 +113,7 @@ export async function clearReminders(): Promise<void> {
 
 /** Reconciles after each change of what reminders depend on. Returns the way to stop. */
 export function followRecords(): () => void {
-  const stops = [settingsShelf, timerShelf, closingShelf, taskShelf, configShelf].map(({ store }) =>
-    store.subscribe(() => void keepReminders()),
-  );
+  const shelves = [sessionShelf, settingsShelf, timerShelf, closingShelf, taskShelf, configShelf];
+  const stops = shelves.map(({ store }) => store.subscribe(() => void keepReminders()));
   return () => stops.forEach((stop) => stop());
 }

@@ -1,13 +1,13 @@
-import { EMPTY_LEDGER, ledgerSchema } from "@gunbegun/domain/reminders/history";
+import { EMPTY_HISTORY, reminderHistorySchema } from "@gunbegun/domain/reminders/history";
 import * as z from "zod/mini";
 
 import { createShelf } from "./shelf";
 
 /** The phone's own, so that a second account does not bring a second notification that day. */
-export const ledgerShelf = createShelf({
+export const reminderHistoryShelf = createShelf({
   name: "reminders",
-  schema: ledgerSchema,
-  empty: EMPTY_LEDGER,
+  schema: reminderHistorySchema,
+  empty: EMPTY_HISTORY,
   shared: true,
 });
 

@@ -9,20 +9,23 @@ export type Pending = { id: string; at: Instant; body: string };
 export type Reminder = Pending & { kind: ReminderKind; title: string };
 
 /**
- * The system does not say what it has shown, so the ledger works that out: a reminder that was
+ * The system does not say what it has shown, so the history works that out: a reminder that was
  * armed and is no longer pending is spent. Unlike a look at the time, that survives a clock change.
  */
-export const ledgerSchema = z.object({ armed: z.array(z.string()), spent: z.array(z.string()) });
+export const reminderHistorySchema = z.object({
+  armed: z.array(z.string()),
+  spent: z.array(z.string()),
+});
 
-export type Ledger = z.infer<typeof ledgerSchema>;
+export type ReminderHistory = z.infer<typeof reminderHistorySchema>;
 
-export const EMPTY_LEDGER: Ledger = { armed: [], spent: [] };
+export const EMPTY_HISTORY: ReminderHistory = { armed: [], spent: [] };
 
 type State = {
   now: Instant;
   wanted: readonly Reminder[];
   pending: readonly Pending[];
-  ledger: Ledger;
+  history: ReminderHistory;
   /** Schedules again even what looks right. */
   renew: boolean;
 };
@@ -41,12 +44,12 @@ const recentIds = (now: Instant): string[] =>
   ]);
 
 /** What turns the pending notifications into the wanted ones, with no day reminded twice. */
-export function reminderChanges({ now, wanted, pending, ledger, renew }: State): Changes {
+export function reminderChanges({ now, wanted, pending, history, renew }: State): Changes {
   const held = new Map(pending.map((one) => [one.id, one]));
   const isDue = (one: Pending | undefined) => one !== undefined && one.at <= now + TOO_NEAR;
-  const hasFired = (id: string) => ledger.armed.includes(id) && !held.has(id);
+  const hasFired = (id: string) => history.armed.includes(id) && !held.has(id);
   const spent = recentIds(now).filter(
-    (id) => ledger.spent.includes(id) || hasFired(id) || isDue(held.get(id)),
+    (id) => history.spent.includes(id) || hasFired(id) || isDue(held.get(id)),
   );
 
   const keep: string[] = [];

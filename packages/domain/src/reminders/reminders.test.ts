@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from "../days";
 import { DEFAULT_SETTINGS } from "../settings";
 import { advance, IDLE_TIMER } from "../timer/timer";
 
-import { EMPTY_LEDGER, reminderChanges } from "./history";
+import { EMPTY_HISTORY, reminderChanges } from "./history";
 import { occasions } from "./reminders";
 
 const istanbul = (time) => Date.parse(`${time.replace(" ", "T")}+03:00`);
@@ -20,6 +20,7 @@ const planned = (kind, facts = {}) =>
     wallClock: zone("+03:00"),
     settings: DEFAULT_SETTINGS,
     quotes,
+    exam: null,
     closedDays: [],
     timer: IDLE_TIMER,
     ...facts,
@@ -53,6 +54,42 @@ describe("the morning quote", () => {
     const settings = { ...DEFAULT_SETTINGS, quoteTime: "22:30" };
     const ids = planned("quote", { wallClock, settings }).map(({ id }) => id);
     expect(ids.filter((id) => id === "quote/2027-01-10")).toHaveLength(1);
+  });
+});
+
+describe("around the exam", () => {
+  const [eve, morning] = [{ title: "Yarın" }, { title: "Bugün" }];
+  const notes = { LGS: { days: { eve, morning } } };
+  const exam = { track: "LGS", date: "2027-01-08", lastDay: "2027-01-08", papers: [{}] };
+  const around = (kind, settings, facts) =>
+    planned(kind, { notes, exam, settings: { ...DEFAULT_SETTINGS, ...settings }, ...facts });
+
+  test.each([
+    ["08:00", "07:00"],
+    ["22:30", "07:00"],
+    ["06:15", "06:15"],
+    ["00:30", "07:00"],
+  ])("with the quote at %s, the exam morning's note comes at %s", (quoteTime, early) => {
+    expect(around("quote", { quoteTime }).slice(1, 4)).toMatchObject([
+      { at: istanbul(`2027-01-07 ${quoteTime}`), note: eve },
+      { at: istanbul(`2027-01-08 ${early}`), note: morning },
+      { at: istanbul(`2027-01-09 ${quoteTime}`), note: null },
+    ]);
+  });
+
+  test("07:00 is Istanbul's, wherever the phone is", () => {
+    const mornings = around("quote", { quoteTime: "06:30" }, { wallClock: zone("+01:00") });
+    expect(mornings[2].at).toBe(istanbul("2027-01-08 07:00"));
+  });
+
+  test("an estimated date leaves the morning as it is", () => {
+    const mornings = around("quote", {}, { exam: { ...exam, estimated: true } });
+    expect(mornings[2]).toMatchObject({ at: istanbul("2027-01-08 08:00"), note: null });
+  });
+
+  test("the evenings are left alone from the eve to a week after", () => {
+    const ids = around("evening", { eveningTime: "21:00" }).map(({ id }) => id);
+    expect(ids.slice(0, 2)).toEqual(["evening/2027-01-06", "evening/2027-01-16"]);
   });
 });
 
@@ -104,7 +141,7 @@ describe("reminderChanges", () => {
       now: NOW,
       wanted: [],
       pending: [],
-      ledger: EMPTY_LEDGER,
+      history: EMPTY_HISTORY,
       renew: false,
       ...state,
     });
@@ -136,7 +173,7 @@ describe("reminderChanges", () => {
     ],
     [
       "does not repeat one that has fired",
-      { wanted: [at("09:00")], ledger: { armed: [id], spent: [] } },
+      { wanted: [at("09:00")], history: { armed: [id], spent: [] } },
       { spent: [id] },
     ],
     [
@@ -151,7 +188,7 @@ describe("reminderChanges", () => {
     ],
     [
       "forgets the days that a wrong clock used up",
-      { ledger: { armed: ["quote/2027-01-20"], spent: ["quote/2027-01-21"] } },
+      { history: { armed: ["quote/2027-01-20"], spent: ["quote/2027-01-21"] } },
       {},
     ],
   ])("%s", (_, state, expected) => expect(changes(state)).toEqual({ ...none, ...expected }));

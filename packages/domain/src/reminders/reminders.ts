@@ -1,5 +1,17 @@
-import { addDays, dayAt, daysFrom, hourAt, type Day, type Instant } from "../days";
+import type { Content } from "../content";
+import {
+  addDays,
+  dayAt,
+  daysFrom,
+  HOUR,
+  hourAt,
+  startOfDay,
+  type Day,
+  type Instant,
+} from "../days";
+import { countdownTo, nothingPresses, type Exam } from "../home/countdown";
 import { partOfDay } from "../home/home";
+import { morningNote, type DayNote } from "../quote/note";
 import { quoteFor, type Quote } from "../quote/quote";
 import type { Settings } from "../settings";
 import type { Timer } from "../timer/timer";
@@ -9,7 +21,9 @@ export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 /** A reminder before it is put into words. A daily one keeps its id when its time is changed. */
 export type Occasion = { id: string; at: Instant } & (
-  { kind: "quote"; quote: Quote } | { kind: "evening" } | { kind: "round"; ends: "focus" | "break" }
+  | { kind: "quote"; quote: Quote; note: DayNote | null }
+  | { kind: "evening" }
+  | { kind: "round"; ends: "focus" | "break" }
 );
 
 /** The instant at which the phone's own clock shows `time` on `date`. */
@@ -20,6 +34,9 @@ export type ReminderFacts = {
   wallClock: WallClock;
   settings: Pick<Settings, "quoteTime" | "eveningTime">;
   quotes: readonly Quote[];
+  notes: Content["notes"];
+  /** `null` for a teacher, who sits none. */
+  exam: Exam | null;
   closedDays: readonly Day[];
   timer: Timer;
 };
@@ -29,9 +46,10 @@ export const REMINDER_DAYS = 30;
 
 export const SUGGESTED_EVENING_TIME = "21:00";
 
+const isAtNight = (at: Instant): boolean => partOfDay(hourAt(at)) === "night";
+
 /** An evening reminder set for 00:30 is about the day that has just ended. */
-const eveningOf = (at: Instant): Day =>
-  addDays(dayAt(at), partOfDay(hourAt(at)) === "night" ? -1 : 0);
+const eveningOf = (at: Instant): Day => addDays(dayAt(at), isAtNight(at) ? -1 : 0);
 
 export const dailyId = (kind: ReminderKind, day: Day): string => `${kind}/${day}`;
 
@@ -48,19 +66,35 @@ function dailyMoments({ now, wallClock }: ReminderFacts, time: string, dayOf = d
   return days.flatMap((day) => moments.find((moment) => moment.day === day) ?? []);
 }
 
-const mornings = (facts: ReminderFacts): Occasion[] =>
-  dailyMoments(facts, facts.settings.quoteTime).map(({ day, at }) => ({
-    id: dailyId("quote", day),
-    kind: "quote",
-    at,
-    quote: quoteFor(facts.quotes, day),
-  }));
+const EXAM_MORNING_HOUR = 7;
+
+/** An exam morning's note comes before the student leaves, and does not wake them in the night. */
+function examMorningMoment(day: Day, chosen: Instant): Instant {
+  const latest = startOfDay(day) + EXAM_MORNING_HOUR * HOUR;
+  return isAtNight(chosen) ? latest : Math.min(chosen, latest);
+}
+
+/** A note takes the quote's place and its id, so that a morning never has two notifications. */
+function mornings(facts: ReminderFacts): Occasion[] {
+  const { exam, notes, quotes, settings } = facts;
+  return dailyMoments(facts, settings.quoteTime).map(({ day, at }) => {
+    const note = exam && morningNote(notes, exam, day);
+    const isExamMorning = exam && note && countdownTo(exam, day).season === "exam";
+    return {
+      id: dailyId("quote", day),
+      kind: "quote",
+      at: isExamMorning ? examMorningMoment(day, at) : at,
+      quote: quoteFor(quotes, day),
+      note,
+    };
+  });
+}
 
 function evenings(facts: ReminderFacts): Occasion[] {
-  const { eveningTime } = facts.settings;
-  if (eveningTime === null) return [];
-  return dailyMoments(facts, eveningTime, eveningOf)
-    .filter(({ day }) => !facts.closedDays.includes(day))
+  const { exam, closedDays, settings } = facts;
+  if (settings.eveningTime === null) return [];
+  return dailyMoments(facts, settings.eveningTime, eveningOf)
+    .filter(({ day }) => !closedDays.includes(day) && !(exam && nothingPresses(exam, day)))
     .map(({ day, at }) => ({ id: dailyId("evening", day), kind: "evening", at }));
 }
 
