@@ -1,34 +1,94 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { THEMES } from "@gunbegun/domain/quote/quote";
+import { NOTE_IDS } from "@gunbegun/domain/content";
+import { addDays, dayNumber, daysFrom } from "@gunbegun/domain/days";
+import { inEffect, quoteFor, THEMES } from "@gunbegun/domain/quote/quote";
 import { sharesContactDetails } from "@gunbegun/domain/safety/contact-details";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { fold } from "@gunbegun/domain/text";
 import { SUBJECTS, TRACKS } from "@gunbegun/domain/tracks";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { SHIPPED_CONTENT_DIR } from "../../paths";
 
 import { loadContent } from "./load-content";
 
 const content = await loadContent(SHIPPED_CONTENT_DIR);
-const { quotes, library, music, supportContacts } = content;
+const { quotes, notes, library, music, supportContacts } = content;
 const texts = quotes.flatMap(({ text, step, question }) => [text, step.text, question]);
+const noteTexts = Object.values(notes).flatMap(({ days, eveList }) => [
+  ...Object.values(days).flatMap(({ title, body }) => [title, body]),
+  ...eveList.map(({ text }) => text),
+]);
 
-test("there is a quote for every day of a leap year", () => {
-  expect(quotes.length).toBeGreaterThanOrEqual(366);
+const changeDays = [...new Set(quotes.flatMap(({ from, until }) => from ?? until ?? []))];
+
+describe.each(changeDays)("the quotes in effect on %s", (day) => {
+  const rotation = quotes.filter((quote) => inEffect(quote, day));
+
+  test("fill a leap year", () => {
+    expect(rotation.length).toBeGreaterThanOrEqual(366);
+  });
+
+  test("have no theme twice running, also where the list starts over", () => {
+    const repeats = rotation.filter(({ theme }, index) => theme === rotation.at(index - 1).theme);
+    expect(repeats.map(({ id }) => id)).toEqual([]);
+    expect(new Set(rotation.map(({ theme }) => theme))).toEqual(new Set(THEMES));
+  });
+
+  test("have about four study steps in five", () => {
+    const share = rotation.filter(({ step }) => step.kind === "study").length / rotation.length;
+    expect(share).toBeCloseTo(0.8, 1);
+  });
 });
 
-test("no theme comes twice running, also where the list starts over", () => {
-  const repeats = quotes.filter(({ theme }, index) => theme === quotes.at(index - 1).theme);
-  expect(repeats.map(({ id }) => id)).toEqual([]);
-  expect(new Set(quotes.map(({ theme }) => theme))).toEqual(new Set(THEMES));
+describe("the rotation of 0.1.0, with its ids 1 to 368,", () => {
+  const firstId = (day) => (dayNumber(day) % 368) + 1;
+
+  test("stays as it was until 6 February 2027", () => {
+    const days = daysFrom(addDays("2027-02-07", -400), 400);
+    expect(days.map((day) => quoteFor(quotes, day).id)).toEqual(days.map(firstId));
+  });
+
+  test("does not jump afterwards: a day has its old quote, or that quote's successor", () => {
+    const days = daysFrom("2027-02-07", 800);
+    const expected = days.map((day) =>
+      quotes
+        .slice(quotes.findIndex(({ id }) => id === firstId(day)))
+        .find(({ until = day }) => day <= until),
+    );
+    expect(days.map((day) => quoteFor(quotes, day))).toEqual(expected);
+  });
 });
 
-test("about four steps in five are study steps", () => {
-  const share = quotes.filter(({ step }) => step.kind === "study").length / quotes.length;
-  expect(share).toBeCloseTo(0.8, 1);
+const NUMBERS = { iki: 2, üç: 3, dört: 4, beş: 5, altı: 6, yedi: 7, sekiz: 8, on: 10, yirmi: 20 };
+
+test("a study step that names a number of questions carries it", () => {
+  const number = `(?:${Object.keys(NUMBERS).join("|")})`;
+  const named = new RegExp(`(?:^| )((?:${number} )+)(?!dakika)(?:\\p{L}+ )?soru`, "u");
+  // In these the number is no target: questions to make up, or the last two of a test.
+  const noTarget = [186, 355, 367];
+  const steps = quotes.flatMap(({ id, step }) => {
+    const words = named.exec(step.text.toLocaleLowerCase("tr"))?.[1].trim().split(" ");
+    if (!words || step.kind === "care" || noTarget.includes(id)) return [];
+    return { id, step, count: words.reduce((sum, word) => sum + NUMBERS[word], 0) };
+  });
+  expect(steps.length).toBeGreaterThan(80);
+  expect(steps.filter(({ step, count }) => step.questions !== count)).toEqual([]);
+});
+
+test("each track has every note that its exam days can ask for", () => {
+  const missing = (track) => NOTE_IDS.filter((id) => !notes[track].days[id]);
+  expect(missing("YKS")).toEqual([]);
+  expect(missing("LGS")).toEqual(["between", "second-morning"]);
+});
+
+test("YKS and LGS have their own words", () => {
+  const bodies = TRACKS.flatMap((track) =>
+    Object.values(notes[track].days).map(({ body }) => body),
+  );
+  expect(new Set(bodies).size).toBe(bodies.length);
 });
 
 test("no quote, step or question is repeated", () => {
@@ -37,7 +97,8 @@ test("no quote, step or question is repeated", () => {
 });
 
 test("a student who repeats the app's own words sets off neither safety check", () => {
-  expect(texts.filter((text) => mentionsSelfHarm(text) || sharesContactDetails(text))).toEqual([]);
+  const isCaught = (text) => mentionsSelfHarm(text) || sharesContactDetails(text);
+  expect([...texts, ...noteTexts].filter(isCaught)).toEqual([]);
 });
 
 test.each(TRACKS)("every %s subject has a channel", (track) => {
