@@ -20,6 +20,14 @@ const quote = (id, fields = {}) => ({
 const shipped = (file) => JSON.parse(readFileSync(join(SHIPPED_CONTENT_DIR, file), "utf8"));
 const first = (file, fields) => [{ ...shipped(file)[0], ...fields }];
 
+const lgsPaper = (fields) => {
+  const papers = shipped("papers.json");
+  return { ...papers, LGS: [{ ...papers.LGS[0], ...fields }] };
+};
+const lgsTest = (subject) =>
+  lgsPaper({ tests: [{ id: "maths", name: "Matematik", questions: 20, subjects: [subject] }] });
+const lgsNotes = (days) => ({ ...shipped("notes.json"), LGS: { days, eveList: [] } });
+
 /** The shipped content with some files replaced: by bytes, or by a value written as JSON. */
 function folderWith(files) {
   const dir = temporaryFolder();
@@ -74,6 +82,8 @@ test.each([
   [{ step: { ...step, minutes: 4 } }, ", step.minutes: must be from 5 to 25"],
   [{ step: { ...step, minutes: 26 } }, ", step.minutes: must be from 5 to 25"],
   [{ step: { ...step, opens: "diary" } }, ", step.opens: is only for care steps"],
+  [{ step: { ...step, questions: 0 } }, ", step.questions: must be from 1 to 50"],
+  [{ step: { ...step, subject: "Fizik" } }, ", step.subject: must be a subject of both tracks"],
   [{ theme: "odak" }, ', theme: Invalid option: expected one of "starting"'],
   [{ from: "01.02.2027" }, ', from: "01.02.2027" is not a day written as YYYY-MM-DD'],
   [{ until: "2027-02-30" }, ', until: "2027-02-30" is not a day'],
@@ -122,6 +132,25 @@ test.each([
   ["support-contacts.json", [], "needs at least one entry"],
   ["guidance.json", first("guidance.json", {}), "needs one card each"],
   ["exam-dates.json", { YKS: shipped("exam-dates.json").YKS }, "LGS: is missing"],
+  [
+    "papers.json",
+    lgsPaper({ sessions: [{ day: 0, startsAt: "9.30", minutes: 75 }] }),
+    'LGS.1.sessions.1.startsAt: "9.30" is not a time written as HH:mm',
+  ],
+  ["papers.json", lgsPaper({ wrongDivisor: 0 }), "wrongDivisor: must be from 1 to 10"],
+  ["papers.json", lgsTest({ name: "Fizik", questions: 20 }), "is not a subject of LGS"],
+  [
+    "papers.json",
+    lgsTest({ name: "Matematik", questions: 19 }),
+    "add up to 19, and the test has 20",
+  ],
+  [
+    "papers.json",
+    lgsPaper({ fields: [{ id: "verbal", name: "Sözel", tests: ["turkce"] }] }),
+    "fields: name a test id that the paper does not have",
+  ],
+  ["notes.json", lgsNotes({ eve: { title: "Yarın", body: " " } }), "LGS.days.eve.body: is empty"],
+  ["notes.json", lgsNotes({ arife: { title: "Yarın", body: "Dinlen." } }), "arife"],
   ["review.json", { name: "", title: "Psikolojik danışman", date: "2027-01-04" }, "name: is empty"],
 ])("refuses a bad %s (%#)", async (file, value, cause) => {
   const [problem, ...others] = await problems(folderWith({ [file]: value }));
@@ -136,6 +165,17 @@ test("takes a list in which one quote hands over to the next", async () => {
     quote(2, { from: "2027-03-02", author: "Örnek Yazar" }),
   ];
   expect((await loadContent(folderWith({ "quotes.json": quotes }))).quotes).toEqual(quotes);
+});
+
+test("a folder from 0.1.0 keeps its dates, and gets the shipped papers and notes", async () => {
+  const date = { date: "2027-06-26", estimated: false };
+  const dir = folderWith({ "exam-dates.json": { YKS: date, LGS: date } });
+  for (const file of ["papers.json", "notes.json"]) rmSync(join(dir, file));
+  expect(await loadContent(dir)).toMatchObject({
+    examDates: { YKS: date, LGS: date },
+    papers: shipped("papers.json"),
+    notes: shipped("notes.json"),
+  });
 });
 
 test("reports the problems of every file at once", async () => {

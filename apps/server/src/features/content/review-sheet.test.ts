@@ -15,6 +15,10 @@ test("holds every text that a student reads, and the self-harm wording", () => {
   const texts = [
     ...content.quotes.flatMap(({ text, step, question }) => [text, step.text, question]),
     ...content.guidance.flatMap(({ title, summary, tips }) => [title, summary, ...tips]),
+    ...Object.values(content.notes).flatMap(({ days, eveList }) => [
+      ...Object.values(days).flatMap(({ title, body }) => [title, body]),
+      ...eveList.map(({ text }) => text),
+    ]),
     ...content.supportContacts.flatMap(Object.values),
     ...content.library.flatMap((entry) => [
       entry.channelName,

@@ -1,13 +1,37 @@
 import { APP_NAME } from "@gunbegun/domain/brand";
-import type { Content } from "@gunbegun/domain/content";
+import { NOTE_IDS, type Content, type NoteId } from "@gunbegun/domain/content";
 import type { Quote, Step } from "@gunbegun/domain/quote/quote";
 import { THEME_NAMES } from "@gunbegun/domain/quote/theme-names";
 import { SELF_HARM_WORDING } from "@gunbegun/domain/safety/self-harm-wording";
+import { TRACKS, type Track } from "@gunbegun/domain/tracks";
 import escape from "escape-html";
 
 /** A table cell, as lines of plain text. */
 type Cell = string | (string | undefined)[];
 
+const NOTE_TIMES: Record<NoteId, string> = {
+  "100-days": "100 gün kala",
+  "50-days": "50 gün kala",
+  "30-days": "30 gün kala",
+  "7-days": "7 gün kala",
+  "6-days": "6 gün kala",
+  "5-days": "5 gün kala",
+  "4-days": "4 gün kala",
+  "3-days": "3 gün kala",
+  "2-days": "2 gün kala",
+  eve: "Sınavdan önceki gün",
+  night: "Sınav gecesi, 00.00 ile 04.00 arası (bildirimsiz)",
+  morning: "Sınav sabahı",
+  between: "İlk günün sınavından sonra (bildirimsiz)",
+  "second-morning": "İkinci sınav sabahı",
+  afterwards: "Son gün, sınavdan sonra (bildirimsiz)",
+  "day-after": "Sınavın ertesi günü",
+  "week-after": "Bir hafta sonra",
+  "typed-eve": "Öğrencinin kendi girdiği tarihten önceki gün",
+  "typed-day": "Öğrencinin kendi girdiği tarihte",
+  "typed-day-after": "Öğrencinin kendi girdiği tarihin ertesi günü",
+  "estimated-day-after": "Tahmini tarihin ertesi günü",
+};
 const STEP_KINDS: Record<Step["kind"], string> = { study: "çalışma", care: "kendine bakım" };
 const SCREENS = { breathing: "nefes ekranını açar", diary: "günlüğü açar" };
 
@@ -54,6 +78,22 @@ const reviewState = ({ review }: Content) =>
         `Kayıtlı inceleme: ${review.name}, ${review.title}, ${review.date}. Bu tarihten sonraki değişiklikleri kapsamaz.`,
       )
     : "Bu metinleri henüz hiçbir psikolojik danışman ya da klinisyen incelemedi.";
+
+function noteSection({ notes, guidance }: Content, track: Track): string {
+  const { days, eveList } = notes[track];
+  const rows = NOTE_IDS.flatMap((id): Cell[][] => {
+    const note = days[id];
+    if (!note) return [];
+    const card = guidance.find((card) => card.id === note.opens);
+    return [[NOTE_TIMES[id], [note.title, note.body, card && `(“${card.title}” açılır)`]]];
+  });
+  return section(
+    `${track} için günün notları`,
+    "Ana sayfanın en üstünde durur ve o sabahın bildirimi olur. Okuyan öğrenci korkuyor ya da sınavı kötü geçmiş olabilir.",
+    ["Ne zaman", "Not"],
+    [...rows, ["Sınavdan önceki günün listesi", eveList.map(({ text }) => text)]],
+  );
+}
 
 const careSections = ({ guidance, supportContacts }: Content) => [
   section(
@@ -122,7 +162,7 @@ export const reviewSheet = (content: Content): string => `<!doctype html>
 <h1>${APP_NAME} içerik inceleme formu</h1>
 <p class="notice">Uygulamayla gelen metinleri bir yapay zekâ modeli yazdı. ${reviewState(content)}</p>
 <p>Okurlar, YKS ya da LGS'ye hazırlanan 13–19 yaşındaki öğrenciler. Utandırabilecek, kaygıyı artırabilecek ya da yanlış yönlendirebilecek her şeyi lütfen işaretleyin.</p>
-${[...careSections(content), ...studySections(content)].join("\n")}
+${[...careSections(content), ...TRACKS.map((track) => noteSection(content, track)), ...studySections(content)].join("\n")}
 <h2>İnceleyen</h2>
 <p>Ad soyad: ____________________ Unvan: ____________________ Tarih: __________ İmza: __________</p>
 </html>
