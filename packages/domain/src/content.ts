@@ -11,6 +11,7 @@ export const libraryEntrySchema = z.object({
   subject: z.string(),
   channelName: z.string(),
   url: z.string(),
+  /** Empty where there is nothing true to add to the name and the subject. */
   description: z.string(),
   topics: z.array(z.string()),
 });

@@ -11,3 +11,6 @@ export function subjectsOf(library: readonly LibraryEntry[], track: Track): Libr
     return { name, channels, topics: [...new Set(channels.flatMap(({ topics }) => topics))] };
   });
 }
+
+/** Where a channel's address is not known, its entry opens a search for its name. */
+export const opensSearch = ({ url }: LibraryEntry): boolean => url.includes("search_query=");

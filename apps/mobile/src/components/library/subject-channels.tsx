@@ -1,5 +1,5 @@
 import type { LibraryEntry } from "@gunbegun/domain/content";
-import type { LibrarySubject } from "@gunbegun/domain/library";
+import { opensSearch, type LibrarySubject } from "@gunbegun/domain/library";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -17,20 +17,24 @@ import { openVideoLink } from "@/services/video-link";
 function ChannelRow({ channel }: { channel: LibraryEntry }) {
   const { t } = useTranslation();
   const { channelName: name, description, subject, url } = channel;
+  const isSearch = opensSearch(channel);
   return (
     <Touchable
       role="link"
+      accessibilityHint={isSearch ? t("library.searchHint") : undefined}
       onPress={() => openVideoLink(url).catch(() => showToast(t("library.cannotOpen", { name })))}
       className="min-h-14 flex-row items-center gap-3 px-4 py-3"
     >
       <IconChip icon="play" tone={subjectTone(subject)} />
       <View className="flex-1">
         <Text variant="strong">{name}</Text>
-        <Text variant="detail" color="quiet">
-          {description}
-        </Text>
+        {description !== "" && (
+          <Text variant="detail" color="quiet">
+            {description}
+          </Text>
+        )}
       </View>
-      <Icon name="open-outline" size={18} color="quiet" />
+      <Icon name={isSearch ? "search-outline" : "open-outline"} size={18} color="quiet" />
     </Touchable>
   );
 }
@@ -52,11 +56,19 @@ export function SubjectChannels({ subject }: { subject: LibrarySubject }) {
           </View>
         </View>
       )}
+      <Text variant="detail" color="quiet">
+        {t("library.choosing")}
+      </Text>
       <RowGroup tone={tone}>
         {subject.channels.map((channel) => (
           <ChannelRow key={channel.id} channel={channel} />
         ))}
       </RowGroup>
+      {subject.channels.some(opensSearch) && (
+        <Text variant="detail" color="quiet">
+          {t("library.searches")}
+        </Text>
+      )}
     </Section>
   );
 }

@@ -27,12 +27,14 @@ const NAME = 60;
 const SENTENCE = 140;
 const PARAGRAPH = 240;
 
-const line = (limit: number) =>
+const lineOrEmpty = (limit: number) =>
   z.string().check(
     z.overwrite(cleanLine),
-    z.refine((text) => !isBlank(text), "is empty"),
     z.refine((text) => textLength(text) <= limit, `is longer than ${limit} characters`),
   );
+
+const line = (limit: number) =>
+  lineOrEmpty(limit).check(z.refine((text) => !isBlank(text), "is empty"));
 
 /** The domain's shape with narrower fields, and closed, so that a misspelt name is not dropped. */
 const narrow = <
@@ -117,7 +119,7 @@ const libraryEntry = narrow(libraryEntrySchema, {
     normalize: true,
     error: "must be a web address that begins with https://",
   }),
-  description: line(PARAGRAPH),
+  description: lineOrEmpty(PARAGRAPH),
   topics: z.array(line(NAME)),
 }).check(
   z.superRefine(({ track, subject }, context) => {
