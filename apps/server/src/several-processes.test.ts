@@ -1,8 +1,10 @@
 import { deleteMe, getMe } from "@gunbegun/domain/api/account/profile";
 import { requestCode } from "@gunbegun/domain/api/account/sign-in";
 import type { Message } from "@gunbegun/domain/api/chat";
+import { getToday, leaveSeat, takeSeat } from "@gunbegun/domain/api/circle";
 import { createPost, getFeed } from "@gunbegun/domain/api/feed";
 import { createReport, suspendReported } from "@gunbegun/domain/api/moderation";
+import { acceptFriendRequest, sendFriendRequest } from "@gunbegun/domain/api/people";
 import { RATE_LIMITS } from "@gunbegun/domain/community";
 import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { describe, expect, onTestFinished, test } from "vitest";
@@ -75,6 +77,25 @@ describe.runIf(hasPostgres)("two processes on one PostgreSQL", () => {
 
     await student.send(deleteMe);
     await expect(student.at(two).call(getMe)).rejects.toThrow("account_deleted");
+  });
+
+  test("tell a friend on the other one of a seat that is taken and given up", async () => {
+    const { site, one, two } = await twoProcesses();
+    const [sitter, friend] = [await signUp(one, site.mailbox), await signUp(two, site.mailbox)];
+    const { id } = await sitter.call(sendFriendRequest, { body: { toId: friend.id } });
+    await friend.send(acceptFriendRequest, { params: { id } });
+    const { socket } = await listenAs(friend);
+    async function tableAfter(change: () => Promise<unknown>) {
+      const news = new Promise<void>((resolve) => socket.once("circle:update", resolve));
+      await Promise.all([news, change()]);
+      return (await friend.call(getToday)).table;
+    }
+
+    expect(await tableAfter(() => sitter.send(takeSeat, { body: { minutes: 25 } }))).toMatchObject({
+      count: 1,
+      friends: [{ id: sitter.id }],
+    });
+    expect(await tableAfter(() => sitter.send(leaveSeat))).toMatchObject({ count: 0, friends: [] });
   });
 
   test("carry a chat between them, also after losing the database", async () => {

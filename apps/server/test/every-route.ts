@@ -82,6 +82,10 @@ export const everyRoute = (scene: Scene): Row[] => [
 
   [circle.getToday, yks, TRACK_READ],
   [circle.checkIn, {}, OWN_WRITE],
+  [circle.takeStep, {}, OWN_WRITE],
+  [circle.undoStep, {}, OWN_COMMUNITY],
+  [circle.takeSeat, { body: { minutes: 25 } }, OWN_WRITE],
+  [circle.leaveSeat, {}, OWN_COMMUNITY],
   [circle.undoCheckIn, {}, OWN_COMMUNITY],
   [circle.sendCheer, { body: { toId: scene.owner.id, kind: "kolay-gelsin" } }, PRIVATE_WRITE],
 

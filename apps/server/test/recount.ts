@@ -9,6 +9,8 @@ const checks = {
     where comment_count <> (select count(*) from comments where post_id = posts.id and not hidden)`,
   checkInCount: sql`select from circle_totals totals
     where check_ins <> (select count(*) from check_ins where (day, track) = (totals.day, totals.track))`,
+  stepCount: sql`select from circle_totals totals where steps <>
+    (select count(*) from check_ins where (day, track) = (totals.day, totals.track) and took_step)`,
   pointsSum: sql`select from users where points <>
     (select coalesce(sum(amount), 0) from point_entries where user_id = users.id and not withheld)`,
   dailyCap: sql`select from point_entries where capped_on is not null

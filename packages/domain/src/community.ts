@@ -28,6 +28,7 @@ export const DECLINED_FRIEND_WAIT = 7 * DAY;
 export const FEATURED_TEACHERS = 10;
 export const FEATURED_WINDOW = 30 * DAY;
 export const ANSWERS_ON_HOME = 2;
+export const MAX_SEAT_MINUTES = 180;
 
 /** At most `max` in a window that opens with the first use, or in one Istanbul day. */
 export type RateLimit = { max: number; per: number | "day" };

@@ -72,7 +72,9 @@ export class Feed {
     const answers = this.feedOf(user, track).filter((post) => post.quoteId === quoteId);
     const present = [...this.checkIns].filter(([one, on]) => one.track === track && on === day);
     return {
-      ...{ day, quoteId, friends: [], cheers: [] },
+      ...{ day, quoteId, friends: [], friendCount: 0, cheers: [] },
+      ...{ stepCount: 0, stepFriendCount: 0, tookStep: false },
+      table: { count: 0, seated: false, friends: [] },
       checkInCount: present.length,
       checkedIn: this.checkIns.get(user) === day,
       answers: answers.slice(0, ANSWERS_ON_HOME),

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gunzipSync, gzipSync } from "node:zlib";
 
+import { takeSeat } from "@gunbegun/domain/api/circle";
 import { createComment } from "@gunbegun/domain/api/feed";
 import { describe, expect, test } from "vitest";
 
@@ -22,9 +23,12 @@ test.each(KINDS)("a backup of a running %s server restores whole into each kind"
   const site = await testSite(source);
   const server = await site.start();
   const { student, post } = await liveOneDay(site, server.url);
+  await student.send(takeSeat, { body: { minutes: 25 } });
   expect(await site.run(["backup", "backup.gz"])).toMatchObject({ status: 0 });
   await server.kill("SIGTERM");
-  const original = await readEveryTable(readSettings(source).database);
+  const { seats, ...kept } = await readEveryTable(readSettings(source).database);
+  expect(seats).toHaveLength(1);
+  const original = { ...kept, seats: [] };
 
   for (const targetKind of KINDS) {
     const target = await emptyDatabase(targetKind);

@@ -4,10 +4,11 @@ import { rename, rm } from "node:fs/promises";
 import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
 
-import { sql } from "drizzle-orm";
+import { getTableName, sql } from "drizzle-orm";
 
 import type { Database } from "../db/database";
 import { schemaVersionOf } from "../db/migrate";
+import { seats } from "../db/schema";
 
 import { FORMAT } from "./format";
 import { listSequences, listTables } from "./tables";
@@ -32,6 +33,8 @@ async function writeSnapshot(tx: Database, file: string): Promise<number> {
   async function* lines() {
     yield `${JSON.stringify({ format: FORMAT, schemaVersion: await schemaVersionOf(tx) })}\n`;
     for (const { name } of await listTables(tx)) {
+      // A seat is forgotten when it ends, which a backup would undo.
+      if (name === getTableName(seats)) continue;
       for await (const rows of batchesOf(tx, name)) {
         rowCount += rows.length;
         yield `{"table":${JSON.stringify(name)},"rows":[${rows.join(",")}]}\n`;

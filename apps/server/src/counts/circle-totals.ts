@@ -9,18 +9,23 @@ import type { Scope } from "../scope";
 
 type Circle = { day: Day; track: Track };
 
-export async function addToTotal(
+type Changes = Partial<Record<"checkIns" | "steps" | "answers", number>>;
+
+export async function addToTotals(
   { db }: Scope,
   { day, track }: Circle,
-  total: "checkIns" | "answers",
-  change: number,
+  { checkIns = 0, steps = 0, answers = 0 }: Changes,
 ): Promise<void> {
   await db
     .insert(circleTotals)
-    .values({ day, track, [total]: change })
+    .values({ day, track, checkIns, steps, answers })
     .onConflictDoUpdate({
       target: [circleTotals.day, circleTotals.track],
-      set: { [total]: sql`${circleTotals[total]} + ${change}` },
+      set: {
+        checkIns: sql`${circleTotals.checkIns} + ${checkIns}`,
+        steps: sql`${circleTotals.steps} + ${steps}`,
+        answers: sql`${circleTotals.answers} + ${answers}`,
+      },
     });
 }
 
@@ -31,7 +36,7 @@ export async function countAnswer(
   change: 1 | -1,
 ): Promise<void> {
   if (day === null || day < dayAt(scope.now) || visibility !== "visible") return;
-  await addToTotal(scope, { day, track }, "answers", change);
+  await addToTotals(scope, { day, track }, { answers: change });
 }
 
 /** With whether the viewer is in, and how many of the answers a block keeps from them. */
@@ -51,6 +56,7 @@ export function selectTotals({ db, viewer }: Reader, day: Placeholder, track: Pl
     .select({
       totals: circleTotals,
       own: checkIns.userId,
+      tookStep: checkIns.tookStep,
       blocked: db.$count(posts, blockedAnswers),
     })
     .from(circleTotals)

@@ -5,7 +5,7 @@ import {
   type NewMessage,
   sendContactRequest,
 } from "@gunbegun/domain/api/chat";
-import { checkIn, sendCheer } from "@gunbegun/domain/api/circle";
+import { sendCheer, takeStep } from "@gunbegun/domain/api/circle";
 import { createComment, createPost, likePost } from "@gunbegun/domain/api/feed";
 import { approveTeacher, createReport } from "@gunbegun/domain/api/moderation";
 import { acceptFriendRequest, blockUser, sendFriendRequest } from "@gunbegun/domain/api/people";
@@ -53,7 +53,7 @@ export async function liveOneDay(site: Site, url: string) {
 
   const request = await student.call(sendFriendRequest, { body: { toId: friend.id } });
   await friend.send(acceptFriendRequest, { params: { id: request.id } });
-  const { quoteId } = await student.call(checkIn);
+  const { quoteId } = await student.call(takeStep);
   await friend.send(sendCheer, { body: { toId: student.id, kind: "yapabilirsin" } });
 
   const post = await student.call(createPost, { body: { text: AWKWARD_TEXT, quoteId } });

@@ -165,4 +165,8 @@ export type ClientEvents = {
 export type ServerEvents = {
   "message:new": (message: Message) => void;
   "request:update": (request: ContactRequest) => void;
+  /** A message was hidden or shown again, or a thread went with the other party's account. */
+  "chat:update": () => void;
+  /** A friend has come or gone, so `getToday` has changed. */
+  "circle:update": () => void;
 };

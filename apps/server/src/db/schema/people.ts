@@ -5,7 +5,7 @@ import { sql } from "drizzle-orm";
 import { date, index, pgTable, primaryKey, text, uniqueIndex } from "drizzle-orm/pg-core";
 
 import { userRef } from "./accounts";
-import { counter, id, instant, seq } from "./columns";
+import { counter, flag, id, instant, seq } from "./columns";
 
 export const friendships = pgTable(
   "friendships",
@@ -39,17 +39,34 @@ export const blocks = pgTable(
 
 export const checkIns = pgTable(
   "check_ins",
-  { userId: userRef(), day: date().notNull(), track: text({ enum: TRACKS }).notNull() },
+  {
+    userId: userRef(),
+    day: date().notNull(),
+    track: text({ enum: TRACKS }).notNull(),
+    tookStep: flag(),
+  },
   (t) => [primaryKey({ columns: [t.userId, t.day] }), index("check_ins_day").on(t.day)],
 );
 
-/** The day's check-ins and visible answers on a track, which every Home shows. */
+/** Who sits at a track's table. A row goes when it ends, and no backup holds one. */
+export const seats = pgTable(
+  "seats",
+  {
+    userId: userRef().primaryKey(),
+    track: text({ enum: TRACKS }).notNull(),
+    endsAt: instant().notNull(),
+  },
+  (t) => [index("seats_taken").on(t.track, t.endsAt)],
+);
+
+/** The day's check-ins, steps and visible answers on a track, which every Home shows. */
 export const circleTotals = pgTable(
   "circle_totals",
   {
     day: date().notNull(),
     track: text({ enum: TRACKS }).notNull(),
     checkIns: counter(),
+    steps: counter(),
     answers: counter(),
   },
   (t) => [primaryKey({ columns: [t.day, t.track] })],

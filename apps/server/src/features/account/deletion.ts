@@ -14,10 +14,11 @@ import {
   signInCodes,
 } from "../../db/schema";
 import { sha256 } from "../../hash";
+import { announce, announceToFriends } from "../../notify/announce";
 import { userRoom } from "../../notify/rooms";
 import type { Scope } from "../../scope";
 import { transact } from "../../writes/transaction";
-import { removeCheckIn } from "../circle/check-ins";
+import { leaveCircle } from "../circle/check-ins";
 import { removeComment } from "../feed/comments";
 import { removeLike } from "../feed/likes";
 import { removePost } from "../feed/posts";
@@ -79,12 +80,20 @@ const deleteFriendships: Step = ({ db }, { id }) =>
   db.delete(friendships).where(or(eq(friendships.fromId, id), eq(friendships.toId, id)));
 
 /** With both sides' messages. */
-const deleteThreads: Step = ({ db }, { id }) =>
-  db
+const deleteThreads: Step = async (scope, { id }) => {
+  const threads = await scope.db
     .delete(contactRequests)
-    .where(or(eq(contactRequests.studentId, id), eq(contactRequests.teacherId, id)));
+    .where(or(eq(contactRequests.studentId, id), eq(contactRequests.teacherId, id)))
+    .returning();
+  const parties = threads.flatMap(({ studentId, teacherId }) => [studentId, teacherId]);
+  announce(scope, parties, "chat:update");
+};
 
-const deleteCheckIn: Step = (scope, { id }) => transact(scope, (scope) => removeCheckIn(scope, id));
+/** First, while there are still friends to tell. */
+const leaveToday: Step = async (scope, { id }) => {
+  await transact(scope, (scope) => leaveCircle(scope, id));
+  await announceToFriends(scope, id);
+};
 
 /** The profile and all else that points at it go by cascade. */
 const deleteSignIn: Step = (scope, { id, email }) =>
@@ -98,11 +107,11 @@ const deleteSignIn: Step = (scope, { id, email }) =>
   });
 
 const STEPS = [
+  leaveToday,
   deletePosts,
   deleteComments,
   deleteLikes,
   deleteFriendships,
   deleteThreads,
-  deleteCheckIn,
   deleteSignIn,
 ];

@@ -13,8 +13,10 @@ import { notSuspended } from "../../access/permissions";
 import { perDatabase } from "../../db/per-database";
 import { accounts, users } from "../../db/schema";
 import { ApiError } from "../../http/api-error";
+import { announceToFriends } from "../../notify/announce";
 import type { Call, Scope } from "../../scope";
 import { lockAccount, transact, write } from "../../writes/transaction";
+import { leaveCircle } from "../circle/check-ins";
 
 type UserRow = typeof users.$inferSelect;
 
@@ -90,8 +92,11 @@ export const createProfile = (scope: Scope, id: string, { role, ...answers }: On
     return readProfile(scope, id);
   });
 
-export const changeProfile = (call: Call, change: ProfileChange) =>
-  write(call, (call) => applyChange(call, change));
+export async function changeProfile(call: Call, change: ProfileChange): Promise<User> {
+  const user = await write(call, (call) => applyChange(call, change));
+  if (user.track !== call.viewer.track) await announceToFriends(call, user.id);
+  return user;
+}
 
 async function applyChange(call: Call, wanted: ProfileChange): Promise<User> {
   const current = await readProfile(call, call.viewer.id);
@@ -101,6 +106,7 @@ async function applyChange(call: Call, wanted: ProfileChange): Promise<User> {
   const preferred = change.track ?? current.track;
   // A teacher who gives up their own track moves to the one that they kept.
   const track = tracks && !tracks.includes(preferred) ? (tracks[0] ?? preferred) : preferred;
+  if (track !== current.track) await leaveCircle(call, current.id);
   return save(call, {
     ...plain,
     track,

@@ -1,26 +1,40 @@
 import { dayAt } from "@gunbegun/domain/days";
-import type { Track } from "@gunbegun/domain/tracks";
-import { eq, lt } from "drizzle-orm";
+import { eq, lt, lte } from "drizzle-orm";
 
-import { addToTotal } from "../../counts/circle-totals";
-import { checkIns, circleTotals } from "../../db/schema";
+import { chooseTrack } from "../../access/permissions";
+import { addToTotals } from "../../counts/circle-totals";
+import { checkIns, circleTotals, seats } from "../../db/schema";
 import type { Call, Scope } from "../../scope";
 
-/** Takes the place of the viewer's earlier check-in, which may be on the other track. */
-export async function addCheckIn(call: Call, track: Track): Promise<void> {
-  const circle = { day: dayAt(call.now), track };
-  await removeCheckIn(call, call.viewer.id);
-  await call.db.insert(checkIns).values({ ...circle, userId: call.viewer.id });
-  await addToTotal(call, circle, "checkIns", 1);
-}
-
-export async function removeCheckIn(scope: Scope, userId: string): Promise<void> {
+async function removeCheckIn(scope: Scope, userId: string) {
   const removed = await scope.db.delete(checkIns).where(eq(checkIns.userId, userId)).returning();
-  for (const circle of removed) await addToTotal(scope, circle, "checkIns", -1);
+  for (const row of removed)
+    await addToTotals(scope, row, { checkIns: -1, steps: -Number(row.tookStep) });
 }
 
-/** Kept longer, check-ins would be a record of the days on which a student studied. */
+/** Puts the viewer in today's circle. Without `tookStep`, what they said of the step stays. */
+export async function setCheckIn(call: Call, tookStep?: boolean): Promise<void> {
+  const { db, viewer } = call;
+  const circle = { day: dayAt(call.now), track: chooseTrack(call) };
+  const [earlier] = await db.select().from(checkIns).where(eq(checkIns.userId, viewer.id));
+  const isIn = earlier?.day === circle.day && earlier.track === circle.track;
+  const tookBefore = isIn && earlier.tookStep;
+  // Taking the step back is no way of saying "I am in".
+  if (isIn ? tookBefore === (tookStep ?? tookBefore) : tookStep === false) return;
+  if (earlier) await removeCheckIn(call, viewer.id);
+  await db.insert(checkIns).values({ ...circle, userId: viewer.id, tookStep });
+  await addToTotals(call, circle, { checkIns: 1, steps: Number(tookStep ?? false) });
+}
+
+/** Takes back the check-in, and with it the step and the seat. */
+export async function leaveCircle(scope: Scope, userId: string): Promise<void> {
+  await scope.db.delete(seats).where(eq(seats.userId, userId));
+  await removeCheckIn(scope, userId);
+}
+
+/** Kept longer, these would be a record of when a student studied. */
 export async function forgetPastCircles({ db, now }: Scope): Promise<void> {
+  await db.delete(seats).where(lte(seats.endsAt, new Date(now)));
   for (const table of [checkIns, circleTotals])
     await db.delete(table).where(lt(table.day, dayAt(now)));
 }

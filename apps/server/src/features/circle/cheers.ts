@@ -8,6 +8,7 @@ import type { Reader } from "../../access/relations";
 import { cheers, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { notify } from "../../notify/activity";
+import { announce } from "../../notify/announce";
 import type { Call } from "../../scope";
 import { createOnce } from "../../writes/idempotency";
 import { selectFriends } from "../people/friends";
@@ -39,6 +40,7 @@ export const toCheer = ({
 
 export async function sendCheer(call: Call, cheer: NewCheer): Promise<Cheer> {
   const id = await createOnce(call, (call) => insertCheer(call, cheer));
+  announce(call, [cheer.toId], "circle:update");
   return toCheer(await selectCheers(call, eq(cheers.id, id)).then(found));
 }
 

@@ -11,13 +11,15 @@ import { notBlocked } from "../../access/relations";
 import { selectTotals } from "../../counts/circle-totals";
 import { perDatabase } from "../../db/per-database";
 import { checkIns, cheers, posts } from "../../db/schema";
+import { announceToFriends } from "../../notify/announce";
 import type { Call } from "../../scope";
 import { write } from "../../writes/transaction";
 import { authors, selectPosts, toPost } from "../feed/post-view";
 import { selectFriends, toFriend } from "../people/friends";
 
-import { addCheckIn, removeCheckIn } from "./check-ins";
+import { leaveCircle, setCheckIn } from "./check-ins";
 import { selectCheers, toCheer } from "./cheers";
+import { leaveSeat, readTable, takeSeat } from "./table";
 
 /** The whole school asks these at eight, so they are built and planned once. */
 const queriesOf = perDatabase((db) => {
@@ -39,9 +41,7 @@ const queriesOf = perDatabase((db) => {
   );
   return {
     totals: selectTotals(reader, day, track).prepare("today_totals"),
-    friends: selectFriends(reader, day, eq(checkIns.track, track))
-      .limit(PAGE_SIZE)
-      .prepare("today_friends"),
+    friends: selectFriends(reader, day, eq(checkIns.track, track)).prepare("today_friends"),
     teachersAnswer: latest(eq(authors.teacherStatus, "approved"), 1).prepare(
       "today_teachers_answer",
     ),
@@ -59,12 +59,13 @@ export async function readToday(call: Call, wanted?: Track): Promise<Today> {
     day,
     track: chooseTrack(call, wanted),
   };
-  const [[circle], friends, teachers, anyones, cheers] = await Promise.all([
+  const [[circle], friends, teachers, anyones, cheers, table] = await Promise.all([
     queries.totals.execute(values),
     queries.friends.execute(values),
     queries.teachersAnswer.execute(values),
     queries.answers.execute(values),
     queries.cheers.execute(values),
+    readTable(call, values.track),
   ]);
   const others = anyones.filter(({ seq }) => seq !== teachers[0]?.seq);
   return {
@@ -72,19 +73,31 @@ export async function readToday(call: Call, wanted?: Track): Promise<Today> {
     quoteId: quoteFor(call.content.quotes, day).id,
     checkInCount: circle?.totals.checkIns ?? 0,
     checkedIn: Boolean(circle?.own),
-    friends: friends.map(toFriend),
+    friends: friends.slice(0, PAGE_SIZE).map(toFriend),
+    friendCount: friends.length,
+    stepCount: circle?.totals.steps ?? 0,
+    stepFriendCount: friends.filter(({ tookStep }) => tookStep).length,
+    tookStep: circle?.tookStep ?? false,
+    table,
     answers: [...teachers, ...others].slice(0, ANSWERS_ON_HOME).map(toPost),
     answerCount: circle ? circle.totals.answers - circle.blocked : 0,
     cheers: cheers.map(toCheer),
   };
 }
 
-export async function checkIn(call: Call): Promise<Today> {
-  await write(call, (call) => addCheckIn(call, chooseTrack(call)));
-  return readToday(call);
+async function changeToday(call: Call, change: (call: Call) => Promise<unknown>): Promise<Today> {
+  await write(call, change);
+  const [today] = await Promise.all([readToday(call), announceToFriends(call, call.viewer.id)]);
+  return today;
 }
 
-export async function undoCheckIn(call: Call): Promise<Today> {
-  await write(call, (call) => removeCheckIn(call, call.viewer.id));
-  return readToday(call);
-}
+export const checkIn = (call: Call) => changeToday(call, setCheckIn);
+export const undoCheckIn = (call: Call) =>
+  changeToday(call, (call) => leaveCircle(call, call.viewer.id));
+
+export const takeStep = (call: Call) => changeToday(call, (call) => setCheckIn(call, true));
+export const undoStep = (call: Call) => changeToday(call, (call) => setCheckIn(call, false));
+
+export const sit = (call: Call, minutes: number) =>
+  changeToday(call, (call) => takeSeat(call, minutes));
+export const standUp = (call: Call) => changeToday(call, leaveSeat);

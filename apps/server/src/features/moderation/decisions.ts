@@ -2,11 +2,13 @@ import type { Report } from "@gunbegun/domain/api/moderation";
 import type { UserStatus } from "@gunbegun/domain/community";
 import { and, eq } from "drizzle-orm";
 
-import { moderationActions, reports, users } from "../../db/schema";
+import { contactRequests, messages, moderationActions, reports, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { invalidInput } from "../../http/refusals";
+import { announce, announceToFriends } from "../../notify/announce";
 import type { Call } from "../../scope";
 import { lockName, write } from "../../writes/transaction";
+import { leaveCircle } from "../circle/check-ins";
 
 import { type Action, canUndo, type Case, record } from "./record";
 import { findReport, openOn, type ReportRow, toReport } from "./reports";
@@ -14,9 +16,21 @@ import { SET_HIDDEN } from "./visibility";
 
 type Decision = (call: Call, about: Case, settled: ReportRow[]) => Promise<void>;
 
+/** Open apps drop a hidden message, and a suspended friend's seat, without being asked to. */
+async function announceOutcome(call: Call, { targetType, targetId, subjectId }: Case) {
+  await announceToFriends(call, subjectId);
+  if (targetType !== "message") return;
+  const [parties] = await call.db
+    .select({ student: contactRequests.studentId, teacher: contactRequests.teacherId })
+    .from(messages)
+    .innerJoin(contactRequests, eq(contactRequests.id, messages.requestId))
+    .where(eq(messages.id, targetId));
+  if (parties) announce(call, [parties.student, parties.teacher], "chat:update");
+}
+
 /** Settles every open report on the report's target, then carries out the decision. */
-const settle = (state: Report["state"], decide: Decision) => (call: Call, id: string) =>
-  write(call, async (call) => {
+const settle = (state: Report["state"], decide: Decision) => async (call: Call, id: string) => {
+  const report = await write(call, async (call) => {
     await lockName(call, (await findReport(call, id)).targetId);
     const report = await findReport(call, id);
     if (report.state !== "open") throw new ApiError("already_settled");
@@ -26,8 +40,11 @@ const settle = (state: Report["state"], decide: Decision) => (call: Call, id: st
       .where(openOn(report.targetId))
       .returning();
     await decide(call, { ...report, subjectId: report.authorId }, settled);
-    return toReport({ ...report, state });
+    return report;
   });
+  await announceOutcome(call, { ...report, subjectId: report.authorId });
+  return toReport({ ...report, state });
+};
 
 async function setHidden(call: Call, about: Case, hidden: boolean): Promise<void> {
   if (about.targetType === "user") throw invalidInput("a user cannot be hidden, only suspended");
@@ -36,6 +53,7 @@ async function setHidden(call: Call, about: Case, hidden: boolean): Promise<void
 }
 
 async function setStatus(call: Call, about: Case, status: UserStatus): Promise<void> {
+  if (status === "suspended") await leaveCircle(call, about.subjectId);
   await call.db.update(users).set({ status }).where(eq(users.id, about.subjectId));
   await record(call, status === "suspended" ? "suspend" : "unsuspend", about);
 }
@@ -57,8 +75,8 @@ export const dismissReport = settle("dismissed", async (call, about, settled) =>
   await record(call, "dismiss", about);
 });
 
-export const undoAction = (call: Call, id: string) =>
-  write(call, async (call) => {
+export async function undoAction(call: Call, id: string): Promise<void> {
+  const undone = await write(call, async (call) => {
     const recorded = call.db.select().from(moderationActions).where(eq(moderationActions.id, id));
     await lockName(call, found(await recorded).targetId);
     const action = found(await recorded);
@@ -67,7 +85,10 @@ export const undoAction = (call: Call, id: string) =>
     await (action.kind === "hide"
       ? setHidden(call, action, false)
       : setStatus(call, action, "active"));
+    return action;
   });
+  await announceOutcome(call, undone);
+}
 
 /** Someone who was suspended twice is let back once, so both records stop being in force. */
 const markUndone = ({ db }: Call, { kind, subjectId, targetId }: Action) =>

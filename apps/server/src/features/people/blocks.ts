@@ -5,6 +5,7 @@ import { friendshipBetween } from "../../access/relations";
 import { blocks, friendships, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
+import { announce } from "../../notify/announce";
 import type { Call } from "../../scope";
 import { lockPair, write } from "../../writes/transaction";
 import { closeThreadsWith } from "../chat/requests";
@@ -26,6 +27,7 @@ export async function block(call: Call, otherId: string): Promise<void> {
       .where(and(friendshipBetween(viewer.id, otherId), ne(friendships.state, "declined")));
     return closeThreadsWith(call, otherId);
   });
+  announce(call, [otherId], "circle:update");
   for (const id of closed) await announceRequest(call, id);
 }
 

@@ -6,6 +6,7 @@ import { personColumns, toPerson } from "../../access/person";
 import { friendshipBetween, type Reader } from "../../access/relations";
 import { checkIns, cheers, friendships, users } from "../../db/schema";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
+import { announce } from "../../notify/announce";
 import type { Call } from "../../scope";
 import { lockPair, write } from "../../writes/transaction";
 
@@ -31,6 +32,7 @@ export function selectFriends(
       seq: friendships.seq,
       person: personColumns(users),
       checkInDay: checkIns.day,
+      tookStep: checkIns.tookStep,
       cheerId: cheers.id,
     })
     .from(friendships)
@@ -58,17 +60,20 @@ export const listFriends = async (call: Call, cursor: Cursor) =>
     toFriend,
   );
 
-export const removeFriend = (call: Call, otherId: string) =>
-  write(call, async (call) => {
+export async function removeFriend(call: Call, otherId: string): Promise<void> {
+  const ended = await write(call, async (call) => {
     const { db, viewer } = call;
     const ownRequest = and(eq(friendships.state, "pending"), eq(friendships.fromId, viewer.id));
     await lockPair(call, otherId);
-    await db
+    return db
       .delete(friendships)
       .where(
         and(
           friendshipBetween(viewer.id, otherId),
           or(eq(friendships.state, "accepted"), ownRequest),
         ),
-      );
+      )
+      .returning();
   });
+  if (ended.length > 0) announce(call, [otherId], "circle:update");
+}
