@@ -101,6 +101,8 @@ export const configSchema = z.extend(contentSchema, {
   community: z.record(trackSchema, z.boolean()),
   /** Who runs the server, for the privacy notice. Absent until they have named themselves. */
   operator: z.optional(z.object({ name: z.string(), contact: z.string() })),
+  /** An app older than this version asks for an update, and stays out of the community. */
+  oldestApp: z.optional(z.string()),
 });
 
 export type LibraryEntry = z.infer<typeof libraryEntrySchema>;

@@ -9,6 +9,8 @@ export const settingsSchema = z.extend(timerSettingsSchema, {
   quoteTime: clockTimeSchema,
   /** `null` while the evening reminder is off. */
   eveningTime: z.nullable(clockTimeSchema),
+  /** The time that it had when it was last turned off. */
+  lastEveningTime: z.optional(clockTimeSchema),
   weeklyAim: z.int(),
 });
 
@@ -20,3 +22,10 @@ export const DEFAULT_SETTINGS: Settings = {
   eveningTime: null,
   weeklyAim: DEFAULT_WEEKLY_AIM,
 };
+
+const SUGGESTED_EVENING_TIME = "21:00";
+
+export function switchEveningReminder(settings: Settings, isOn: boolean): Settings {
+  const time = settings.eveningTime ?? settings.lastEveningTime ?? SUGGESTED_EVENING_TIME;
+  return { ...settings, eveningTime: isOn ? time : null, lastEveningTime: time };
+}

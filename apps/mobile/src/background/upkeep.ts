@@ -1,4 +1,4 @@
-import { getConfig } from "@gunbegun/domain/api/open";
+import { getKnownConfig } from "@gunbegun/domain/api/open";
 
 import { call } from "@/services/api/client";
 import { defineBackgroundTask } from "@/services/background-task";
@@ -14,7 +14,8 @@ async function upkeep(continueDeletion: () => Promise<void>): Promise<void> {
   if (session?.status === "deleting") return continueDeletion();
   await reconcileReminders({ renew: true });
 
-  const config = session?.status === "signed-in" && (await call(getConfig, {}).catch(() => null));
+  const config =
+    session?.status === "signed-in" && (await call(getKnownConfig, {}).catch(() => null));
   if (config) {
     await rememberConfig(config);
     await reconcileReminders();

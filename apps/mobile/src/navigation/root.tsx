@@ -3,6 +3,7 @@ import { APP_NAME } from "@gunbegun/domain/brand";
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import { UpdateBanner } from "@/components/app/update-banner";
 import { WhileSignedIn } from "@/components/app/while-signed-in";
 import { Later } from "@/components/ui/later";
 import { TodayContext } from "@/components/ui/today";
@@ -61,6 +62,7 @@ function Navigation({ status, user }: { status: Status; user: User | null }) {
         </NavigationContainer>
         <Later>
           <ServerSync isSignedIn={user !== null} />
+          <UpdateBanner />
         </Later>
       </TodayContext>
     </UserContext>

@@ -7,6 +7,7 @@ import { DeleteAccountScreen } from "@/screens/account/delete-account-screen";
 import { DeletionPendingScreen } from "@/screens/account/deletion-pending-screen";
 import { OnboardingScreen } from "@/screens/account/onboarding-screen";
 import { PrivacyScreen } from "@/screens/account/privacy-screen";
+import { RecoveryScreen } from "@/screens/account/recovery-screen";
 import { WelcomeScreen } from "@/screens/account/welcome-screen";
 import { ActivityScreen } from "@/screens/activity/activity-screen";
 import { InboxScreen } from "@/screens/chat/inbox-screen";
@@ -28,6 +29,7 @@ import { PlanScreen } from "@/screens/plan/plan-screen";
 import { QuotesScreen } from "@/screens/quote/quotes-screen";
 import { ProfileScreen } from "@/screens/road/profile-screen";
 import { WeekScreen } from "@/screens/road/week-screen";
+import { ErrorLogScreen } from "@/screens/settings/error-log-screen";
 import { SettingsScreen } from "@/screens/settings/settings-screen";
 import { BreathingScreen } from "@/screens/support/breathing-screen";
 import { SupportScreen } from "@/screens/support/support-screen";
@@ -76,6 +78,7 @@ export const TABS = {
 export const ENTRIES = {
   "signed-out": { Welcome: { path: "", screen: () => WelcomeScreen } },
   onboarding: { Onboarding: { path: "", screen: () => OnboardingScreen } },
+  recovering: { Recovery: { path: "", screen: () => RecoveryScreen } },
   deleting: { DeletionPending: { path: "", screen: () => DeletionPendingScreen } },
 };
 
@@ -112,6 +115,7 @@ export const SIGNED_IN_SCREENS = {
   Thread: { path: "inbox/:id", screen: () => ThreadScreen },
 
   Settings: { path: "settings", screen: () => SettingsScreen },
+  ErrorLog: { path: "error-log", screen: () => ErrorLogScreen },
   DeleteAccount: { path: "delete-account", screen: () => DeleteAccountScreen },
 };
 

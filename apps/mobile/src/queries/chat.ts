@@ -15,6 +15,7 @@ import {
   type Message,
   type NewMessage,
 } from "@gunbegun/domain/api/chat";
+import { parseReply } from "@gunbegun/domain/api/unknown-kinds";
 import { latestFirst } from "@gunbegun/domain/chat/thread";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
@@ -36,7 +37,7 @@ export const useContactRequest = (id: string) =>
 
 /** A thread that the server no longer lets this user join is read again, to show why. */
 async function joinThread(requestId: string): Promise<void> {
-  const ack = joinAckSchema.parse(await connect().ask("thread:join", { requestId }));
+  const ack = parseReply(joinAckSchema, await connect().ask("thread:join", { requestId }));
   if (!ack.ok) await refetch(getContactRequest);
 }
 
@@ -72,7 +73,7 @@ export const messageMutation: Mutation<NewMessage, Message> = {
   check: (message) => newMessageSchema.safeParse(message).error,
   async send({ requestId, text }, clientId) {
     const reply = await connect().ask("message:send", { requestId, text, clientId });
-    const ack = sendAckSchema.parse(reply);
+    const ack = parseReply(sendAckSchema, reply);
     if (ack.ok) return ack.message;
     void refetch(getContactRequest, listMessages);
     throw ApiError.fromBody(ack);

@@ -62,9 +62,9 @@ async function restart() {
   await wait(5000);
 }
 
-async function signInWith(email) {
+async function signInWith(email, deletedIds = []) {
   const user = server.accounts.users.find((one) => one.email === email) ?? null;
-  await session.signIn({ ...server.accounts.grant(email), user }, { body: { email } });
+  await session.signIn({ ...server.accounts.grant(email), user, deletedIds }, { body: { email } });
   await wait();
   await restart();
 }
@@ -231,11 +231,11 @@ describe("an account deleted elsewhere", () => {
     expect(phone.storage.data.get(`gunbegun/${sibling.id}/diary/2027-01-05`)).toContain("Kardeşin");
   });
 
-  test("after a sign-out here is erased when its address starts afresh", async () => {
+  test("after a sign-out here is erased when the next sign-in hears of it", async () => {
     const user = await studentWithRecords();
     await session.signOut();
     deleteElsewhere(user);
-    await signInWith(user.email);
+    await signInWith(user.email, [user.id]);
     expect(status()).toBe("onboarding");
     expect([...phone.storage.data].join()).not.toContain(user.id);
   });

@@ -1,4 +1,6 @@
+import type { User } from "@gunbegun/domain/api/account/profile";
 import { logout, type SignIn } from "@gunbegun/domain/api/account/sign-in";
+import type { Settings } from "@gunbegun/domain/settings";
 
 import { clearReminders, keepReminders } from "@/background/reminders";
 import { t } from "@/locales";
@@ -9,21 +11,17 @@ import { askNotificationPermission } from "@/services/notifications";
 import { disk } from "@/services/storage/records";
 import { clearTokens, readTokens, saveTokens } from "@/services/storage/tokens";
 import { showToast } from "@/services/toast";
-import {
-  absentAccountShelf,
-  forgetAbsent,
-  noteAbsent,
-  type AbsentAccount,
-} from "@/stores/account/absent-accounts-store";
+import { absentAccountShelf, knownAs, noteAbsent } from "@/stores/account/absent-accounts-store";
 import { currentUser, sessionShelf, setSession } from "@/stores/account/session-store";
 import { configShelf } from "@/stores/config-store";
 import { readAheadForHome } from "@/stores/home/read-ahead";
 import { stopMusic } from "@/stores/music/player";
+import { changeSettings } from "@/stores/settings/settings-store";
 import { themeShelf } from "@/stores/settings/theme-store";
-import { eraseAccount } from "@/stores/shelf";
 import { watchWrite } from "@/stores/storage-health";
 
 import { beginDeletion, showEntry } from "./deletion";
+import { enter, eraseAbsent, loadAbsent } from "./recovery";
 
 const ignore = () => undefined;
 
@@ -65,18 +63,12 @@ export async function openSession(): Promise<void> {
   void watchWrite(disk.flush());
 }
 
-/** An address has one account at a time, so another that the phone knew by it has been deleted. */
-async function welcomeBack(known: AbsentAccount, id: string | undefined): Promise<void> {
-  if (known.id !== id) await eraseAccount(known.id);
-  await forgetAbsent(known.id);
-}
-
 export async function signIn(
-  { user, ...tokens }: SignIn,
+  { user, deletedIds = [], ...tokens }: SignIn,
   { body }: { body: { email: string } },
 ): Promise<void> {
-  const absent = (await absentAccountShelf.load()) ?? [];
-  const known = absent.filter(({ email }) => email === body.email);
+  const absent = await loadAbsent();
+  const known = knownAs(absent, body.email);
   // With no user, the account is gone, and this very sign-in has left the address on the server.
   const deleting = known.find(({ id, deletion }) => deletion && (!user || user.id === id));
 
@@ -89,10 +81,19 @@ export async function signIn(
     return;
   }
 
-  await Promise.all(known.map((account) => welcomeBack(account, user?.id).catch(ignore)));
-  await setSession(user ? { status: "signed-in", user } : { status: "onboarding" });
+  // Only the student's own deletion, or the server's word of one, erases.
+  await eraseAbsent(known.filter(({ id, deletion }) => deletion || deletedIds.includes(id)));
+  if (!user) return void (await setSession({ status: "onboarding", email: body.email }));
+  await enter(user);
   // Onboarding asks a new student. This one may be on a new phone.
-  if (user) void askNotificationPermission().then(() => keepReminders());
+  void askNotificationPermission().then(() => keepReminders());
+}
+
+/** Opens a new profile's account. Earlier records that are offered back bring their own settings. */
+export async function finishOnboarding(user: User, settings: Partial<Settings>): Promise<void> {
+  await askNotificationPermission();
+  await enter(user);
+  if (currentUser()) await changeSettings(settings);
 }
 
 /** Works offline too: the server then never hears of it, and the token that is gone expires. */

@@ -1,8 +1,10 @@
+import { isOlder } from "@gunbegun/domain/account/app-version";
 import { configSchema, type Config } from "@gunbegun/domain/content";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import * as z from "zod/mini";
 
 import { BUNDLED_CONFIG } from "@/constants/bundled-config";
+import { APP_VERSION } from "@/services/app-version";
 
 import { createShelf } from "./shelf";
 
@@ -18,17 +20,26 @@ export const configShelf = createShelf<Partial<Config>>({
   cache: true,
 });
 
+export const needsUpdate = (changes: Partial<Config> | undefined): boolean =>
+  changes?.oldestApp !== undefined && isOlder(APP_VERSION, changes.oldestApp);
+
+const NO_COMMUNITY: Config["community"] = { YKS: false, LGS: false };
+
+/** An app that the server no longer serves goes on as it does with the community off. */
 export const withBundled = (changes: Partial<Config> | undefined): Config => ({
   ...BUNDLED_CONFIG,
   ...changes,
+  ...(needsUpdate(changes) && { community: NO_COMMUNITY }),
 });
 
 export const loadConfig = async (): Promise<Config> => withBundled(await configShelf.load());
 
-export function rememberConfig(config: Config): Promise<boolean> {
+export function rememberConfig(config: Partial<Config>): Promise<boolean> {
   // What is equal comes back as the bundled object itself.
   const fields = Object.entries(replaceEqualDeep(BUNDLED_CONFIG, config));
   const bundled = new Map(Object.entries(BUNDLED_CONFIG));
-  const changes = Object.fromEntries(fields.filter(([name, value]) => value !== bundled.get(name)));
+  const changes = Object.fromEntries(
+    fields.filter(([name, value]) => value !== undefined && value !== bundled.get(name)),
+  );
   return configShelf.update((cached) => replaceEqualDeep(cached, changes));
 }

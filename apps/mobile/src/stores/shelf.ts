@@ -45,7 +45,7 @@ type Definition<T> = Format<T> & {
   empty: T;
   /** Belongs to the phone, whoever is signed in. */
   shared?: true;
-  /** A copy of what can be fetched or worked out again. One that cannot be read counts as empty, and nobody is told. */
+  /** Holds no record's only copy, so a part that cannot be read is quietly taken for empty. */
   cache?: true;
 };
 

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 
+import { logError } from "@/services/error-log";
 import { disk } from "@/services/storage/records";
 
 export type StorageTrouble = "write" | "read" | "newer" | "set-aside";
@@ -9,8 +10,12 @@ type Problem = { trouble: StorageTrouble; retry?: () => Promise<unknown> };
 /** What is wrong with the storage right now, by the key that it concerns. */
 export const useStorageHealth = create<Record<string, Problem>>(() => ({}));
 
-export const reportTrouble = (key: string, problem: Problem): void =>
+export function reportTrouble(key: string, problem: Problem): void {
   useStorageHealth.setState({ [key]: problem });
+  // Of `gunbegun/<account>/<kind>/<part>`, only the kind is logged.
+  const [, , kind = ""] = key.split("/");
+  void logError("storage", `${problem.trouble} ${kind}`.trim());
+}
 
 export function clearTrouble(key: string): void {
   const { [key]: cleared, ...rest } = useStorageHealth.getState();

@@ -44,8 +44,6 @@ export type ReminderFacts = {
 /** Today and the days after it. Two a day and a round's alert stay within the 64 that iOS keeps. */
 export const REMINDER_DAYS = 30;
 
-export const SUGGESTED_EVENING_TIME = "21:00";
-
 const isAtNight = (at: Instant): boolean => partOfDay(hourAt(at)) === "night";
 
 /** An evening reminder set for 00:30 is about the day that has just ended. */

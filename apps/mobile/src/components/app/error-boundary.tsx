@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { t } from "@/locales";
+import { logThrown } from "@/services/error-log";
 
 type Props = { children: ReactNode };
 
@@ -13,6 +14,10 @@ export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 
   static getDerivedStateFromError = () => ({ hasFailed: true });
+
+  override componentDidCatch(error: unknown) {
+    void logThrown("screen", error);
+  }
 
   override render() {
     if (!this.state.hasFailed) return this.props.children;

@@ -1,4 +1,3 @@
-import { SUGGESTED_EVENING_TIME } from "@gunbegun/domain/reminders/reminders";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,7 +8,11 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useNotificationAccess } from "@/hooks/reminders/use-notification-access";
 import { useStored } from "@/hooks/use-stored";
-import { changeSettings, settingsShelf } from "@/stores/settings/settings-store";
+import {
+  changeSettings,
+  setEveningReminder,
+  settingsShelf,
+} from "@/stores/settings/settings-store";
 
 import { TimeSheet } from "./time-sheet";
 
@@ -64,7 +67,7 @@ export function ReminderSection() {
           label={t("settings.reminders.evening")}
           detail={t("settings.reminders.eveningHint")}
           value={eveningTime !== null}
-          onChange={(isOn) => changeSettings({ eveningTime: isOn ? SUGGESTED_EVENING_TIME : null })}
+          onChange={setEveningReminder}
         />
         {eveningTime !== null && <TimeRow setting="eveningTime" time={eveningTime} />}
         {mayBeLate && (

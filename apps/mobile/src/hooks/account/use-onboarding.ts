@@ -6,9 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useServerAction } from "@/queries/use-server";
 import { describeProblem } from "@/services/failure";
-import { askNotificationPermission } from "@/services/notifications";
-import { setSession } from "@/stores/account/session-store";
-import { changeSettings } from "@/stores/settings/settings-store";
+import { finishOnboarding } from "@/session/session";
 
 const BLANK: Onboarding = { displayName: "", role: "student", track: "YKS", examDate: null };
 
@@ -19,11 +17,7 @@ export function useOnboarding() {
   const [nameError, setNameError] = useState<string | null>(null);
 
   const { run, isPending } = useServerAction(onboard, {
-    onDone: async (user) => {
-      await askNotificationPermission();
-      await setSession({ status: "signed-in", user });
-      await changeSettings({ quoteTime });
-    },
+    onDone: (user) => finishOnboarding(user, { quoteTime }),
   });
 
   function change(fields: Partial<Onboarding>) {

@@ -2,16 +2,19 @@ import {
   cleanCode,
   CODE_LENGTH,
   emailSchema,
+  MAX_HELD_IDS,
   requestCode,
   verifyCode,
 } from "@gunbegun/domain/api/account/sign-in";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useStored } from "@/hooks/use-stored";
 import { useServerAction } from "@/queries/use-server";
 import { describeFailure, describeProblem } from "@/services/failure";
 import { showToast } from "@/services/toast";
 import { signIn } from "@/session/session";
+import { absentAccountShelf, knownAs } from "@/stores/account/absent-accounts-store";
 
 /** The two steps of signing in. Every failure is shown beside its field, which keeps its text. */
 export function useSignIn() {
@@ -20,6 +23,7 @@ export function useSignIn() {
   const [code, setCode] = useState("");
   const [sentTo, setSentTo] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
+  const absent = useStored(absentAccountShelf) ?? [];
 
   const onFailure = (failure: unknown) => {
     setError(describeFailure(failure));
@@ -45,7 +49,10 @@ export function useSignIn() {
     if (!sentTo || check.isPending) return;
     const isWhole = digits.length === CODE_LENGTH;
     setError(isWhole ? null : t("errors.code_wrong"));
-    if (isWhole) check.run({ body: { email: sentTo, code: digits } });
+    const heldIds = knownAs(absent, sentTo)
+      .slice(-MAX_HELD_IDS)
+      .map(({ id }) => id);
+    if (isWhole) check.run({ body: { email: sentTo, code: digits, heldIds } });
   }
 
   function typeCode(typed: string) {

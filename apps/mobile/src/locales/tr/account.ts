@@ -24,6 +24,21 @@ export const account = {
     othersAreSafe: "Başka bir adresle girersen o hesap her zamanki gibi açılır ve silinmez.",
     done: "Hesabın ve kayıtların silindi.",
   },
+  recovery: {
+    afterProfile:
+      "Sunucu bu adresi hatırlamadığı için profilini yeniden soruyoruz. Planın ve günlüğün bu telefonda duruyor; sonraki adımda geri getirebilirsin.",
+    title: "Kayıtların duruyor",
+    body: "{{email}} adresiyle daha önce tuttuğun plan, turlar, denemeler ve günlük bu telefonda.",
+    why: "Sunucudaki hesabın yenilenmiş. Bu senin yüzünden değil; telefonundaki hiçbir şey silinmedi.",
+    take: "Kayıtlarımı geri getir",
+    erase: "Boş başla",
+    eraseTitle: "Eski kayıtların silinsin mi?",
+    eraseBody:
+      "Planın, turların, denemelerin ve günlüğün bu telefondan silinir. Bu işlem geri alınamaz.",
+    eraseConfirm: "Sil ve boş başla",
+    failed: "Telefon işlemi bitiremedi. Biraz yer açıp yeniden dene; kaldığı yerden sürer.",
+    done: "Kayıtların geri geldi.",
+  },
   privacy: {
     title: "Gizlilik",
     headline: "Günlüğün ve planın telefonundan çıkmaz.",

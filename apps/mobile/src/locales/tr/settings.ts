@@ -29,6 +29,19 @@ export const settings = {
     rules: "Topluluk kuralları",
     support: "Destek",
   },
+  about: { title: "Uygulama", version: "{{name}} {{version}}" },
+  update: {
+    title: "Uygulamayı güncelle",
+    body: "Topluluk için uygulamanın yeni sürümü gerekiyor. Güncelleyene kadar planın, sayacın ve günlüğün her zamanki gibi çalışır.",
+  },
+  errorLog: {
+    title: "Hata kaydı",
+    about:
+      "Uygulamada ters giden şeylerin teknik dökümü. İçinde yazdığın hiçbir şey yok; sen paylaşmadıkça telefonundan çıkmaz.",
+    empty: "Kayıtlı bir hata yok",
+    share: "Kaydı paylaş",
+    notShared: "Paylaşım açılamadı. Metni seçip kopyalayabilirsin.",
+  },
   account: {
     title: "Hesap",
     signOut: "Çıkış yap",

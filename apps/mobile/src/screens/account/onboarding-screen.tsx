@@ -8,12 +8,14 @@ import { ExamDateSheet } from "@/components/account/exam-date-sheet";
 import { TrackChoice } from "@/components/account/track-choice";
 import { SupportButton } from "@/components/support/support-button";
 import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
 import { Choice } from "@/components/ui/choice";
 import { Field } from "@/components/ui/field";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Body, Page } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useOnboarding } from "@/hooks/account/use-onboarding";
+import { useHasEarlierRecords } from "@/hooks/account/use-recovery";
 import { useConfig } from "@/hooks/use-config";
 import { formatExamDate } from "@/locales/format";
 import { signOut } from "@/session/session";
@@ -25,6 +27,7 @@ export function OnboardingScreen() {
   const { t } = useTranslation();
   const { profile, change, quoteTime, setQuoteTime, nameError, submit, isPending } =
     useOnboarding();
+  const hasEarlierRecords = useHasEarlierRecords();
   const [isPickingDate, setPickingDate] = useState(false);
   const exam = examDateFor(profile.examDate, useConfig().examDates[profile.track]);
   return (
@@ -33,6 +36,11 @@ export function OnboardingScreen() {
         <Text role="heading" variant="title">
           {t("account.entry.onboarding.title")}
         </Text>
+        {hasEarlierRecords && (
+          <Card tone="green">
+            <Text variant="detail">{t("account.recovery.afterProfile")}</Text>
+          </Card>
+        )}
         <Field
           label={t("account.entry.onboarding.name")}
           value={profile.displayName}
@@ -70,19 +78,21 @@ export function OnboardingScreen() {
             onPress={() => setPickingDate(true)}
           />
         </RowGroup>
-        <Choice<string>
-          label={t("account.entry.onboarding.quoteTime")}
-          options={QUOTE_TIMES.map((value) => ({
-            value,
-            label:
-              value === QUOTE_TIMES[0]
-                ? t("account.entry.onboarding.beforeSchool", { time: value })
-                : value,
-          }))}
-          value={quoteTime}
-          onChange={setQuoteTime}
-          hint={t("account.entry.onboarding.permissionHint")}
-        />
+        {!hasEarlierRecords && (
+          <Choice<string>
+            label={t("account.entry.onboarding.quoteTime")}
+            options={QUOTE_TIMES.map((value) => ({
+              value,
+              label:
+                value === QUOTE_TIMES[0]
+                  ? t("account.entry.onboarding.beforeSchool", { time: value })
+                  : value,
+            }))}
+            value={quoteTime}
+            onChange={setQuoteTime}
+            hint={t("account.entry.onboarding.permissionHint")}
+          />
+        )}
         <Button
           className="mt-auto"
           label={t("account.entry.onboarding.submit")}

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { AboutSection } from "@/components/settings/about-section";
 import { AccountSection } from "@/components/settings/account-section";
 import { ProfileSection } from "@/components/settings/profile-section";
 import { ReminderSection } from "@/components/settings/reminder-section";
@@ -17,6 +18,7 @@ export function SettingsScreen() {
         <ThemeSection />
         <SafetySection />
         <AccountSection />
+        <AboutSection />
       </Body>
     </StackScreen>
   );

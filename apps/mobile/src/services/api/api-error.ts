@@ -1,4 +1,5 @@
 import { ERROR_STATUS, errorBodySchema, type ErrorCode } from "@gunbegun/domain/api/errors";
+import { safeParseReply } from "@gunbegun/domain/api/unknown-kinds";
 
 /** The server's codes, and `offline` for a call that got no answer. */
 export type FailureCode = ErrorCode | "offline";
@@ -12,9 +13,13 @@ export class ApiError extends Error {
     super(code);
   }
 
-  /** A body that is not one of ours comes from a proxy that cannot reach the server. */
-  static fromBody(body: unknown): ApiError {
-    const { data } = errorBodySchema.safeParse(body);
+  /**
+   * A body that is not one of ours comes from a proxy that cannot reach the server. A code that is
+   * newer than this app is a refusal, unless its status says to try again later.
+   */
+  static fromBody(body: unknown, status = 400): ApiError {
+    const { data } =
+      status < 429 ? safeParseReply(errorBodySchema, body) : errorBodySchema.safeParse(body);
     return new ApiError(data?.code ?? "unavailable", data?.retryAfter);
   }
 }

@@ -1,8 +1,11 @@
 import { refreshTokens } from "@gunbegun/domain/api/account/sign-in";
 import { IDEMPOTENCY_HEADER, pathOf, type Endpoint } from "@gunbegun/domain/api/endpoint";
+import { parseReply } from "@gunbegun/domain/api/unknown-kinds";
 import { SECOND } from "@gunbegun/domain/days";
 import { create, isAxiosError, type AxiosError } from "axios";
 import axiosRetry, { exponentialDelay } from "axios-retry";
+
+import { logError } from "@/services/error-log";
 
 import { API_URL } from "./address";
 import { ApiError } from "./api-error";
@@ -35,6 +38,12 @@ const hasAlreadyDeleted = (endpoint: Endpoint, { response, config }: AxiosError)
   response?.status === 404 &&
   Boolean(config?.["axios-retry"]?.retryCount);
 
+/** The path is the endpoint's pattern, so the log holds no id. */
+function logged({ method, path }: Endpoint, outcome: string, failure: ApiError): ApiError {
+  void logError("server", `${method} ${path} ${outcome}`);
+  return failure;
+}
+
 /** One call, repeated where that is safe. Resolves to the reply, checked against its schema. */
 export async function send(endpoint: Endpoint, input: Input, { accessToken, key }: Credentials) {
   try {
@@ -47,10 +56,14 @@ export async function send(endpoint: Endpoint, input: Input, { accessToken, key 
       headers: { authorization: accessToken && `Bearer ${accessToken}`, [IDEMPOTENCY_HEADER]: key },
       "axios-retry": { retries: isSafeToRepeat(endpoint, key) ? 2 : 0 },
     });
-    return endpoint.reply?.parse(data);
+    return endpoint.reply && parseReply(endpoint.reply, data);
   } catch (error) {
-    if (!isAxiosError(error)) throw new ApiError("internal");
+    if (!isAxiosError(error)) throw logged(endpoint, "unreadable reply", new ApiError("internal"));
     if (hasAlreadyDeleted(endpoint, error)) return undefined;
-    throw error.response ? ApiError.fromBody(error.response.data) : new ApiError("offline");
+    if (!error.response) throw new ApiError("offline");
+    const { data, status } = error.response;
+    const failure = ApiError.fromBody(data, status);
+    const isFault = status >= 500 || failure.code === "invalid_request";
+    throw isFault ? logged(endpoint, `${status} ${failure.code}`, failure) : failure;
   }
 }

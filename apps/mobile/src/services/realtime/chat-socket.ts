@@ -1,4 +1,9 @@
-import type { ClientEvents, ServerEvents } from "@gunbegun/domain/api/chat";
+import {
+  contactRequestSchema,
+  type ClientEvents,
+  type ServerEvents,
+} from "@gunbegun/domain/api/chat";
+import { safeParseReply } from "@gunbegun/domain/api/unknown-kinds";
 import { SECOND } from "@gunbegun/domain/days";
 import { io } from "socket.io-client";
 
@@ -20,6 +25,12 @@ export type ChatSocket = {
 const ACK_TIMEOUT = 10 * SECOND;
 const FIRST_WAIT = SECOND / 2;
 const LONGEST_WAIT = 30 * SECOND;
+
+/** A request in a state that is newer than this app is passed over, as it is in a list. */
+const onlyKnown = (listener: ServerEvents["request:update"]) => (sent: unknown) => {
+  const { data } = safeParseReply(contactRequestSchema, sent);
+  if (data) listener(data);
+};
 
 /**
  * A connection that keeps coming back until it is closed. Socket.IO itself retries a network that
@@ -53,7 +64,9 @@ export function openSocket(listeners: SocketListeners): ChatSocket {
     }).then(connectLater, connectLater);
   }
 
-  for (const [event, listener] of Object.entries(listeners)) socket.on(event, listener);
+  for (const [event, listener] of Object.entries(listeners)) {
+    socket.on(event, event === "request:update" ? onlyKnown(listeners[event]) : listener);
+  }
   socket.on("connect", () => (wait = FIRST_WAIT));
   socket.on("disconnect", (reason) => reason === "io server disconnect" && connectLater());
   socket.on("connect_error", (error) => {

@@ -58,6 +58,21 @@ export async function setAside(key: string, text: string): Promise<void> {
   await Promise.all([disk.write(`${key}#unreadable-${Date.now()}`, text), disk.write(key, null)]);
 }
 
+/**
+ * Moves every record from one prefix to another. Each is copied before it is removed, so this
+ * needs room for one record only, and can be run again from wherever it stopped.
+ */
+export async function moveRecords(from: string, to: string): Promise<void> {
+  for (const key of await disk.keys(from)) {
+    const target = to + key.slice(from.length);
+    const [text, inTheWay] = await Promise.all([disk.read(key), disk.read(target)]);
+    if (text === null) continue;
+    const isFree = inTheWay === null || inTheWay === text;
+    await disk.write(isFree ? target : `${target}#replaced-${Date.now()}`, text);
+    await disk.write(key, null);
+  }
+}
+
 /** `null` removes the record. */
 export const writeRecord = <T>(key: string, format: Format<T>, data: T): Promise<void> =>
   disk.write(key, data === null ? null : JSON.stringify({ v: versionOf(format), data }));

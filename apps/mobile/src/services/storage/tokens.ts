@@ -5,25 +5,28 @@ import { secureStore } from "./secure-store";
 const KEY = "gunbegun.tokens";
 
 /** Stands in for a secure store that fails while the app runs. */
-let lastKnown: Tokens | null = null;
+let lastKnown: string | null = null;
 
 /** Tokens that cannot be read or make no sense count as none, which leads to a new sign-in. */
 export async function readTokens(): Promise<Tokens | null> {
+  // A keystore that is busy answers the second time. One that has lost its key never does.
+  const read = () => secureStore.read(KEY);
+  lastKnown = await read()
+    .catch(read)
+    .catch(() => lastKnown);
   try {
-    // A keystore that is busy answers the second time. One that has lost its key never does.
-    const text = await secureStore.read(KEY).catch(() => secureStore.read(KEY));
-    lastKnown = text === null ? null : tokensSchema.parse(JSON.parse(text));
+    return lastKnown === null ? null : tokensSchema.parse(JSON.parse(lastKnown));
   } catch {
-    // `lastKnown` stays.
+    return null;
   }
-  return lastKnown;
 }
 
 export async function saveTokens({ accessToken, refreshToken }: Tokens): Promise<void> {
-  const write = () => secureStore.write(KEY, JSON.stringify({ accessToken, refreshToken }));
+  const text = JSON.stringify({ accessToken, refreshToken });
+  const write = () => secureStore.write(KEY, text);
   // An entry that the store cannot read may also refuse to be replaced.
   await write().catch(() => secureStore.remove(KEY).then(write));
-  lastKnown = { accessToken, refreshToken };
+  lastKnown = text;
 }
 
 export function clearTokens(): Promise<void> {

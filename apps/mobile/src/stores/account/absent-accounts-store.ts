@@ -31,6 +31,10 @@ export const noteAbsent = ({ id, email, deletion }: AbsentAccount): Promise<bool
 export const forgetAbsent = (id: string): Promise<boolean> =>
   absentAccountShelf.update((all) => all.filter((account) => account.id !== id));
 
+/** The accounts that the phone has known by one address. */
+export const knownAs = (all: readonly AbsentAccount[], email: string): AbsentAccount[] =>
+  all.filter((account) => account.email === email);
+
 /** The deletion that can go on without the student's help. */
 export const runningDeletion = (all: readonly AbsentAccount[]): AbsentAccount | undefined =>
   all.find(({ deletion }) => deletion === "asked" || deletion === "confirmed");

@@ -1,11 +1,44 @@
-import { userSchema, type User } from "@gunbegun/domain/api/account/profile";
+import type { User } from "@gunbegun/domain/api/account/profile";
+import { ROLES, TEACHER_STATUSES, USER_STATUSES } from "@gunbegun/domain/community";
+import { badgeSchema } from "@gunbegun/domain/people/points";
+import { trackSchema } from "@gunbegun/domain/tracks";
 import * as z from "zod/mini";
 
+import { unchanged } from "@/services/storage/records";
 import { createShelf, openAccount } from "@/stores/shelf";
 
+/**
+ * Not the API's schema: a field added there would make every stored profile unreadable, and lock
+ * students out of their records until they are online. A field added here needs a default.
+ */
+const storedUserSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  role: z.enum(ROLES),
+  track: trackSchema,
+  tracks: z.array(trackSchema),
+  examDate: z.string(),
+  examDateIsOfficial: z.boolean(),
+  teacherStatus: z.enum(TEACHER_STATUSES),
+  acceptsContact: z.boolean(),
+  subjects: z.array(z.string()),
+  bio: z.string(),
+  points: z.int(),
+  badge: badgeSchema,
+  newBadge: z.nullable(badgeSchema),
+  status: z.enum(USER_STATUSES),
+  friendCode: z.string(),
+  isSample: z.boolean(),
+  createdAt: z.string(),
+});
+
 const sessionSchema = z.union([
-  z.object({ status: z.enum(["first-launch", "signed-out", "onboarding", "deleting"]) }),
-  z.object({ status: z.literal("signed-in"), user: userSchema }),
+  z.object({ status: z.enum(["first-launch", "signed-out", "deleting"]) }),
+  z.object({ status: z.literal("onboarding"), email: z.optional(z.string()) }),
+  z.object({ status: z.literal("signed-in"), user: storedUserSchema }),
+  // The address has records on this phone under another id. Once `moving`, there is no way back.
+  z.object({ status: z.literal("recovering"), user: storedUserSchema, moving: z.boolean() }),
 ]);
 
 export type Session = z.infer<typeof sessionSchema>;
@@ -14,6 +47,7 @@ export type Session = z.infer<typeof sessionSchema>;
 export const sessionShelf = createShelf<Session>({
   name: "session",
   schema: sessionSchema,
+  migrations: [unchanged],
   empty: { status: "first-launch" },
   shared: true,
 });

@@ -27,7 +27,7 @@ describe("GET /config", () => {
   test("answers with the content and the community switches", async () => {
     const reply = await get("/config");
     expect(reply.headers["content-type"]).toBe("application/json; charset=utf-8");
-    expect(configSchema.parse(reply.json())).toEqual({ ...content, community });
+    expect(configSchema.parse(reply.json())).toEqual({ ...content, community, oldestApp: "0.1.0" });
   });
 
   test.each([
@@ -39,7 +39,11 @@ describe("GET /config", () => {
     const reply = await get("/config", { "accept-encoding": accepted });
     expect(reply.headers["content-encoding"]).toBe(encoding);
     expect(reply.headers.vary).toBe("accept-encoding");
-    expect(JSON.parse(decode(reply.rawPayload))).toEqual({ ...content, community });
+    expect(JSON.parse(decode(reply.rawPayload))).toEqual({
+      ...content,
+      community,
+      oldestApp: "0.1.0",
+    });
   });
 
   test("answers 304 to its own tag, from any process and in the form that fetch() sends", async () => {

@@ -5,6 +5,7 @@ import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 
 import fastifyAccepts from "@fastify/accepts";
 import fastifyStatic from "@fastify/static";
+import { OLDEST_APP } from "@gunbegun/domain/account/app-version";
 import { getConfig, getMusic } from "@gunbegun/domain/api/open";
 import type { Config, Content } from "@gunbegun/domain/content";
 import type { FastifyError, FastifyPluginAsync } from "fastify";
@@ -35,7 +36,12 @@ function prepare(config: Config) {
 
 const configRoute: FastifyPluginAsync<ContentOptions> = async (app, options) => {
   const { content, community, operator } = options;
-  const { etag, json, compressed } = prepare({ ...content, community, operator });
+  const { etag, json, compressed } = prepare({
+    ...content,
+    community,
+    operator,
+    oldestApp: OLDEST_APP,
+  });
   await app.register(fastifyAccepts);
 
   const schema = { response: { 200: getConfig.reply, 304: z.undefined() }, security: [] };

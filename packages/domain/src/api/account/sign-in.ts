@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { endpoint } from "../endpoint";
+import { idSchema } from "../fields";
 
 import { userSchema } from "./profile";
 
@@ -32,8 +33,14 @@ export const codeSchema = z
 
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 
-/** `user` is `null` before onboarding. */
-export const signInSchema = z.extend(tokensSchema, { user: z.nullable(userSchema) });
+export const signInSchema = z.extend(tokensSchema, {
+  /** `null` before onboarding. */
+  user: z.nullable(userSchema),
+  /** Those of `heldIds` that were deleted. An id that the server merely does not know is not. */
+  deletedIds: z.optional(z.array(z.string())),
+});
+
+export const MAX_HELD_IDS = 10;
 
 export type Tokens = z.infer<typeof tokensSchema>;
 export type SignIn = z.infer<typeof signInSchema>;
@@ -51,7 +58,12 @@ export const requestCode = endpoint({
 export const verifyCode = endpoint({
   method: "POST",
   path: "/auth/verify",
-  body: z.object({ email: emailSchema, code: codeSchema }),
+  body: z.object({
+    email: emailSchema,
+    code: codeSchema,
+    /** The accounts that this address had on the phone, whose records are still there. */
+    heldIds: z.optional(z.array(idSchema).check(z.maxLength(MAX_HELD_IDS))),
+  }),
   reply: signInSchema,
   open: true,
 });
