@@ -38,7 +38,7 @@ test("acceptance check 3: four tasks with one ticked show 25% and a dot", async 
   await tickBox(page, "Türev tekrarı").click();
 
   await expect(text(page, "%25").last()).toBeVisible();
-  await expect(button(page, "6 Ocak 2027, görev var, seçili")).toBeVisible();
+  await expect(button(page, "6 Ocak 2027, görev var, güneş doğdu, seçili")).toBeVisible();
   await expect(button(page, "7 Ocak 2027")).toBeVisible();
   await checkScreen(page, "plan", tickBox(page, "Türev tekrarı"));
 

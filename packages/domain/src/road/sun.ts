@@ -1,6 +1,6 @@
 import type { Day } from "../days";
-import { hasMetTarget, type Task } from "../plan/task";
-import type { Round } from "../timer/round";
+import type { Task } from "../plan/task";
+import { isDoneByRounds, type Round } from "../timer/round";
 
 import type { StudyLog } from "./study-log";
 
@@ -14,7 +14,7 @@ export const FULL_SUN = 3;
 function rises(task: Task, completed: readonly Round[]): boolean {
   const isStep = task.quoteId !== undefined || task.roundMinutes !== undefined;
   if (!isStep) return task.done;
-  return (task.done || hasMetTarget(task)) && !completed.some(({ taskId }) => taskId === task.id);
+  return (task.done || isDoneByRounds(task)) && !completed.some(({ taskId }) => taskId === task.id);
 }
 
 /**

@@ -2,6 +2,7 @@ import { addDays, daysOfMonth, monthOf, weekOf, type Day } from "@gunbegun/domai
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useSunMarks } from "@/components/road/use-sun-marks";
 import { weekTitle } from "@/components/road/week-title";
 import { CalendarDay, WeekdayNames } from "@/components/ui/calendar-day";
 import { MonthCalendar } from "@/components/ui/month-calendar";
@@ -20,6 +21,7 @@ type Props = {
 export function PlanMonth({ page, onTurn, chosen, onChoose }: Props) {
   const month = monthOf(page);
   const dotted = usePlannedDays(daysOfMonth(month));
+  const suns = useSunMarks(daysOfMonth(month));
   return (
     <MonthCalendar
       month={month}
@@ -27,6 +29,7 @@ export function PlanMonth({ page, onTurn, chosen, onChoose }: Props) {
       chosen={chosen}
       onChoose={onChoose}
       dotted={dotted}
+      marks={suns}
     />
   );
 }
@@ -36,6 +39,7 @@ export function PlanWeek({ page, onTurn, chosen, onChoose }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const dotted = usePlannedDays(weekOf(page));
+  const suns = useSunMarks(weekOf(page));
   return (
     <Pager
       title={weekTitle(page, today)}
@@ -51,6 +55,7 @@ export function PlanWeek({ page, onTurn, chosen, onChoose }: Props) {
               day={day}
               chosen={day === chosen}
               dotted={dotted.includes(day)}
+              mark={suns[day]}
               onPress={() => onChoose(day)}
             />
           </View>

@@ -1,18 +1,15 @@
 import type { Task } from "@gunbegun/domain/plan/task";
 import { isBlank, TEXT_LIMITS } from "@gunbegun/domain/text";
-import { SUBJECTS } from "@gunbegun/domain/tracks";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
-import { subjectTone } from "@/constants/subjects";
-import { useUser } from "@/hooks/account/use-user";
 import { useSuggestions } from "@/hooks/plan/use-plan";
 import type { TaskForm } from "@/hooks/plan/use-task-form";
 
-import { ChipGroup } from "./chip-group";
+import { SubjectChips } from "./subject-chips";
 
 type TitleProps = { form: TaskForm; autoFocus?: boolean; onSubmit: () => void };
 
@@ -61,22 +58,7 @@ export function Suggestions({ form }: { form: TaskForm }) {
 }
 
 export function SubjectField({ form }: { form: TaskForm }) {
-  const { t } = useTranslation();
-  const own = SUBJECTS[useUser().track];
-  const chosen = form.values.subject;
-  // A task written before a change of track keeps its subject.
-  const subjects = chosen === null || own.includes(chosen) ? own : [...own, chosen];
   return (
-    <ChipGroup label={t("plan.form.subject")}>
-      {subjects.map((subject) => (
-        <Chip
-          key={subject}
-          label={subject}
-          tone={subjectTone(subject)}
-          chosen={subject === chosen}
-          onPress={() => form.change({ subject: subject === chosen ? null : subject })}
-        />
-      ))}
-    </ChipGroup>
+    <SubjectChips chosen={form.values.subject} onChoose={(subject) => form.change({ subject })} />
   );
 }

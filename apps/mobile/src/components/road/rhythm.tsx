@@ -7,10 +7,9 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useWeek } from "@/hooks/road/use-week";
-import { useStored } from "@/hooks/use-stored";
+import { useWeeklyAim } from "@/hooks/road/use-weekly-aim";
 import { weekdayName } from "@/locales/format";
 import { useToday } from "@/stores/clock-store";
-import { settingsShelf } from "@/stores/settings/settings-store";
 
 import { describeAmounts, describeDays } from "./describe";
 import { WeekSuns } from "./week-suns";
@@ -20,7 +19,7 @@ export function Rhythm() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const week = useWeek(useToday());
-  const aim = useStored(settingsShelf)?.weeklyAim;
+  const aim = useWeeklyAim();
   if (!week) return null;
 
   const names = week.days
@@ -30,13 +29,13 @@ export function Rhythm() {
     <Section
       title={t("road.rhythm.title")}
       aside={
-        <View className="shrink flex-row flex-wrap">
+        <View className="shrink flex-row flex-wrap gap-x-3">
           <Text variant="detail" color="quiet">
             {describeDays(week.daysStudied, aim)}
           </Text>
           {week.questions > 0 && (
             <Text variant="detail" color="quiet">
-              {` · ${describeAmounts({ questions: week.questions })}`}
+              {describeAmounts({ questions: week.questions })}
             </Text>
           )}
         </View>

@@ -6,9 +6,8 @@ import { Notice, Spinner } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useWeek } from "@/hooks/road/use-week";
-import { useStored } from "@/hooks/use-stored";
+import { useWeeklyAim } from "@/hooks/road/use-weekly-aim";
 import { useToday } from "@/stores/clock-store";
-import { settingsShelf } from "@/stores/settings/settings-store";
 
 import { DayChart } from "./day-chart";
 import { SubjectChart } from "./subject-chart";
@@ -17,7 +16,7 @@ import { WeekTotals } from "./week-totals";
 export function WeekPicture({ monday }: { monday: Day }) {
   const { t } = useTranslation();
   const isRunning = monday === mondayOf(useToday());
-  const aim = useStored(settingsShelf)?.weeklyAim;
+  const aim = useWeeklyAim();
   const week = useWeek(monday);
   const before = useWeek(addDays(monday, -7));
   if (!week || !before) return <Spinner />;

@@ -7,14 +7,14 @@ import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
 import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
-import { useStored } from "@/hooks/use-stored";
-import { changeSettings, settingsShelf } from "@/stores/settings/settings-store";
+import { useWeeklyAim } from "@/hooks/road/use-weekly-aim";
+import { changeSettings } from "@/stores/settings/settings-store";
 
 export function WeeklyAim() {
   const { t } = useTranslation();
-  const settings = useStored(settingsShelf);
+  const aim = useWeeklyAim();
   const [slip, setSlip] = useState<string | null>(null);
-  if (!settings) return null;
+  if (aim === undefined) return null;
 
   function change(typed: string) {
     const weeklyAim = parseInRange(typed, WEEKLY_AIM_RANGE);
@@ -28,7 +28,7 @@ export function WeeklyAim() {
         <Stepper
           label={t("road.week.aimDays")}
           range={WEEKLY_AIM_RANGE}
-          value={slip ?? String(settings.weeklyAim)}
+          value={slip ?? String(aim)}
           onChange={change}
         />
         <Text variant="detail" color="quiet">

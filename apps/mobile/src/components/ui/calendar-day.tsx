@@ -1,5 +1,5 @@
 import type { Day } from "@gunbegun/domain/days";
-import { use } from "react";
+import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,22 +9,27 @@ import { Text } from "./text";
 import { TodayContext } from "./today";
 import { Touchable } from "./touchable";
 
+/** A small picture under a day's number, and what it says. It takes the place of the dot. */
+export type DayMark = { picture: ReactNode; label: string };
+
 type Props = {
   day: Day;
   chosen?: boolean;
   dotted?: boolean;
+  mark?: DayMark;
   disabled?: boolean;
   onPress: () => void;
 };
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-export function CalendarDay({ day, chosen, dotted, disabled, onPress }: Props) {
+export function CalendarDay({ day, chosen, dotted, mark, disabled, onPress }: Props) {
   const { t } = useTranslation();
   const ring = day === use(TodayContext) ? "border-ink" : "border-transparent";
   const label = [
     formatFullDate(day),
     dotted && t("common.calendar.hasTasks"),
+    mark?.label,
     chosen && t("common.calendar.chosen"),
   ];
   return (
@@ -37,7 +42,8 @@ export function CalendarDay({ day, chosen, dotted, disabled, onPress }: Props) {
       <Text variant="label" color={chosen ? "inverse" : "ink"} maxFontSizeMultiplier={1.6}>
         {Number(day.slice(8))}
       </Text>
-      {dotted && <View className="absolute bottom-1 h-1.5 w-1.5 rounded-full bg-accent" />}
+      {mark && <View className="absolute -bottom-0.5">{mark.picture}</View>}
+      {dotted && !mark && <View className="absolute bottom-1 h-1.5 w-1.5 rounded-full bg-accent" />}
     </Touchable>
   );
 }

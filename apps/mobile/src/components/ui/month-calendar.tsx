@@ -1,4 +1,5 @@
 import { addMonths, monthOf, type Day, type Month } from "@gunbegun/domain/days";
+import { createContext, use } from "react";
 import { useTranslation } from "react-i18next";
 import Calendar from "react-native-calendars/src/calendar";
 import type { DayProps } from "react-native-calendars/src/calendar/day";
@@ -6,8 +7,10 @@ import type { DateData, MarkedDates, Theme } from "react-native-calendars/src/ty
 
 import { monthName } from "@/locales/format";
 
-import { CalendarDay, WeekdayNames } from "./calendar-day";
+import { CalendarDay, WeekdayNames, type DayMark } from "./calendar-day";
 import { Pager } from "./pager";
+
+type Marks = Readonly<Record<Day, DayMark>>;
 
 type Props = {
   month: Month;
@@ -15,6 +18,7 @@ type Props = {
   chosen: Day;
   onChoose: (day: Day) => void;
   dotted?: readonly Day[];
+  marks?: Marks;
   earliest?: Day;
   latest?: Day;
 };
@@ -25,13 +29,18 @@ type CellProps = Pick<DayProps, "marking" | "state" | "onPress"> & { date?: Date
 const THEME: Theme = { calendarBackground: "transparent", weekVerticalMargin: 0 };
 const GRID = { paddingLeft: 0, paddingRight: 0 };
 
+// The library compares a day's props deeply, so pictures reach the days another way.
+const MarksContext = createContext<Marks | undefined>(undefined);
+
 function Cell({ date, marking, state, onPress }: CellProps) {
+  const marks = use(MarksContext);
   if (!date) return null;
   return (
     <CalendarDay
       day={date.dateString}
       chosen={marking?.selected}
       dotted={marking?.marked}
+      mark={marks?.[date.dateString]}
       disabled={state === "disabled"}
       onPress={() => onPress?.(date)}
     />
@@ -39,9 +48,9 @@ function Cell({ date, marking, state, onPress }: CellProps) {
 }
 
 export function MonthCalendar(props: Props) {
-  const { month, onMonthChange, chosen, onChoose, dotted = [], earliest, latest } = props;
+  const { month, onMonthChange, chosen, onChoose, dotted = [], marks, earliest, latest } = props;
   const { t } = useTranslation();
-  const marks: MarkedDates = Object.fromEntries(dotted.map((day) => [day, { marked: true }]));
+  const dots: MarkedDates = Object.fromEntries(dotted.map((day) => [day, { marked: true }]));
   return (
     <Pager
       title={`${monthName(Number(month.slice(5)))} ${month.slice(0, 4)}`}
@@ -50,20 +59,22 @@ export function MonthCalendar(props: Props) {
       isLast={latest !== undefined && month >= monthOf(latest)}
       onTurn={(direction) => onMonthChange(addMonths(month, direction))}
     >
-      <Calendar
-        key={month}
-        current={`${month}-01`}
-        firstDay={1}
-        hideExtraDays
-        minDate={earliest}
-        maxDate={latest}
-        theme={THEME}
-        style={GRID}
-        customHeader={WeekdayNames}
-        dayComponent={Cell}
-        markedDates={{ ...marks, [chosen]: { ...marks[chosen], selected: true } }}
-        onDayPress={({ dateString }) => onChoose(dateString)}
-      />
+      <MarksContext value={marks}>
+        <Calendar
+          key={month}
+          current={`${month}-01`}
+          firstDay={1}
+          hideExtraDays
+          minDate={earliest}
+          maxDate={latest}
+          theme={THEME}
+          style={GRID}
+          customHeader={WeekdayNames}
+          dayComponent={Cell}
+          markedDates={{ ...dots, [chosen]: { ...dots[chosen], selected: true } }}
+          onDayPress={({ dateString }) => onChoose(dateString)}
+        />
+      </MarksContext>
     </Pager>
   );
 }

@@ -11,13 +11,17 @@ import { useToday } from "@/stores/clock-store";
 import { saveDraft } from "@/stores/draft-store";
 import { POST_DRAFT } from "@/stores/feed-store";
 
-/** Counts alone, and none that is zero. It is never given a title, a mood or diary text. */
+/** Counts alone, and none that is zero. It is never given a title, a net, a mood or diary text. */
 export function summarySentence(summary: DaySummary, today: Day): string {
-  const { rounds, minutes, tasksDone: tasks } = summary;
-  const counts = { day: formatNearDay(summary.day, today), rounds, minutes, tasks };
-  if (minutes === 0) return tasks > 0 ? t("feed.summary.tasks", counts) : "";
-  const time = t(`feed.summary.${rounds > 0 ? "roundsAndMinutes" : "minutes"}`, counts);
-  return tasks > 0 ? `${time} ${t("feed.summary.andTasks", counts)}` : time;
+  const { rounds, minutes, questions, exams, tasksDone: tasks } = summary;
+  const counts = { rounds, minutes, questions, exams, tasks };
+  const sentences = [
+    minutes > 0 && t(`feed.summary.${rounds > 0 ? "roundsAndMinutes" : "minutes"}`, counts),
+    questions > 0 && t("feed.summary.questions", counts),
+    exams > 0 && t("feed.summary.exams", counts),
+    tasks > 0 && t("feed.summary.tasks", counts),
+  ].filter(Boolean);
+  return sentences.length > 0 ? `${formatNearDay(summary.day, today)} ${sentences.join(" ")}` : "";
 }
 
 /** Adds the day's sentence to the post's draft, once, after whatever is already there. */

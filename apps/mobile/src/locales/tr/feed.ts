@@ -62,10 +62,11 @@ export const feed = {
     sent: "Paylaşıldı.",
   },
   summary: {
-    roundsAndMinutes: "{{day}} {{rounds}} tur, {{minutes}} dakika çalıştım.",
-    minutes: "{{day}} {{minutes}} dakika çalıştım.",
-    tasks: "{{day}} {{tasks}} görev bitirdim.",
-    andTasks: "{{tasks}} görev bitirdim.",
+    roundsAndMinutes: "{{rounds}} tur, {{minutes}} dakika çalıştım.",
+    minutes: "{{minutes}} dakika çalıştım.",
+    questions: "{{questions}} soru çözdüm.",
+    exams: "{{exams}} denemeye girdim.",
+    tasks: "{{tasks}} görev bitirdim.",
   },
   rules: {
     title: "Topluluk kuralları",

@@ -19,8 +19,20 @@ test.each([
   ["2027-01-06", 0, 0, 4, "Bugün 4 görev bitirdim."],
   ["2027-01-06", 0, 0, 0, ""],
 ])("sums up %s: %i rounds, %i minutes, %i tasks", (day, rounds, minutes, tasksDone, sentence) => {
-  const summary = { day, rounds, minutes, tasksDone, counts: true };
+  const summary = { day, rounds, minutes, tasksDone, questions: 0, exams: 0 };
   expect(summarySentence(summary, "2027-01-06")).toBe(sentence);
+});
+
+test("the summary counts questions and mock exams", () => {
+  const summary = {
+    day: "2027-01-06",
+    rounds: 0,
+    minutes: 0,
+    tasksDone: 0,
+    questions: 95,
+    exams: 1,
+  };
+  expect(summarySentence(summary, "2027-01-06")).toBe("Bugün 95 soru çözdüm. 1 denemeye girdim.");
 });
 
 test("the retry toast sends the same post again, and then clears its draft", async () => {
