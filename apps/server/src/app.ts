@@ -92,6 +92,7 @@ export async function buildApp({
     contentDir: settings.contentDir,
     community: settings.community,
     operator: settings.operator,
+    demo: settings.demo || undefined,
   });
   app.register(async (api) => {
     acceptEmptyBodies(api);

@@ -79,7 +79,9 @@ test("with no settings, the code is printed in the terminal and 000000 is refuse
 test("the operator's name and the community switch reach the app", async () => {
   const settings = { OPERATOR_NAME: "Okul", OPERATOR_CONTACT: email, COMMUNITY_OFF: "LGS" };
   const { url } = await (await testSite(settings)).start();
-  expect(await new Visitor(url).call(getConfig)).toMatchObject({
+  const config = await new Visitor(url).call(getConfig);
+  expect(config).not.toHaveProperty("demo");
+  expect(config).toMatchObject({
     operator: { name: "Okul", contact: email },
     community: { YKS: true, LGS: false },
   });
@@ -91,4 +93,5 @@ test("the demo has its sample accounts ready for 000000", async () => {
   const visitor = new Visitor(url);
   await visitor.call(requestCode, { body });
   expect((await visitor.call(verifyCode, { body })).user).toMatchObject({ isSample: true });
+  expect(await visitor.call(getConfig)).toMatchObject({ demo: true });
 });

@@ -103,6 +103,8 @@ export const configSchema = z.extend(contentSchema, {
   operator: z.optional(z.object({ name: z.string(), contact: z.string() })),
   /** An app older than this version asks for an update, and stays out of the community. */
   oldestApp: z.optional(z.string()),
+  /** Only the demo sends it. The app then offers some weeks of sample study. */
+  demo: z.optional(z.boolean()),
 });
 
 export type LibraryEntry = z.infer<typeof libraryEntrySchema>;

@@ -35,11 +35,12 @@ function prepare(config: Config) {
 }
 
 const configRoute: FastifyPluginAsync<ContentOptions> = async (app, options) => {
-  const { content, community, operator } = options;
+  const { content, community, operator, demo } = options;
   const { etag, json, compressed } = prepare({
     ...content,
     community,
     operator,
+    demo,
     oldestApp: OLDEST_APP,
   });
   await app.register(fastifyAccepts);
