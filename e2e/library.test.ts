@@ -24,6 +24,7 @@ test("the library opens on the student's track, works offline and opens a channe
   await expect(text(page, "Millî Mücadele")).toBeVisible();
   await expect(text(page, /videolar için bağlantı gerekiyor/)).toBeVisible();
   await context.setOffline(false);
+  await checkScreen(page, "library-searches", text(page, /^Büyüteçli satırlar/));
 
   await page.getByRole("radio", { name: "YKS" }).click();
   await expect(page.getByRole("checkbox", { name: "İnkılap Tarihi" })).toBeHidden();
