@@ -42,7 +42,7 @@ test("acceptance check 5: over a whole day, no diary, task or round is sent", as
   await button(page, "Başlat").click();
   await expect(button(page, "Duraklat")).toBeVisible();
   await page.clock.setFixedTime(at("08:30"));
-  await button(page, "Görevi tamamla").click();
+  await expect(button(page, "Başlat")).toBeVisible();
   await goBack(page);
   await openTab(page, "Plan");
   await addTask(page, "gizligorev");
