@@ -4,7 +4,7 @@ import { button, enter, field, goBack, openTab, sheet, stored, text } from "./su
 import { checkScreen } from "./support/checks";
 import { expect, test } from "./support/fixtures";
 import { istanbul } from "./support/phone";
-import { addTask } from "./support/plan";
+import { addTask, tickBox } from "./support/plan";
 import { quoteOn, STUDY_DAY } from "./support/quotes";
 
 const { step } = quoteOn(STUDY_DAY);
@@ -105,4 +105,81 @@ test("Pause holds the time, and Reset saves the minutes really spent", async ({ 
   await button(page, "Sıfırla").click();
   await expect(digits(page)).toHaveText("25:00");
   await expect.poll(() => stored(page, "rounds")).toMatchObject([{ minutes: 7, completed: false }]);
+});
+
+test("after a pause overnight the minutes stay on their day, and a new round can start", async ({
+  page,
+}) => {
+  await page.goto("pomodoro");
+  await button(page, "Başlat").click();
+  await page.clock.setFixedTime(at("09:07"));
+  await button(page, "Duraklat").click();
+  await expect(text(page, "Duraklatıldı")).toBeVisible();
+  await page.clock.setFixedTime(at("15:00", addDays(STUDY_DAY, 1)));
+  await page.reload();
+  await expect(digits(page)).toHaveText("25:00");
+  await expect
+    .poll(() => stored(page, "rounds"))
+    .toMatchObject([{ day: STUDY_DAY, minutes: 7, completed: false }]);
+});
+
+test("at 00:20 yesterday's task is offered, has the round, and is let go once ticked", async ({
+  page,
+}) => {
+  await openTab(page, "Plan");
+  await addTask(page, "Türev");
+  await page.clock.setFixedTime(at("00:20", addDays(STUDY_DAY, 1)));
+  await page.goto("pomodoro");
+  await button(page, "Bir göreve bağla").click();
+  await button(sheet(page), /^Türev\s*Dünden/).click();
+  await button(page, "Başlat").click();
+  await page.clock.setFixedTime(at("00:30", addDays(STUDY_DAY, 1)));
+  await button(page, "Sıfırla").click();
+  await expect.poll(() => stored(page, "rounds")).toMatchObject([{ day: STUDY_DAY, minutes: 10 }]);
+
+  await page.goto("study");
+  await expect(text(page, "Dünden beri çalıştıkların")).toBeVisible();
+  await page.clock.setFixedTime(at("23:00"));
+  await page.goto("plan");
+  await tickBox(page, "Türev").click();
+  await openTab(page, "Çalış");
+  await button(page, /^Pomodoro/).click();
+  await expect(button(page, "Bir göreve bağla")).toBeVisible();
+});
+
+test("a focus length that is changed while a step is linked applies at once", async ({ page }) => {
+  await button(page, "Hadi başla").click();
+  await button(page, "Süre ayarları").click();
+  await field(page, "Odak (dakika)").fill("40");
+  await button(sheet(page), "Kaydet").click();
+  await expect(digits(page)).toHaveText("40:00");
+  await expect(text(page, step.text)).toBeVisible();
+});
+
+test("the stopwatch is exact after a kill, and asks when it was forgotten", async ({ page }) => {
+  const stopwatch = page.getByRole("radio", { name: "Kronometre" });
+  await page.goto("pomodoro");
+  await stopwatch.click();
+  await button(page, "Başlat").click();
+  await expect(button(page, "Duraklat")).toBeVisible();
+  await page.clock.setFixedTime(at("10:12:05"));
+  await page.reload();
+  await expect(digits(page)).toHaveText("1:12:05");
+  await checkScreen(page, "timer-stopwatch");
+  await button(page, "Duraklat").click();
+  await page.clock.setFixedTime(at("10:30"));
+  await button(page, "Başlat").click();
+  await expect(button(page, "Duraklat")).toBeVisible();
+
+  await page.goto("about:blank");
+  await page.clock.setFixedTime(at("07:00", addDays(STUDY_DAY, 1)));
+  await page.goto("study");
+  await button(page, "Kronometre açık mı kaldı?").click();
+  await checkScreen(page, "timer-forgotten");
+  expect(await stored(page, "rounds")).toEqual([]);
+  await field(page, "Çalıştığın dakika").fill("90");
+  await button(page, "Kaydet").click();
+  await expect
+    .poll(() => stored(page, "rounds"))
+    .toMatchObject([{ day: STUDY_DAY, minutes: 90, completed: true }]);
 });

@@ -75,3 +75,7 @@ export function formatExamDate({ date, estimated }: ExamDate, today?: Day): stri
 /** 06:24 */
 export const formatClock = (seconds: number): string =>
   [Math.floor(seconds / 60), seconds % 60].map((part) => String(part).padStart(2, "0")).join(":");
+
+/** 06:24, and from an hour on 2:45:00 */
+export const formatLongClock = (seconds: number): string =>
+  (seconds < 3600 ? "" : `${Math.floor(seconds / 3600)}:`) + formatClock(seconds % 3600);

@@ -26,6 +26,8 @@ import { BlockedScreen } from "@/screens/people/blocked-screen";
 import { FriendsScreen } from "@/screens/people/friends-screen";
 import { PersonScreen } from "@/screens/people/person-screen";
 import { PlanScreen } from "@/screens/plan/plan-screen";
+import { ExamFormScreen } from "@/screens/practice-exams/exam-form-screen";
+import { PracticeExamsScreen } from "@/screens/practice-exams/practice-exams-screen";
 import { QuotesScreen } from "@/screens/quote/quotes-screen";
 import { ProfileScreen } from "@/screens/road/profile-screen";
 import { WeekScreen } from "@/screens/road/week-screen";
@@ -95,6 +97,8 @@ export const SIGNED_IN_SCREENS = {
   Week: { path: "week", screen: () => WeekScreen, options: OWN_SWIPES },
 
   Pomodoro: { path: "pomodoro", screen: () => PomodoroScreen },
+  PracticeExams: { path: "practice-exams", screen: () => PracticeExamsScreen, parse: { day } },
+  PracticeExamForm: { path: "practice-exams/form", screen: () => ExamFormScreen, parse: { day } },
   Music: { path: "music", screen: () => MusicScreen, options: OWN_SWIPES },
   Library: { path: "library", screen: () => LibraryScreen },
   Diary: { path: "diary", screen: () => DiaryScreen },

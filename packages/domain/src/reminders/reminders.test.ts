@@ -131,6 +131,16 @@ describe("the round's alert", () => {
     const timer = after(ended, "start", END + MINUTE);
     expect(planned("round", { timer })).toMatchObject([{ at: END + 6 * MINUTE, ends: "break" }]);
   });
+
+  test("rings at a paper's end, also once its form has opened, and never for a stopwatch", () => {
+    const startedIn = (mode) => after({ ...IDLE_TIMER, mode }, "start", NOW);
+    const exam = startedIn({ kind: "exam", sitting: { minutes: 25 } });
+    const opened = after(after(exam, "tick", END), "dismiss", END + 200);
+    const alert = [{ id: `round/${END}`, kind: "round", at: END, ends: "exam" }];
+    expect(planned("round", { timer: exam })).toEqual(alert);
+    expect(planned("round", { timer: opened, now: END + 200 })).toEqual(alert);
+    expect(planned("round", { timer: startedIn({ kind: "stopwatch" }) })).toEqual([]);
+  });
 });
 
 describe("reminderChanges", () => {

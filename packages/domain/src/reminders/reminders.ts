@@ -23,7 +23,7 @@ export type ReminderKind = (typeof REMINDER_KINDS)[number];
 export type Occasion = { id: string; at: Instant } & (
   | { kind: "quote"; quote: Quote; note: DayNote | null }
   | { kind: "evening" }
-  | { kind: "round"; ends: "focus" | "break" }
+  | { kind: "round"; ends: "focus" | "break" | "exam" }
 );
 
 /** The instant at which the phone's own clock shows `time` on `date`. */
@@ -100,11 +100,12 @@ function evenings(facts: ReminderFacts): Occasion[] {
  * The timer often notices the end before the system has shown the alert. A run that ran out leaves
  * its end in `touchedAt`, so its alert stays wanted until the student does something else.
  */
-function roundEnd({ run, phase, touchedAt, justCompleted }: Timer): Occasion[] {
+function roundEnd({ mode, run, phase, touchedAt, justCompleted }: Timer): Occasion[] {
   const at = run ? run.endsAt : touchedAt;
-  if (!at) return [];
+  if (!at || mode.kind === "stopwatch") return [];
   const isFocus = run ? phase === "focus" : justCompleted !== null;
-  return [{ id: `round/${at}`, kind: "round", at, ends: isFocus ? "focus" : "break" }];
+  const ends = mode.kind === "exam" ? "exam" : isFocus ? "focus" : "break";
+  return [{ id: `round/${at}`, kind: "round", at, ends }];
 }
 
 /** All that a signed-in student is to be reminded of, soonest first, with today's past ones. */

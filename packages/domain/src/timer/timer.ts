@@ -109,6 +109,10 @@ export const isFocusing = (timer: Timer): boolean => timer.phase === "focus" && 
 
 export const isTicking = (timer: Timer): boolean => typeof timer.run?.endsAt === "number";
 
+/** No second stopwatch starts while the first is asked about, since it could take that one's place. */
+export const waitsForAnswer = ({ mode, forgotten }: Timer): boolean =>
+  mode.kind === "stopwatch" && forgotten !== null;
+
 export function phaseLength(timer: Timer, settings: TimerSettings): number {
   const { run, mode, phase, ownMinutes } = timer;
   if (run) return run.lengthMs;
@@ -207,12 +211,10 @@ const ready = (timer: Timer, next: Partial<Timer>): Timer => ({
 
 /** The events that need no run to end. */
 function arrange(timer: Timer, event: TimerEvent, settings: TimerSettings, stamp: Stamp): Timer {
-  const { run, mode } = timer;
+  const { run } = timer;
   switch (event.type) {
     case "start":
-      // A second stopwatch could take the place of the one that is still being asked about.
-      if (mode.kind === "stopwatch" && timer.forgotten) return timer;
-      return start(timer, phaseLength(timer, settings), stamp);
+      return waitsForAnswer(timer) ? timer : start(timer, phaseLength(timer, settings), stamp);
     case "pause":
       if (!run || !isTicking(timer)) return timer;
       return { ...timer, run: { ...run, leftMs: timeLeft(run, stamp.now), endsAt: null } };

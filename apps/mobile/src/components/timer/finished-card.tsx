@@ -12,10 +12,10 @@ import { haptics } from "@/services/haptics";
 import { useToday } from "@/stores/clock-store";
 import { tickTask } from "@/stores/plan-store";
 
-type Props = { day: Day; task: Task | undefined };
+type Props = { day: Day; task: Task | undefined; isRound: boolean };
 
 /** How a finished round answers back. */
-export function FinishedCard({ day, task }: Props) {
+export function FinishedCard({ day, task, isRound }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const study = useStudy([day]);
@@ -24,7 +24,7 @@ export function FinishedCard({ day, task }: Props) {
   return (
     <Card tone="green" washed className="gap-1">
       <Text variant="strong" aria-live="polite">
-        {t("timer.finished.title")}
+        {t(`timer.finished.title.${isRound ? "round" : "stopwatch"}`)}
       </Text>
       <Text color="quiet">
         {t(day === today ? "timer.finished.today" : "timer.finished.earlier", {

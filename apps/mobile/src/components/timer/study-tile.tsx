@@ -24,7 +24,7 @@ export function StudyTile({ screen }: { screen: keyof typeof LOOKS }) {
       tone={tone}
       washed={screen === "Pomodoro"}
       onPress={() => navigation.navigate(screen)}
-      className={`grow gap-6 ${basis}`}
+      className={`grow gap-4 ${basis}`}
     >
       <IconChip icon={icon} tone={tone} size={44} />
       <View className="gap-1">

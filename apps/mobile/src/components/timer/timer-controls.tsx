@@ -8,8 +8,9 @@ import { sendToTimer } from "@/stores/timer-store";
 
 export function TimerControls({ timer }: { timer: Timer }) {
   const { t } = useTranslation();
+  const { run, mode } = timer;
   const toggle = isTicking(timer) ? "pause" : "start";
-  const button = (type: "start" | "pause" | "skip" | "reset") => ({
+  const button = (type: "start" | "pause" | "skip" | "reset" | "finish") => ({
     label: t(`timer.${type}`),
     onPress: () => {
       haptics.select();
@@ -18,13 +19,19 @@ export function TimerControls({ timer }: { timer: Timer }) {
   });
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button {...button("reset")} variant="outline" disabled={!timer.run} className="grow" />
+      {mode.kind !== "stopwatch" && (
+        <Button {...button("reset")} variant="outline" disabled={!run} className="grow" />
+      )}
       <Button
         {...button(toggle)}
         icon={toggle === "start" ? "play" : "pause"}
         className="grow-[3]"
       />
-      <Button {...button("skip")} variant="outline" className="grow" />
+      {mode.kind === "rounds" ? (
+        <Button {...button("skip")} variant="outline" className="grow" />
+      ) : (
+        <Button {...button("finish")} variant="outline" disabled={!run} className="grow" />
+      )}
     </View>
   );
 }

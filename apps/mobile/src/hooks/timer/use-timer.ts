@@ -1,11 +1,12 @@
 import { SECOND } from "@gunbegun/domain/days";
 import { findTask } from "@gunbegun/domain/plan/plan";
 import type { Task } from "@gunbegun/domain/plan/task";
-import { timeLeft, withoutClosedTask, type Run, type Timer } from "@gunbegun/domain/timer/timer";
+import { timeLeft, withoutClosedTask, type Timer } from "@gunbegun/domain/timer/timer";
 import { useSyncExternalStore } from "react";
 
 import { useStored } from "@/hooks/use-stored";
 import { useStudy } from "@/hooks/use-study";
+import { formatClock, formatLongClock } from "@/locales/format";
 import { timerShelf } from "@/stores/timer-store";
 
 /** The timer as it will act, and the task that it counts for. `undefined` until it has been read. */
@@ -24,8 +25,15 @@ function everyQuarterSecond(listener: () => void) {
 
 const never = () => () => undefined;
 
-/** Renders its caller once a second while the run ticks, so call it from the digits alone. */
-export const useSecondsLeft = (run: Run | null, lengthMs: number): number =>
-  useSyncExternalStore(run?.endsAt ? everyQuarterSecond : never, () =>
+/**
+ * The time left, or the time gone on a stopwatch. Renders its caller once a second while the run
+ * ticks, so call it from the digits alone.
+ */
+export function useDigits({ run, mode }: Timer, lengthMs: number) {
+  const left = useSyncExternalStore(run?.endsAt ? everyQuarterSecond : never, () =>
     Math.ceil((run ? timeLeft(run, Date.now()) : lengthMs) / SECOND),
   );
+  const seconds = mode.kind === "stopwatch" ? lengthMs / SECOND - left : left;
+  // A round is set in minutes, so 90 of them stay 90:00.
+  return { seconds, digits: (mode.kind === "rounds" ? formatClock : formatLongClock)(seconds) };
+}

@@ -12,6 +12,7 @@ import { moderation } from "./moderation";
 import { music } from "./music";
 import { people } from "./people";
 import { plan } from "./plan";
+import { practiceExams } from "./practice-exams";
 import { quote } from "./quote";
 import { reminders } from "./reminders";
 import { road } from "./road";
@@ -35,6 +36,7 @@ export const tr = {
   music,
   people,
   plan,
+  practiceExams,
   quote,
   reminders,
   road,

@@ -7,6 +7,10 @@ export const reminders = {
   },
   focus: { title: "Tur bitti", body: "Eline sağlık. Şimdi biraz mola ver." },
   break: { title: "Mola bitti", body: "Hazır olduğunda yeni tura başlayabilirsin." },
+  exam: {
+    title: "Süre doldu",
+    body: "Kalemi bırak, derin bir nefes al. Netlerini hazır olunca girersin.",
+  },
   exact: {
     title: "Tur bitince tam vaktinde haber verelim mi?",
     body: "Telefonun, pil için bildirimi birkaç dakika geciktirebiliyor. Açılacak sayfada “Alarmlar ve hatırlatıcılar” iznini verirsen gecikmez.",

@@ -1,5 +1,7 @@
 export const timer = {
   title: "Pomodoro",
+  mode: "Zamanlayıcı",
+  modes: { rounds: "Tur", stopwatch: "Kronometre", exam: "Deneme" },
   phase: "Aşama",
   phases: { focus: "Odak", short: "Kısa mola", long: "Uzun mola" },
   round: "Tur {{round}}/{{rounds}}",
@@ -9,9 +11,29 @@ export const timer = {
   pause: "Duraklat",
   skip: "Atla",
   reset: "Sıfırla",
+  finish: "Bitir",
+  stopwatch: "Bitirene kadar sayar",
+  exam: {
+    name: "{{name}} denemesi",
+    length: "{{minutes}} dakikalık sınav",
+    finished: "Deneme bitti, netlerini gir",
+  },
+  forgotten: {
+    title: "Kronometre açık mı kaldı?",
+    body: "{{day}} başlattığın kronometre {{length}} saydı. Ne kadarında çalıştıysan onu yazalım.",
+    minutes: "Çalıştığın dakika",
+    all: "Hepsinde çalıştım",
+    none: "Hiçbirini sayma",
+  },
+  today: {
+    title: "Bugün çalıştıkların",
+    lastNight: "Dünden beri çalıştıkların",
+    untimed: "Eline sağlık. Süre tuttuğunda ya da soru saydığında dersleriyle burada görürsün.",
+    empty: "Bugün henüz başlamadın; acelesi yok. Bir tur çalıştığında burada görürsün.",
+  },
   busy: "Süren bir turun var. Bu görev planında seni bekliyor.",
   finished: {
-    title: "Tur bitti, eline sağlık",
+    title: { round: "Tur bitti, eline sağlık", stopwatch: "Süren yazıldı, eline sağlık" },
     today: "Bugün {{rounds}} tur, {{minutes}} dakika çalıştın.",
     earlier: "Bu tur {{day}} gününe yazıldı: {{rounds}} tur, {{minutes}} dakika.",
     tick: "Görevi tamamla",
