@@ -34,8 +34,18 @@ export const startOfDay = (day: Day): Instant => dayNumber(day) * DAY - ISTANBUL
 /** The hour in Istanbul, 0 to 23. */
 export const hourAt = (now: Instant): number => Math.floor(((now + ISTANBUL_OFFSET) % DAY) / HOUR);
 
-/** Until this hour, a student may still be living yesterday. */
-export const NIGHT_ENDS = 4;
+export type PartOfDay = "night" | "morning" | "day" | "evening";
+
+/** At night, a student may still be living yesterday. */
+export function partOfDay(hour: number): PartOfDay {
+  if (hour < 4) return "night";
+  if (hour < 12) return "morning";
+  return hour < 19 ? "day" : "evening";
+}
+
+/** The days that a student may be living at this hour, oldest first. */
+export const livedDays = (today: Day, hour: number): Day[] =>
+  partOfDay(hour) === "night" ? [addDays(today, -1), today] : [today];
 
 export const addDays = (day: Day, count: number): Day => fromDayNumber(dayNumber(day) + count);
 

@@ -1,4 +1,4 @@
-import type { PartOfDay } from "@gunbegun/domain/home/home";
+import type { PartOfDay } from "@gunbegun/domain/days";
 
 import type { Scheme } from "./theme";
 

@@ -19,6 +19,7 @@ import { ComposeScreen } from "@/screens/feed/compose-screen";
 import { PostScreen } from "@/screens/feed/post-screen";
 import { RulesScreen } from "@/screens/feed/rules-screen";
 import { HomeScreen } from "@/screens/home/home-screen";
+import { SunriseScreen } from "@/screens/home/sunrise-screen";
 import { LibraryScreen } from "@/screens/library/library-screen";
 import { ModerationScreen } from "@/screens/moderation/moderation-screen";
 import { MusicScreen } from "@/screens/music/music-screen";
@@ -92,6 +93,7 @@ export const OPEN_SCREENS = {
 };
 
 export const SIGNED_IN_SCREENS = {
+  Sunrise: { path: "sunrise/:day", screen: () => SunriseScreen, parse: { day } },
   Quotes: { path: "quotes", screen: () => QuotesScreen },
 
   Week: { path: "week", screen: () => WeekScreen, options: OWN_SWIPES },

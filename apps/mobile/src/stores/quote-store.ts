@@ -1,18 +1,40 @@
-import { daySchema, type Day } from "@gunbegun/domain/days";
-import { quoteSchema, type DatedQuote, type Quote } from "@gunbegun/domain/quote/quote";
+import { daySchema } from "@gunbegun/domain/days";
+import { lastDayOf, quoteSchema, type DatedQuote, type Quote } from "@gunbegun/domain/quote/quote";
 import * as z from "zod/mini";
+
+import { BUNDLED_CONFIG } from "@/constants/bundled-config";
+import { migration } from "@/services/storage/records";
 
 import { createShelf } from "./shelf";
 
-/** Newest first, with the day of saving. The quote is copied, so it outlives a change of list. */
+const savedSchema = z.array(z.object({ day: daySchema, quote: quoteSchema }));
+
+const newestFirst = (saved: readonly DatedQuote[]): DatedQuote[] =>
+  [...saved].sort((a, b) => Date.parse(b.day) - Date.parse(a.day));
+
+/** Each with the day on which it was the quote. It is a copy, so it outlives a change of list. */
 export const savedQuoteShelf = createShelf<readonly DatedQuote[]>({
   name: "saved-quotes",
-  schema: z.array(z.object({ day: daySchema, quote: quoteSchema })),
+  schema: savedSchema,
+  migrations: [
+    // Version 1 kept the day of saving.
+    migration(savedSchema, (saved) =>
+      newestFirst(
+        saved.map(({ day, quote }) => ({
+          quote,
+          day: lastDayOf(BUNDLED_CONFIG.quotes, quote, day) ?? day,
+        })),
+      ),
+    ),
+  ],
   empty: [],
 });
 
-export const toggleSavedQuote = (quote: Quote, day: Day) =>
-  savedQuoteShelf.update((saved) => {
-    const others = saved.filter((entry) => entry.quote.id !== quote.id);
-    return others.length < saved.length ? others : [{ day, quote }, ...others];
-  });
+const without = (saved: readonly DatedQuote[], { id }: Quote) =>
+  saved.filter(({ quote }) => quote.id !== id);
+
+export const saveQuote = (entry: DatedQuote) =>
+  savedQuoteShelf.update((saved) => newestFirst([entry, ...without(saved, entry.quote)]));
+
+export const unsaveQuote = (quote: Quote) =>
+  savedQuoteShelf.update((saved) => without(saved, quote));

@@ -27,32 +27,18 @@ export function examOf(
 
 type ExamDays = Pick<Exam, "date" | "lastDay">;
 
-export type Season = "far" | "hundred" | "month" | "week" | "exam" | "passed";
-
-/** `days` is 0 on every exam day, and counts on from the last of them: -1 is the day after. */
-export type Countdown = { days: number; season: Season };
-
-function seasonOf(days: number): Season {
-  if (days < 0) return "passed";
-  if (days === 0) return "exam";
-  if (days <= 7) return "week";
-  if (days <= 30) return "month";
-  return days <= 100 ? "hundred" : "far";
-}
-
-export function countdownTo({ date, lastDay }: ExamDays, today: Day): Countdown {
-  const days = today < date ? daysBetween(today, date) : Math.min(0, daysBetween(today, lastDay));
-  return { days, season: seasonOf(days) };
-}
+/** 0 on every exam day. Afterwards it counts on from the last of them: -1 is the day after. */
+export const daysLeft = ({ date, lastDay }: ExamDays, today: Day): number =>
+  today < date ? daysBetween(today, date) : Math.min(0, daysBetween(today, lastDay));
 
 const REST_DAYS = 7;
 
 /** From the eve to a week after, the app asks for no study. */
 export function nothingPresses(exam: ExamDays, today: Day): boolean {
-  const { days } = countdownTo(exam, today);
+  const days = daysLeft(exam, today);
   return days <= 1 && days >= -REST_DAYS;
 }
 
 /** Once the week of rest is over, it is time to ask whether there is a next exam. */
 export const isRestOver = (exam: ExamDays, today: Day): boolean =>
-  countdownTo(exam, today).days < -REST_DAYS;
+  daysLeft(exam, today) < -REST_DAYS;

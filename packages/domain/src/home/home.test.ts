@@ -45,25 +45,21 @@ const A = task("a");
 const done = task("done", { done: true });
 
 test.each([
-  ["a fresh morning", {}, { main: "step", quoteLeads: true, progress: null, dayToClose: null }],
+  ["a fresh morning", {}, { main: "step", sun: 0, progress: null, dayToClose: null }],
   ["tasks, but no study yet", { tasks: [A] }, { main: "step", next: A }],
   ["the step planned but not begun", { tasks: [step()] }, { main: "step", next: undefined }],
-  [
-    "a round under way",
-    { timer: running("focus"), tasks: [A] },
-    { main: "round", quoteLeads: false },
-  ],
+  ["a round under way", { timer: running("focus"), tasks: [A] }, { main: "round", step: null }],
   ["a break under way", { timer: running("short"), tasks: [A, done] }, { main: "task" }],
   ["study begun", { tasks: [A], rounds: [round(TODAY)] }, { main: "task", next: A }],
   [
     "study begun, and only the step left",
     { tasks: [step(), done] },
-    { main: "task", next: { id: "step" } },
+    { main: "step", next: undefined },
   ],
   [
     "the step's round done, and a task waiting",
-    { tasks: [step({ pomodoroDone: 1 }), A], rounds: [round(TODAY)] },
-    { next: A },
+    { tasks: [step({ pomodoroDone: 1, done: true }), A], rounds: [round(TODAY)] },
+    { main: "task", next: A, step: "done" },
   ],
   [
     "only the step done, by day",
@@ -84,7 +80,7 @@ test.each([
   [
     "a closed day",
     { tasks: [A], hour: 21, closings: [{ day: TODAY, finished: 0, openTaskIds: ["a"] }] },
-    { main: "rest", quoteLeads: false, dayToClose: null, isClosed: true },
+    { main: "rest", rest: "closed", step: null, dayToClose: null },
   ],
   [
     "still studying at 00:40",
@@ -125,6 +121,46 @@ test.each([
     { exam: examOn(TODAY), tasks: [late, A], hour: 20 },
     { main: "rest", next: undefined, dayToClose: null, leftovers: [] },
   ],
+  [
+    "study begun with the step still waiting",
+    { tasks: [A, done] },
+    { main: "task", step: "waiting", sun: 1 },
+  ],
+  ["a round done and nothing planned", { rounds: [round(TODAY)] }, { main: "step" }],
+  [
+    "the step put away",
+    { tasks: [A], visits: { stepPutAwayOn: TODAY } },
+    { main: "task", step: null },
+  ],
+  [
+    "the step put away, and no task",
+    { visits: { stepPutAwayOn: TODAY } },
+    { main: "rest", rest: "free" },
+  ],
+  ["the step put away yesterday", { visits: { stepPutAwayOn: ago(1) } }, { main: "step" }],
+  [
+    "yesterday's step left undone, at 00:40",
+    { tasks: [step({ date: ago(1), quoteId: 9 })], rounds: [round(ago(1))], hour: 0 },
+    { next: undefined, lateTasks: [] },
+  ],
+  [
+    "a task added after closing at 10:00",
+    { tasks: [done, A], hour: 10, closings: [{ day: TODAY, finished: 1, openTaskIds: [] }] },
+    { main: "task", next: A, dayToClose: TODAY, sun: 2 },
+  ],
+  [
+    "yesterday closed in the morning",
+    { tasks: [late], closings: [{ day: ago(1), finished: 0, openTaskIds: ["late"] }] },
+    { main: "step", dayToClose: null },
+  ],
+  [
+    "yesterday corrected after it was closed",
+    {
+      tasks: [{ ...late, done: true }],
+      closings: [{ day: ago(1), finished: 0, openTaskIds: ["late"] }],
+    },
+    { dayToClose: null },
+  ],
   ["two low days", { moods: ["low", "ok", "bad"] }, { showsQuietCard: false }],
   ["three low days", { moods: ["low", "low", "bad"] }, { showsQuietCard: true }],
   [
@@ -139,6 +175,27 @@ test.each([
   ],
 ])("Home with %s", (_, facts, expected) => {
   expect(view(facts)).toMatchObject(expected);
+});
+
+test("from the eve to a week after nothing presses, and then Home asks once for a next exam", () => {
+  const busy = { tasks: [late, A], hour: 20 };
+  const after = (days, visits) =>
+    view({ ...busy, visits, exam: { date: ago(days), lastDay: ago(days) } });
+  expect(after(-2)).toMatchObject({ main: "step", next: A, asksForNextExam: false });
+  for (let days = -1; days <= 7; days++) {
+    expect(after(days)).toMatchObject({
+      main: "rest",
+      rest: "exam",
+      step: null,
+      next: undefined,
+      leftovers: [],
+      dayToClose: null,
+      asksForNextExam: false,
+    });
+  }
+  expect(after(8).asksForNextExam).toBe(true);
+  expect(after(9, { lastExam: ago(9) }).asksForNextExam).toBe(false);
+  expect(after(9, { lastExam: ago(374) }).asksForNextExam).toBe(true);
 });
 
 test.each([

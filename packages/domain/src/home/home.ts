@@ -1,14 +1,15 @@
-import { addDays, NIGHT_ENDS, type Day } from "../days";
+import { addDays, partOfDay, type Day } from "../days";
 import { hasLowStretch, type Mood } from "../diary";
 import { CARRY_OVER_DAYS, leftovers, tasksOn } from "../plan/plan";
 import { isOpen, nextTask, progressOf, type Progress, type Task } from "../plan/task";
 import type { Quote } from "../quote/quote";
-import { findGentleStart, findStep } from "../quote/step";
+import { findGentleStart, findStep, stepState } from "../quote/step";
 import { summariseDay, type DaySummary } from "../road/study-log";
+import type { Sun } from "../road/sun";
 import { isFocusing, type Timer } from "../timer/timer";
 
-import { isClosed, type Closable } from "./closing";
-import { countdownTo, type Exam } from "./countdown";
+import { isClosed, wasEverClosed, type Closable } from "./closing";
+import { isRestOver, nothingPresses, type Exam } from "./countdown";
 import { visit, type Visits } from "./visits";
 
 export type HomeFacts = {
@@ -26,11 +27,16 @@ export type HomeFacts = {
 
 export type MainAction = "round" | "return" | "step" | "task" | "close" | "rest";
 
+/** Why there is nothing to do: an exam is near, the day or the night is over, or all is done. */
+export type RestReason = "exam" | "closed" | "night" | "free";
+
 export type HomeView = {
   /** The one thing that Home suggests. All else that is set here is offered more quietly. */
   main: MainAction;
-  /** Otherwise the quote makes room, so that the main action is in view on a small phone. */
-  quoteLeads: boolean;
+  rest: RestReason;
+  sun: Sun;
+  /** How the step shows under another main action, if it does. */
+  step: "waiting" | "done" | null;
   progress: Progress | null;
   gentleStart: Task | undefined;
   next: Task | undefined;
@@ -38,90 +44,93 @@ export type HomeView = {
   lateTasks: Task[];
   leftovers: Task[];
   dayToClose: Day | null;
-  isClosed: boolean;
   showsQuietCard: boolean;
+  asksForNextExam: boolean;
 };
 
 /** The first and the last day whose tasks and rounds Home looks at. */
 export const daysBehindHome = (today: Day): Day[] => [addDays(today, -CARRY_OVER_DAYS), today];
 
-const NOON = 12;
-const EVENING = 19;
-
-export type PartOfDay = "night" | "morning" | "day" | "evening";
-
-export function partOfDay(hour: number): PartOfDay {
-  if (hour < NIGHT_ENDS) return "night";
-  if (hour < NOON) return "morning";
-  return hour < EVENING ? "day" : "evening";
-}
-
 function dayFacts({ study }: HomeFacts, day: Day) {
-  const summary = summariseDay(study, day);
+  const { sun, minutes } = summariseDay(study, day);
   return {
     day,
+    sun,
     tasks: tasksOn(study, day),
-    hasBegun: summary.sun > 0 || summary.minutes > 0,
+    hasBegun: sun > 0 || minutes > 0,
     isClosed: isClosed(study, day),
+    wasEverClosed: wasEverClosed(study, day),
   };
 }
 
 type DayFacts = ReturnType<typeof dayFacts>;
 
+const isOwn = (task: Task): boolean => task.quoteId === undefined;
+
 function findDayToClose(today: DayFacts, yesterday: DayFacts, hour: number): Day | null {
-  const hasOwnTasks = today.tasks.some((task) => task.quoteId === undefined);
-  const isPlanDone = hasOwnTasks && today.tasks.every((task) => task.done);
-  if (!today.isClosed && (hour >= EVENING || isPlanDone)) return today.day;
-  const hadPlan = yesterday.tasks.some((task) => !task.repeatId);
-  const wasLived = yesterday.hasBegun || hadPlan;
-  return hour < NOON && wasLived && !yesterday.isClosed ? yesterday.day : null;
+  const part = partOfDay(hour);
+  const isPlanDone = today.tasks.some(isOwn) && today.tasks.every((task) => task.done);
+  const isTime = part === "evening" || isPlanDone || today.wasEverClosed;
+  if (isTime && !today.isClosed) return today.day;
+
+  const wasLived = yesterday.hasBegun || yesterday.tasks.some((task) => !task.repeatId);
+  // Only at night does yesterday open again. A correction in the morning asks for nothing.
+  const isOpenStill = part === "night" ? !yesterday.isClosed : !yesterday.wasEverClosed;
+  return wasLived && isOpenStill && (part === "night" || part === "morning") ? yesterday.day : null;
 }
 
 /** Everything that Home shows of the student's day. */
 export function viewHome(facts: HomeFacts): HomeView {
-  const { hour, study, timer, visits } = facts;
+  const { hour, exam, study, timer, visits } = facts;
   const today = dayFacts(facts, facts.today);
   const yesterday = dayFacts(facts, addDays(today.day, -1));
-  const countdown = countdownTo(facts.exam, today.day);
-  const isExamDay = countdown.season === "exam";
+  const isResting = nothingPresses(exam, today.day);
   const isReturn = visit(visits, today.day).returnedOn === today.day;
   const isNight = partOfDay(hour) === "night";
 
   // Until the night ends, a student who studied yesterday is still living that day.
   const wasUpLate = isNight && !today.hasBegun && (yesterday.hasBegun || yesterday.isClosed);
   const lived = wasUpLate ? yesterday : today;
-  // On the exam's eve, the guidance is to begin nothing new.
-  const suggestsStep = !lived.hasBegun && countdown.days !== 1;
+  const isOver = isResting || lived.isClosed;
 
-  const lateTasks = isNight && !yesterday.isClosed ? yesterday.tasks.filter(isOpen) : [];
-  const step = findStep(today.tasks, facts.quote);
-  const ownTasks = today.tasks.filter((task) => task !== step || !suggestsStep);
-  const isOver = isExamDay || lived.isClosed;
-  const next = isOver ? undefined : nextTask([...lateTasks, ...ownTasks]);
-  const dayToClose = isExamDay ? null : findDayToClose(today, yesterday, hour);
+  const stepTask = findStep(today.tasks, facts.quote);
+  const state = stepState(stepTask, timer);
+  const isPutAway = isResting || today.isClosed || visits.stepPutAwayOn === today.day;
+  const stepWaits = !isPutAway && (state === "waiting" || state === "planned");
 
+  const isLate = isNight && !isResting && !yesterday.isClosed;
+  const lateTasks = isLate ? yesterday.tasks.filter(isOwn).filter(isOpen) : [];
+  const todays = today.tasks.filter((task) => task !== stepTask);
+  const next = isOver ? undefined : nextTask([...lateTasks, ...todays]);
+  const dayToClose = isResting ? null : findDayToClose(today, yesterday, hour);
+
+  // Once study has begun, the student's own plan comes before the step.
   const candidates: [MainAction, boolean][] = [
     ["round", isFocusing(timer)],
     ["rest", isOver],
     ["return", isReturn && !lived.hasBegun],
-    ["step", suggestsStep],
+    ["step", stepWaits && !lived.hasBegun],
     ["task", next !== undefined && next.date <= lived.day],
     ["close", dayToClose === lived.day],
+    ["step", stepWaits && !wasUpLate],
   ];
-
   const main = candidates.find(([, applies]) => applies)?.[0] ?? "rest";
 
+  const closed = wasUpLate ? "night" : "closed";
+  const waiting = stepWaits && main !== "step" && main !== "round" ? "waiting" : null;
   return {
     main,
-    quoteLeads: main === "step" || (main === "rest" && !lived.isClosed),
+    rest: isResting ? "exam" : lived.isClosed ? closed : "free",
+    sun: today.sun,
+    step: state === "done" ? "done" : waiting,
     progress: progressOf(today.tasks),
     gentleStart: findGentleStart(today.tasks),
     next,
     lateTasks: lateTasks.filter((task) => task !== next),
-    leftovers: isExamDay || isNight || isReturn ? [] : leftovers(study, today.day),
+    leftovers: isOver || isNight || isReturn ? [] : leftovers(study, today.day),
     dayToClose,
-    isClosed: lived.isClosed,
     showsQuietCard: hasLowStretch(facts.moods, visits.quietCardDismissedOn, today.day),
+    asksForNextExam: isRestOver(exam, today.day) && visits.lastExam !== exam.date,
   };
 }
 

@@ -10,6 +10,14 @@ export const visitsSchema = z.object({
   /** The last two days that release 0.1.0 closed, until they have become closings. */
   closedDays: z.optional(z.array(daySchema)),
   quietCardDismissedOn: z.nullable(daySchema),
+  /** The day of the last "Bugün değil". */
+  stepPutAwayOn: z.optional(daySchema),
+  /** The last day for which "Gün doğdu" opened. */
+  greetedOn: z.optional(daySchema),
+  /** What was ticked on an exam's eve. */
+  eveList: z.optional(z.object({ day: daySchema, ids: z.array(z.string()) })),
+  /** The exam after which the student said that there is no next one. */
+  lastExam: z.optional(daySchema),
 });
 
 export type Visits = z.infer<typeof visitsSchema>;
@@ -28,4 +36,10 @@ export function visit(visits: Visits, today: Day): Visits {
   if (last === today) return visits;
   const isReturn = last !== null && daysBetween(last, today) > DAYS_AWAY;
   return { ...visits, lastQuoteDate: today, returnedOn: isReturn ? today : null };
+}
+
+export function withEveItem(visits: Visits, day: Day, id: string, isTicked: boolean): Visits {
+  const others =
+    visits.eveList?.day === day ? visits.eveList.ids.filter((each) => each !== id) : [];
+  return { ...visits, eveList: { day, ids: isTicked ? [...others, id] : others } };
 }

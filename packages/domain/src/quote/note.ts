@@ -1,7 +1,6 @@
 import type { Content, EveItem, Note, NoteId } from "../content";
-import { daysBetween, type Day } from "../days";
-import { countdownTo, type Exam } from "../home/countdown";
-import { partOfDay } from "../home/home";
+import { daysBetween, partOfDay, type Day } from "../days";
+import { daysLeft, type Exam } from "../home/countdown";
 import type { PaperSession } from "../papers";
 
 export type DayNote = Note & {
@@ -34,7 +33,7 @@ function nearNotes(exam: Exam, day: Day): Partial<Record<number, NoteId>> {
 }
 
 function morningNoteId(exam: Exam, day: Day): NoteId | undefined {
-  const { days } = countdownTo(exam, day);
+  const days = daysLeft(exam, day);
   return COUNTDOWN_NOTES[days] ?? nearNotes(exam, day)[days];
 }
 

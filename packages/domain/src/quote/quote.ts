@@ -56,8 +56,13 @@ export function quoteFor(quotes: readonly Quote[], day: Day): Quote {
   return quote;
 }
 
+const historyDays = (today: Day): Day[] =>
+  daysFrom(addDays(today, 1 - HISTORY_DAYS), HISTORY_DAYS).reverse();
+
 /** Today's quote and those before it, newest first. */
 export const quoteHistory = (quotes: readonly Quote[], today: Day): DatedQuote[] =>
-  daysFrom(addDays(today, 1 - HISTORY_DAYS), HISTORY_DAYS)
-    .reverse()
-    .map((day) => ({ day, quote: quoteFor(quotes, day) }));
+  historyDays(today).map((day) => ({ day, quote: quoteFor(quotes, day) }));
+
+/** The latest day of the history up to `today` on which this was the quote. */
+export const lastDayOf = (quotes: readonly Quote[], { id }: Quote, today: Day): Day | undefined =>
+  historyDays(today).find((day) => quoteFor(quotes, day).id === id);

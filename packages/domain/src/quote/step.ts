@@ -16,11 +16,12 @@ export const oneRoundTask = (title: string, minutes: number, day: Day, stamp: St
 
 /** A quote's small step as a task. A care step runs no round. */
 export function stepTask({ id, step }: Quote, day: Day, stamp: Stamp): Task {
+  const { kind, text, minutes, subject = null, questions } = step;
   const task =
-    step.kind === "study"
-      ? oneRoundTask(step.text, step.minutes, day, stamp)
-      : newTask({ title: step.text, subject: null, pomodoroTarget: 0 }, day, stamp);
-  return { ...task, quoteId: id };
+    kind === "study"
+      ? oneRoundTask(text, minutes, day, stamp)
+      : newTask({ title: text, subject: null, pomodoroTarget: 0 }, day, stamp);
+  return { ...task, quoteId: id, subject, questionTarget: questions };
 }
 
 export const findStep = (dayTasks: readonly Task[], quote: Quote): Task | undefined =>

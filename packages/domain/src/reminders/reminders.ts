@@ -5,12 +5,12 @@ import {
   daysFrom,
   HOUR,
   hourAt,
+  partOfDay,
   startOfDay,
   type Day,
   type Instant,
 } from "../days";
-import { countdownTo, nothingPresses, type Exam } from "../home/countdown";
-import { partOfDay } from "../home/home";
+import { daysLeft, nothingPresses, type Exam } from "../home/countdown";
 import { morningNote, type DayNote } from "../quote/note";
 import { quoteFor, type Quote } from "../quote/quote";
 import type { Settings } from "../settings";
@@ -77,7 +77,7 @@ function mornings(facts: ReminderFacts): Occasion[] {
   const { exam, notes, quotes, settings } = facts;
   return dailyMoments(facts, settings.quoteTime).map(({ day, at }) => {
     const note = exam && morningNote(notes, exam, day);
-    const isExamMorning = exam && note && countdownTo(exam, day).season === "exam";
+    const isExamMorning = exam && note && daysLeft(exam, day) === 0;
     return {
       id: dailyId("quote", day),
       kind: "quote",

@@ -1,4 +1,4 @@
-import { addDays, dayAt, hourAt, NIGHT_ENDS, type Day, type Instant } from "../days";
+import { addDays, dayAt, hourAt, livedDays, partOfDay, type Day, type Instant } from "../days";
 import { findTask, tasksOn, type Plan } from "../plan/plan";
 import { isOpen, type Task } from "../plan/task";
 import { putExam, type PracticeExam, type Sitting } from "../practice-exams/exam";
@@ -18,14 +18,14 @@ function hasStudy(log: StudyLog, day: Day): boolean {
 export function studyDay(log: StudyLog, startedAt: Instant, task?: Task | null): Day {
   const today = dayAt(startedAt);
   const yesterday = addDays(today, -1);
-  if (hourAt(startedAt) >= NIGHT_ENDS) return today;
+  if (partOfDay(hourAt(startedAt)) !== "night") return today;
   if (task?.date === yesterday || task?.date === today) return task.date;
   return hasStudy(log, yesterday) && !hasStudy(log, today) ? yesterday : today;
 }
 
 /** The tasks that a round can be linked to. At night, yesterday's come first. */
 export function linkableTasks(plan: Plan, today: Day, hour: number): Task[] {
-  const days = hour < NIGHT_ENDS ? [addDays(today, -1), today] : [today];
+  const days = livedDays(today, hour);
   return days.flatMap((day) => tasksOn(plan, day)).filter(isOpen);
 }
 

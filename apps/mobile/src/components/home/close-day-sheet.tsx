@@ -1,6 +1,4 @@
 import { addDays, type Day } from "@gunbegun/domain/days";
-import { canCarryOver, tasksOn } from "@gunbegun/domain/plan/plan";
-import type { Task } from "@gunbegun/domain/plan/task";
 import { summariseDay } from "@gunbegun/domain/road/study-log";
 import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useTranslation } from "react-i18next";
@@ -13,26 +11,30 @@ import { Field } from "@/components/ui/field";
 import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { subjectTone } from "@/constants/subjects";
 import { useStored } from "@/hooks/use-stored";
 import { useStudy } from "@/hooks/use-study";
 import { useToday } from "@/stores/clock-store";
 import { diaryShelf, writeDiary } from "@/stores/diary-store";
-import { editTask, rescheduleTasks } from "@/stores/plan-store";
 import type { Study } from "@/stores/study-store";
+
+import { UnfinishedTasks } from "./unfinished-tasks";
 
 function Tally({ study, day }: { study: Study; day: Day }) {
   const { t } = useTranslation();
-  const { tasksDone, minutes } = summariseDay(study, day);
-  const steps = tasksOn(study, day).filter((task) => task.quoteId !== undefined && task.done);
+  const { tasksDone, minutes, questions } = summariseDay(study, day);
   const figures = [
     { value: tasksDone, label: t("home.close.tasks") },
     { value: minutes, label: t("home.close.minutes") },
-    { value: steps.length, label: t("home.close.step") },
+    { value: questions, label: t("home.close.questions") },
   ].filter(({ value }) => value > 0);
-  if (figures.length === 0) return <Text color="quiet">{t("home.close.nothing")}</Text>;
+  // The same height with and without figures, so that a tick below moves nothing.
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="min-h-20 flex-row flex-wrap items-center gap-2">
+      {figures.length === 0 && (
+        <Text color="quiet" className="flex-1">
+          {t("home.close.nothing")}
+        </Text>
+      )}
       {figures.map(({ value, label }) => (
         <Card key={label} bare className="grow basis-[5.5rem] items-center p-3">
           <Text variant="quote">{value}</Text>
@@ -73,41 +75,13 @@ function Reflection({ day, isToday }: { day: Day; isToday: boolean }) {
   );
 }
 
-function Unfinished({ task, isToday }: { task: Task; isToday: boolean }) {
-  const { t } = useTranslation();
-  return (
-    <Card
-      bare
-      tone={subjectTone(task.subject)}
-      className="flex-row flex-wrap items-center justify-end gap-x-1 gap-y-2 p-3"
-    >
-      <Text variant="label" className="min-w-0 shrink grow basis-[7rem]">
-        {task.title}
-      </Text>
-      <Button
-        small
-        variant="ghost"
-        label={t("home.close.letGo")}
-        onPress={() => editTask(task, { letGo: true })}
-      />
-      <Button
-        small
-        variant="outline"
-        label={t(isToday ? "home.close.toTomorrow" : "home.close.toToday")}
-        onPress={() => rescheduleTasks([task], addDays(task.date, 1))}
-      />
-    </Card>
-  );
-}
-
 type Props = { day: Day; onDone: () => void; onClose: () => void };
 
 /** Every part can be skipped, and each is saved as it is touched. */
 export function CloseDaySheet({ day, onDone, onClose }: Props) {
   const { t } = useTranslation();
   const isToday = useToday() === day;
-  const study = useStudy([day]);
-  const unfinished = study ? tasksOn(study, day).filter(canCarryOver) : [];
+  const study = useStudy([day, addDays(day, 1)]);
   return (
     <Sheet
       title={t(isToday ? "home.close.today" : "home.close.yesterday")}
@@ -116,9 +90,7 @@ export function CloseDaySheet({ day, onDone, onClose }: Props) {
     >
       {study && <Tally study={study} day={day} />}
       <Reflection day={day} isToday={isToday} />
-      {unfinished.map((task) => (
-        <Unfinished key={task.id} task={task} isToday={isToday} />
-      ))}
+      {study && <UnfinishedTasks plan={study} day={day} isToday={isToday} />}
     </Sheet>
   );
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 
-import { PromptCard } from "./prompt-card";
+import { PromptCard } from "./prompt";
 
 /** Leads to Support. Others see this phone too, so it never says why it is there. */
 export function QuietCard({ onDismiss }: { onDismiss: () => unknown }) {
@@ -17,15 +16,13 @@ export function QuietCard({ onDismiss }: { onDismiss: () => unknown }) {
       title={t("home.quiet.title")}
       body={t("home.quiet.body")}
     >
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          small
-          variant="outline"
-          label={t("home.quiet.open")}
-          onPress={() => navigation.navigate("Support")}
-        />
-        <Button small variant="ghost" label={t("home.quiet.dismiss")} onPress={onDismiss} />
-      </View>
+      <Button
+        small
+        variant="outline"
+        label={t("home.quiet.open")}
+        onPress={() => navigation.navigate("Support")}
+      />
+      <Button small variant="ghost" label={t("home.quiet.dismiss")} onPress={onDismiss} />
     </PromptCard>
   );
 }

@@ -1,71 +1,74 @@
-import type { Countdown } from "@gunbegun/domain/home/countdown";
 import { View } from "react-native";
 
 import { HomeCircle } from "@/components/circle/home-circle";
 import { LeftoversCard } from "@/components/plan/leftovers-card";
 import { ArchiveLink } from "@/components/quote/archive-link";
-import { QuoteCard } from "@/components/quote/quote-card";
-import { QuoteStep } from "@/components/quote/quote-step";
+import { NoteCard } from "@/components/quote/note-card";
+import { TodaysQuote } from "@/components/quote/todays-quote";
+import { StepLine } from "@/components/quote/todays-step";
 import { Rhythm } from "@/components/road/rhythm";
 import { Later } from "@/components/ui/later";
+import { useClosing } from "@/hooks/home/use-closing";
 import { useHome } from "@/hooks/home/use-home";
-import { useTodaysQuote } from "@/hooks/use-config";
+import { useSunrise } from "@/hooks/home/use-sunrise";
+import { useDayNote } from "@/hooks/quote/use-day-note";
 import { useToday } from "@/stores/clock-store";
 import { dismissQuietCard } from "@/stores/home/visits-store";
 
-import { Closing } from "./closing";
+import { CloseDaySheet } from "./close-day-sheet";
+import { CloseButton, ShareOffer } from "./closing";
 import { CountdownGlance, ProgressGlance } from "./glance-cards";
-import { MainCard } from "./main-card";
+import { MainAction } from "./main-action";
+import { NextExamCard } from "./next-exam";
 import { QuietCard } from "./quiet-card";
-import { SeasonCard } from "./season-card";
-import { UpNext } from "./up-next";
+import { LateTasks } from "./up-next";
 
 /** The quote and the countdown are drawn at once; the rest follows the phone's records. */
-export function StudentDay({ countdown }: { countdown: Countdown }) {
-  const { season } = countdown;
+export function StudentDay() {
   const today = useToday();
-  const quote = useTodaysQuote();
+  const note = useDayNote();
   const home = useHome();
-  const isExamDay = season === "exam";
-  const seasonLeads = isExamDay || season === "passed";
-  const quoteLeads = home?.quoteLeads ?? true;
-  const quoteCard = (
-    <QuoteCard featured quote={quote}>
-      {!isExamDay && (
-        <QuoteStep quote={quote} emphasis={(home?.main ?? "step") === "step" ? "main" : "quiet"} />
-      )}
-    </QuoteCard>
-  );
+  const { openDay, setOpenDay, finish, offer, closedDay, dismissOffer } = useClosing();
+  useSunrise(openDay !== null);
   return (
     <>
+      {note && <NoteCard note={note} />}
+      <TodaysQuote sun={home?.sun}>
+        {home ? <MainAction home={home} onClose={setOpenDay} /> : <View className="h-32" />}
+        {home?.step && (
+          <View className="gap-3 border-t border-line pt-3">
+            <StepLine />
+          </View>
+        )}
+      </TodaysQuote>
       <View className="flex-row flex-wrap gap-3">
-        <CountdownGlance countdown={countdown} />
-        {!isExamDay && <ProgressGlance progress={home?.progress} />}
+        <CountdownGlance />
+        <ProgressGlance progress={home?.progress} />
       </View>
-      {seasonLeads && <SeasonCard season={season} />}
-      {quoteLeads && quoteCard}
+      {offer === "share" && <ShareOffer day={closedDay} onDismiss={dismissOffer} />}
+      {home?.showsQuietCard ? (
+        <QuietCard onDismiss={() => Promise.all([dismissQuietCard(today), dismissOffer()])} />
+      ) : (
+        offer === "support" && <QuietCard onDismiss={dismissOffer} />
+      )}
+      <Later>
+        <HomeCircle />
+      </Later>
       {home && (
         <>
-          {!isExamDay && <MainCard home={home} />}
-          {home.next && (
-            <UpNext task={home.next} lateTasks={home.lateTasks} isMain={home.main === "task"} />
+          {home.asksForNextExam && <NextExamCard />}
+          {home.lateTasks.length > 0 && <LateTasks tasks={home.lateTasks} />}
+          {home.dayToClose && home.main !== "close" && (
+            <CloseButton quiet day={home.dayToClose} onPress={setOpenDay} />
           )}
-          <Closing
-            day={home.dayToClose}
-            isMain={home.main === "close"}
-            showsQuietCard={home.showsQuietCard}
-          />
-          {home.showsQuietCard && <QuietCard onDismiss={() => dismissQuietCard(today)} />}
-          {!quoteLeads && quoteCard}
           {home.leftovers.length > 0 && <LeftoversCard tasks={home.leftovers} />}
         </>
       )}
-      {!seasonLeads && <SeasonCard season={season} />}
       <Later>
-        {!isExamDay && <Rhythm />}
-        <HomeCircle />
+        <Rhythm />
         <ArchiveLink />
       </Later>
+      {openDay && <CloseDaySheet day={openDay} onDone={finish} onClose={() => setOpenDay(null)} />}
     </>
   );
 }

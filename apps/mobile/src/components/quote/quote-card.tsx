@@ -1,45 +1,31 @@
-import type { Quote } from "@gunbegun/domain/quote/quote";
-import { useState, type ReactNode } from "react";
+import type { DatedQuote } from "@gunbegun/domain/quote/quote";
+import { THEME_NAMES } from "@gunbegun/domain/quote/theme-names";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { IconButton } from "@/components/ui/icon-button";
-import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
+import { useStep } from "@/hooks/quote/use-step";
 
-import { SaveButton } from "./save-button";
-import { ShareSheet } from "./share-sheet";
+import { QuoteHead } from "./quote-head";
+import { StepText } from "./step-text";
 
-type Props = {
-  quote: Quote;
-  /** Today's quote on Home, which is the card that matters most. */
-  featured?: boolean;
-  /** Its step. */
-  children?: ReactNode;
-};
-
-export function QuoteCard({ quote, featured, children }: Props) {
+/** A past or saved quote, which lends its step to today. */
+export function QuoteCard({ day, quote }: DatedQuote) {
   const { t } = useTranslation();
-  const [isSharing, setSharing] = useState(false);
-  const theme = t(`quote.themes.${quote.theme}`);
+  const { state, needsTick, start, tick } = useStep(quote);
+  const action = needsTick
+    ? ({ icon: "checkmark", label: t("quote.step.didIt"), onPress: tick } as const)
+    : ({ icon: "play", label: t("quote.step.borrow"), onPress: start } as const);
   return (
-    <Card tone="amber" washed={featured} className="gap-3">
-      <View className="-my-2 -mr-2.5 flex-row items-center">
-        <View className="flex-1 flex-row py-2">
-          <Pill tone="amber" label={featured ? t("quote.today", { theme }) : theme} />
-        </View>
-        <SaveButton quote={quote} />
-        <IconButton
-          icon="share-outline"
-          label={t("quote.share.open")}
-          onPress={() => setSharing(true)}
-        />
-      </View>
-      <Text variant={featured ? "quote" : "section"}>{quote.text}</Text>
+    <Card tone="amber" className="gap-3">
+      <QuoteHead day={day} quote={quote} label={THEME_NAMES[quote.theme]} />
+      <Text variant="section">{quote.text}</Text>
       {quote.author ? <Text color="quiet">{quote.author}</Text> : null}
-      {children}
-      {isSharing && <ShareSheet quote={quote} onClose={() => setSharing(false)} />}
+      <StepText step={quote.step} state={state} />
+      {(state === "waiting" || state === "planned") && (
+        <Button small variant="outline" className="self-start" {...action} />
+      )}
     </Card>
   );
 }

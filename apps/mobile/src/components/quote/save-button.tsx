@@ -1,25 +1,27 @@
-import type { Quote } from "@gunbegun/domain/quote/quote";
+import type { DatedQuote } from "@gunbegun/domain/quote/quote";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { useStored } from "@/hooks/use-stored";
 import { haptics } from "@/services/haptics";
-import { useToday } from "@/stores/clock-store";
-import { savedQuoteShelf, toggleSavedQuote } from "@/stores/quote-store";
+import { offerUndo } from "@/services/undo";
+import { savedQuoteShelf, saveQuote, unsaveQuote } from "@/stores/quote-store";
 
-export function SaveButton({ quote }: { quote: Quote }) {
+export function SaveButton({ day, quote }: DatedQuote) {
   const { t } = useTranslation();
-  const today = useToday();
-  const isSaved = useStored(savedQuoteShelf)?.some((saved) => saved.quote.id === quote.id);
+  const saved = useStored(savedQuoteShelf)?.find((entry) => entry.quote.id === quote.id);
+
+  async function toggle() {
+    haptics.select();
+    if (!saved) await saveQuote({ day, quote });
+    else if (await unsaveQuote(quote)) offerUndo(t("quote.unsaved"), () => saveQuote(saved));
+  }
+
   return (
     <IconButton
-      icon={isSaved ? "heart" : "heart-outline"}
-      color={isSaved ? "accent" : "ink"}
-      label={t(isSaved ? "quote.unsave" : "quote.save")}
-      onPress={() => {
-        haptics.select();
-        void toggleSavedQuote(quote, today);
-      }}
+      icon={saved ? "heart" : "heart-outline"}
+      label={t(saved ? "quote.unsave" : "quote.save")}
+      onPress={toggle}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { PartOfDay } from "@gunbegun/domain/home/home";
+import type { PartOfDay } from "@gunbegun/domain/days";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";

@@ -1,4 +1,5 @@
 import { THEMES, type Theme } from "@gunbegun/domain/quote/quote";
+import { THEME_NAMES } from "@gunbegun/domain/quote/theme-names";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
@@ -18,7 +19,7 @@ export function ThemeFilter({ theme, onChange }: Props) {
       {[null, ...THEMES].map((each) => (
         <Chip
           key={each ?? "all"}
-          label={t(each ? `quote.themes.${each}` : "quote.archive.allThemes")}
+          label={each ? THEME_NAMES[each] : t("quote.archive.allThemes")}
           chosen={each === theme}
           onPress={() => onChange(each)}
         />

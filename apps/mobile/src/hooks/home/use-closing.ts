@@ -1,4 +1,5 @@
 import type { Day } from "@gunbegun/domain/days";
+import { isClosed } from "@gunbegun/domain/home/closing";
 import { afterClosing } from "@gunbegun/domain/home/home";
 import { summariseDay } from "@gunbegun/domain/road/study-log";
 import { useState } from "react";
@@ -30,7 +31,7 @@ export function useClosing() {
   }
 
   const offer =
-    closed?.on === today && study
+    closed?.on === today && study && isClosed(study, day)
       ? afterClosing(summariseDay(study, day), mood, isCommunityOn)
       : null;
   return {

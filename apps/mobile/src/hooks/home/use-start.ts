@@ -1,16 +1,14 @@
 import type { Task } from "@gunbegun/domain/plan/task";
-import type { Quote } from "@gunbegun/domain/quote/quote";
 import { GENTLE_START_MINUTES, isCareStep, oneRoundTask } from "@gunbegun/domain/quote/step";
 import { isFocusing } from "@gunbegun/domain/timer/timer";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useConfig } from "@/hooks/use-config";
-import { haptics } from "@/services/haptics";
 import { stamp } from "@/services/stamp";
 import { showToast } from "@/services/toast";
 import { useToday } from "@/stores/clock-store";
-import { editTask, planStep, planTask } from "@/stores/plan-store";
+import { planTask } from "@/stores/plan-store";
 import { sendToTimer, timerShelf } from "@/stores/timer-store";
 
 /** What "Hadi başla" does: one tap leads to where the work happens, and Start is the second. */
@@ -27,23 +25,12 @@ export function useStart() {
     navigation.navigate("Pomodoro");
   }
 
-  async function tick(task: Task) {
-    haptics.success();
-    await editTask(task, { done: true });
-  }
-
   async function startTask(task: Task) {
     if (!isCareStep(task)) return openTimer(task);
     const opens = quotes.find(({ id }) => id === task.quoteId)?.step.opens;
-    if (opens === "breathing") return navigation.navigate("Breathing");
-    if (opens === "diary") return navigation.navigate("DiaryEntry", { day: task.date });
-    return tick(task);
+    if (opens === "breathing") navigation.navigate("Breathing");
+    if (opens === "diary") navigation.navigate("DiaryEntry", { day: task.date });
   }
-
-  const withStep = (act: (task: Task) => Promise<void>) => async (quote: Quote) => {
-    const task = await planStep(quote, today);
-    if (task) await act(task);
-  };
 
   async function startGently(planned: Task | undefined) {
     const task =
@@ -51,5 +38,5 @@ export function useStart() {
     if (planned || (await planTask(task))) await openTimer(task);
   }
 
-  return { startTask, startStep: withStep(startTask), tickStep: withStep(tick), startGently };
+  return { startTask, startGently };
 }

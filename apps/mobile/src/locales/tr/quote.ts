@@ -5,6 +5,13 @@ export const quote = {
   themes: THEME_NAMES,
   save: "Sözü kaydet",
   unsave: "Kaydedilenlerden çıkar",
+  unsaved: "Söz kaydedilenlerden çıktı.",
+  note: {
+    breathing: "Birlikte nefes alalım",
+    sleep: "Uyku için öneriler",
+    "day-before": "Sınavdan önceki gün için öneriler",
+    thoughts: "Aklın susmuyorsa",
+  },
   share: {
     open: "Sözü paylaş",
     picture: "Resim olarak paylaş",
@@ -16,6 +23,13 @@ export const quote = {
     running: "Küçük adım · sürüyor",
     done: "Küçük adım · tamam",
     didIt: "Yaptım",
+    start: "Küçük adımı başlat",
+    again: "Yeniden aç",
+    notToday: "Bugün değil",
+    putAway: "Adım bugünlük kenarda.",
+    subject: "Ders seç",
+    subjectIs: "Ders: {{subject}}",
+    whichSubject: "Hangi ders için?",
     borrow: "Bu adımı bugün yap",
   },
   archive: {

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { SignInForm } from "@/components/account/sign-in-form";
+import { Prompt } from "@/components/home/prompt";
+import { TodaysQuote } from "@/components/quote/todays-quote";
 import { SupportButton } from "@/components/support/support-button";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { IconChip } from "@/components/ui/icon-chip";
 import { Body, Page } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 
@@ -16,15 +16,13 @@ export function WelcomeScreen() {
   const navigation = useNavigation();
   return (
     <Page>
-      <Body className="pt-12">
-        <IconChip icon="sunny" tone="amber" size={56} />
+      <Body className="pt-4">
         <Text role="heading" variant="title">
           {APP_NAME}
         </Text>
-        <Card tone="amber" washed className="mb-3 gap-2">
-          <Text variant="quote">{t("account.entry.tagline")}</Text>
-          <Text color="quiet">{t("account.entry.pitch")}</Text>
-        </Card>
+        <TodaysQuote sun={1} canSave={false}>
+          <Prompt title={t("account.entry.tagline")} body={t("account.entry.pitch")} />
+        </TodaysQuote>
         <SignInForm />
         <View className="mt-auto flex-row flex-wrap items-center justify-between pt-6">
           <SupportButton />

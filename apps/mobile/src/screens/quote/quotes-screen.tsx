@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { QuoteCard } from "@/components/quote/quote-card";
-import { QuoteStep } from "@/components/quote/quote-step";
 import { ThemeFilter } from "@/components/quote/theme-filter";
 import { List } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
@@ -51,9 +50,7 @@ export function QuotesScreen() {
         }
         renderItem={({ item: { day, quote } }) => (
           <RailItem date={formatNearDay(day, today)}>
-            <QuoteCard quote={quote}>
-              <QuoteStep quote={quote} emphasis="borrowed" />
-            </QuoteCard>
+            <QuoteCard day={day} quote={quote} />
           </RailItem>
         )}
       />

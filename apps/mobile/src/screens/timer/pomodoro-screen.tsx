@@ -20,6 +20,7 @@ import { Spinner } from "@/components/ui/notice";
 import { Body, StackScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useExamEnding } from "@/hooks/timer/use-exam-ending";
+import { useSunrise } from "@/hooks/home/use-sunrise";
 import { useTimer } from "@/hooks/timer/use-timer";
 import { useTodaysQuote } from "@/hooks/use-config";
 import { useStored } from "@/hooks/use-stored";
@@ -64,6 +65,7 @@ export function PomodoroScreen() {
   const state = useTimer();
   const settings = useStored(settingsShelf);
   const [isSetting, setSetting] = useState(false);
+  useSunrise(isSetting);
   return (
     <StackScreen
       title={t("timer.title")}

@@ -1,6 +1,12 @@
 import type { Day } from "@gunbegun/domain/days";
 import { closeDay, wasEverClosed } from "@gunbegun/domain/home/closing";
-import { NO_VISITS, visit, visitsSchema } from "@gunbegun/domain/home/visits";
+import {
+  NO_VISITS,
+  visit,
+  visitsSchema,
+  withEveItem,
+  type Visits,
+} from "@gunbegun/domain/home/visits";
 
 import { unchanged } from "@/services/storage/records";
 import { createShelf } from "@/stores/shelf";
@@ -13,13 +19,16 @@ export const visitsShelf = createShelf({
   empty: NO_VISITS,
 });
 
+const remember = (change: Partial<Visits>) =>
+  visitsShelf.update((visits) => ({ ...visits, ...change }));
+
 export const markDayClosed = (day: Day) =>
   changeStudy([day], (study) => ({ closings: closeDay(study, day) }));
 
 /** The one migration that crosses shelves, so it runs at the first visit and not in a read. */
 const moveClosedDays = (days: readonly Day[]) =>
   changeStudy(days, (study) => {
-    void visitsShelf.update((visits) => ({ ...visits, closedDays: undefined }));
+    void remember({ closedDays: undefined });
     return days
       .filter((day) => !wasEverClosed(study, day))
       .reduce((moved, day) => ({ ...moved, closings: closeDay(moved, day) }), study);
@@ -31,5 +40,14 @@ export async function noteVisit(today: Day): Promise<void> {
   if (closedDays) await moveClosedDays(closedDays);
 }
 
-export const dismissQuietCard = (today: Day) =>
-  visitsShelf.update((visits) => ({ ...visits, quietCardDismissedOn: today }));
+export const dismissQuietCard = (today: Day) => remember({ quietCardDismissedOn: today });
+
+/** `undefined` brings the step back. */
+export const putStepAway = (today: Day | undefined) => remember({ stepPutAwayOn: today });
+
+export const markGreeted = (day: Day) => remember({ greetedOn: day });
+
+export const markLastExam = (date: Day) => remember({ lastExam: date });
+
+export const tickEveItem = (day: Day, id: string, isTicked: boolean) =>
+  visitsShelf.update((visits) => withEveItem(visits, day, id, isTicked));

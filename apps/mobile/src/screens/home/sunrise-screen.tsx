@@ -1,0 +1,41 @@
+import type { Day } from "@gunbegun/domain/days";
+import { sunriseOn } from "@gunbegun/domain/home/sunrise";
+import { sunOf } from "@gunbegun/domain/road/sun";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useEffect } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SunriseActions } from "@/components/home/sunrise-actions";
+import { SunriseSky } from "@/components/home/sunrise-sky";
+import { QuestionCount } from "@/components/plan/question-count";
+import { Card } from "@/components/ui/card";
+import { FormScroll } from "@/components/ui/form-scroll";
+import { useStudy } from "@/hooks/use-study";
+import { haptics } from "@/services/haptics";
+import { useToday } from "@/stores/clock-store";
+
+/** "Gün doğdu": joins the day's first work to the people who did the same, and to what comes next. */
+export function SunriseScreen({ route }: StaticScreenProps<{ day: Day | undefined }>) {
+  const today = useToday();
+  const day = route.params.day ?? today;
+  const study = useStudy([day]);
+  const sunrise = study && sunriseOn(study, day);
+  const { bottom } = useSafeAreaInsets();
+  useEffect(haptics.success, []);
+  return (
+    <View className="flex-1 bg-page" style={{ paddingBottom: bottom }}>
+      <FormScroll tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+        <SunriseSky sun={study && sunOf(study, day)} sunrise={sunrise} />
+        <View className="gap-3 px-4 pt-2">
+          {sunrise?.task?.questionTarget !== undefined && (
+            <Card>
+              <QuestionCount task={sunrise.task} />
+            </Card>
+          )}
+        </View>
+      </FormScroll>
+      <SunriseActions />
+    </View>
+  );
+}
