@@ -1,3 +1,6 @@
+// Neither UTC nor Istanbul, and with summer time, so that a mix-up of the three fails a test.
+process.env.TZ = "Europe/Berlin";
+
 const SOURCES = "/apps/mobile/src/(?!.*\\.test\\.tsx?$).*\\.tsx?$";
 
 /** The app's own code is compiled as Metro does it: with React Compiler and lazy imports. */

@@ -20,7 +20,7 @@ function withOutputDir(args: string[], userDir: string): string[] {
   return split.map((arg, index) => (split[index - 1] === OUTPUT ? resolve(userDir, arg) : arg));
 }
 
-/** No test sees a phone's styles, and a bundle without them builds and starts all the same. */
+/** NativeWind empties its styles whenever a Metro starts, also under a build that is running. */
 function checkStyles(dir: string): void {
   const { fileMetadata }: Metadata = JSON.parse(readFileSync(join(dir, "metadata.json"), "utf8"));
   for (const [platform, { bundle }] of Object.entries(fileMetadata)) {

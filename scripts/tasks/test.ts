@@ -1,4 +1,5 @@
 import { findChromium } from "../chromium";
+import { buildPhone, PLATFORMS } from "../phone-build";
 import { announce, MOBILE, runTool } from "../tools";
 import { buildWeb } from "../web-build";
 
@@ -13,6 +14,22 @@ const SUITES: Record<string, (args: string[]) => Promise<void>> = {
   async app(args) {
     announce("Component tests");
     await runTool("jest", args, { cwd: MOBILE });
+  },
+  async phone(args) {
+    const named = PLATFORMS.filter((platform) => args.includes(platform));
+    const bundles: Record<string, string> = {};
+    for (const platform of named.length > 0 ? named : PLATFORMS) {
+      bundles[platform] = await buildPhone(platform);
+    }
+    announce("The phones' release bundles, run in Node");
+    const config = "apps/mobile/test/bundle/vitest.config.mts";
+    await runTool(
+      "vitest",
+      ["run", "--config", config, ...args.filter((arg) => !(arg in bundles))],
+      {
+        env: { PHONE_BUNDLES: JSON.stringify(bundles) },
+      },
+    );
   },
   async browser(args) {
     const env = { CHROMIUM_PATH: findChromium() };

@@ -3,7 +3,6 @@ import { act, cleanup, render, screen, userEvent } from "@testing-library/react-
 import { createElement } from "react";
 import type { AppStateStatus } from "react-native";
 
-import { linkState } from "./native/modules";
 import { istanbul, phone, server } from "./world";
 
 export { istanbul, phone, server } from "./world";
@@ -44,8 +43,7 @@ export async function killApp(): Promise<void> {
     jest.setSystemTime(now);
   }
   isRunning = false;
-  phone.events.removeAllListeners();
-  phone.players.length = 0;
+  phone.kill();
   server.chat.announcements.removeAllListeners();
 }
 
@@ -108,7 +106,9 @@ export async function setNetwork(hasNetwork: boolean): Promise<void> {
   if (hasNetwork) server.recover();
   else server.fail("down");
   const { DeviceEventEmitter } = jest.requireActual("react-native");
-  await act(async () => DeviceEventEmitter.emit("netInfo.networkStatusDidChange", linkState()));
+  await act(async () =>
+    DeviceEventEmitter.emit("netInfo.networkStatusDidChange", phone.connection),
+  );
   await settle();
 }
 

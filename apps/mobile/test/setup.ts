@@ -7,11 +7,12 @@ import axios from "axios";
 import { NativeModules } from "react-native";
 
 import { killApp } from "./app";
-import { NET_INFO, STAND_INS } from "./native/modules";
-import { istanbul, MORNING, renewWorld, server } from "./world";
+import { STAND_INS } from "./native/modules";
+import { netInfoModule } from "./native/phone";
+import { istanbul, MORNING, phone, renewWorld, server } from "./world";
 
 for (const [name, make] of Object.entries(STAND_INS)) jest.doMock(name, make);
-Object.defineProperty(NativeModules, "RNCNetInfo", { value: NET_INFO });
+Object.defineProperty(NativeModules, "RNCNetInfo", { value: netInfoModule(() => phone) });
 
 const DOMAIN = join(__dirname, "../../../packages/domain/src");
 const domainFiles = readdirSync(DOMAIN, { recursive: true, encoding: "utf8" })

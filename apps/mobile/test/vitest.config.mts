@@ -10,5 +10,10 @@ export default defineConfig({
       "@content": fileURLToPath(new URL("../../../content", import.meta.url)),
     },
   },
-  test: { name: "contract", testTimeout: 60_000, hookTimeout: 60_000 },
+  test: {
+    name: "contract",
+    include: ["contract/*.test.ts"],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
 });

@@ -5,7 +5,8 @@ import { APP_DIR, generate, namesInSource } from "./sources";
 
 /** Metro cannot shake `import * as z`, and would ship all of zod with its fifty languages. */
 export function leanZod(): Record<string, string> {
-  const used = [...namesInSource(/\bz\s*\.(\w+)/g)].filter((name) => name in zod).sort();
+  // `z.core` would bring all of it back, so the app takes only types from there.
+  const used = [...namesInSource(/\bz\s*\.(?!core\b)(\w+)/g)].filter((name) => name in zod).sort();
   const { outputFiles } = buildSync({
     stdin: { contents: `export { ${used.join(", ")} } from "zod/mini";`, resolveDir: APP_DIR },
     bundle: true,

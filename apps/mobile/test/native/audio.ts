@@ -9,9 +9,8 @@ export class FakePlayer {
   volume = 1;
   currentTime = 0;
   isLoaded = true;
-  readonly setActiveForLockScreen = jest.fn();
-  readonly updateLockScreenMetadata = jest.fn();
-  readonly clearLockScreenControls = jest.fn();
+  /** What the lock screen's controls show, while they are there. */
+  lockScreen: object | null = null;
   private readonly events = new EventEmitter();
 
   constructor(public source: unknown) {}
@@ -20,9 +19,15 @@ export class FakePlayer {
   pause = () => this.report({ playing: false });
   remove = () => this.pause();
   release = () => this.pause();
-  replace = (source: unknown) => void (this.source = source);
+  setActiveForLockScreen = (_isActive: true, shown: object) => void (this.lockScreen = shown);
+  clearLockScreenControls = () => void (this.lockScreen = null);
   seekTo = async (seconds: number) => void (this.currentTime = seconds);
   addListener = (name: string, listener: () => void) => subscribe(this.events, name, listener);
+
+  // On the prototype, where expo-audio wraps it.
+  replace(source: unknown): void {
+    this.source = source;
+  }
 
   /** Also how a test plays the system: the lock screen's pause, or a track's end. */
   report(status: { playing: boolean; didJustFinish?: boolean; error?: string }): void {

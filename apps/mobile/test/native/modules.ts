@@ -5,6 +5,7 @@ import { phone, server } from "../world";
 
 import { FakePlayer } from "./audio";
 import { subscribe } from "./events";
+import { appConfig } from "./phone";
 
 const resolves = (value?: unknown) => jest.fn(async () => value);
 const asDefault = (value: unknown) => ({ __esModule: true, default: value });
@@ -41,13 +42,7 @@ export const STAND_INS: Record<string, () => unknown> = {
   }),
   "expo-constants": () => ({
     ...actual("expo-constants"),
-    ...asDefault({
-      expoConfig: {
-        scheme: "gunbegun",
-        version: "0.2.0",
-        extra: { apiUrl: "https://api.invalid" },
-      },
-    }),
+    ...asDefault({ expoConfig: appConfig("https://api.invalid") }),
   }),
   "expo-crypto": () => ({ randomUUID }),
   // Expo's own stand-in keeps files in memory. Holding on to it lets them outlive a restart.
@@ -56,7 +51,15 @@ export const STAND_INS: Record<string, () => unknown> = {
     openURL: (url: string) => phone.openUrl(url),
     openSettings: resolves(),
   }),
-  "expo-notifications": () => phone.notifications.open(),
+  "expo-notifications": () => ({
+    ...actual("expo-notifications/build/Notifications.types"),
+    ...actual("expo-notifications/build/NotificationChannelManager.types"),
+    ...actual("expo-notifications/build/NotificationPermissions.types"),
+    ...phone.notifications.open(),
+    setNotificationHandler: jest.fn(),
+    dismissNotificationAsync: resolves(),
+    dismissAllNotificationsAsync: resolves(),
+  }),
   "expo-secure-store": () => ({
     getItemAsync: async (key: string) => phone.keychain.get(key) ?? null,
     setItemAsync: async (key: string, text: string) => void phone.keychain.set(key, text),
@@ -102,18 +105,4 @@ export const STAND_INS: Record<string, () => unknown> = {
   "socket.io-client": () => ({
     io: (_url: string, options: SocketOptions) => new FakeSocket(server, options),
   }),
-};
-
-export const linkState = () => ({
-  type: phone.hasNetwork ? "wifi" : "none",
-  isConnected: phone.hasNetwork,
-  details: {},
-});
-
-/** NetInfo's native half alone, so that its JavaScript, which could probe a third party, runs. */
-export const NET_INFO = {
-  configure: () => undefined,
-  addListener: () => undefined,
-  removeListeners: () => undefined,
-  getCurrentState: async () => linkState(),
 };

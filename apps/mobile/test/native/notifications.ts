@@ -34,11 +34,8 @@ export class FakeNotifications {
     this.events.emit("notification", this.lastResponse);
   }
 
+  /** Calls that expo-notifications and its native modules have under the same names. */
   open = () => ({
-    ...jest.requireActual("expo-notifications/build/Notifications.types"),
-    ...jest.requireActual("expo-notifications/build/NotificationChannelManager.types"),
-    ...jest.requireActual("expo-notifications/build/NotificationPermissions.types"),
-    setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: async (id: string, channel: unknown) =>
       void this.channels.set(id, channel),
     getPermissionsAsync: async () => permissionOf(this.permission),
@@ -58,8 +55,6 @@ export class FakeNotifications {
     },
     cancelScheduledNotificationAsync: async (id: string) => void this.scheduled.delete(id),
     cancelAllScheduledNotificationsAsync: async () => this.scheduled.clear(),
-    dismissNotificationAsync: jest.fn(async () => undefined),
-    dismissAllNotificationsAsync: jest.fn(async () => undefined),
     getLastNotificationResponse: () => this.lastResponse,
     clearLastNotificationResponse: () => void (this.lastResponse = null),
     addNotificationResponseReceivedListener: (listener: () => void) =>
