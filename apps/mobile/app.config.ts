@@ -28,6 +28,9 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(BUILD_NUMBER),
+    icon: { light: asset("icon"), dark: asset("icon-dark"), tinted: asset("icon-tinted") },
+    // A round's alert has to come through Focus, which is how students study.
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleDevelopmentRegion: "tr",

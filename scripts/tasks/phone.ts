@@ -26,6 +26,7 @@ export async function run(args: string[]): Promise<void> {
   await runCli(["start"]);
 
   announce(`The phone must be on this network. If ${host} is the wrong address, set HOST.`);
+  announce("Expo Go on an iPhone needs `npx expo login` first, with the same Expo account.");
   await runExpo(["start", "--lan", ...args], {
     API_URL: `http://${host}:${port}`,
     REACT_NATIVE_PACKAGER_HOSTNAME: host,

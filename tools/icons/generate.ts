@@ -15,6 +15,15 @@ const ADAPTIVE_SCALE = 0.48;
 
 const PICTURES: Record<string, Drawing> = {
   "icon.png": { size: 1024, scale: 0.68, ...ON_DARK, ground: "#000000" },
+  // iOS puts its own ground behind the dark icon, and tints the grey one by its brightness.
+  "icon-dark.png": { size: 1024, scale: 0.68, ...ON_DARK },
+  "icon-tinted.png": {
+    size: 1024,
+    scale: 0.68,
+    sun: "#FFFFFF",
+    horizon: "#B3B3B3",
+    ground: "#000000",
+  },
   "adaptive-icon.png": { size: 432, scale: ADAPTIVE_SCALE, ...ON_DARK },
   "monochrome-icon.png": { size: 432, scale: ADAPTIVE_SCALE, ...SILHOUETTE },
   "notification-icon.png": { size: 96, scale: 0.92, ...SILHOUETTE },

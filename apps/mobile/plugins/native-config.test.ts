@@ -61,7 +61,7 @@ describe("the generated native config", () => {
 
   test("has every picture that it names", () => {
     const pictures = new Set(JSON.stringify(config).match(/\.\/src\/assets\/[\w-]+\.png/g));
-    expect(pictures.size).toBe(7);
+    expect(pictures.size).toBe(9);
     expect([...pictures].filter((path) => !existsSync(join(MOBILE, path)))).toEqual([]);
   });
 
@@ -114,7 +114,13 @@ describe("the generated native config", () => {
   test("asks iOS for no microphone, Face ID or push messages", () => {
     const prompts = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
     expect(prompts).toEqual(["NSPhotoLibraryAddUsageDescription"]);
-    expect(ios.entitlements).toEqual({});
+    expect(ios.entitlements).not.toHaveProperty("aps-environment");
+  });
+
+  test("lets a round's alert through Focus", () => {
+    expect(ios.entitlements).toEqual({
+      "com.apple.developer.usernotifications.time-sensitive": true,
+    });
   });
 
   test("plays music and tops up reminders in the background", () => {
@@ -179,12 +185,14 @@ describe("the step of a native build that embeds the config", () => {
     },
   );
 
-  test.each(["api.example.org", "ftp://api.example.org", "https://a:b@api.example.org"])(
-    "stops at API_URL=%s",
-    (address) => {
-      expect(embed("development", address).stderr).toContain("API_URL must be");
-    },
-  );
+  test.each([
+    "api.example.org",
+    "ftp://api.example.org",
+    "https://a:b@api.example.org",
+    "https://example.org/api",
+  ])("stops at API_URL=%s", (address) => {
+    expect(embed("development", address).stderr).toContain("API_URL must be");
+  });
 
   test("gives a release its https address, tidied", () => {
     expect(embed("production", " HTTPS://API.example.org/ ")).toEqual({

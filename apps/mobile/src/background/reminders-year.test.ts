@@ -161,6 +161,18 @@ test("four weeks without the app bring a quote every morning", async () => {
   ).toEqual([]);
 });
 
+test("only the morning after which nothing is scheduled asks to open the app", async () => {
+  const { passTo, quotes } = simulation();
+  await signInAs(FAR_FROM_EXAM, "2027-01-06 09:00");
+  await passTo(Date.now() + 10 * DAY);
+  await reminders.keepReminders();
+  await passTo(Date.now() + 60 * DAY);
+  const last = quotes().at(-1);
+  expect(quotes().filter(({ text, onHome }) => text !== onHome)).toEqual([last]);
+  expect(last).toMatchObject({ day: "2027-02-14", text: expect.stringMatching(/bir kez aç/) });
+  expect(last.text).toContain(last.onHome);
+});
+
 test("the background task alone keeps them at 08:00 for a year, through summer time and with the server down", async () => {
   mockZone = "Europe/Berlin";
   const { passTo, quotes } = simulation();

@@ -32,10 +32,13 @@ type Options = {
 };
 
 /** Others can read a locked screen, so no reminder names a task. */
-function wordsFor(occasion: Occasion): Pick<Reminder, "title" | "body"> {
+function wordsFor(occasion: Occasion, isLastMorning: boolean): Pick<Reminder, "title" | "body"> {
   if (occasion.kind === "quote") {
     const { note, quote } = occasion;
-    return { title: note?.title ?? t("reminders.quote"), body: note?.body ?? quote.text };
+    const text = note?.body ?? quote.text;
+    // The last one is shown only when nothing has topped them up, as iOS may never let the app do.
+    const body = isLastMorning ? t("reminders.last", { text }) : text;
+    return { title: note?.title ?? t("reminders.quote"), body };
   }
   const key = occasion.kind === "round" ? occasion.ends : occasion.kind;
   return { title: t(`reminders.${key}.title`), body: t(`reminders.${key}.body`) };
@@ -60,14 +63,14 @@ async function wantedReminders(): Promise<Reminder[]> {
   const { quotes, notes } = config;
   const exam = session.user.role === "teacher" ? null : examOf(session.user, config);
   const now = Date.now();
-  return occasions({ now, wallClock, settings, quotes, notes, exam, closedDays, timer }).map(
-    (occasion) => ({
-      id: occasion.id,
-      kind: occasion.kind,
-      at: occasion.at,
-      ...wordsFor(occasion),
-    }),
-  );
+  const all = occasions({ now, wallClock, settings, quotes, notes, exam, closedDays, timer });
+  const lastMorning = all.findLast(({ kind }) => kind === "quote");
+  return all.map((occasion) => ({
+    id: occasion.id,
+    kind: occasion.kind,
+    at: occasion.at,
+    ...wordsFor(occasion, occasion === lastMorning),
+  }));
 }
 
 async function reconcile({ renew = false }: Options): Promise<void> {

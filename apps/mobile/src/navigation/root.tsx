@@ -14,6 +14,7 @@ import { useStored } from "@/hooks/use-stored";
 import { useScheme } from "@/hooks/use-theme";
 import { useClockKeeping } from "@/hooks/use-time-keeping";
 import { awaitFirstPaint } from "@/services/first-paint";
+import { hideSplash } from "@/services/splash";
 import { dropUndoOffers } from "@/services/undo";
 import { sessionShelf, userOf } from "@/stores/account/session-store";
 import { useToday } from "@/stores/clock-store";
@@ -31,6 +32,11 @@ function navigationTheme(scheme: Scheme): Theme {
     ...base,
     colors: { ...base.colors, background: page, card: page, text: ink, border: line },
   };
+}
+
+function onReady() {
+  hideSplash();
+  awaitFirstPaint();
 }
 
 function ServerSync({ isSignedIn }: { isSignedIn: boolean }) {
@@ -51,7 +57,7 @@ function Navigation({ status, user }: { status: Status; user: User | null }) {
           theme={theme}
           linking={linkingFor(status)}
           documentTitle={DOCUMENT_TITLE}
-          onReady={awaitFirstPaint}
+          onReady={onReady}
         >
           <Stack status={status} />
           {user && (

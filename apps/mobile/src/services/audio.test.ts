@@ -1,3 +1,4 @@
+import { HOUR, MINUTE } from "@gunbegun/domain/days";
 import { setAudioModeAsync } from "expo-audio";
 
 import { phone } from "@test/world";
@@ -16,7 +17,7 @@ test("a track plays in the background and in silent mode, with lock-screen contr
   expect(setAudioModeAsync).toHaveBeenLastCalledWith({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    interruptionMode: "doNotMix",
+    interruptionMode: "doNotMixPersistent",
   });
   expect(native).toMatchObject({
     source: "file:///music/waves.m4a",
@@ -24,16 +25,34 @@ test("a track plays in the background and in silent mode, with lock-screen contr
     loop: true,
     volume: 0.4,
   });
-  expect(native.setActiveForLockScreen).toHaveBeenCalledWith(true, {
-    title: "Dalgalar",
-    artist: "Günbegün",
-  });
+  expect(native.lockScreen).toEqual({ title: "Dalgalar", artist: "Günbegün" });
 });
 
 test("a pause from the lock screen is passed on", async () => {
   const { native, onPlaying } = await play();
   native.report({ playing: false });
   expect(onPlaying.mock.calls).toEqual([[true], [false]]);
+});
+
+test("a pause in the app takes the controls away, and playing brings them back", async () => {
+  const { native, player } = await play();
+  player.pause();
+  expect(native.lockScreen).toBeNull();
+  player.resume();
+  jest.advanceTimersByTime(HOUR);
+  expect(native).toMatchObject({ playing: true, lockScreen: { title: "Dalgalar" } });
+});
+
+test("after a call or a pause on the lock screen, the controls stay for ten minutes", async () => {
+  const { native } = await play();
+  native.report({ playing: false });
+  jest.advanceTimersByTime(9 * MINUTE);
+  native.report({ playing: true });
+  native.report({ playing: false });
+  jest.advanceTimersByTime(9 * MINUTE);
+  expect(native.lockScreen).not.toBeNull();
+  jest.advanceTimersByTime(MINUTE);
+  expect(native.lockScreen).toBeNull();
 });
 
 test("a track that ends is wound back, unless it loops", async () => {
@@ -44,7 +63,7 @@ test("a track that ends is wound back, unless it loops", async () => {
 
   player.adjust({ loop: false, volume: 40 });
   native.report({ playing: false, didJustFinish: true });
-  expect(native).toMatchObject({ playing: false, currentTime: 0 });
+  expect(native).toMatchObject({ playing: false, currentTime: 0, lockScreen: null });
   expect(onPlaying).toHaveBeenLastCalledWith(false);
 });
 
@@ -61,5 +80,5 @@ test("closing silences the player and clears the lock screen", async () => {
   const { native, player } = await play();
   player.close();
   expect(native.playing).toBe(false);
-  expect(native.clearLockScreenControls).toHaveBeenCalled();
+  expect(native.lockScreen).toBeNull();
 });

@@ -22,6 +22,14 @@ test("the library's own parser reads a reminder as one dated alarm on its channe
   });
 });
 
+test.each([
+  ["round", "timeSensitive"],
+  ["quote", "active"],
+])("under Focus, a %s's reminder is %s", async (kind, interruptionLevel) => {
+  await notifications.scheduleNotification({ ...ROUND, kind });
+  expect(phone.notifications.scheduled.get(ROUND.id).content).toMatchObject({ interruptionLevel });
+});
+
 test("a pending reminder's time is read without its trigger, which iOS turns into seconds", async () => {
   await notifications.scheduleNotification(ROUND);
   const request = phone.notifications.scheduled.get(ROUND.id);

@@ -85,7 +85,14 @@ export const pendingNotifications = async (): Promise<Pending[]> =>
 export async function scheduleNotification({ id, kind, at, title, body }: Reminder): Promise<void> {
   await scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { kind, at } },
+    content: {
+      title,
+      body,
+      sound: true,
+      data: { kind, at },
+      // Students study with Focus on. Android leaves this to the student, in the channel's settings.
+      interruptionLevel: kind === "round" ? "timeSensitive" : "active",
+    },
     trigger: {
       type: SchedulableTriggerInputTypes.DATE,
       date: at,

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -40,7 +41,7 @@ function TimeRow({ setting, time }: TimeRowProps) {
 export function ReminderSection() {
   const { t } = useTranslation();
   const settings = useStored(settingsShelf);
-  const { access, mayBeLate, allow, allowExact } = useNotificationAccess();
+  const { access, mayBeLate, allow, allowExact, openSystemPage } = useNotificationAccess();
   if (!settings) return null;
   const { quoteTime, eveningTime } = settings;
   return (
@@ -77,6 +78,17 @@ export function ReminderSection() {
             label={t("settings.reminders.exact")}
             detail={t("settings.reminders.exactHint")}
             onPress={allowExact}
+          />
+        )}
+        {access === "granted" && (
+          <Row
+            icon="notifications-outline"
+            tone="green"
+            label={t("settings.reminders.throughFocus")}
+            detail={t(
+              `settings.reminders.throughFocusHint.${Platform.OS === "ios" ? "ios" : "android"}`,
+            )}
+            onPress={openSystemPage}
           />
         )}
       </RowGroup>

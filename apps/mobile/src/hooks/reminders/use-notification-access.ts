@@ -34,6 +34,7 @@ export function useNotificationAccess() {
   return {
     ...state,
     allow: () => request(state.access === "askable" ? askNotificationPermission : openSettings),
+    openSystemPage: () => request(openSettings),
     allowExact: () => request(askExactAlarms),
   };
 }

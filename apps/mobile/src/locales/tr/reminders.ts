@@ -1,6 +1,7 @@
 export const reminders = {
   channels: { quote: "Günün sözü", evening: "Akşam hatırlatması", round: "Tur ve mola sonu" },
   quote: "Günün sözü",
+  last: "Sözler gelmeye devam etsin diye uygulamayı bir kez açar mısın?\n{{text}}",
   evening: {
     title: "Günü bitirelim mi?",
     body: "Nasıl geçmiş olursa olsun, günü bitirip dinlenebilirsin. Yarım dakika sürer.",

@@ -19,6 +19,11 @@ export const settings = {
     refused: "Telefonun ayarlarını aç",
     exact: "Tam vaktinde bildir",
     exactHint: "Telefonun bildirimleri geciktirebiliyor. İzin vermek için dokun.",
+    throughFocus: "Rahatsız Etme açıkken tur sonunu duy",
+    throughFocusHint: {
+      android: "Bildirimler’de “Tur ve mola sonu”nu açıp Rahatsız Etme’yi geçmesine izin ver.",
+      ios: "Bildirimler’de ve kullandığın Odak’ta zamana duyarlı bildirimler açık olsun.",
+    },
     unsupported: "Hatırlatmalar telefon uygulamasında gelir. Tarayıcıda bildirim gönderilmez.",
   },
   time: { hour: "Saat", minute: "Dakika" },

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useKeepAwake } from "expo-keep-awake";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,6 +11,8 @@ import { Text } from "@/components/ui/text";
 export function BreathingScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Nothing is touched for minutes. A browser may refuse the lock, and then has none to give back.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <StackScreen title={t("support.breathing.title")}>
       <Body>
