@@ -1,4 +1,14 @@
-import { button, enter, field, goBack, openTab, sheet, stored, text } from "./support/app";
+import {
+  button,
+  enter,
+  field,
+  goBack,
+  leaveSunrise,
+  openTab,
+  sheet,
+  stored,
+  text,
+} from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { istanbul } from "./support/phone";
 import { addTask, tickBox } from "./support/plan";
@@ -42,6 +52,7 @@ test("acceptance check 5: over a whole day, no diary, task or round is sent", as
   await button(page, "Başlat").click();
   await expect(button(page, "Duraklat")).toBeVisible();
   await page.clock.setFixedTime(at("08:30"));
+  await leaveSunrise(page);
   await expect(button(page, "Başlat")).toBeVisible();
   await goBack(page);
   await openTab(page, "Plan");

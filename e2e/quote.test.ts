@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { addDays } from "@gunbegun/domain/days";
 import { THEMES } from "@gunbegun/domain/quote/quote";
 
-import { button, enter, goBack, sheet, stored, text } from "./support/app";
+import { button, enter, goBack, leaveSunrise, sheet, stored, text } from "./support/app";
 import { checkScreen } from "./support/checks";
 import { expect, test } from "./support/fixtures";
 import { istanbul } from "./support/phone";
@@ -30,6 +30,7 @@ test.describe("on a phone in Los Angeles", () => {
     await page.clock.install({ time: istanbul(`${day} 23:50`) });
     await enter(page, (await demo.newAccount({ examDate: addDays(day, 40) })).email);
     await button(page, "Yaptım").click();
+    await leaveSunrise(page);
     for (const shown of ["40 gün kaldı", "%100", "Küçük adım · tamam"])
       await expect(text(page, shown)).toBeVisible();
 
@@ -89,6 +90,7 @@ test("a care step opens what it names, and is then ticked", async ({ page, demo 
   await button(page, "Hadi başla").click();
   await button(page, "Bitirdim").click();
   await button(page, "Yaptım").click();
+  await leaveSunrise(page);
   await expect(text(page, "Küçük adım · tamam")).toBeVisible();
 
   const diary = dayWith(({ step }) => step.opens === "diary", addDays(breathing, 1));

@@ -1,6 +1,16 @@
 import { addDays } from "@gunbegun/domain/days";
 
-import { button, enter, field, goBack, openTab, sheet, stored, text } from "./support/app";
+import {
+  button,
+  enter,
+  field,
+  goBack,
+  leaveSunrise,
+  openTab,
+  sheet,
+  stored,
+  text,
+} from "./support/app";
 import { checkScreen } from "./support/checks";
 import { expect, test } from "./support/fixtures";
 import { istanbul } from "./support/phone";
@@ -26,7 +36,7 @@ test("two taps lead from the quote to a running round, which answers back", asyn
   await checkScreen(page, "timer-running");
 
   await goBack(page);
-  await expect(text(page, "Küçük adım · sürüyor")).toBeVisible();
+  await expect(text(page, "Odak turun sürüyor")).toBeVisible();
   await checkScreen(page, "home-round");
   for (const tab of ["Plan", "Çalış", "Topluluk", "Profil"]) {
     await openTab(page, tab);
@@ -35,6 +45,7 @@ test("two taps lead from the quote to a running round, which answers back", asyn
 
   await page.clock.setFixedTime(at("09:30"));
   await button(page, "Tur bitti, eline sağlık").click();
+  await leaveSunrise(page);
   await expect(text(page, `Bugün 1 tur, ${step.minutes} dakika çalıştın.`)).toBeVisible();
   await checkScreen(page, "timer-finished");
   await expect(button(page, "Bir göreve bağla")).toBeVisible();
@@ -60,6 +71,7 @@ test("acceptance check 4: two one-minute rounds bring the long break", async ({ 
 
   await button(page, "Başlat").click();
   await page.clock.setFixedTime(at("09:01"));
+  await leaveSunrise(page);
   await expect(page.getByRole("radio", { name: "Kısa mola" })).toBeChecked();
   await button(page, "Atla").click();
   await expect(text(page, "Tur 2/2")).toBeVisible();

@@ -18,6 +18,14 @@ export const openTab = (page: Page, name: string) => page.getByRole("tab", { nam
 
 export const goBack = (page: Page) => button(page, "Geri").click();
 
+/** Waits for "Gün doğdu", which follows the day's first round or done step, and leaves it. */
+export async function leaveSunrise(page: Page): Promise<void> {
+  const heading = page.getByRole("heading", { name: "Gün doğdu" });
+  await expect(heading).toBeVisible();
+  await button(page, "Kapat").click();
+  await expect(heading).toBeHidden();
+}
+
 export async function askForCode(page: Page, email: string): Promise<void> {
   await field(page, "E-posta").fill(email);
   await button(page, "Kod gönder").click();
