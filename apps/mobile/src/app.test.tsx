@@ -96,6 +96,8 @@ describe("the day", () => {
     expect(screen.getByRole("timer")).toHaveTextContent(new RegExp(`^0?${minutes - 1}:57$`));
 
     await restartApp({ at: "2027-01-06 09:40", path: "pomodoro" });
+    sees("Gün doğdu");
+    await press("Kapat");
     sees(`Bugün 1 tur, ${minutes} dakika çalıştın.`);
     await restartApp({ path: "pomodoro" });
     expect(await readStudy()).toMatchObject({
