@@ -153,7 +153,7 @@ test("a routine edited from now on leaves past days as they were", async ({ page
   await button(page, "Vazgeç").click();
   await expect(field(page, "Görev")).toHaveValue("Problem");
   await button(page, "Tekrarı bitir").click();
-  await checkScreen(page, "plan-end-repeat");
+  await checkScreen(page, "plan-end-routine");
   await button(page, "Evet, bitir").click();
   await expect(text(page, "Görev yok")).toBeVisible();
   await expect(button(page, "15 Ocak 2027")).toBeVisible();

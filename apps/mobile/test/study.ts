@@ -28,7 +28,7 @@ export const taskOn = (date: Day, title = "Paragraf"): Task =>
 /** Every record of study, once the writes under way have landed. */
 export async function readStudy() {
   await wait();
-  const { taskShelf, roundShelf, repeatShelf } = study;
+  const { taskShelf, roundShelf, routineShelf } = study;
   const [taskMonths = [], roundMonths = []] = await Promise.all([
     taskShelf.parts(),
     roundShelf.parts(),
@@ -36,7 +36,7 @@ export async function readStudy() {
   return {
     tasks: (await Promise.all(taskMonths.map(taskShelf.load))).flat(),
     rounds: (await Promise.all(roundMonths.map(roundShelf.load))).flat(),
-    repeats: await repeatShelf.load(),
+    routines: await routineShelf.load(),
     totals: (await totals.totalShelf.load())?.months,
     timer: await timer.timerShelf.load(),
   };

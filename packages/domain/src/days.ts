@@ -17,6 +17,8 @@ export const DAY = 24 * HOUR;
 // Türkiye keeps UTC+3 all year, so an offset does the job of a time zone database.
 const ISTANBUL_OFFSET = 3 * HOUR;
 
+export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
+
 export const daySchema = z.iso.date();
 
 /** Days since 1 January 1970. */

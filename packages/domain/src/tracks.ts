@@ -23,3 +23,6 @@ export const SUBJECTS: Record<Track, readonly string[]> = {
 };
 
 export const ALL_SUBJECTS = [...new Set(TRACKS.flatMap((track) => SUBJECTS[track]))];
+
+/** Study that belongs to no one subject. A task can name one in place of its subject. */
+export const STUDY_KINDS = ["Dershane", "Etüt", "Deneme"] as const;

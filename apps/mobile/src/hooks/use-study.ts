@@ -5,7 +5,7 @@ import {
   examShelf,
   joinParts,
   monthsOf,
-  repeatShelf,
+  routineShelf,
   roundShelf,
   taskShelf,
   type Study,
@@ -20,8 +20,8 @@ export function useStudy(days: readonly Day[]): Study | undefined {
   const rounds = joinParts(useStoredParts(roundShelf, months));
   const exams = joinParts(useStoredParts(examShelf, months));
   const closings = joinParts(useStoredParts(closingShelf, months));
-  const repeats = useStored(repeatShelf);
+  const routines = useStored(routineShelf);
   return (
-    tasks && rounds && exams && closings && repeats && { tasks, rounds, exams, closings, repeats }
+    tasks && rounds && exams && closings && routines && { tasks, rounds, exams, closings, routines }
   );
 }

@@ -27,6 +27,7 @@ import { BlockedScreen } from "@/screens/people/blocked-screen";
 import { FriendsScreen } from "@/screens/people/friends-screen";
 import { PersonScreen } from "@/screens/people/person-screen";
 import { PlanScreen } from "@/screens/plan/plan-screen";
+import { ProgrammeScreen } from "@/screens/plan/programme-screen";
 import { ExamFormScreen } from "@/screens/practice-exams/exam-form-screen";
 import { PracticeExamsScreen } from "@/screens/practice-exams/practice-exams-screen";
 import { QuotesScreen } from "@/screens/quote/quotes-screen";
@@ -96,6 +97,12 @@ export const SIGNED_IN_SCREENS = {
   Sunrise: { path: "sunrise/:day", screen: () => SunriseScreen, parse: { day } },
   Quotes: { path: "quotes", screen: () => QuotesScreen },
 
+  Programme: {
+    path: "programme",
+    screen: () => ProgrammeScreen,
+    parse: { day },
+    options: OWN_SWIPES,
+  },
   Week: { path: "week", screen: () => WeekScreen, options: OWN_SWIPES },
 
   Pomodoro: { path: "pomodoro", screen: () => PomodoroScreen },

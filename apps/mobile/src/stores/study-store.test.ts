@@ -1,5 +1,6 @@
-import { addDays, dayAt, MINUTE, monthOf } from "@gunbegun/domain/days";
+import { addDays, dayAt, MINUTE, monthOf, WEEKDAYS } from "@gunbegun/domain/days";
 import { tasksOn } from "@gunbegun/domain/plan/plan";
+import { newRoutine } from "@gunbegun/domain/plan/routine";
 import * as fc from "fast-check";
 
 import { live, phone, wait } from "@test/app";
@@ -45,13 +46,9 @@ function perform({ type, pick, offset = 0 }, before) {
   const day = addDays(today(), offset);
   if (type === "add") return plan.planTask(taskOn(day));
   if (type === "routine") {
-    const routine = {
-      title: "Tekrar",
-      subject: null,
-      pomodoroTarget: 1,
-      weekdays: [1, 2, 3, 4, 5, 6, 7],
-    };
-    return plan.saveRoutine(routine, day);
+    const schedule = { from: day, weekdays: WEEKDAYS, lastDay: null, followsExam: false };
+    const task = taskOn(day, "Tekrar");
+    return plan.planRoutine(newRoutine(task, schedule, { id: task.id, now: Date.now() }));
   }
   if (pick === undefined) return timer.sendToTimer({ type });
   const choices = [-1, 0, 1].flatMap((days) => tasksOn(before, addDays(today(), days)));

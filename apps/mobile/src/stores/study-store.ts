@@ -1,16 +1,17 @@
 import { dayAt, monthOf, type Day, type Month } from "@gunbegun/domain/days";
 import { closingSchema, type Closable, type Closing } from "@gunbegun/domain/home/closing";
-import { repeatSchema, type Repeat } from "@gunbegun/domain/plan/repeat";
+import { routineSchema, type Routine } from "@gunbegun/domain/plan/routine";
 import { taskSchema, type Task } from "@gunbegun/domain/plan/task";
 import { practiceExamSchema, type PracticeExam } from "@gunbegun/domain/practice-exams/exam";
 import { logOf, type StudyLog } from "@gunbegun/domain/road/study-log";
-import { isDoneByRounds, roundSchema, type Round } from "@gunbegun/domain/timer/round";
+import { roundSchema, type Round } from "@gunbegun/domain/timer/round";
 import * as z from "zod/mini";
 import { shallow } from "zustand/shallow";
 
 import { createQueue } from "@/services/queue";
 import { migration } from "@/services/storage/records";
 
+import { fromFirstRoutines, fromFirstTasks } from "./plan-migrations";
 import { countMonth, hasTotals, loadTotals } from "./road/totals-store";
 import { createShelf, type Shelf } from "./shelf";
 
@@ -20,12 +21,7 @@ export type Study = Closable;
 export const taskShelf = createShelf<readonly Task[]>({
   name: "tasks",
   schema: z.array(taskSchema),
-  migrations: [
-    // The first release left a step unticked after its round.
-    migration(z.array(taskSchema), (tasks) =>
-      tasks.map((task) => (isDoneByRounds(task) ? { ...task, done: true } : task)),
-    ),
-  ],
+  migrations: [fromFirstTasks],
   empty: [],
 });
 
@@ -52,9 +48,10 @@ export const closingShelf = createShelf<readonly Closing[]>({
   empty: [],
 });
 
-export const repeatShelf = createShelf<readonly Repeat[]>({
+export const routineShelf = createShelf<readonly Routine[]>({
   name: "repeats",
-  schema: z.array(repeatSchema),
+  schema: z.array(routineSchema),
+  migrations: [fromFirstRoutines],
   empty: [],
 });
 
@@ -73,7 +70,7 @@ function setIfChanged<T>(shelf: Shelf<readonly T[]>, items: readonly T[], month:
 
 const loadMonths = (months: readonly Month[]) =>
   Promise.all([
-    repeatShelf.load(),
+    routineShelf.load(),
     ...[taskShelf, roundShelf, examShelf, closingShelf].flatMap((shelf) =>
       months.map((month) => shelf.load(month)),
     ),
@@ -84,9 +81,9 @@ function peekMonths(months: readonly Month[]): Study | undefined {
   const rounds = joinParts(months.map((month) => roundShelf.peek(month)));
   const exams = joinParts(months.map((month) => examShelf.peek(month)));
   const closings = joinParts(months.map((month) => closingShelf.peek(month)));
-  const repeats = repeatShelf.peek();
+  const routines = routineShelf.peek();
   return (
-    tasks && rounds && exams && closings && repeats && { tasks, rounds, exams, closings, repeats }
+    tasks && rounds && exams && closings && routines && { tasks, rounds, exams, closings, routines }
   );
 }
 
@@ -130,7 +127,7 @@ export async function rewriteStudy(
   if (!before || !hasTotals(months)) return false;
 
   const study = { ...before, ...change(before) };
-  repeatShelf.set(study.repeats);
+  routineShelf.set(study.routines);
   for (const month of months) {
     const log = logOf(study, (day) => monthOf(day) === month);
     setIfChanged(taskShelf, log.tasks, month);

@@ -11,7 +11,7 @@ const task = (id, more = {}) => ({
   ...more,
 });
 const round = { day: DAY, startedAt: `${DAY}T12:00:00Z`, minutes: 25, completed: true };
-const studyOf = (tasks) => ({ tasks, rounds: [], exams: [], repeats: [], closings: [] });
+const studyOf = (tasks) => ({ tasks, rounds: [], exams: [], routines: [], closings: [] });
 const close = (study, day = DAY) => ({ ...study, closings: closeDay(study, day) });
 
 const [open, done] = [task("open"), task("done", { done: true })];

@@ -33,7 +33,7 @@ const view = ({ tasks = [], rounds = [], closings = [], visits, ...facts }) =>
     hour: 9,
     exam: examOn("2027-06-19"),
     quote: QUOTE,
-    study: { tasks, rounds, exams: [], repeats: [], closings },
+    study: { tasks, rounds, exams: [], routines: [], closings },
     timer: IDLE_TIMER,
     visits: { ...NO_VISITS, ...visits },
     moods: [],

@@ -21,7 +21,7 @@ const task = (title: string, change: Partial<Task> = {}): Task => ({
   ...newTask({ title, subject: null, pomodoroTarget: 0 }, TODAY, { id: title, now: 0 }),
   ...change,
 });
-const planOf = (...tasks: Task[]) => tasks.reduce<Plan>(addTask, { tasks: [], repeats: [] });
+const planOf = (...tasks: Task[]) => tasks.reduce<Plan>(addTask, { tasks: [], routines: [] });
 const titles = (tasks: Task[]) => tasks.map(({ title }) => title);
 
 const [A, B, C, D] = [task("A"), task("B"), task("C"), task("D")];
@@ -63,7 +63,8 @@ test("only the past week's open, one-off tasks are offered again, latest first",
     task("yesterday", { date: "2027-01-05" }),
     task("done", { date: "2027-01-05", done: true }),
     task("let go", { date: "2027-01-05", letGo: true }),
-    task("routine", { date: "2027-01-05", repeatId: "r" }),
+    task("routine", { date: "2027-01-05", routineId: "r" }),
+    task("step", { date: "2027-01-05", quoteId: 1 }),
     task("today"),
   );
   expect(titles(leftovers(plan, TODAY))).toEqual(["yesterday", "a week ago"]);

@@ -1,11 +1,11 @@
 import { addDays, type Day } from "../days";
 import { cleanLine, fold } from "../text";
 
-import { occurrence, occursOn, skipOccurrence, type Repeat } from "./repeat";
+import { occurrence, type Routine } from "./routine";
 import { isOpen, type Task, type TaskRef } from "./task";
 
 /** The stored tasks of some months, and every routine. Each change returns a new plan. */
-export type Plan = { tasks: readonly Task[]; repeats: readonly Repeat[] };
+export type Plan = { tasks: readonly Task[]; routines: readonly Routine[] };
 
 export const CARRY_OVER_DAYS = 7;
 
@@ -15,17 +15,18 @@ const inPlanOrder = (a: Task, b: Task): number =>
 /** A day's list: routines first until the student reorders them. Ticking never moves a task. */
 export function tasksOn(plan: Plan, day: Day): Task[] {
   const stored = plan.tasks.filter((task) => task.date === day);
-  const repeated = plan.repeats
-    .filter((repeat) => occursOn(repeat, day))
-    .filter((repeat) => !stored.some((task) => task.repeatId === repeat.id))
-    .map((repeat) => occurrence(repeat, day));
-  return [...repeated, ...stored].sort(inPlanOrder);
+  const untouched = plan.routines
+    .filter((routine) => !stored.some((task) => task.routineId === routine.id))
+    .flatMap((routine) => occurrence(routine, day) ?? []);
+  return [...untouched, ...stored].sort(inPlanOrder);
 }
 
 /** Those of `days` that have a task: the calendar's dots. */
 export function plannedDays(plan: Plan, days: readonly Day[]): Day[] {
   const stored = new Set(plan.tasks.map((task) => task.date));
-  return days.filter((day) => stored.has(day) || plan.repeats.some((each) => occursOn(each, day)));
+  return days.filter(
+    (day) => stored.has(day) || plan.routines.some((each) => occurrence(each, day)),
+  );
 }
 
 export const findTask = (plan: Plan, ref: TaskRef): Task | undefined =>
@@ -54,9 +55,13 @@ export function patchTask(plan: Plan, ref: TaskRef, patch: (task: Task) => TaskP
 export function removeTask(plan: Plan, ref: TaskRef): Plan {
   const task = findTask(plan, ref);
   if (!task) return plan;
+  const skip = (routine: Routine) =>
+    routine.id === task.routineId
+      ? { ...routine, skipped: [...routine.skipped, task.date] }
+      : routine;
   return {
     tasks: plan.tasks.filter(({ id }) => id !== task.id),
-    repeats: task.repeatId ? skipOccurrence(plan.repeats, task) : plan.repeats,
+    routines: task.routineId ? plan.routines.map(skip) : plan.routines,
   };
 }
 
@@ -64,7 +69,7 @@ export function removeTask(plan: Plan, ref: TaskRef): Plan {
 export function moveTask(plan: Plan, ref: TaskRef, date: Day): Plan {
   const task = findTask(plan, ref);
   if (!task || date === ref.date) return plan;
-  return addTask(removeTask(plan, ref), { ...task, date, repeatId: undefined, letGo: undefined });
+  return addTask(removeTask(plan, ref), { ...task, date, routineId: undefined, letGo: undefined });
 }
 
 /** Puts a task at `position` in its day's list. */
@@ -78,7 +83,7 @@ export function reorderTask(plan: Plan, ref: TaskRef, position: number): Plan {
 
 /** A routine comes round by itself, and each day brings a step of its own. */
 export const canCarryOver = (task: Task): boolean =>
-  isOpen(task) && !task.repeatId && task.quoteId === undefined;
+  isOpen(task) && !task.routineId && task.quoteId === undefined;
 
 /** The past week's unfinished tasks, to be offered for today. */
 export function leftovers(plan: Plan, today: Day): Task[] {
@@ -102,3 +107,27 @@ export function suggestTasks(tasks: readonly Task[], typed: string, count: numbe
   }
   return [...byTitle.values()];
 }
+
+/** Takes back what changed between `before` and `after`, and keeps what has changed in `now` since. */
+function revertRecords<T extends { id: string }>(
+  before: readonly T[],
+  after: readonly T[],
+  now: readonly T[],
+): T[] {
+  const byId = (records: readonly T[]) => new Map(records.map((record) => [record.id, record]));
+  const [old, made] = [byId(before), byId(after)];
+  const reverted = byId(now);
+  for (const id of new Set([...old.keys(), ...made.keys()])) {
+    const record = old.get(id);
+    if (record === made.get(id) || reverted.get(id) !== made.get(id)) continue;
+    if (record) reverted.set(id, record);
+    else reverted.delete(id);
+  }
+  return [...reverted.values()];
+}
+
+/** Undoes one change of the plan. A task or a routine that was touched again since is left alone. */
+export const revertChange = (before: Plan, after: Plan, now: Plan): Plan => ({
+  tasks: revertRecords(before.tasks, after.tasks, now.tasks),
+  routines: revertRecords(before.routines, after.routines, now.routines),
+});

@@ -51,7 +51,7 @@ test("a task is read back as it was stored", () => {
   const full = task("A", {
     extraMinutes: 45,
     letGo: true,
-    repeatId: "r",
+    routineId: "r",
     quoteId: 1,
     roundMinutes: 5,
   });

@@ -36,7 +36,7 @@ export const taskSchema = z.extend(taskFieldsSchema, {
   /** Left unfinished on purpose, so it is no longer offered. */
   letGo: z.optional(z.boolean()),
   /** The routine that this task is one day of. */
-  repeatId: z.optional(z.string()),
+  routineId: z.optional(z.string()),
   /** The quote whose small step this task is. */
   quoteId: z.optional(z.int()),
   /** The length of its first round, where that is not the usual focus length. */
@@ -50,6 +50,29 @@ export type Task = z.infer<typeof taskSchema>;
 export type TaskRef = Pick<Task, "id" | "date">;
 /** What a pure function needs from outside in order to create a record. */
 export type Stamp = { id: string; now: Instant };
+
+export const TASK_FIELDS = ["title", "subject", "pomodoroTarget", "questionTarget"] as const;
+
+export const pickFields = (
+  fields: Partial<TaskFields>,
+  isWanted: (field: keyof TaskFields) => boolean,
+): Partial<TaskFields> =>
+  Object.fromEntries(TASK_FIELDS.filter(isWanted).map((field) => [field, fields[field]]));
+
+export const fieldsOf = ({
+  title,
+  subject,
+  pomodoroTarget,
+  questionTarget,
+}: TaskFields): TaskFields => ({
+  title,
+  subject,
+  pomodoroTarget,
+  questionTarget,
+});
+
+export const changedFields = (before: TaskFields, after: TaskFields): Partial<TaskFields> =>
+  pickFields(after, (field) => after[field] !== before[field]);
 
 export const newTask = (fields: TaskFields, date: Day, { id, now }: Stamp): Task => ({
   ...fields,
@@ -66,6 +89,9 @@ export const isOpen = (task: Task): boolean => !task.done && !task.letGo;
 /** The count that the student gave, or else the target once the task is ticked. */
 export const questionsOf = ({ solved, done, questionTarget = 0 }: Task): number =>
   solved?.count ?? (done ? questionTarget : 0);
+
+export const hasQuestions = (task: Task): boolean =>
+  task.questionTarget !== undefined || task.solved !== undefined;
 
 export const addsUp = ({ count, wrong = 0, blank = 0 }: Solved): boolean => wrong + blank <= count;
 

@@ -20,7 +20,7 @@ const task = (date, more) => ({
 const roundOn = (day) => roundByHand(day, day, { minutes: 25, subject: null });
 const recordsOf = (more) => ({
   tasks: [],
-  repeats: [],
+  routines: [],
   rounds: [],
   exams: [],
   closings: [],

@@ -1,34 +1,47 @@
 import type { Day } from "@gunbegun/domain/days";
+import { isProgramme } from "@gunbegun/domain/plan/programme";
 import { cleanLine, isBlank } from "@gunbegun/domain/text";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { useProgramme } from "@/hooks/plan/use-programme";
 import { useTaskForm } from "@/hooks/plan/use-task-form";
+import { useToday } from "@/stores/clock-store";
 
 import { FormSheet } from "./form-sheet";
-import { DayField, TargetField, WeekdaysField } from "./schedule-fields";
-import { SubjectField, Suggestions, TitleField } from "./task-fields";
+import { ProgrammePreview } from "./programme-preview";
+import { DayField, TargetFields, WeekdaysField } from "./schedule-fields";
+import { ReadChips, SubjectField, Suggestions, TitleField } from "./task-fields";
 
-export function AddTaskSheet({ day, onClose }: { day: Day; onClose: () => void }) {
+type Props = { day: Day; opensAsProgramme?: boolean; onClose: () => void };
+
+/** Adds one task, or a whole programme once several lines are pasted into the same field. */
+export function AddTaskSheet({ day, opensAsProgramme = false, onClose }: Props) {
   const { t } = useTranslation();
+  const today = useToday();
   const form = useTaskForm(day);
+  const { title, date } = form.values;
+  const [wantsProgramme, setWantsProgramme] = useState(opensAsProgramme);
+  const hasLines = wantsProgramme || isProgramme(title, today);
+  const programme = useProgramme(hasLines ? title : "", date);
   const [isExpanded, setExpanded] = useState(false);
   const [lastAdded, setLastAdded] = useState<string>();
-  // An empty field after "add and go on" is a double tap or the end of the list, and no mistake.
-  const isBetweenTasks = lastAdded !== undefined && isBlank(form.values.title);
+  // An empty field after "add and go on" is the end of the list, and no mistake.
+  const isBetweenTasks = lastAdded !== undefined && isBlank(title);
 
   async function add() {
-    if (isBetweenTasks || (await form.save())) onClose();
+    if (isBetweenTasks || (await (hasLines ? programme : form).save())) onClose();
   }
   async function addAnother() {
     if (isBetweenTasks || !(await form.save())) return;
-    setLastAdded(cleanLine(form.values.title));
-    form.change({ title: "", subject: null, target: "0", weekdays: [] });
+    setLastAdded(cleanLine(title));
+    form.clear();
   }
 
-  const buttons = (
+  const forAnother = (
     <>
       {lastAdded && (
         <Text
@@ -48,34 +61,57 @@ export function AddTaskSheet({ day, onClose }: { day: Day; onClose: () => void }
         onPress={addAnother}
         className="shrink grow"
       />
-      <Button label={t("plan.form.add")} onPress={add} className="grow-[2]" />
     </>
   );
-  return (
-    <FormSheet
-      title={t("plan.add")}
-      isDirty={form.isDirty}
-      error={form.error}
-      buttons={buttons}
-      onClose={onClose}
-    >
-      <TitleField form={form} autoFocus onSubmit={add} />
-      <Suggestions form={form} />
-      <SubjectField form={form} />
-      {isExpanded ? (
-        <>
-          <DayField form={form} />
-          <TargetField form={form} />
-          <WeekdaysField form={form} />
-        </>
-      ) : (
+  const details = isExpanded ? (
+    <>
+      <DayField form={form} />
+      <TargetFields form={form} />
+      <WeekdaysField form={form} />
+    </>
+  ) : (
+    <View className="flex-row flex-wrap justify-center">
+      <Button
+        small
+        variant="ghost"
+        icon="options-outline"
+        label={t("plan.form.more")}
+        onPress={() => setExpanded(true)}
+      />
+      {isBlank(title) && (
         <Button
           small
           variant="ghost"
-          icon="options-outline"
-          label={t("plan.form.more")}
-          onPress={() => setExpanded(true)}
+          icon="clipboard-outline"
+          label={t("plan.programme.paste")}
+          onPress={() => setWantsProgramme(true)}
         />
+      )}
+    </View>
+  );
+  return (
+    <FormSheet
+      title={t(hasLines ? "plan.programme.title" : "plan.add")}
+      isDirty={form.isDirty}
+      error={(hasLines ? programme : form).error}
+      buttons={
+        <>
+          {!hasLines && forAnother}
+          <Button label={t("plan.form.add")} onPress={add} className="grow-[2]" />
+        </>
+      }
+      onClose={onClose}
+    >
+      <TitleField form={form} autoFocus lines={hasLines ? "many" : "pasted"} onSubmit={add} />
+      {hasLines ? (
+        <ProgrammePreview programme={programme} />
+      ) : (
+        <>
+          <ReadChips form={form} />
+          <Suggestions form={form} />
+          <SubjectField form={form} />
+          {details}
+        </>
       )}
     </FormSheet>
   );

@@ -10,31 +10,33 @@ import { formatDay } from "@/locales/format";
 
 import { deleteWithUndo } from "./delete-with-undo";
 import { FormSheet } from "./form-sheet";
-import { DayField, TargetField, WeekdaysField } from "./schedule-fields";
-import { SubjectField, TitleField } from "./task-fields";
+import { DayField, TargetFields, WeekdaysField } from "./schedule-fields";
+import { ReadChips, SubjectField, TitleField } from "./task-fields";
 
 export function EditTaskSheet({ task, onClose }: { task: Task; onClose: () => void }) {
   const { t } = useTranslation();
   const form = useTaskForm(task.date, task);
-  const { routine } = form;
-  const isFromNowOn = routine?.isFromNowOn;
+  const { scope, schedule } = form;
+  const isFromNowOn = scope?.isFromNowOn;
   const [isEnding, setEnding] = useState(false);
 
   async function save() {
-    if (await form.save()) onClose();
+    // Without a weekday the routine would end, and that is asked first.
+    if (isFromNowOn && schedule.weekdays.length === 0) setEnding(true);
+    else if (await form.save()) onClose();
   }
   async function remove() {
     if (await deleteWithUndo(task)) onClose();
   }
-  async function endRepeat() {
+  async function endRoutine() {
     setEnding(false);
-    if (await form.endRepeat()) onClose();
+    if (await form.endRoutine()) onClose();
   }
 
   const question = isEnding && isFromNowOn && (
     <>
       <Text role="alert" aria-live="polite" variant="label" className="w-full">
-        {t("plan.form.endRepeatQuestion", { date: formatDay(routine.from) })}
+        {t("plan.form.endRoutineQuestion", { date: formatDay(schedule.from) })}
       </Text>
       <Button
         variant="outline"
@@ -44,8 +46,8 @@ export function EditTaskSheet({ task, onClose }: { task: Task; onClose: () => vo
       />
       <Button
         variant="danger"
-        label={t("plan.form.endRepeatYes")}
-        onPress={endRepeat}
+        label={t("plan.form.endRoutineYes")}
+        onPress={endRoutine}
         className="shrink grow"
       />
     </>
@@ -54,7 +56,7 @@ export function EditTaskSheet({ task, onClose }: { task: Task; onClose: () => vo
     <>
       <Button
         variant="danger"
-        label={t(isFromNowOn ? "plan.form.endRepeat" : "plan.form.delete")}
+        label={t(isFromNowOn ? "plan.form.endRoutine" : "plan.form.delete")}
         onPress={isFromNowOn ? () => setEnding(true) : remove}
         className="shrink grow"
       />
@@ -70,24 +72,25 @@ export function EditTaskSheet({ task, onClose }: { task: Task; onClose: () => vo
       onClose={onClose}
     >
       <TitleField form={form} onSubmit={save} />
-      {routine && (
+      <ReadChips form={form} />
+      {scope && (
         <Choice
           label={t("plan.form.scope")}
           hint={
             isFromNowOn
-              ? t("plan.form.fromNowOnHint", { date: formatDay(routine.from) })
+              ? t("plan.form.fromNowOnHint", { date: formatDay(schedule.from) })
               : undefined
           }
           options={[
             { value: false, label: t("plan.form.thisDay") },
             { value: true, label: t("plan.form.fromNowOn") },
           ]}
-          value={routine.isFromNowOn}
-          onChange={routine.setFromNowOn}
+          value={scope.isFromNowOn}
+          onChange={scope.setFromNowOn}
         />
       )}
       {!isFromNowOn && <DayField form={form} />}
-      <TargetField form={form} />
+      <TargetFields form={form} />
       {form.hasWeekdays && <WeekdaysField form={form} />}
       <SubjectField form={form} />
     </FormSheet>

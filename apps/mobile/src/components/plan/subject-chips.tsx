@@ -1,4 +1,4 @@
-import { SUBJECTS } from "@gunbegun/domain/tracks";
+import { STUDY_KINDS, SUBJECTS } from "@gunbegun/domain/tracks";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui/chip";
@@ -11,7 +11,7 @@ type Props = { chosen: string | null; onChoose: (subject: string | null) => void
 
 export function SubjectChips({ chosen, onChoose }: Props) {
   const { t } = useTranslation();
-  const own = SUBJECTS[useUser().track];
+  const own = [...SUBJECTS[useUser().track], ...STUDY_KINDS];
   // A record made before a change of track keeps its subject.
   const subjects = chosen === null || own.includes(chosen) ? own : [...own, chosen];
   return (

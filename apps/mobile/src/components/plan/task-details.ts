@@ -1,4 +1,4 @@
-import type { Task } from "@gunbegun/domain/plan/task";
+import { questionsOf, type Task } from "@gunbegun/domain/plan/task";
 
 import { t } from "@/locales";
 import { formatMinutes } from "@/locales/format";
@@ -8,14 +8,27 @@ function describeRounds({ pomodoroDone: value, pomodoroTarget: target }: Task): 
   return value + target > 0 ? t("plan.task.rounds", { value: value + target }) : null;
 }
 
+function describeQuestions(task: Task): string {
+  const { wrong, blank } = task.solved ?? {};
+  const count = questionsOf(task);
+  return [
+    count > 0 && t("plan.questions.count", { value: count }),
+    wrong && t("plan.questions.wrongCount", { value: wrong }),
+    blank && t("plan.questions.blankCount", { value: blank }),
+  ]
+    .filter(Boolean)
+    .join(", ");
+}
+
 /** The line under a title: Matematik · 1 / 2 tur · 45 dk */
 export const taskDetails = (task: Task): string =>
   [
     task.quoteId !== undefined && t("plan.task.step"),
-    task.subject,
+    task.subject !== task.title && task.subject,
+    describeQuestions(task),
     describeRounds(task),
     task.done && task.extraMinutes && formatMinutes(task.extraMinutes),
-    task.repeatId && t("plan.task.repeats"),
+    task.routineId && t("plan.task.repeats"),
     task.letGo && !task.done && t("plan.task.letGo"),
   ]
     .filter(Boolean)

@@ -1,7 +1,8 @@
-import { isOpen, type Task } from "@gunbegun/domain/plan/task";
+import { hasQuestions, isOpen, questionsOf, type Task } from "@gunbegun/domain/plan/task";
 import { isCareStep } from "@gunbegun/domain/quote/step";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { shallow } from "zustand/shallow";
 
 import { Card } from "@/components/ui/card";
@@ -19,13 +20,37 @@ import { deleteWithUndo } from "./delete-with-undo";
 import type { OpenSheet } from "./plan-sheet";
 import { taskDetails } from "./task-details";
 
-type Props = { task: Task; onOpen: (sheet: OpenSheet) => void; onSort: () => void };
+type Props = { task: Task; onOpen: (sheet: OpenSheet) => void; onSort?: () => void };
 
 function StartButton({ task }: { task: Task }) {
   const { t } = useTranslation();
   const { startTask } = useStart();
   const label = t("plan.task.start", { title: task.title });
   return <IconButton icon="play-circle-outline" label={label} onPress={() => startTask(task)} />;
+}
+
+/** A counted task shows its count. Any other offers its minutes once it is ticked. */
+function WorkButton({ task, onPress }: { task: Task; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { title, questionTarget } = task;
+  if (!hasQuestions(task)) {
+    const label = t("plan.task.minutes", { title });
+    return (
+      task.done && <IconButton icon="time-outline" color="quiet" label={label} onPress={onPress} />
+    );
+  }
+  const count = [questionsOf(task), ...(questionTarget ? [questionTarget] : [])].join("/");
+  return (
+    <Touchable
+      aria-label={t("plan.task.questions", { title, solved: count })}
+      onPress={onPress}
+      className="min-h-11 min-w-11 items-center justify-center px-1"
+    >
+      <View className="rounded-full border border-outline px-2 py-1">
+        <Text variant="fixed">{count}</Text>
+      </View>
+    </Touchable>
+  );
 }
 
 function Row({ task, onOpen, onSort }: Props) {
@@ -58,14 +83,7 @@ function Row({ task, onOpen, onSort }: Props) {
             </Text>
           ) : null}
         </Touchable>
-        {done && (
-          <IconButton
-            icon="time-outline"
-            color="quiet"
-            label={t("plan.task.minutes", { title })}
-            onPress={() => onOpen({ kind: "minutes", task })}
-          />
-        )}
+        <WorkButton task={task} onPress={() => onOpen({ kind: "work", task })} />
         {isToday && isOpen(task) && !isCareStep(task) && <StartButton task={task} />}
       </Card>
     </SwipeToDelete>

@@ -1,4 +1,4 @@
-import type { Day } from "@gunbegun/domain/days";
+import { WEEKDAYS, type Day } from "@gunbegun/domain/days";
 import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -20,8 +20,6 @@ type Props = {
   disabled?: boolean;
   onPress: () => void;
 };
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export function CalendarDay({ day, chosen, dotted, mark, disabled, onPress }: Props) {
   const { t } = useTranslation();

@@ -1,9 +1,11 @@
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Tone } from "@/constants/theme";
 import { useTone } from "@/hooks/use-theme";
 import { haptics } from "@/services/haptics";
 
+import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -14,13 +16,17 @@ type Props = {
   chosen?: boolean;
   /** Shown as a dot. */
   tone?: Tone;
+  /** Stands for something that a tap takes away. */
+  removes?: boolean;
 };
 
-export function Chip({ label, onPress, chosen, tone }: Props) {
+export function Chip({ label, onPress, chosen, tone, removes }: Props) {
+  const { t } = useTranslation();
   const { fill } = useTone(tone ?? "grey");
   return (
     <Touchable
       role={chosen === undefined ? "button" : "checkbox"}
+      aria-label={removes ? t("common.remove", { label }) : undefined}
       aria-checked={chosen}
       onPress={() => {
         haptics.select();
@@ -32,6 +38,7 @@ export function Chip({ label, onPress, chosen, tone }: Props) {
       <Text variant="label" color={chosen ? "inverse" : "ink"} className="shrink">
         {label}
       </Text>
+      {removes && <Icon name="close" size={16} color="quiet" />}
     </Touchable>
   );
 }

@@ -48,7 +48,7 @@ type PagerProps = {
   /** There is no next page. */
   isLast?: boolean;
   onTurn: Props["onSwipe"];
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 /** A page that is turned by a swipe, or by the arrows beside its title. */

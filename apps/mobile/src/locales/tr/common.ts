@@ -19,6 +19,7 @@ export const common = {
   privateNote: "Yalnızca bu telefonda",
   tooLong: "En fazla {{limit}} karakter olabilir. {{over}} karakter kısaltman yeterli.",
   outOfRange: "{{min}} ile {{max}} arasında bir tam sayı yaz.",
+  remove: "Kaldır: {{label}}",
   decrease: "{{label}}: azalt",
   increase: "{{label}}: artır",
   seconds: "{{value}} saniye",

@@ -1,5 +1,5 @@
 import { mondayOf, monthOf, type Day } from "@gunbegun/domain/days";
-import type { StaticScreenProps } from "@react-navigation/native";
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
@@ -21,6 +21,7 @@ const ROOM_FOR_A_MONTH = 700;
 
 export function PlanScreen({ route }: StaticScreenProps<{ day?: Day } | undefined>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const { day, page, choose, turnTo } = useChosenDay(route.params?.day);
   const { height, fontScale } = useWindowDimensions();
@@ -38,6 +39,11 @@ export function PlanScreen({ route }: StaticScreenProps<{ day?: Day } | undefine
       {isAway && (
         <Button small variant="ghost" label={t("plan.backToToday")} onPress={() => choose(today)} />
       )}
+      <IconButton
+        icon="list-outline"
+        label={t("plan.week.title")}
+        onPress={() => navigation.navigate("Programme", { day })}
+      />
       <IconButton
         icon={showsMonth ? "chevron-collapse-outline" : "calendar-outline"}
         label={t(showsMonth ? "plan.showWeek" : "plan.showMonth")}

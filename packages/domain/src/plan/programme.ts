@@ -1,0 +1,167 @@
+import { daysFrom, weekdayOf, WEEKDAYS, type Day } from "../days";
+import { cleanLine, cleanText, fold, isBlank, TEXT_LIMITS, textProblem } from "../text";
+import type { Track } from "../tracks";
+
+import { findNamedDays, type When } from "./named-days";
+import { addTask, tasksOn, type Plan } from "./plan";
+import { endBeforeExam, fromNowOn, newRoutine, versionOn } from "./routine";
+import { addRoutine } from "./routine-edits";
+import { newTask, type Stamp, type TaskFields } from "./task";
+import { readTitle } from "./title";
+
+/** The most lines of one paste. */
+export const PROGRAMME_LINES = 100;
+
+/** One line of a pasted programme, as it was understood. */
+export type Entry = When & {
+  fields: TaskFields;
+  /** Why it may be no task. Such a line is shown too, and the student decides. */
+  doubt?: "heading" | "rest" | "too_long";
+};
+
+/** "[6.01.2027 10:15] Ayşe Hoca: ", which a chat app puts before copied messages. */
+const CHAT_STAMP = /^\[[\d\s.,:/]{8,24}\] [^:]{1,40}: /;
+const EMPHASIS = /[*_~`]+/g;
+const BULLETS = /^(?:\[[ xX]?\]|\d\uFE0F?\u20E3|[^\p{L}\p{N}("“'%])+/u;
+const NUMBERING = /^(?:\(?\d\d?\s?(?:[.-]?\)|\.(?!\d)|[-–](?!\d))|[a-h]\))\s*/;
+const JOINERS = " :;,.|=>→–—-";
+const REST = /^(dinlenme|dinlen|tatil|serbest|bos|izin|off|mola)( gunu?| zaman)?\W*$/;
+const HEADING =
+  /:$|\bprogram(i|in|im|imiz)?\W*$|^(merhaba|selam|gunaydin|kolay gelsin|iyi calismalar|basarilar)/;
+
+function withoutMarks(raw: string): string {
+  const line = cleanLine(raw).replace(CHAT_STAMP, "").replace(EMPHASIS, "").replace(BULLETS, "");
+  const rest = line.replace(NUMBERING, "");
+  // In "12. sınıf" and "3. ünite" the number is the line's own.
+  const isOrdinal = /^\d+\./.test(line) && /^(sinif|unite|bolum|donem)/.test(fold(rest));
+  return isOrdinal ? line : rest.replace(BULLETS, "");
+}
+
+/** What is left of a line around its days, without the marks that joined them to it. */
+function tidy(text: string): string {
+  const line = cleanLine(text.replace(/\(\s*\)|\[\s*\]/g, " ")).replace(BULLETS, "");
+  let end = line.length;
+  while (end > 0 && JOINERS.includes(line.charAt(end - 1))) end--;
+  return line.slice(0, end);
+}
+
+type Part = { title: string; when?: When };
+
+/** A line is one task, unless it goes on with another day: "Pzt: türev, Salı: optik". */
+function partsOf(line: string, today: Day): Part[] {
+  const found = findNamedDays(line, today);
+  const [first] = found;
+  if (!first) return [{ title: line }];
+  const heads = [first, ...found.slice(1).filter(({ end }) => line.charAt(end) === ":")];
+  return heads.map(({ start, end, ...when }, index) => {
+    const before = index === 0 ? line.slice(0, start) : "";
+    const after = line.slice(end, heads[index + 1]?.start);
+    // The days may have opened a bracket of their own: "her gün (pazar hariç)".
+    const isOpen = line.slice(start, end).includes("(");
+    return { title: tidy(`${before} ${isOpen ? after.replace(")", "") : after}`), when };
+  });
+}
+
+function entryOf(title: string, when: When, track: Track): Entry {
+  const isTooLong = textProblem(title, TEXT_LIMITS.taskTitle) === "too_long";
+  if (isTooLong)
+    return { ...when, fields: { title, subject: null, pomodoroTarget: 0 }, doubt: "too_long" };
+  const fields = { title, pomodoroTarget: 0, ...readTitle(title, track) };
+  if (REST.test(fold(title))) return { ...when, fields, doubt: "rest" };
+  return HEADING.test(fold(title)) ? { ...when, fields, doubt: "heading" } : { ...when, fields };
+}
+
+/** The same task under several days is one routine. */
+function merge(entries: Entry[], entry: Entry): Entry[] {
+  const twin = entries.find(
+    (other) =>
+      other.weekdays.length > 0 &&
+      other.fields.title === entry.fields.title &&
+      !other.weekdays.some((day) => entry.weekdays.includes(day)),
+  );
+  if (!twin || entry.weekdays.length === 0) return [...entries, entry];
+  const weekdays = WEEKDAYS.filter((day) => [...twin.weekdays, ...entry.weekdays].includes(day));
+  return entries.map((other) => (other === twin ? { ...twin, weekdays } : other));
+}
+
+export const linesOf = (text: string): string[] =>
+  cleanText(text)
+    .split(/[\n\u2028\u2029]/)
+    .filter((line) => !isBlank(line));
+
+/** Several lines, or one that begins with its days, as in "Pzt Çar: 40 paragraf sorusu". */
+export function isProgramme(text: string, today: Day): boolean {
+  const [line = "", ...others] = linesOf(text);
+  if (others.length > 0) return true;
+  const [days] = findNamedDays(line.slice(0, TEXT_LIMITS.taskTitle), today);
+  return days?.start === 0 && /^\s?:\s*\S/.test(line.slice(days.end));
+}
+
+/**
+ * Reads a programme as it comes from a message or a note. A line of days alone heads the lines under
+ * it. Every other line with a letter or a digit becomes an entry. `null` when there are too many.
+ */
+export function readProgramme(text: string, track: Track, today: Day): Entry[] | null {
+  const lines = linesOf(text);
+  if (lines.length > PROGRAMME_LINES) return null;
+  const entries: Entry[] = [];
+  let heading: When = { weekdays: [] };
+  let unused: Entry | undefined;
+  for (const line of lines.map(withoutMarks).filter(Boolean)) {
+    const isReadable = line.length <= 10 * TEXT_LIMITS.taskTitle;
+    for (const { title, when } of isReadable ? partsOf(line, today) : [{ title: line }]) {
+      if (when && (title === "" || /^program\w*$/.test(fold(title)))) {
+        if (unused) entries.push(unused);
+        heading = when;
+        unused = { ...entryOf(line, { weekdays: [] }, track), doubt: "heading" };
+      } else {
+        entries.push(entryOf(title, when ?? heading, track));
+        unused = undefined;
+      }
+    }
+  }
+  // A heading with nothing under it is shown, so that no line vanishes.
+  return [...entries, ...(unused ? [unused] : [])].reduce(merge, []);
+}
+
+/** Where a programme goes: its lines without days on `day`, and the others from then on. */
+export type Placing = { day: Day; today: Day; examDay: Day; isWeekly: boolean };
+
+/** The days on which an entry is a plain task. None when it becomes a routine. */
+export function daysOf({ weekdays, date }: When, { day, today, isWeekly }: Placing): Day[] {
+  if (weekdays.length === 0) return [date ?? day];
+  const week = isWeekly ? [] : daysFrom(fromNowOn(day, today), 7);
+  return week.filter((each) => weekdays.includes(weekdayOf(each)));
+}
+
+/** Whether the plan has it already, as after pasting the same message twice. */
+export function isPlanned(plan: Plan, entry: Entry, placing: Placing): boolean {
+  const isSame = ({ title }: TaskFields) => fold(title) === fold(entry.fields.title);
+  const days = daysOf(entry, placing);
+  if (days.length > 0) return days.every((day) => tasksOn(plan, day).some(isSame));
+  const from = fromNowOn(placing.day, placing.today);
+  const running = plan.routines.flatMap((routine) => versionOn(routine, from) ?? []).filter(isSame);
+  return entry.weekdays.every((day) => running.some(({ weekdays }) => weekdays.includes(day)));
+}
+
+/** `plan` must hold the months of the entries' days. */
+export function addProgramme(
+  plan: Plan,
+  entries: readonly Entry[],
+  placing: Placing,
+  stamp: () => Stamp,
+): Plan {
+  const from = fromNowOn(placing.day, placing.today);
+  const end = endBeforeExam(placing.examDay, from);
+  const { now } = stamp();
+  return entries.reduce((planned, entry, index) => {
+    // A day lists its routines by age, which keeps them in the programme's order.
+    const next = () => ({ ...stamp(), now: now + index });
+    const days = daysOf(entry, placing);
+    if (days.length > 0) {
+      return days.reduce((each, day) => addTask(each, newTask(entry.fields, day, next())), planned);
+    }
+    const schedule = { ...end, from, weekdays: entry.weekdays };
+    return addRoutine(planned, newRoutine(entry.fields, schedule, next()));
+  }, plan);
+}

@@ -1,0 +1,92 @@
+import { QUESTIONS_RANGE } from "./task";
+import { namesSubject } from "./title-subject";
+
+// Words are folded.
+const QUESTION = /^soru(su|yu|sunu|luk)?$/;
+/** "Soru bankası" is a book, and "8 soru tipi" counts kinds. */
+const NOT_QUESTIONS = /^(banka|tip|kalib|kitab)/;
+/** Counted as questions without the word: "20 paragraf". */
+const EXERCISE = /^(paragraf|problem)$/;
+/** What else a number before it can count or name. */
+const OTHER_UNIT =
+  /^(sayfa|sf$|syf$|test|deneme|sinif|unite|bolum|konu|foy|fasikul|video|kelime|dk|dak|saat|sa$|tur$|gun(luk)?$|hafta|yil|sene|net|yanlis|kez|kere|ders$|donem)/;
+const PAGE = /^(sayfa|s|sf|syf)$/;
+const NUMBERED = /^(test|deneme|unite|bolum|konu|foy|fasikul|no|sinif|kitap)$/;
+/** As in "40 yeni nesil matematik sorusu". */
+const MOST_WORDS_BETWEEN = 4;
+
+const ONES = ["bir", "iki", "uc", "dort", "bes", "alti", "yedi", "sekiz", "dokuz"];
+const TENS = ["on", "yirmi", "otuz", "kirk", "elli", "altmis", "yetmis", "seksen", "doksan"];
+const anyOf = (words: string[]) => `(${words.join("|")})`;
+const SPELLED = new RegExp(
+  `\\b(?:(?:${anyOf(ONES)} ?)?(yuz))?(?: ?${anyOf(TENS)})?(?: ?${anyOf(ONES)})?\\b`,
+  "g",
+);
+
+/** "yirmi beş" becomes "25". */
+const withDigits = (words: readonly string[]): string[] =>
+  words
+    .join(" ")
+    .replace(SPELLED, (all, hundreds = "bir", hundred, tens, ones) => {
+      const value =
+        (hundred ? 100 * (ONES.indexOf(hundreds) + 1) : 0) +
+        10 * (TENS.indexOf(tens) + 1) +
+        (ONES.indexOf(ones) + 1);
+      return value > 0 ? ` ${value} ` : all;
+    })
+    .replace(/(\d) ?([-–x×]) ?(?=\d)/g, "$1$2")
+    .split(" ")
+    .filter(Boolean);
+
+const isNumber = (word = "") => /^\d/.test(word);
+
+/** "20-30" means at least 20, and "3x20" is 60. A time, a year or an ordinal is no amount. */
+function amountOf(word: string): number {
+  const [, first, sign, second] = /^(\d{1,3})(?:([-–x×])(\d{1,3}))?$/.exec(word) ?? [];
+  if (!first) return 0;
+  return sign === "x" || sign === "×" ? Number(first) * Number(second) : Number(first);
+}
+
+/** The questions that the number at `index` counts: 0 when it is about something else. */
+function countAt(words: readonly string[], index: number): number {
+  const amount = amountOf(words[index] ?? "");
+  if (amount === 0) return 0;
+  const [next = "", afterNext = ""] = words.slice(index + 1, index + 3);
+  // In "3 sayfa 20 soru", the pages have their number already.
+  const label = isNumber(words[index - 2]) ? "" : (words[index - 1] ?? "");
+  if (PAGE.test(label)) return 0;
+  if (QUESTION.test(next)) {
+    // "Test 5 soru çözümü" and "Mat 2 soru çözümü" number a test and a course.
+    const isName = afterNext.startsWith("cozumu") && (NUMBERED.test(label) || amount < 5);
+    return isName || NOT_QUESTIONS.test(afterNext) ? 0 : amount;
+  }
+  if (NUMBERED.test(label)) return 0;
+
+  const following = words.slice(index + 1, index + 2 + MOST_WORDS_BETWEEN);
+  const stop = following.findIndex(
+    (word) => isNumber(word) || OTHER_UNIT.test(word) || word.startsWith("soru"),
+  );
+  const stopWord = following[stop] ?? "";
+  // In "4 işlem soru çözümü" the number belongs to the topic.
+  const isCounted = stopWord === "sorusu" || /^(tane|adet)$/.test(next) || amount >= 10;
+  if (QUESTION.test(stopWord)) {
+    return isCounted && !NOT_QUESTIONS.test(words[index + stop + 2] ?? "") ? amount : 0;
+  }
+  if (stopWord && !isNumber(stopWord) && stop <= 1) return 0;
+
+  // Without the word "soru", only a number that cannot be a class or a course is trusted.
+  const isRound = amount % 5 === 0;
+  const noun = /^(tane|adet)$/.test(next) ? afterNext : next;
+  if (EXERCISE.test(noun)) return amount >= 5 ? amount : 0;
+  if (namesSubject(noun)) return isRound && amount >= 15 && amount <= 200 ? amount : 0;
+  const isLast = next === "" || /^(tane|adet)$/.test(next);
+  const isLabelled = EXERCISE.test(label) || (label === "sayisi" && words[index - 2] === "soru");
+  return isLast && isLabelled && (isRound || label === "sayisi") ? amount : 0;
+}
+
+/** The counts of a title, added up: "20 paragraf + 20 problem" is 40. */
+export function readQuestionTarget(titleWords: readonly string[]): number | undefined {
+  const words = withDigits(titleWords);
+  const total = words.reduce((sum, _, index) => sum + countAt(words, index), 0);
+  return total > 0 && total <= QUESTIONS_RANGE.max ? total : undefined;
+}
