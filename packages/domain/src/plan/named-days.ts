@@ -16,7 +16,7 @@ const WEEKDAY_NAMES = [
 ];
 const GROUPS: [RegExp, readonly Weekday[]][] = [
   [/^her ?(gun|sabah|aksam|gece)$/, WEEKDAYS],
-  [/^hafta ?ici$/, [1, 2, 3, 4, 5]],
+  [/^(hafta ?ici|pazartesiden cumaya.*)$/, [1, 2, 3, 4, 5]],
   [/^hafta ?son(u|lari)$/, [6, 7]],
 ];
 const MONTHS = "ocak subat mart nisan mayis haziran temmuz agustos eylul ekim kasim aralik".split(
@@ -27,13 +27,14 @@ const NEAR_DAYS = ["bugun", "yarin"];
 const PHRASE = new RegExp(
   [
     /her ?(?:gun|sabah|aksam|gece)\b|hafta ?(?:ici|sonu|sonlari)\b|[pc]\.tesi/.source,
+    /pazartesiden cumaya(?: kadar)?/.source,
     /\d\d?[./]\d\d?[./]\d{4}/.source,
     `\\d\\d? (?:${MONTHS.join("|")})\\b(?! 1\\d{3})(?: 20\\d\\d\\b)?`,
     /[a-z]+|\d+/.source,
   ].join("|"),
   "g",
 );
-const FILLER = /^(ve|ile|her|gunu|gunleri|arasi|haric)$/;
+const FILLER = /^(ve|ile|her|gunu|gunleri|sabahi|aksami|arasi|haric)$/;
 const GAP = /^[\s,./&+()–—-]*$/;
 /** "Cuma günkü sınav" and "Salı'ya kadar" tell of a day, and plan nothing for it. */
 const ONLY_MENTIONED = /^(['’]| (gunku|gunune|gunun|kadar|icin)\b)/;

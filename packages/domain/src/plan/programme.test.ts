@@ -31,6 +31,8 @@ test.for([
   ["C.tesi: Dershane 09:00-13:00", "6|Dershane 09:00-13:00"],
   ["Her pazartesi tekrar", "1|tekrar"],
   ["Hafta içi her gün 20 problem", "12345|20 problem"],
+  ["Pazartesiden cumaya 20 paragraf", "12345|20 paragraf"],
+  ["Cuma akşamı: tekrar", "5|tekrar"],
   ["haftasonu: deneme", "67|deneme"],
   ["Hergün 20 paragraf", "1234567|20 paragraf"],
   ["Paragraf her gün 20 soru", "1234567|Paragraf 20 soru"],
@@ -73,6 +75,15 @@ test("days head the lines under them, and the same task on several days is one r
   ]);
 });
 
+test("a heading with a remark still heads, and its remark is shown", () => {
+  expect(brief("SALI (dershane günü)\nMol\nÇarşamba 13.01\nLimit")).toEqual([
+    "|SALI (dershane günü)|heading",
+    "2|Mol",
+    "|Çarşamba 13.01|heading",
+    "3|Limit",
+  ]);
+});
+
 test("a line may go on with another day", () => {
   expect(brief("Pzt: türev, Salı: optik")).toEqual(["1|türev", "2|optik"]);
 });
@@ -81,6 +92,7 @@ test("a line that is too long is kept whole, and too many lines are refused whol
   expect(read("a".repeat(5000))).toMatchObject([{ doubt: "too_long" }]);
   expect(read("a\n".repeat(100))).toHaveLength(100);
   expect(read("a\n".repeat(101))).toBeNull();
+  expect(read(`${"Pzt: a ".repeat(60)}\n`.repeat(2))).toBeNull();
 });
 
 test("whatever stands around a task's word, the word is in an entry", () => {

@@ -19,21 +19,24 @@ export type Entry = When & {
   doubt?: "heading" | "rest" | "too_long";
 };
 
+const LONGEST_READ = 5 * TEXT_LIMITS.taskTitle;
+const NO_DAYS: When = { weekdays: [] };
+
 /** "[6.01.2027 10:15] Ayşe Hoca: ", which a chat app puts before copied messages. */
 const CHAT_STAMP = /^\[[\d\s.,:/]{8,24}\] [^:]{1,40}: /;
 const EMPHASIS = /[*_~`]+/g;
 const BULLETS = /^(?:\[[ xX]?\]|\d\uFE0F?\u20E3|[^\p{L}\p{N}("“'%])+/u;
-const NUMBERING = /^(?:\(?\d\d?\s?(?:[.-]?\)|\.(?!\d)|[-–](?!\d))|[a-h]\))\s*/;
+const NUMBERING = /^(?:\(?\d\d?\s?(?:[.-]?\)|\.(?!\d)|[-–](?!\d|[A-Z] ))|[a-h]\))\s*/;
 const JOINERS = " :;,.|=>→–—-";
 const REST = /^(dinlenme|dinlen|tatil|serbest|bos|izin|off|mola)( gunu?| zaman)?\W*$/;
 const HEADING =
-  /:$|\bprogram(i|in|im|imiz)?\W*$|^(merhaba|selam|gunaydin|kolay gelsin|iyi calismalar|basarilar)/;
+  /:$|\bprogram(i|in|im|imiz)?\W*$|^(not ?:|merhaba|selam|gunaydin|kolay gelsin|iyi calismalar|basarilar)/;
 
 function withoutMarks(raw: string): string {
   const line = cleanLine(raw).replace(CHAT_STAMP, "").replace(EMPHASIS, "").replace(BULLETS, "");
   const rest = line.replace(NUMBERING, "");
   // In "12. sınıf" and "3. ünite" the number is the line's own.
-  const isOrdinal = /^\d+\./.test(line) && /^(sinif|unite|bolum|donem)/.test(fold(rest));
+  const isOrdinal = /^\d+\./.test(line) && /^(sinif|unite|bolum|donem|gun\b|hafta\b)/.test(fold(rest));
   return isOrdinal ? line : rest.replace(BULLETS, "");
 }
 
@@ -45,20 +48,25 @@ function tidy(text: string): string {
   return line.slice(0, end);
 }
 
-type Part = { title: string; when?: When };
+type Part = { line: string; title: string; when?: When };
+
+/** Days alone, or with a remark: "Salı (dershane günü)", "Çarşamba 13.01", "Cuma programı". */
+const isHeading = ({ title, when }: Part): boolean =>
+  when !== undefined && /^(\([^()]*\)|[^a-z]*|programi?)$/.test(fold(title));
 
 /** A line is one task, unless it goes on with another day: "Pzt: türev, Salı: optik". */
 function partsOf(line: string, today: Day): Part[] {
-  const found = findNamedDays(line, today);
+  if (line === "") return [];
+  const found = line.length > LONGEST_READ ? [] : findNamedDays(line, today);
   const [first] = found;
-  if (!first) return [{ title: line }];
+  if (!first) return [{ line, title: line }];
   const heads = [first, ...found.slice(1).filter(({ end }) => line.charAt(end) === ":")];
   return heads.map(({ start, end, ...when }, index) => {
     const before = index === 0 ? line.slice(0, start) : "";
     const after = line.slice(end, heads[index + 1]?.start);
     // The days may have opened a bracket of their own: "her gün (pazar hariç)".
     const isOpen = line.slice(start, end).includes("(");
-    return { title: tidy(`${before} ${isOpen ? after.replace(")", "") : after}`), when };
+    return { line, title: tidy(`${before} ${isOpen ? after.replace(")", "") : after}`), when };
   });
 }
 
@@ -104,24 +112,23 @@ export function isProgramme(text: string, today: Day): boolean {
 export function readProgramme(text: string, track: Track, today: Day): Entry[] | null {
   const lines = linesOf(text);
   if (lines.length > PROGRAMME_LINES) return null;
+  const parts = lines.map(withoutMarks).flatMap((line) => partsOf(line, today));
+  if (parts.length > PROGRAMME_LINES) return null;
   const entries: Entry[] = [];
-  let heading: When = { weekdays: [] };
-  let unused: Entry | undefined;
-  for (const line of lines.map(withoutMarks).filter(Boolean)) {
-    const isReadable = line.length <= 10 * TEXT_LIMITS.taskTitle;
-    for (const { title, when } of isReadable ? partsOf(line, today) : [{ title: line }]) {
-      if (when && (title === "" || /^program\w*$/.test(fold(title)))) {
-        if (unused) entries.push(unused);
-        heading = when;
-        unused = { ...entryOf(line, { weekdays: [] }, track), doubt: "heading" };
-      } else {
-        entries.push(entryOf(title, when ?? heading, track));
-        unused = undefined;
-      }
+  let heading = NO_DAYS;
+  for (const [index, part] of parts.entries()) {
+    if (!isHeading(part)) {
+      entries.push(entryOf(part.title, part.when ?? heading, track));
+      continue;
+    }
+    heading = part.when ?? heading;
+    // A heading that says more than its days, or heads nothing, is shown so that nothing vanishes.
+    const next = parts[index + 1];
+    if (part.title !== "" || !next || isHeading(next)) {
+      entries.push({ ...entryOf(part.line, NO_DAYS, track), doubt: "heading" });
     }
   }
-  // A heading with nothing under it is shown, so that no line vanishes.
-  return [...entries, ...(unused ? [unused] : [])].reduce(merge, []);
+  return entries.reduce(merge, []);
 }
 
 /** Where a programme goes: its lines without days on `day`, and the others from then on. */

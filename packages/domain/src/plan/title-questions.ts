@@ -10,6 +10,7 @@ const EXERCISE = /^(paragraf|problem)$/;
 /** What else a number before it can count or name. */
 const OTHER_UNIT =
   /^(sayfa|sf$|syf$|test|deneme|sinif|unite|bolum|konu|foy|fasikul|video|kelime|dk|dak|saat|sa$|tur$|gun(luk)?$|hafta|yil|sene|net|yanlis|kez|kere|ders$|donem)/;
+const PIECES = /^(tane|adet)$/;
 const PAGE = /^(sayfa|s|sf|syf)$/;
 const NUMBERED = /^(test|deneme|unite|bolum|konu|foy|fasikul|no|sinif|kitap)$/;
 /** As in "40 yeni nesil matematik sorusu". */
@@ -68,7 +69,7 @@ function countAt(words: readonly string[], index: number): number {
   );
   const stopWord = following[stop] ?? "";
   // In "4 işlem soru çözümü" the number belongs to the topic.
-  const isCounted = stopWord === "sorusu" || /^(tane|adet)$/.test(next) || amount >= 10;
+  const isCounted = stopWord === "sorusu" || PIECES.test(next) || amount >= 10;
   if (QUESTION.test(stopWord)) {
     return isCounted && !NOT_QUESTIONS.test(words[index + stop + 2] ?? "") ? amount : 0;
   }
@@ -76,10 +77,12 @@ function countAt(words: readonly string[], index: number): number {
 
   // Without the word "soru", only a number that cannot be a class or a course is trusted.
   const isRound = amount % 5 === 0;
-  const noun = /^(tane|adet)$/.test(next) ? afterNext : next;
+  const noun = PIECES.test(next) ? afterNext : next;
   if (EXERCISE.test(noun)) return amount >= 5 ? amount : 0;
-  if (namesSubject(noun)) return isRound && amount >= 15 && amount <= 200 ? amount : 0;
-  const isLast = next === "" || /^(tane|adet)$/.test(next);
+  const isLast = next === "" || (PIECES.test(next) && afterNext === "");
+  if (namesSubject(noun) || (isLast && namesSubject(label))) {
+    return isRound && amount >= 15 && amount <= 200 ? amount : 0;
+  }
   const isLabelled = EXERCISE.test(label) || (label === "sayisi" && words[index - 2] === "soru");
   return isLast && isLabelled && (isRound || label === "sayisi") ? amount : 0;
 }

@@ -19,6 +19,7 @@ test.for([
   ["yirmi beş fizik sorusu", "Fizik", 25],
   ["Yüz yirmi soru", null, 120],
   ["üç soru çöz", null, 3],
+  ["mat 50", "Matematik", 50],
   ["40 mat", "Matematik", 40],
   ["geo 15 soru", "Geometri", 15],
   ["cografya 20 soru", "Coğrafya", 20],
