@@ -1,17 +1,13 @@
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSubmit, type Mutation } from "@/queries/mutation";
-import { failureCode, isPassing, type FailureCode } from "@/services/api/api-error";
-import { describeFailure, describeProblem } from "@/services/failure";
+import { ApiError, failureCode, isPassing } from "@/services/api/api-error";
 import { clearSentDraft, draftShelf, renewDraftKey, type Draft } from "@/stores/draft-store";
 
 import { useDraft } from "./use-draft";
-
-/** Why the text was not taken, with the server's code when the server said so. */
-type Refusal = { message: string; code?: FailureCode };
+import { useFieldError } from "./use-field-error";
 
 type Options<Input, Reply> = {
   /** Where the draft is kept. */
@@ -31,7 +27,7 @@ export function useDraftSending<Input, Reply>(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { draft, text, isReady, setText } = useDraft(place);
-  const [refusal, setRefusal] = useState<Refusal>();
+  const { error, reason, report } = useFieldError(text);
 
   // From the shelf, since the retry toast can outlive this screen.
   function read() {
@@ -40,7 +36,7 @@ export function useDraftSending<Input, Reply>(
     if (mentionsSelfHarm(sent?.text ?? "")) navigation.navigate("Support", { care: true });
     const input = inputOf(sent?.text ?? "");
     const problem = mutation.check(input);
-    setRefusal(problem && { message: describeProblem(problem) });
+    report(problem);
     return problem || !sent ? undefined : { ...input, key: sent.key, sent };
   }
 
@@ -51,8 +47,7 @@ export function useDraftSending<Input, Reply>(
     const code = failureCode(failure);
     // An earlier attempt did arrive: with other text, or it has been deleted since.
     if (code === "key_reused" || code === "not_found") void renewDraftKey(place);
-    const message = code === "key_reused" ? t("feed.sentBefore") : describeFailure(failure);
-    setRefusal({ message, code });
+    report(code === "key_reused" ? t("feed.sentBefore") : failure);
     return true;
   }
 
@@ -64,11 +59,7 @@ export function useDraftSending<Input, Reply>(
     onFailure,
   });
 
-  function onChangeText(typed: string) {
-    setRefusal(undefined);
-    setText(typed);
-  }
-
-  const field = { value: text, onChangeText, editable: isReady, error: refusal?.message };
-  return { draft, field, send: submit, isPending, refusedAs: refusal?.code };
+  const field = { value: text, onChangeText: setText, editable: isReady, error };
+  const refusedAs = reason instanceof ApiError ? failureCode(reason) : undefined;
+  return { draft, field, send: submit, isPending, refusedAs };
 }

@@ -3,6 +3,7 @@ import { SECOND } from "@gunbegun/domain/days";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFieldError } from "@/hooks/use-field-error";
 import { useForeground } from "@/hooks/use-foreground";
 import { useStored } from "@/hooks/use-stored";
 import { useOnline } from "@/queries/use-server";
@@ -20,19 +21,14 @@ const RETRY_EVERY = 15 * SECOND;
 export function useDeletionForm() {
   const { t } = useTranslation();
   const [word, setWord] = useState("");
-  const [error, setError] = useState<string | null>(null);
-
-  function type(typed: string) {
-    setWord(typed);
-    setError(null);
-  }
+  const { error, report } = useFieldError(word);
 
   async function submit() {
-    if (!confirmsDeletion(word)) return setError(t("account.deletion.wordWrong"));
-    if (!(await beginDeletion("asked"))) setError(t("account.deletion.notBegun"));
+    if (!confirmsDeletion(word)) return report(t("account.deletion.wordWrong"));
+    if (!(await beginDeletion("asked"))) report(t("account.deletion.notBegun"));
   }
 
-  return { word, type, error, submit };
+  return { word, type: setWord, error, submit };
 }
 
 /** Drives a deletion to its end: at once, on each return, when the connection is back, and by the clock. */

@@ -5,11 +5,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useUser } from "@/hooks/account/use-user";
+import { useFieldError } from "@/hooks/use-field-error";
 import { renewFriendCodeMutation } from "@/queries/account";
 import { useAction, useSubmit } from "@/queries/mutation";
 import { askFriendMutation } from "@/queries/people";
 import { isPassing } from "@/services/api/api-error";
-import { describeFailure } from "@/services/failure";
 import { shareText } from "@/services/share";
 import { showToast } from "@/services/toast";
 
@@ -34,11 +34,11 @@ export function useOwnCode(onRenewed: () => void) {
 export function useAddByCode() {
   const { t } = useTranslation();
   const [value, setValue] = useState("");
-  const [error, setError] = useState<string | null>(null);
+  const { error, report } = useFieldError(value);
 
   function read() {
     const code = findFriendCode(value);
-    setError(code ? null : t("people.friends.malformed", { value: FRIEND_CODE_LENGTH }));
+    report(code ? null : t("people.friends.malformed", { value: FRIEND_CODE_LENGTH }));
     return code ? { body: { code } } : undefined;
   }
 
@@ -49,15 +49,10 @@ export function useAddByCode() {
     },
     onFailure: (failure) => {
       if (isPassing(failure)) return false;
-      setError(describeFailure(failure));
+      report(failure);
       return true;
     },
   });
 
-  function onChangeText(typed: string) {
-    setValue(typed);
-    setError(null);
-  }
-
-  return { field: { value, onChangeText, error }, send, isPending };
+  return { field: { value, onChangeText: setValue, error }, send, isPending };
 }

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useProfileForm } from "@/hooks/account/use-profile-change";
 import { useUser } from "@/hooks/account/use-user";
 import { useDraft } from "@/hooks/use-draft";
-import { describeProblem } from "@/services/failure";
+import { useFieldError } from "@/hooks/use-field-error";
 import { showToast } from "@/services/toast";
 
 /** Equal for two profiles that the server would store alike. */
@@ -22,8 +22,8 @@ export function useTeacherProfile() {
   const { subjects, bio, tracks, acceptsContact } = user;
   const { draft, isReady, setText } = useDraft("teacher-bio");
   const [edits, setEdits] = useState<Partial<TeacherProfile>>({});
-  const [problem, setProblem] = useState<string>();
   const profile = { subjects, bio: draft?.text ?? bio, tracks, acceptsContact, ...edits };
+  const { error: problem, report } = useFieldError(profile.bio);
   const offered = [...new Set(profile.tracks.flatMap((track) => SUBJECTS[track]))];
   // A subject of a track that was given up is out of sight, and could not be unticked.
   const wanted = {
@@ -37,7 +37,7 @@ export function useTeacherProfile() {
 
   function read() {
     const { data, error } = profileChangeSchema.safeParse(wanted);
-    setProblem(error && describeProblem(error));
+    report(error);
     return data;
   }
 
@@ -48,9 +48,7 @@ export function useTeacherProfile() {
 
   function edit(more: Partial<TeacherProfile>) {
     setEdits({ ...edits, ...more });
-    if (more.bio === undefined) return;
-    setProblem(undefined);
-    setText(more.bio);
+    if (more.bio !== undefined) setText(more.bio);
   }
 
   function toggleSubject(subject: string) {
