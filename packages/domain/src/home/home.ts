@@ -73,7 +73,7 @@ function findDayToClose(today: DayFacts, yesterday: DayFacts, hour: number): Day
   const isTime = part === "evening" || isPlanDone || today.wasEverClosed;
   if (isTime && !today.isClosed) return today.day;
 
-  const wasLived = yesterday.hasBegun || yesterday.tasks.some((task) => !task.repeatId);
+  const wasLived = yesterday.hasBegun || yesterday.tasks.some((task) => !task.routineId);
   // Only at night does yesterday open again. A correction in the morning asks for nothing.
   const isOpenStill = part === "night" ? !yesterday.isClosed : !yesterday.wasEverClosed;
   return wasLived && isOpenStill && (part === "night" || part === "morning") ? yesterday.day : null;

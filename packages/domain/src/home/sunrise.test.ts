@@ -16,7 +16,7 @@ const studyOf = (records) => ({
   tasks: [],
   rounds: [],
   exams: [],
-  repeats: [],
+  routines: [],
   closings: [],
   ...records,
 });

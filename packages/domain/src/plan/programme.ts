@@ -36,7 +36,8 @@ function withoutMarks(raw: string): string {
   const line = cleanLine(raw).replace(CHAT_STAMP, "").replace(EMPHASIS, "").replace(BULLETS, "");
   const rest = line.replace(NUMBERING, "");
   // In "12. sınıf" and "3. ünite" the number is the line's own.
-  const isOrdinal = /^\d+\./.test(line) && /^(sinif|unite|bolum|donem|gun\b|hafta\b)/.test(fold(rest));
+  const isOrdinal =
+    /^\d+\./.test(line) && /^(sinif|unite|bolum|donem|gun\b|hafta\b)/.test(fold(rest));
   return isOrdinal ? line : rest.replace(BULLETS, "");
 }
 

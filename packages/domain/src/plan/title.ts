@@ -1,9 +1,9 @@
 import { fold, TEXT_LIMITS } from "../text";
 import type { Track } from "../tracks";
 
+import type { TaskFields } from "./task";
 import { readQuestionTarget } from "./title-questions";
 import { readSubject } from "./title-subject";
-import type { TaskFields } from "./task";
 
 export type TitleReading = Pick<TaskFields, "subject" | "questionTarget">;
 

@@ -147,6 +147,6 @@ test("the return to mistakes is for the test with the most, and is found again",
   const exam = examOn(DAY, TYT, WORKED);
   const task = reviewTask(exam, "Üç yanlışına dön", "2027-01-04", 0);
   expect(task).toMatchObject({ subject: "Türkçe", roundMinutes: 15 });
-  expect(findReview({ tasks: [task], repeats: [] }, exam, "2027-01-04")).toBe(task);
+  expect(findReview({ tasks: [task], routines: [] }, exam, "2027-01-04")).toBe(task);
   expect(testToReview(examOn(DAY, TYT, { Türkçe: "40 0" }))).toBeUndefined();
 });

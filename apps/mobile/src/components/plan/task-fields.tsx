@@ -97,6 +97,9 @@ export function SubjectField({ form }: { form: TaskForm }) {
   // Whoever types "paragraf" and then taps "Türkçe" means to have it, and not to take it away.
   const isPicked = form.chosen.subject !== undefined;
   return (
-    <SubjectChips chosen={subject} onChoose={(next) => form.change({ subject: next ?? (isPicked ? null : subject) })} />
+    <SubjectChips
+      chosen={subject}
+      onChoose={(next) => form.change({ subject: next ?? (isPicked ? null : subject) })}
+    />
   );
 }

@@ -4,7 +4,8 @@ import { t } from "@/locales";
 import { weekdayName } from "@/locales/format";
 
 /** Pzt, Çar, Cum */
-export const formatWeekdays = (weekdays: readonly Weekday[]): string =>
-  weekdays.length === 7
-    ? t("plan.everyDay")
-    : weekdays.map((weekday) => weekdayName(weekday, "abbreviated")).join(", ");
+export function formatWeekdays(weekdays: readonly Weekday[]): string {
+  if (weekdays.length === 7) return t("plan.everyDay");
+  if (weekdays.join("") === "12345") return t("plan.schoolDays");
+  return weekdays.map((weekday) => weekdayName(weekday, "abbreviated")).join(", ");
+}

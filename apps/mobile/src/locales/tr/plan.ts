@@ -5,6 +5,7 @@ export const plan = {
   showWeek: "Yalnızca haftayı göster",
   percent: "%{{value}}",
   everyDay: "Her gün",
+  schoolDays: "Hafta içi",
   noTasks: "Görev yok",
   empty: {
     today: { title: "Küçük bir görevle başla", body: "On soru bile bir plandır." },
