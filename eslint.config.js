@@ -54,9 +54,23 @@ const layering = [...inOrder(APP, LAYERS), ...inOrder(SERVER, SERVER_LAYERS)];
 
 const NETWORK = [`${APP}/services/api`, `${APP}/services/realtime`];
 
+/** All that a query may know of the phone. The diary, tasks, rounds and mock exams are not here. */
+const STORES_OF_QUERIES = [
+  "./account/session-store.ts",
+  "./clock-store.ts",
+  "./config-store.ts",
+  "./feed-store.ts",
+];
+
 const privacy = [
   {
-    target: NETWORK,
+    target: `${APP}/queries`,
+    from: `${APP}/stores`,
+    except: STORES_OF_QUERIES,
+    message: "What talks to the server cannot read the student's private records.",
+  },
+  {
+    target: [...NETWORK, `${APP}/queries`],
     from: `${APP}/services/storage`,
     message: "What talks to the server is handed its tokens, and cannot read the phone's storage.",
   },
@@ -72,6 +86,8 @@ const workspaces = [
   { target: APP, from: ["apps/server", "apps/mobile/test"] },
   { target: "apps/server", from: "apps/mobile" },
 ];
+
+const ASK_QUERIES = "Endpoints and keys are named in the area's file in queries/, and only there.";
 
 const banImports = (group, message) => ["error", { patterns: [{ group, message }] }];
 
@@ -152,13 +168,25 @@ export default defineConfig([
     },
   },
   {
-    files: [`${APP}/{screens,components}/**`],
+    files: [`${APP}/{screens,components,hooks}/**`],
     ignores: TESTS,
     rules: {
-      "no-restricted-imports": banImports(
-        ["@/services/api/client", "@/services/api/transport"],
-        "Screens call named hooks, never the HTTP client.",
-      ),
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              group: ["@/services/api/client", "@/services/api/transport", "@/queries/client"],
+              message: ASK_QUERIES,
+            },
+            {
+              group: ["@/queries/*", "@tanstack/react-query"],
+              importNamePattern: "^(mutationOf|use(Server|Infinite)?(Query|List)|useMutation)$",
+              message: ASK_QUERIES,
+            },
+          ],
+        },
+      ],
     },
   },
   {

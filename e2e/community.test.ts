@@ -262,9 +262,11 @@ test("the sample community fills Home and the feed, and marks where today ends",
   page,
 }) => {
   await enter(page, "ogrenci@example.com");
-  await expect(text(page, /kişi.* “varım” dedi/)).toBeVisible();
-  await checkScreen(page, "home-circle", button(page, "Topluluğa göz at"));
-  await button(page, "Topluluğa göz at").click();
+  await text(page, /^(Zeynep|Emir) masada$/).click();
+  await expect(text(sheet(page), /^\d+ kişi “varım” dedi$/)).toBeVisible();
+  await checkScreen(page, "home-circle");
+  await button(sheet(page), "Kapat").click();
+  await openTab(page, "Topluluk");
   await expect(page.getByRole("article").first()).toBeVisible();
   await checkScreen(page, "feed");
   await page.mouse.move(195, 500);

@@ -27,7 +27,7 @@ test("two friends live the whole loop, from the quote to a new badge", async ({
     await expect(text(page, quote)).toBeVisible();
     await expect(button(page, /^Bildirimler, \d+ yeni/)).toBeVisible();
     await button(page, "Ben de varım").click();
-    await expect(button(page, "“Varım” demeyi geri al")).toBeVisible();
+    await expect(button(page, "Ben de varım")).toHaveCount(0);
     await button(page, "Hadi başla").click();
     await button(page, "Başlat").click();
     await goBack(page);
@@ -36,22 +36,24 @@ test("two friends live the whole loop, from the quote to a new badge", async ({
 
   const friend = await otherPhone(can.email);
   await test.step("her friend sees that she is in, and cheers", async () => {
-    await button(friend, "Ben de varım").click();
+    await text(friend, "1 arkadaşın da katıldı").click();
+    await button(sheet(friend), "Ben de varım").click();
     await button(friend, "Moral ver: Örnek Ece").click();
     await checkScreen(friend, "cheer");
-    await button(sheet(friend), "Kolay gelsin").click();
+    await button(friend, "Kolay gelsin").click();
     await expect(text(friend, "Moral verdin")).toBeVisible();
+    await button(friend, "Kapat").click();
   });
 
   await test.step("the cheer is on her Home when the round is over", async () => {
     await page.clock.fastForward(step.minutes * MINUTE);
-    await expect(text(page, "Örnek Can sana moral verdi")).toBeVisible();
+    await text(page, "Örnek Can sana moral verdi").click();
     await expect(button(page, "Moral ver: Örnek Can")).toBeVisible();
   });
 
   const begun = unique("Zor bir gündü");
   await test.step("she closes the day and shares its counts, after a draft of her own", async () => {
-    await button(page, /^(Yanıtla|İlk yanıtı sen yaz)$/).click();
+    await button(page, "Yanıtla").click();
     await button(page, "Anladım").click();
     await field(page, "Paylaşımın").fill(begun);
     await goBack(page);

@@ -44,9 +44,11 @@ async function apply(user: User): Promise<void> {
   await rememberUser(user);
 }
 
+const changingProfile = { apply, staleOnFailure: [getMe] };
+
 export const requestCodeMutation = mutationOf(requestCode);
 export const verifyCodeMutation = mutationOf(verifyCode);
 export const onboardMutation = mutationOf(onboard);
-export const profileMutation = mutationOf(updateMe, { apply });
-export const renewFriendCodeMutation = mutationOf(renewFriendCode, { apply });
-export const badgeSeenMutation = mutationOf(markBadgeSeen, { apply });
+export const profileMutation = mutationOf(updateMe, changingProfile);
+export const renewFriendCodeMutation = mutationOf(renewFriendCode, changingProfile);
+export const badgeSeenMutation = mutationOf(markBadgeSeen, changingProfile);

@@ -16,6 +16,8 @@ type Effects<Input, Reply> = {
   stale?: Endpoint[];
   /** Stale too, and waited for, so that a button is not pressed again before it has changed. */
   shown?: Endpoint[];
+  /** For what `apply` takes whole from the reply. */
+  staleOnFailure?: Endpoint[];
 };
 
 /** Something that changes what the server holds. Each area's file declares its own. */
@@ -44,7 +46,7 @@ export type Callbacks<Input, Reply> = {
 };
 
 function useAttempts<Input, Reply>(
-  { send, apply, stale = [], shown = [] }: Mutation<Input, Reply>,
+  { send, apply, stale = [], shown = [], staleOnFailure = [] }: Mutation<Input, Reply>,
   { onDone, onFailure }: Callbacks<Input, Reply>,
   retry?: () => void,
 ) {
@@ -57,7 +59,7 @@ function useAttempts<Input, Reply>(
       await refetch(...shown);
     },
     onError: (error, input): void => {
-      void refetch(...stale, ...shown);
+      void refetch(...stale, ...shown, ...staleOnFailure);
       if (!onFailure?.(error, input)) showFailure(error, retry ?? (() => mutate(input)));
     },
   });

@@ -4,12 +4,13 @@ import { getToday } from "@gunbegun/domain/api/circle";
 import { createPost, getFeed } from "@gunbegun/domain/api/feed";
 import { listPendingTeachers, listReports } from "@gunbegun/domain/api/moderation";
 import { listTeachers } from "@gunbegun/domain/api/teachers";
-import { startOfDay } from "@gunbegun/domain/days";
+import { HOUR, startOfDay } from "@gunbegun/domain/days";
 import { expect, test } from "vitest";
 
 import { miscounts } from "../../test/recount";
 import { NOON, onEachDatabase } from "../../test/world";
 
+import { seatSamples } from "./sample-table";
 import { seedDemo } from "./seed-demo";
 
 async function signIn(world, name) {
@@ -42,7 +43,9 @@ onEachDatabase(() => {
     }
     expect(await student.call(getToday)).toMatchObject({
       checkedIn: false,
-      friends: [{}, {}],
+      friends: [{}, {}, {}],
+      stepCount: 4,
+      table: { count: 5, friends: [{}, {}] },
       answers: [{ author: { isTeacher: true } }, {}],
       cheers: [{}],
     });
@@ -60,6 +63,10 @@ onEachDatabase(() => {
     expect((await moderator.call(listPendingTeachers)).items).toHaveLength(1);
     expect(await teacher.outcome(createPost, { body: { text: "Günaydın" } })).toBe("ok");
     expect(await miscounts(world.db)).toEqual([]);
+
+    world.now += 5 * HOUR;
+    await seatSamples(world.app.scope());
+    expect((await (await signIn(world, "ogrenci")).call(getToday)).table.friends).toHaveLength(2);
   });
 
   test("the demo starts with a track switched off", async ({ world }) => {

@@ -1,55 +1,58 @@
-import type { Today } from "@gunbegun/domain/api/circle";
+import type { Cheer, Today } from "@gunbegun/domain/api/circle";
 import type { Friend } from "@gunbegun/domain/api/people";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Avatar } from "@/components/people/avatar";
 import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
 import { IconChip } from "@/components/ui/icon-chip";
-import { Text } from "@/components/ui/text";
 
+import { CheckIn } from "./check-in";
 import { CheerButton } from "./cheer-button";
 import { CheerSheet } from "./cheer-sheet";
+import { CircleRow } from "./circle-row";
 
-/** Home is no list: the rest are one tap away. */
-const SHOWN = 3;
+/** The rest are one tap away. */
+const SHOWN = 5;
 
-/** The cheers that came today, and the friends who are in. */
-export function CircleFriends({ circle: { cheers, friends } }: { circle: Today }) {
+type CheerProps = { cheer: Cheer; onPress?: () => void; children?: ReactNode };
+
+export function CheerRow({ cheer: { kind, from }, ...props }: CheerProps) {
+  const { t } = useTranslation();
+  return (
+    <CircleRow
+      mark={<IconChip icon="sparkles" tone="violet" size={36} />}
+      title={t("circle.quoted", { line: t(`circle.cheer.kinds.${kind}`) })}
+      detail={t("circle.cheer.from", { name: from.displayName })}
+      {...props}
+    />
+  );
+}
+
+/** Who is in today, with the cheers that came and the friends to cheer. */
+export function CircleFriends({ circle }: { circle: Today }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [cheering, setCheering] = useState<Friend | null>(null);
-  if (cheers.length + friends.length === 0) return null;
   return (
-    <View className="gap-2 border-t border-line pt-3">
-      {cheers.slice(0, SHOWN).map(({ id, from, kind }) => (
-        <View key={id} className="min-h-11 flex-row items-center gap-2.5">
-          <IconChip icon="sparkles" tone="violet" />
-          <View className="flex-1">
-            <Text variant="strong">
-              {t("circle.quoted", { line: t(`circle.cheer.kinds.${kind}`) })}
-            </Text>
-            <Text variant="detail" color="quiet">
-              {t("circle.cheer.from", { name: from.displayName })}
-            </Text>
-          </View>
-        </View>
+    <Card bare tone="violet" className="gap-2 px-4 py-3">
+      <CheckIn circle={circle} />
+      {circle.cheers.slice(0, SHOWN).map((cheer) => (
+        <CheerRow key={cheer.id} cheer={cheer} />
       ))}
-      {friends.slice(0, SHOWN).map((friend) => (
-        <View key={friend.id} className="min-h-11 flex-row flex-wrap items-center gap-2.5">
-          <Avatar person={friend} size={32} />
-          <View className="shrink grow basis-[6rem]">
-            <Text variant="strong">{friend.displayName}</Text>
-            <Text variant="detail" color="quiet">
-              {t(friend.isSample ? "people.sample" : "people.friends.isIn")}
-            </Text>
-          </View>
+      {circle.friends.slice(0, SHOWN).map((friend) => (
+        <CircleRow
+          key={friend.id}
+          mark={<Avatar person={friend} />}
+          title={friend.displayName}
+          detail={t(friend.isSample ? "people.sample" : "people.friends.isIn")}
+        >
           <CheerButton friend={friend} onCheer={setCheering} />
-        </View>
+        </CircleRow>
       ))}
-      {friends.length > SHOWN && (
+      {circle.friendCount > SHOWN && (
         <Button
           small
           variant="ghost"
@@ -58,6 +61,6 @@ export function CircleFriends({ circle: { cheers, friends } }: { circle: Today }
         />
       )}
       {cheering && <CheerSheet friend={cheering} onClose={() => setCheering(null)} />}
-    </View>
+    </Card>
   );
 }

@@ -1,87 +1,89 @@
-import type { Post } from "@gunbegun/domain/api/feed";
+import type { Today } from "@gunbegun/domain/api/circle";
+import { liveliest } from "@gunbegun/domain/circle/liveliest";
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { InboxRow } from "@/components/chat/inbox-row";
-import { AnswerButton } from "@/components/feed/answer-button";
-import { PersonLine } from "@/components/people/person-line";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { Pill } from "@/components/ui/pill";
-import { RowGroup } from "@/components/ui/row";
-import { Section } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
-import { useCommunityIsOn, useUser } from "@/hooks/account/use-user";
+import { IconChip } from "@/components/ui/icon-chip";
+import { useUser } from "@/hooks/account/use-user";
 import { useUnread } from "@/hooks/activity/use-unread";
-import { useTodaysQuote } from "@/hooks/use-config";
-import { useCircle } from "@/queries/circle";
+import { useOwnCircle } from "@/hooks/circle/use-circle";
+import { useCompany } from "@/hooks/circle/use-table";
+import { useIsSeated } from "@/queries/circle";
 
 import { CheckIn } from "./check-in";
-import { CircleFriends } from "./circle-friends";
+import { CheerRow } from "./circle-friends";
+import { CircleRow } from "./circle-row";
+import { CircleSheet } from "./circle-sheet";
+import { DayQuestion } from "./day-question";
+import { SayButton } from "./say-button";
+import { FriendAtTable, OthersAtTable, OwnSeat } from "./table-rows";
 
-function Answer({ post }: { post: Post }) {
-  const navigation = useNavigation();
-  return (
-    <Touchable
-      onPress={() => navigation.navigate("Post", { id: post.id })}
-      className="gap-2 border-t border-line pt-3"
-    >
-      <PersonLine person={post.author} />
-      <Text numberOfLines={3}>{post.text}</Text>
-    </Touchable>
-  );
-}
+type Props = { circle: Today; unreadMessages: number; onPress: () => void };
 
-/** The bell does not count messages, so a teacher's reply would go unnoticed without this. */
-function WaitingMessages() {
-  if (useUnread().messages === 0) return null;
-  return (
-    <RowGroup tone="blue">
-      <InboxRow />
-    </RowGroup>
-  );
-}
-
-function Circle() {
+function LiveliestRow({ circle, unreadMessages, onPress }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role, track } = useUser();
-  const circle = useCircle(track);
-  const { question } = useTodaysQuote();
-  return (
-    <Section title={t("circle.title")}>
-      {role === "student" && <WaitingMessages />}
-      {role !== "teacher" && (
-        <Card tone="violet" className="gap-3">
-          <CheckIn circle={circle} />
-          {circle && <CircleFriends circle={circle} />}
-        </Card>
-      )}
-      <Card tone="amber" className="gap-3">
-        <View className="items-start gap-2">
-          <Pill tone="amber" label={t("circle.talk")} />
-          <Text variant="strong">{question}</Text>
-        </View>
-        {circle?.answers.map((post) => (
-          <Answer key={post.id} post={post} />
-        ))}
-        <View className="flex-row flex-wrap items-center justify-between gap-y-1">
-          <AnswerButton circle={circle} />
+  const company = useCompany(circle.table);
+  const isSeated = useIsSeated(useUser().track);
+  const shown = liveliest({ ...circle, ...company, isSeated, unreadMessages });
+  switch (shown.kind) {
+    case "seated":
+      return <OwnSeat company={company} onPress={onPress} />;
+    case "friend":
+      return (
+        <FriendAtTable
+          circle={circle}
+          friend={shown.friend}
+          more={company.others - 1}
+          onPress={onPress}
+        />
+      );
+    // The bell does not count messages, so a teacher's reply would go unnoticed without this.
+    case "messages":
+      return (
+        <CircleRow
+          mark={<IconChip icon="mail-unread" tone="blue" size={36} />}
+          title={t("chat.waiting.messages", { value: unreadMessages })}
+          onPress={onPress}
+        >
           <Button
             small
-            variant="ghost"
-            label={t("circle.toFeed")}
-            onPress={() => navigation.navigate("Tabs", { screen: "Community" })}
+            variant="outline"
+            label={t("circle.read")}
+            onPress={() => navigation.navigate("Inbox")}
           />
-        </View>
-      </Card>
-    </Section>
-  );
+        </CircleRow>
+      );
+    case "cheer":
+      return (
+        <CheerRow cheer={shown.cheer} onPress={onPress}>
+          {!circle.checkedIn && <SayButton what="check-in" isSaid={false} />}
+        </CheerRow>
+      );
+    case "table":
+      return <OthersAtTable others={company.others} onPress={onPress} />;
+    case "check-in":
+      return <CheckIn circle={circle} onPress={onPress} />;
+  }
 }
 
-/** Today's circle on Home. It waits for no request, and leaves no gap when the community is off. */
+/**
+ * Home's one community card, which opens the rest in a sheet. A teacher gets the day's question.
+ * It draws nothing offline, with the community off, and until the server has answered.
+ */
 export function HomeCircle() {
-  return useCommunityIsOn() ? <Circle /> : null;
+  const circle = useOwnCircle();
+  const { messages } = useUnread();
+  const [isOpen, setOpen] = useState(false);
+  if (useUser().role === "teacher") return <DayQuestion />;
+  if (!circle) return null;
+  return (
+    <Card bare tone="violet" className="px-4 py-3">
+      <LiveliestRow circle={circle} unreadMessages={messages} onPress={() => setOpen(true)} />
+      {isOpen && <CircleSheet circle={circle} onClose={() => setOpen(false)} />}
+    </Card>
+  );
 }

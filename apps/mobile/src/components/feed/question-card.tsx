@@ -1,18 +1,19 @@
 import type { Track } from "@gunbegun/domain/tracks";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { useTodaysQuote } from "@/hooks/use-config";
 import { useCircle } from "@/queries/circle";
 
-import { AnswerButton } from "./answer-button";
-
 /** The morning's quote and its question, at the head of the feed. */
 export function QuestionCard({ track }: { track: Track }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { text, question } = useTodaysQuote();
   const circle = useCircle(track);
   return (
@@ -28,7 +29,12 @@ export function QuestionCard({ track }: { track: Track }) {
         <Text variant="detail" color="quiet">
           {circle?.answerCount ? t("circle.answers", { value: circle.answerCount }) : ""}
         </Text>
-        <AnswerButton circle={circle} />
+        <Button
+          small
+          variant="outline"
+          label={t(circle?.answerCount === 0 ? "circle.firstAnswer" : "circle.answer")}
+          onPress={() => navigation.navigate("Compose", { answer: true })}
+        />
       </View>
     </Card>
   );

@@ -1,10 +1,11 @@
-import { onboard, onboardingSchema, type Onboarding } from "@gunbegun/domain/api/account/profile";
+import { onboardingSchema, type Onboarding } from "@gunbegun/domain/api/account/profile";
 import { DEFAULT_SETTINGS } from "@gunbegun/domain/settings";
 import { isBlank } from "@gunbegun/domain/text";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useServerAction } from "@/queries/use-server";
+import { onboardMutation } from "@/queries/account";
+import { useSubmit } from "@/queries/mutation";
 import { describeProblem } from "@/services/failure";
 import { finishOnboarding } from "@/session/session";
 
@@ -16,23 +17,23 @@ export function useOnboarding() {
   const [quoteTime, setQuoteTime] = useState(DEFAULT_SETTINGS.quoteTime);
   const [nameError, setNameError] = useState<string | null>(null);
 
-  const { run, isPending } = useServerAction(onboard, {
+  function read() {
+    const { data, error } = onboardingSchema.safeParse(profile);
+    if (data) return { body: data };
+    setNameError(
+      isBlank(profile.displayName)
+        ? t("account.entry.onboarding.nameEmpty")
+        : describeProblem(error),
+    );
+  }
+
+  const { submit, isPending } = useSubmit(onboardMutation, read, {
     onDone: (user) => finishOnboarding(user, { quoteTime }),
   });
 
   function change(fields: Partial<Onboarding>) {
     setProfile({ ...profile, ...fields });
     if ("displayName" in fields) setNameError(null);
-  }
-
-  function submit() {
-    const { data, error } = onboardingSchema.safeParse(profile);
-    if (data) return run({ body: data });
-    setNameError(
-      isBlank(profile.displayName)
-        ? t("account.entry.onboarding.nameEmpty")
-        : describeProblem(error),
-    );
   }
 
   return { profile, change, quoteTime, setQuoteTime, nameError, submit, isPending };

@@ -3,14 +3,13 @@ import {
   CODE_LENGTH,
   emailSchema,
   MAX_HELD_IDS,
-  requestCode,
-  verifyCode,
 } from "@gunbegun/domain/api/account/sign-in";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useStored } from "@/hooks/use-stored";
-import { useServerAction } from "@/queries/use-server";
+import { requestCodeMutation, verifyCodeMutation } from "@/queries/account";
+import { useAction } from "@/queries/mutation";
 import { describeFailure, describeProblem } from "@/services/failure";
 import { showToast } from "@/services/toast";
 import { signIn } from "@/session/session";
@@ -29,7 +28,7 @@ export function useSignIn() {
     setError(describeFailure(failure));
     return true;
   };
-  const request = useServerAction(requestCode, {
+  const request = useAction(requestCodeMutation, {
     onFailure,
     onDone: (_, { body }) => {
       if (sentTo) showToast(t("account.entry.resent"));
@@ -37,7 +36,7 @@ export function useSignIn() {
       setSentTo(body.email);
     },
   });
-  const check = useServerAction(verifyCode, { onFailure, onDone: signIn });
+  const check = useAction(verifyCodeMutation, { onFailure, onDone: signIn });
 
   function sendCode() {
     const address = emailSchema.safeParse(email);

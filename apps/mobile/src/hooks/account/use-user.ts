@@ -1,6 +1,8 @@
 import { examDateFor, ownExamDateOf } from "@gunbegun/domain/account/exam-date";
 import type { User } from "@gunbegun/domain/api/account/profile";
+import { isCommunityOn, openTracksOf } from "@gunbegun/domain/community";
 import type { ExamDate } from "@gunbegun/domain/content";
+import type { Track } from "@gunbegun/domain/tracks";
 import { createContext, use } from "react";
 
 import { useConfig } from "@/hooks/use-config";
@@ -19,7 +21,8 @@ export function useExamDate(): ExamDate {
   return examDateFor(ownExamDateOf(user), useConfig().examDates[user.track]);
 }
 
-export function useCommunityIsOn(): boolean {
-  const { track } = useUser();
-  return useConfig().community[track];
-}
+/** The user's tracks whose community is on. A teacher may have two. */
+export const useOpenTracks = (): Track[] => openTracksOf(useUser().tracks, useConfig().community);
+
+export const useCommunityIsOn = (): boolean =>
+  isCommunityOn(useUser().tracks, useConfig().community);

@@ -1,14 +1,12 @@
 import type { Track } from "@gunbegun/domain/tracks";
 
-import { useUser } from "@/hooks/account/use-user";
-import { useConfig } from "@/hooks/use-config";
+import { useOpenTracks, useUser } from "@/hooks/account/use-user";
 import { useTrackChoice } from "@/stores/feed-store";
 
 /** The track that the feed and the composer share. It is `undefined` when none is switched on. */
 export function useFeedTrack() {
   const user = useUser();
-  const { community } = useConfig();
-  const tracks = user.tracks.filter((track) => community[track]);
+  const tracks = useOpenTracks();
   const owner = `${user.id} ${user.track}`;
   const wanted = useTrackChoice((choice) => (choice.owner === owner ? choice.track : user.track));
   return {

@@ -129,6 +129,6 @@ test("a new badge waits for the round's end, stays off Support, and is celebrate
   await press("Tamam");
 
   await restartApp();
-  expect(await screen.findByText("Bugün birlikte")).toBeOnTheScreen();
+  expect(await screen.findByText("Ben de varım")).toBeOnTheScreen();
   expect(screen.queryByText("Yeni rozet")).toBeNull();
 });

@@ -1,0 +1,33 @@
+import type { Today } from "@gunbegun/domain/api/circle";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { InboxRow } from "@/components/chat/inbox-row";
+import { RowGroup } from "@/components/ui/row";
+import { Sheet } from "@/components/ui/sheet";
+import { useUnread } from "@/hooks/activity/use-unread";
+
+import { CircleFriends } from "./circle-friends";
+import { DayQuestion } from "./day-question";
+import { TableCard } from "./table-card";
+
+/** All that Home's one card has no room for. It closes when something in it opens a screen. */
+export function CircleSheet({ circle, onClose }: { circle: Today; onClose: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { messages } = useUnread();
+  useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
+  return (
+    <Sheet title={t("circle.title")} onClose={onClose}>
+      {messages > 0 && (
+        <RowGroup tone="blue">
+          <InboxRow />
+        </RowGroup>
+      )}
+      <TableCard />
+      <CircleFriends circle={circle} />
+      <DayQuestion />
+    </Sheet>
+  );
+}

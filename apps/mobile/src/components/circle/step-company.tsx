@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { useOwnCircle } from "@/hooks/circle/use-circle";
+
+import { CircleRow } from "./circle-row";
+import { SayButton } from "./say-button";
+
+/**
+ * Who else took today's step, with "Ben de attım". Place it only where today's step is done.
+ * `inset` is for the inside of another card. Offline or with the community off it draws nothing.
+ */
+export function StepCompany({ inset }: { inset?: boolean }) {
+  const { t } = useTranslation();
+  const circle = useOwnCircle();
+  if (!circle) return null;
+  const { tookStep, stepCount, stepFriendCount } = circle;
+  const others = stepCount - Number(tookStep);
+  const alone = t(tookStep ? "circle.step.onlyYou" : "circle.step.nobody");
+  const hint = t(tookStep ? "circle.step.counted" : "circle.step.whatIsSent");
+  const row = (
+    <CircleRow
+      title={others > 0 ? t("circle.step.others", { value: others }) : alone}
+      detail={stepFriendCount > 0 ? t("circle.step.friends", { value: stepFriendCount }) : hint}
+    >
+      <SayButton what="step" isSaid={tookStep} />
+    </CircleRow>
+  );
+  if (inset) return <View className="border-t border-line pt-3">{row}</View>;
+  return (
+    <Card bare tone="violet" className="px-4 py-3">
+      {row}
+    </Card>
+  );
+}

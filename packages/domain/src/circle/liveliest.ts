@@ -1,0 +1,24 @@
+import type { Cheer, Today } from "../api/circle";
+
+import type { Company, SeatedFriend } from "./table";
+
+export type Liveliest =
+  | { kind: "seated" | "messages" | "table" | "check-in" }
+  | { kind: "friend"; friend: SeatedFriend }
+  | { kind: "cheer"; cheer: Cheer };
+
+type Facts = Pick<Today, "cheers" | "checkedIn"> &
+  Company & { isSeated: boolean; unreadMessages: number };
+
+/** The one thing that Home's card shows. A crowd of strangers waits until the student is in. */
+export function liveliest(facts: Facts): Liveliest {
+  // They come with the longest stay first. The shortest round that can be joined asks the least.
+  const friend =
+    facts.friends.filter(({ minutesLeft }) => minutesLeft > 5).at(-1) ?? facts.friends[0];
+  const [cheer] = facts.cheers;
+  if (facts.isSeated) return { kind: "seated" };
+  if (friend) return { kind: "friend", friend };
+  if (facts.unreadMessages > 0) return { kind: "messages" };
+  if (cheer) return { kind: "cheer", cheer };
+  return { kind: facts.checkedIn && facts.others > 0 ? "table" : "check-in" };
+}
