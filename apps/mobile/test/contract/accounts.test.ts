@@ -48,6 +48,12 @@ onBothSides(() => {
     expect((await api.signIn("isil@example.org")).user).toEqual(user);
   });
 
+  test("onboarding again changes the profile, and never the role", async ({ api }) => {
+    const { call, id } = await api.student();
+    const again = await call(onboard, { body: { ...PROFILE, role: "teacher" } });
+    expect(again).toMatchObject({ id, displayName: "Örnek Işıl", track: "LGS", role: "student" });
+  });
+
   test("a new teacher waits for approval", async ({ api }) => {
     const teacher = await (
       await api.signIn()
@@ -80,11 +86,13 @@ onBothSides(() => {
     expect(await api.call(getMe, { token: accessToken })).toMatchObject({ id });
   });
 
-  test("signing out ends the session", async ({ api }) => {
-    const { call, refreshToken } = await api.student();
+  test("signing out ends that phone's session alone", async ({ api }) => {
+    const { call, refreshToken, user } = await api.student();
+    const otherPhone = await api.signIn(user.email);
     expect(await api.call(logout, { body: { refreshToken } })).toBe("done");
     expect(await call(getMe)).toBe("unauthorized");
     expect(await api.call(refreshTokens, { body: { refreshToken } })).toBe("session_ended");
+    expect(await otherPhone.call(getMe)).toEqual(user);
   });
 
   test("a deleted account's tokens say so, and its address starts over", async ({ api }) => {

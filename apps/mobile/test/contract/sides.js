@@ -1,5 +1,6 @@
 import { onboard } from "@gunbegun/domain/api/account/profile";
 import { verifyCode, requestCode } from "@gunbegun/domain/api/account/sign-in";
+import { acceptContactRequest, sendContactRequest } from "@gunbegun/domain/api/chat";
 import { IDEMPOTENCY_HEADER, pathOf } from "@gunbegun/domain/api/endpoint";
 import { ERROR_STATUS } from "@gunbegun/domain/api/errors";
 import { create } from "axios";
@@ -22,6 +23,7 @@ function fakeSide() {
       config: { adapter: server.adapter },
       socket: (token) => new FakeSocket(server, { auth: { token } }),
       addTeacher: async () => server.accounts.add({ role: "teacher" }).email,
+      addThread: async (student, teacher) => server.chat.add(student.user, teacher.user),
     };
   };
 }
@@ -43,6 +45,13 @@ function realSide() {
       config: { baseURL: url, proxy: false },
       socket: (token) => io(url, { auth: { token }, transports: ["websocket"], forceNew: true }),
       addTeacher: async () => (await world.teacher()).email,
+      async addThread(student, teacher) {
+        const body = { teacherId: teacher.id, note: "Bir sorum var." };
+        return teacher.call(
+          acceptContactRequest,
+          on(await student.call(sendContactRequest, { body })),
+        );
+      },
     };
   };
 }
@@ -105,7 +114,8 @@ function clientsOf(side) {
     });
   }
 
-  return { call, signIn, student, connect, teacher: async () => signIn(await side.addTeacher()) };
+  const teacher = async () => signIn(await side.addTeacher());
+  return { call, signIn, student, teacher, connect, addThread: side.addThread };
 }
 
 export const pass = (ms) => vi.setSystemTime(Date.now() + ms);

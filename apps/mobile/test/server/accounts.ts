@@ -5,6 +5,7 @@ import {
   getMe,
   onboard,
   updateMe,
+  type ProfileChange,
   type User,
 } from "@gunbegun/domain/api/account/profile";
 import {
@@ -28,6 +29,8 @@ export const ACCESS_LIFETIME = 15 * MINUTE;
 
 type Grant = Tokens & {
   email: string;
+  /** Shared by the tokens that one sign-in leads to. */
+  session: string;
   expiresAt: number;
   end?: "session_ended" | "account_deleted";
 };
@@ -58,9 +61,9 @@ export class Accounts {
 
   byId = (id: string): User => this.users.find((user) => user.id === id) ?? refuse("not_found");
 
-  grant(email: string): Tokens {
+  grant(email: string, session: string = randomUUID()): Tokens {
     const tokens = { accessToken: randomUUID(), refreshToken: randomUUID() };
-    this.grants.push({ ...tokens, email, expiresAt: Date.now() + ACCESS_LIFETIME });
+    this.grants.push({ ...tokens, email, session, expiresAt: Date.now() + ACCESS_LIFETIME });
     return tokens;
   }
 
@@ -95,6 +98,13 @@ export class Accounts {
     return { examDate: typed ?? official, examDateIsOfficial: (typed ?? official) === official };
   }
 
+  private change(user: User, change: ProfileChange): User {
+    const { examDate = user.examDateIsOfficial ? null : user.examDate, track = user.track } =
+      change;
+    const tracks = tracksOf({ ...user, track, teacherTracks: change.tracks ?? user.tracks });
+    return Object.assign(user, change, { tracks }, this.examOf(track, examDate));
+  }
+
   readonly routes = [
     route(getHealth, () => ({ status: "ok" as const })),
     route(getConfig, () => this.config),
@@ -106,25 +116,18 @@ export class Accounts {
     ),
     route(refreshTokens, ({ body }) => {
       const grant = this.byRefreshToken(body.refreshToken) ?? refuse("session_ended");
-      return grant.end ? refuse(grant.end) : this.grant(grant.email);
+      return grant.end ? refuse(grant.end) : this.grant(grant.email, grant.session);
     }),
-    route(logout, ({ body }) =>
-      this.endSessions(this.byRefreshToken(body.refreshToken)?.email ?? ""),
-    ),
-    route(onboard, ({ body }, { email }) => {
-      const teacherStatus = body.role === "teacher" ? "pending" : "none";
-      return (
-        this.byEmail(email) ??
-        this.add({ ...body, email, teacherStatus, examDate: body.examDate ?? undefined })
-      );
+    route(logout, ({ body }) => {
+      const { session } = this.byRefreshToken(body.refreshToken) ?? {};
+      for (const grant of this.grants) if (grant.session === session) grant.end ??= "session_ended";
+    }),
+    route(onboard, ({ body: { role, ...answers } }, { email }) => {
+      const teacherStatus = role === "teacher" ? "pending" : "none";
+      return this.change(this.byEmail(email) ?? this.add({ email, role, teacherStatus }), answers);
     }),
     route(getMe, (_, { user }) => user),
-    route(updateMe, ({ body }, { user }) => {
-      const { examDate = user.examDateIsOfficial ? null : user.examDate, track = user.track } =
-        body;
-      const tracks = tracksOf({ ...user, track, teacherTracks: body.tracks ?? user.tracks });
-      return Object.assign(user, body, { tracks }, this.examOf(track, examDate));
-    }),
+    route(updateMe, ({ body }, { user }) => this.change(user, body)),
     route(deleteMe, (_, { email }) => {
       this.users = this.users.filter((user) => user.email !== email);
       this.endSessions(email, "account_deleted");

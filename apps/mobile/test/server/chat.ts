@@ -4,22 +4,17 @@ import { EventEmitter } from "node:events";
 import { type User } from "@gunbegun/domain/api/account/profile";
 import { getUnread } from "@gunbegun/domain/api/activity";
 import {
-  acceptContactRequest,
-  closeContactRequest,
-  declineContactRequest,
   getContactRequest,
   listContactRequests,
   listMessages,
   markThreadRead,
-  sendContactRequest,
   type ContactRequest,
   type ContactState,
   type Message,
   type NewMessage,
 } from "@gunbegun/domain/api/chat";
-import { getPerson } from "@gunbegun/domain/api/people";
 import { listTeachers } from "@gunbegun/domain/api/teachers";
-import { MAX_PENDING_CONTACT_REQUESTS, MESSAGE_PAGE_SIZE } from "@gunbegun/domain/community";
+import { MESSAGE_PAGE_SIZE } from "@gunbegun/domain/community";
 
 import type { Accounts } from "./accounts";
 import { created, pageAt, personOf, refuse, route } from "./route";
@@ -32,16 +27,7 @@ type Thread = Pick<ContactRequest, "id" | "createdAt" | "note" | "state"> & {
   read: Record<string, number>;
 };
 
-const isLive = ({ state }: Thread) => state === "pending" || state === "accepted";
-
-const profileOf = ({ subjects, bio, tracks, acceptsContact }: User) => ({
-  subjects,
-  bio,
-  tracks,
-  acceptsContact,
-});
-
-/** Teachers, contact requests and their messages. */
+/** Keeps the threads that a test adds, and their messages. */
 export class Chat {
   /** Newest first. */
   readonly threads: Thread[] = [];
@@ -108,45 +94,8 @@ export class Chat {
     return this.show(thread, actor);
   }
 
-  private answer(id: string, user: User, state: ContactState): ContactRequest {
-    const thread = this.find(id, user);
-    if (thread.teacher.id !== user.id) refuse("forbidden");
-    if (thread.state !== "pending" && thread.state !== state) refuse("already_settled");
-    return this.announce(Object.assign(thread, { state }), user);
-  }
-
   readonly routes = [
-    route(listTeachers, ({ query }, { user }) => {
-      const isFeatured = (one: User) =>
-        one.teacherStatus === "approved" && one.tracks.includes(query.track ?? user.track);
-      return pageAt(
-        this.accounts.users
-          .filter(isFeatured)
-          .map((one) => ({ ...personOf(one), ...profileOf(one) })),
-      );
-    }),
-    route(getPerson, ({ params }, { user }) => {
-      const other = this.accounts.byId(params.id);
-      const shared = this.threadsOf(user).find(
-        (thread) => isLive(thread) && this.threadsOf(other).includes(thread),
-      );
-      return {
-        ...personOf(other),
-        relation: other === user ? ("self" as const) : ("none" as const),
-        friendRequestId: null,
-        teacher: other.teacherStatus === "approved" ? profileOf(other) : null,
-        contactRequestId: shared?.id ?? null,
-      };
-    }),
-    route(sendContactRequest, ({ body }, { user }) => {
-      const teacher = this.accounts.byId(body.teacherId);
-      const live = this.threadsOf(user).filter(isLive);
-      if (!teacher.acceptsContact) refuse("contact_not_accepted");
-      if (live.some((thread) => thread.teacher === teacher)) refuse("contact_exists");
-      const pending = live.filter(({ state }) => state === "pending");
-      if (pending.length >= MAX_PENDING_CONTACT_REQUESTS) refuse("contact_limit");
-      return this.add(user, teacher, "pending", body.note);
-    }),
+    route(listTeachers, () => pageAt([])),
     route(listContactRequests, ({ query }, { user }) =>
       pageAt(
         this.threadsOf(user).map((thread) => this.show(thread, user)),
@@ -154,15 +103,6 @@ export class Chat {
       ),
     ),
     route(getContactRequest, ({ params }, { user }) => this.open(params.id, user)),
-    route(acceptContactRequest, ({ params }, { user }) => this.answer(params.id, user, "accepted")),
-    route(declineContactRequest, ({ params }, { user }) =>
-      this.answer(params.id, user, "declined"),
-    ),
-    route(closeContactRequest, ({ params }, { user }) => {
-      const thread = this.find(params.id, user);
-      if (isLive(thread)) thread.state = thread.state === "pending" ? "cancelled" : "closed";
-      return this.announce(thread, user);
-    }),
     route(listMessages, ({ params, query }, { user }) => {
       const page = pageAt(
         this.find(params.id, user).messages.toReversed(),

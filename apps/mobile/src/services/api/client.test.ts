@@ -143,12 +143,12 @@ test("a server that never answers is given up on, and signs nobody out", async (
 });
 
 test("a refusal is not repeated, and carries its wait", async () => {
-  await client.call(createPost, POST);
+  server.answer(createPost, () => refuse("post_too_soon", 30));
   await expect(client.call(createPost, POST)).rejects.toMatchObject({
     code: "post_too_soon",
     retryAfter: 30,
   });
-  expect(server.callsTo(createPost)).toHaveLength(2);
+  expect(server.callsTo(createPost)).toHaveLength(1);
 });
 
 test.each([
