@@ -1,7 +1,7 @@
 import { verifyCode } from "@gunbegun/domain/api/account/sign-in";
 import { listContactRequests } from "@gunbegun/domain/api/chat";
 import { getToday } from "@gunbegun/domain/api/circle";
-import { createPost, getFeed } from "@gunbegun/domain/api/feed";
+import { createPost, getFeed, newPostSchema } from "@gunbegun/domain/api/feed";
 import { listPendingTeachers, listReports } from "@gunbegun/domain/api/moderation";
 import { listTeachers } from "@gunbegun/domain/api/teachers";
 import { HOUR, startOfDay } from "@gunbegun/domain/days";
@@ -10,6 +10,7 @@ import { expect, test } from "vitest";
 import { miscounts } from "../../test/recount";
 import { NOON, onEachDatabase } from "../../test/world";
 
+import answers from "./answers.json" with { type: "json" };
 import { seatSamples } from "./sample-table";
 import { seedDemo } from "./seed-demo";
 
@@ -46,7 +47,7 @@ onEachDatabase(() => {
       friends: [{}, {}, {}],
       stepCount: 4,
       table: { count: 5, friends: [{}, {}] },
-      answers: [{ author: { isTeacher: true } }, {}],
+      answers: [{ text: answers[world.todaysQuoteId()] }],
       cheers: [{}],
     });
     expect((await lgs.call(getToday)).answerCount).toBe(1);
@@ -67,6 +68,11 @@ onEachDatabase(() => {
     world.now += 5 * HOUR;
     await seatSamples(world.app.scope());
     expect((await (await signIn(world, "ogrenci")).call(getToday)).table.friends).toHaveLength(2);
+  });
+
+  test("every shipped question has a sample answer that may be posted", ({ world }) => {
+    const isRefused = ({ id }) => !newPostSchema.safeParse({ text: answers[id] }).success;
+    expect(world.content.quotes.filter(isRefused)).toEqual([]);
   });
 
   test("the demo starts with a track switched off", async ({ world }) => {
