@@ -8,6 +8,8 @@ const draftSchema = z.object({
   text: z.string(),
   /** Sent as the idempotency key, so that sending again after a lost reply creates nothing twice. */
   key: z.string(),
+  /** For a post: the quote whose question it answers. */
+  quoteId: z.optional(z.int()),
 });
 
 export type Draft = z.infer<typeof draftSchema>;
@@ -25,6 +27,12 @@ export const saveDraft = (place: string, text: string) =>
     if (text === "") return null;
     return text === draft?.text ? draft : { key: newId(), ...draft, text };
   }, place);
+
+export const setDraftQuestion = (place: string, quoteId: number | undefined) =>
+  draftShelf.update(
+    (draft) => (draft && draft.quoteId !== quoteId ? { ...draft, quoteId } : draft),
+    place,
+  );
 
 /** For a draft whose key the server has used. What is left of the text counts as a new one. */
 export const renewDraftKey = (place: string) =>

@@ -46,6 +46,11 @@ test("a phone that has been idle does not give up the seat that another phone to
   expect(givesUpSeat(after({ type: "start" }, { type: "reset" }), NOW + 3 * HOUR)).toBe(false);
 });
 
+test("of several friends, Home shows the shortest round that can still be joined", () => {
+  const friends = [90, 24, 3].map((minutesLeft) => ({ minutesLeft }));
+  expect(liveliest({ friends, cheers: [] }).friend).toEqual({ minutesLeft: 24 });
+});
+
 test.each([
   [{}, "check-in"],
   [{ others: 9 }, "check-in"],

@@ -1,4 +1,6 @@
 import type { Cheer, Today } from "../api/circle";
+import { MINUTE } from "../days";
+import { JOINABLE } from "../timer/timer";
 
 import type { Company, SeatedFriend } from "./table";
 
@@ -14,7 +16,8 @@ type Facts = Pick<Today, "cheers" | "checkedIn"> &
 export function liveliest(facts: Facts): Liveliest {
   // They come with the longest stay first. The shortest round that can be joined asks the least.
   const friend =
-    facts.friends.filter(({ minutesLeft }) => minutesLeft > 5).at(-1) ?? facts.friends[0];
+    facts.friends.filter(({ minutesLeft }) => minutesLeft * MINUTE > JOINABLE.min).at(-1) ??
+    facts.friends[0];
   const [cheer] = facts.cheers;
   if (facts.isSeated) return { kind: "seated" };
   if (friend) return { kind: "friend", friend };

@@ -102,7 +102,7 @@ const LONG_REST = 4 * HOUR;
 const STOPWATCH_LIMIT = 6 * HOUR;
 const FORGOTTEN_AFTER = 3 * HOUR;
 /** With less of a friend's round left, or more than any round lasts, joining starts an ordinary one. */
-const JOINABLE = { min: 5 * MINUTE, max: 3 * HOUR };
+export const JOINABLE = { min: 5 * MINUTE, max: 3 * HOUR };
 
 /** Whether study is being timed, in any mode, paused too. */
 export const isFocusing = (timer: Timer): boolean => timer.phase === "focus" && timer.run !== null;

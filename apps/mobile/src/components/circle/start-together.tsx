@@ -11,12 +11,6 @@ export function StartTogether({ timer }: { timer: Timer }) {
   const isRoundDue = timer.mode.kind === "rounds" && timer.phase === "focus" && !isTicking(timer);
   if (!canSit || !isRoundDue) return null;
   return (
-    <Button
-      variant="outline"
-      icon="people-outline"
-      label={t("circle.table.start")}
-      onPress={sit}
-      className="grow"
-    />
+    <Button variant="outline" icon="people-outline" label={t("circle.table.start")} onPress={sit} />
   );
 }

@@ -33,18 +33,16 @@ export function Composer({ track, startsAsAnswer }: { track: Track; startsAsAnsw
             onChange={setAnswer}
           />
         </RowGroup>
-        {field.editable && (
-          <Field
-            hideLabel
-            multiline
-            autoFocus
-            label={t("feed.compose.field")}
-            placeholder={t(`feed.compose.${isAnswer ? "answerPlaceholder" : "placeholder"}`)}
-            limit={TEXT_LIMITS.post}
-            className="min-h-[160px]"
-            {...field}
-          />
-        )}
+        <Field
+          hideLabel
+          multiline
+          autoFocus
+          label={t("feed.compose.field")}
+          placeholder={t(`feed.compose.${isAnswer ? "answerPlaceholder" : "placeholder"}`)}
+          limit={TEXT_LIMITS.post}
+          className="min-h-[160px]"
+          {...field}
+        />
         <Text variant="detail" color="quiet">
           {t("feed.compose.audience", { track })}
         </Text>

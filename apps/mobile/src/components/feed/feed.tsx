@@ -16,6 +16,9 @@ import { useToday } from "@/stores/clock-store";
 import { FeedHead } from "./feed-head";
 import { PostCard } from "./post-card";
 
+/** Further down than this, posts that come or go above the reader do not move what they read. */
+const HEAD_HEIGHT = 400;
+
 /** A place to stop: what follows is from earlier days. */
 function DayEnd({ hasPostsAbove }: { hasPostsAbove: boolean }) {
   const { t } = useTranslation();
@@ -53,6 +56,7 @@ function EmptyFeed({ filter = "all" }: { filter?: FeedFilter | "all" }) {
 
 export function Feed({ track }: { track: Track }) {
   const [filter, setFilter] = useState<FeedFilter>();
+  const [isPastHead, setPastHead] = useState(false);
   const feed = useFeed(track, filter);
   const midnight = startOfDay(useToday());
   const firstEarlier = feed.items?.findIndex((post) => Date.parse(post.createdAt) < midnight);
@@ -65,6 +69,8 @@ export function Feed({ track }: { track: Track }) {
   return (
     <PagedList
       list={feed}
+      onScroll={({ nativeEvent }) => setPastHead(nativeEvent.contentOffset.y > HEAD_HEIGHT)}
+      maintainVisibleContentPosition={{ disabled: !isPastHead }}
       renderItem={renderItem}
       empty={<EmptyFeed filter={filter} />}
       ListHeaderComponent={

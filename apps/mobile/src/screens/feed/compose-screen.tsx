@@ -12,6 +12,8 @@ import { Body, StackScreen } from "@/components/ui/screen";
 import { useFeedTrack } from "@/hooks/feed/use-feed-track";
 import { useRules } from "@/hooks/feed/use-rules";
 import { useStudySummary } from "@/hooks/feed/use-study-summary";
+import { useDraft } from "@/hooks/use-draft";
+import { POST_DRAFT } from "@/stores/feed-store";
 
 /** `answer` answers today's question; `summary` starts from that day's counts. */
 type Params = { answer?: boolean; summary?: Day };
@@ -21,6 +23,7 @@ export function ComposeScreen({ route: { params } }: StaticScreenProps<Params | 
   const navigation = useNavigation();
   const { track } = useFeedTrack();
   const { areRead, accept } = useRules();
+  const { isReady } = useDraft(POST_DRAFT);
   useStudySummary(params?.summary);
 
   if (track && areRead === false) {
@@ -45,7 +48,9 @@ export function ComposeScreen({ route: { params } }: StaticScreenProps<Params | 
   return (
     <StackScreen title={t("feed.compose.title")} actions={rules}>
       {!track && <OffNotice />}
-      {track && areRead && <Composer track={track} startsAsAnswer={params?.answer ?? false} />}
+      {track && areRead && isReady && (
+        <Composer track={track} startsAsAnswer={params?.answer ?? false} />
+      )}
     </StackScreen>
   );
 }

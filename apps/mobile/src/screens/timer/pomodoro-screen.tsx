@@ -4,6 +4,8 @@ import { isFocusing, waitsForAnswer, type Timer } from "@gunbegun/domain/timer/t
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { StartTogether } from "@/components/circle/start-together";
+import { TableCard } from "@/components/circle/table-card";
 import { MusicBar } from "@/components/music/music-bar";
 import { ExactAlarmOffer } from "@/components/settings/exact-alarm-offer";
 import { BreakSwitch } from "@/components/timer/break-switch";
@@ -48,6 +50,8 @@ function Pomodoro({ timer, task, settings }: Props) {
             <TaskLink task={task} />
           )}
           <TimerControls timer={timer} />
+          <StartTogether timer={timer} />
+          {mode.kind === "rounds" && <TableCard />}
         </>
       )}
       {phase !== "focus" && <BreakSwitch phase={phase} />}
