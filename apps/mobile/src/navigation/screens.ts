@@ -32,6 +32,8 @@ import { ExamFormScreen } from "@/screens/practice-exams/exam-form-screen";
 import { PracticeExamsScreen } from "@/screens/practice-exams/practice-exams-screen";
 import { QuotesScreen } from "@/screens/quote/quotes-screen";
 import { ProfileScreen } from "@/screens/road/profile-screen";
+import { RoadDayScreen } from "@/screens/road/road-day-screen";
+import { RoadScreen } from "@/screens/road/road-screen";
 import { WeekScreen } from "@/screens/road/week-screen";
 import { ErrorLogScreen } from "@/screens/settings/error-log-screen";
 import { SettingsScreen } from "@/screens/settings/settings-screen";
@@ -103,7 +105,9 @@ export const SIGNED_IN_SCREENS = {
     parse: { day },
     options: OWN_SWIPES,
   },
-  Week: { path: "week", screen: () => WeekScreen, options: OWN_SWIPES },
+  Week: { path: "week", screen: () => WeekScreen, parse: { day }, options: OWN_SWIPES },
+  Road: { path: "road", screen: () => RoadScreen },
+  RoadDay: { path: "road/:day", screen: () => RoadDayScreen, parse: { day }, options: OWN_SWIPES },
 
   Pomodoro: { path: "pomodoro", screen: () => PomodoroScreen },
   PracticeExams: { path: "practice-exams", screen: () => PracticeExamsScreen, parse: { day } },

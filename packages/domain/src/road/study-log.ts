@@ -46,17 +46,9 @@ export const logOf = (log: StudyLog, isWanted: (day: Day) => boolean): StudyLog 
   closings: log.closings.filter(({ day }) => isWanted(day)),
 });
 
-function effortsOfExam(source: PracticeExam): Effort[] {
+function effortOfExam(source: PracticeExam): Effort {
   const { subject, minutes, questions } = studyOfExam(source);
-  return [
-    { subject, source, minutes, questions: 0 },
-    ...questions.map((test) => ({
-      subject: test.subject,
-      source,
-      minutes: 0,
-      questions: test.count,
-    })),
-  ];
+  return { subject, source, minutes, questions: sum(questions, ({ count }) => count) };
 }
 
 export const effortsOf = ({ tasks, rounds, exams }: StudyLog): Effort[] => [
@@ -72,7 +64,7 @@ export const effortsOf = ({ tasks, rounds, exams }: StudyLog): Effort[] => [
     minutes: task.done ? (task.extraMinutes ?? 0) : 0,
     questions: questionsOf(task),
   })),
-  ...exams.flatMap(effortsOfExam),
+  ...exams.map(effortOfExam),
 ];
 
 export function summariseDay(log: StudyLog, day: Day): DaySummary {

@@ -42,37 +42,34 @@ export function ProfileHead({ hasCommunity }: { hasCommunity: boolean }) {
     <View className="gap-3">
       <Identity />
       {hasCommunity && <RankCard />}
-      <RowGroup>
-        {role === "moderator" && (
-          <Row
-            icon="shield-checkmark-outline"
-            tone="orange"
-            label={t("moderation.title")}
-            onPress={() => navigate("Moderation")}
-          />
-        )}
-        {hasCommunity && role === "teacher" && (
-          <Row
-            icon="school-outline"
-            tone="blue"
-            label={t("people.profile.teacherProfile")}
-            onPress={() => navigate("TeacherProfile")}
-          />
-        )}
-        {hasCommunity && (
-          <Row
-            icon="people-outline"
-            tone="violet"
-            label={t("people.friends.title")}
-            onPress={() => navigate("Friends")}
-          />
-        )}
-        <Row
-          icon="settings-outline"
-          label={t("people.profile.settings")}
-          onPress={() => navigate("Settings")}
-        />
-      </RowGroup>
+      {(hasCommunity || role === "moderator") && (
+        <RowGroup>
+          {role === "moderator" && (
+            <Row
+              icon="shield-checkmark-outline"
+              tone="orange"
+              label={t("moderation.title")}
+              onPress={() => navigate("Moderation")}
+            />
+          )}
+          {hasCommunity && role === "teacher" && (
+            <Row
+              icon="school-outline"
+              tone="blue"
+              label={t("people.profile.teacherProfile")}
+              onPress={() => navigate("TeacherProfile")}
+            />
+          )}
+          {hasCommunity && (
+            <Row
+              icon="people-outline"
+              tone="violet"
+              label={t("people.friends.title")}
+              onPress={() => navigate("Friends")}
+            />
+          )}
+        </RowGroup>
+      )}
     </View>
   );
 }

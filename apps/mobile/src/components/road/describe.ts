@@ -1,6 +1,6 @@
 import type { DaySummary } from "@gunbegun/domain/road/study-log";
 import type { Sun } from "@gunbegun/domain/road/sun";
-import type { Topic } from "@gunbegun/domain/road/week";
+import type { Topic, WeekSummary } from "@gunbegun/domain/road/week";
 
 import { t } from "@/locales";
 import { formatMinutes } from "@/locales/format";
@@ -49,3 +49,6 @@ export function describeDays(value: number, aim: number | undefined): string {
   if (value === 0) return t("road.rhythm.aim", { aim });
   return value <= aim ? t("road.week.daysOfAim", { value, aim }) : describeAmounts({ days: value });
 }
+
+export const describeWeek = ({ daysStudied, minutes, questions }: WeekSummary): string =>
+  describeAmounts({ days: daysStudied, minutes, questions });

@@ -10,7 +10,7 @@ import { describeSun } from "./describe";
 import { SunMark } from "./sun-mark";
 
 const markOf = (sun: Sun): DayMark => ({
-  picture: <SunMark sun={sun} size={20} />,
+  picture: <SunMark sun={sun} size={18} />,
   label: describeSun(sun, false),
 });
 

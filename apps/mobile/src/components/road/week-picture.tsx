@@ -10,6 +10,7 @@ import { useWeeklyAim } from "@/hooks/road/use-weekly-aim";
 import { useToday } from "@/stores/clock-store";
 
 import { DayChart } from "./day-chart";
+import { ShareWeek } from "./share-week";
 import { SubjectChart } from "./subject-chart";
 import { WeekTotals } from "./week-totals";
 
@@ -35,6 +36,7 @@ export function WeekPicture({ monday }: { monday: Day }) {
   return (
     <>
       <WeekTotals week={week} before={before} aim={isRunning ? aim : undefined} />
+      <ShareWeek monday={monday} week={week} />
       <Section
         title={t("road.week.byDay")}
         aside={

@@ -43,14 +43,6 @@ export function WeekTotals({ week, before, aim }: Props) {
   const hasMetAim = aim !== undefined && week.daysStudied >= aim;
   return (
     <View className="flex-row flex-wrap gap-3">
-      {week.minutes > 0 && (
-        <Total
-          tone="blue"
-          label={t("road.week.time")}
-          value={formatMinutes(week.minutes)}
-          note={earlier(before.minutes, formatMinutes)}
-        />
-      )}
       {week.daysStudied > 0 && (
         <Total
           tone="amber"
@@ -65,6 +57,14 @@ export function WeekTotals({ week, before, aim }: Props) {
           label={t("road.week.solved")}
           value={questions(week.questions)}
           note={earlier(before.questions, questions)}
+        />
+      )}
+      {week.minutes > 0 && (
+        <Total
+          tone="blue"
+          label={t("road.week.time")}
+          value={formatMinutes(week.minutes)}
+          note={earlier(before.minutes, formatMinutes)}
         />
       )}
     </View>

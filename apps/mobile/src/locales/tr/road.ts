@@ -50,7 +50,7 @@ export const road = {
     next: "Sonraki gün",
     heading: { low: "Güneş doğdu", high: "Güneş yükseldi", full: "Güneş tepede" },
     rest: "Dinlenme günü",
-    restBody: "Dinlenmek de yolun bir parçası. Çalıştıysan şimdi de ekleyebilirsin.",
+    restBody: "Dinlenmek de yolun bir parçası.",
     open: "Gün seni bekliyor",
     openBody: "Küçük bir adım, güneşi doğurmaya yeter.",
     quote: "Günün sözü",
@@ -62,6 +62,7 @@ export const road = {
     notDone: "Açık",
   },
   round: {
+    none: "Sayacı açmadan çalıştıysan buraya ekleyebilirsin.",
     add: "Tur ekle",
     edit: "Turu düzelt",
     unfinished: "erken bitti",
@@ -124,7 +125,7 @@ export const road = {
   sample: {
     mark: "Örnek kayıtlar",
     load: "Örnek haftaları yükle",
-    loadHint: "Yalnızca demoda: on haftalık uydurma çalışma",
+    loadHint: "Yalnızca demoda: on haftalık örnek çalışma",
     remove: "Örnek kayıtları kaldır",
     removeHint: "Kendi kayıtların yerinde kalır",
   },

@@ -1,5 +1,9 @@
 import { addDays, mondayOf, type Day } from "@gunbegun/domain/days";
-import { useState } from "react";
+import {
+  useNavigation,
+  type NavigationProp,
+  type StaticScreenProps,
+} from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,10 +15,12 @@ import { Pager } from "@/components/ui/pager";
 import { Body, StackScreen } from "@/components/ui/screen";
 import { useToday } from "@/stores/clock-store";
 
-export function WeekScreen() {
+export function WeekScreen({ route }: StaticScreenProps<{ day?: Day } | undefined>) {
   const { t } = useTranslation();
   const today = useToday();
-  const [monday, setMonday] = useState<Day>(mondayOf(today));
+  const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, "Week">>();
+  const asked = route.params?.day ?? today;
+  const monday = mondayOf(asked < today ? asked : today);
   return (
     <StackScreen title={t("road.week.title")}>
       <Body>
@@ -23,7 +29,7 @@ export function WeekScreen() {
           previousLabel={t("road.week.previous")}
           nextLabel={t("road.week.next")}
           isLast={monday >= mondayOf(today)}
-          onTurn={(direction) => setMonday(addDays(monday, 7 * direction))}
+          onTurn={(direction) => navigation.setParams({ day: addDays(monday, 7 * direction) })}
         >
           <View className="gap-3 pt-2">
             <WeekPicture monday={monday} />
