@@ -74,6 +74,7 @@ test("a contact request that was declined meanwhile is not called sent", async (
   await field(page, "Notun").fill("Optikte takıldım.");
   await loseReplies(page, "POST", "**/contact-requests");
   await button(page, "İstek gönder").click();
+  await expect(button(page, "Yeniden dene")).toBeVisible();
   await expect(button(page, "Sohbeti aç")).toBeVisible();
   await page.unroute("**/contact-requests");
 

@@ -90,12 +90,12 @@ export function useSubmit<Input, Reply>(
   const { run, isPending } = useAttempts(mutation, callbacks, () => latest.current?.());
 
   function submit() {
-    const input = isPending ? undefined : read();
+    const input = read();
     if (input) run(input);
   }
 
   useEffect(() => {
     latest.current = submit;
   });
-  return { submit, isPending };
+  return { submit: () => void (isPending || submit()), isPending };
 }

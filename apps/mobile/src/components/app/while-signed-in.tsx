@@ -1,5 +1,6 @@
 import { BadgeCelebration } from "@/components/people/badge-celebration";
 import { useRealtime } from "@/hooks/chat/use-realtime";
+import { useSeatKeeping } from "@/hooks/circle/use-seat-keeping";
 import { useRoutinesFollowExam } from "@/hooks/plan/use-routines";
 import { useReminders } from "@/hooks/reminders/use-reminders";
 import { useTimerKeeping } from "@/hooks/use-time-keeping";
@@ -10,5 +11,6 @@ export function WhileSignedIn() {
   useRoutinesFollowExam();
   useReminders();
   useRealtime();
+  useSeatKeeping();
   return <BadgeCelebration />;
 }

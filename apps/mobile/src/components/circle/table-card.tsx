@@ -14,6 +14,9 @@ import { timerShelf } from "@/stores/timer-store";
 
 import { FriendAtTable, OthersAtTable, OwnSeat } from "./table-rows";
 
+/** On the timer, "Birlikte başla" is already the way to join strangers. */
+type Props = { onTimer?: boolean };
+
 const FRIENDS_SHOWN = 3;
 const EMPTY = { count: 0, seated: false, friends: [] };
 
@@ -26,7 +29,7 @@ function SitDownButton() {
   return <Button small variant="outline" label={t("circle.table.sit")} onPress={sit} />;
 }
 
-function Seats({ circle }: { circle: Today | undefined }) {
+function Seats({ circle, onTimer }: Props & { circle: Today | undefined }) {
   const { t } = useTranslation();
   const company = useCompany(circle?.table ?? EMPTY);
   const isSeated = useIsSeated(useUser().track);
@@ -36,7 +39,7 @@ function Seats({ circle }: { circle: Today | undefined }) {
   return (
     <Card bare tone="violet" className="gap-2 px-4 py-3">
       {isSeated && <OwnSeat company={company} />}
-      {!isSeated && shown.length === 0 && <OthersAtTable others={others} />}
+      {!isSeated && shown.length === 0 && <OthersAtTable others={others} hasJoin={!onTimer} />}
       {circle && shown.map((one) => <FriendAtTable key={one.id} circle={circle} friend={one} />)}
       {!isSeated && shown.length > 0 && others > shown.length && (
         <Text variant="detail" color="quiet">
@@ -49,7 +52,7 @@ function Seats({ circle }: { circle: Today | undefined }) {
 }
 
 /** Who is studying right now. With nobody there, offline or with the community off it draws nothing. */
-export function TableCard() {
+export function TableCard(props: Props) {
   const circle = useOwnCircle();
-  return useSitting().canSit || circle ? <Seats circle={circle} /> : null;
+  return useSitting().canSit || circle ? <Seats circle={circle} {...props} /> : null;
 }

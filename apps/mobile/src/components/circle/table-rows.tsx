@@ -65,8 +65,10 @@ export function FriendAtTable({ circle, friend, more = 0, onPress }: FriendProps
   );
 }
 
+type OthersProps = RowProps & { others: number; hasJoin?: boolean };
+
 /** A table at which the student knows nobody. */
-export function OthersAtTable({ others, onPress }: RowProps & { others: number }) {
+export function OthersAtTable({ others, hasJoin = true, onPress }: OthersProps) {
   const { t } = useTranslation();
   return (
     <CircleRow
@@ -75,7 +77,7 @@ export function OthersAtTable({ others, onPress }: RowProps & { others: number }
       detail={t("circle.table.about")}
       onPress={onPress}
     >
-      <JoinButton />
+      {hasJoin && <JoinButton />}
     </CircleRow>
   );
 }

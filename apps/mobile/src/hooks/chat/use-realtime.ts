@@ -3,7 +3,6 @@ import { useEffect, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 import { useCommunityIsOn } from "@/hooks/account/use-user";
-import { useSeatKeeping } from "@/hooks/circle/use-seat-keeping";
 import { connect, disconnect } from "@/queries/realtime";
 import { useOnline } from "@/queries/use-server";
 
@@ -21,7 +20,6 @@ export function useRealtime(): void {
     onAppStateChange,
     () => AppState.currentState === "background",
   );
-  useSeatKeeping();
   const isOnline = useOnline();
   const isWanted = useCommunityIsOn() && isOnline && !isAway;
   useEffect(() => {

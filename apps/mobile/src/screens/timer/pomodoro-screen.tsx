@@ -51,7 +51,7 @@ function Pomodoro({ timer, task, settings }: Props) {
           )}
           <TimerControls timer={timer} />
           <StartTogether timer={timer} />
-          {mode.kind === "rounds" && <TableCard />}
+          {mode.kind === "rounds" && <TableCard onTimer />}
         </>
       )}
       {phase !== "focus" && <BreakSwitch phase={phase} />}
