@@ -31,8 +31,11 @@ export async function startDemo(settings: Environment = {}) {
   }
 
   /** A new, onboarded account: a YKS student unless told otherwise. */
-  async function newAccount(profile: Partial<Onboarding> = {}) {
-    const api = await signIn(`${randomUUID()}@example.org`);
+  async function newAccount(
+    profile: Partial<Onboarding> = {},
+    email = `${randomUUID()}@example.org`,
+  ) {
+    const api = await signIn(email);
     const body = { displayName: "Örnek Deniz", role: "student", track: "YKS", examDate: null };
     return { ...(await api.call(onboard, { body: { ...body, ...profile } })), api };
   }

@@ -4,8 +4,11 @@ import { createTransport } from "nodemailer";
 import type { Settings } from "./settings";
 import { signInMail } from "./sign-in-mail";
 
+export type Mail = { subject: string; text: string; html?: string };
+
+/** Each resolves once the mail server has taken the mail, and rejects when it has not. */
 export interface Mailer {
-  /** Resolves once the mail server has taken the mail, and rejects when it has not. */
+  send(address: string, mail: Mail): Promise<void>;
   sendCode(address: string, code: string): Promise<void>;
 }
 
@@ -20,20 +23,22 @@ function smtpMailer({ url, from }: NonNullable<Settings["smtp"]>): Mailer {
     greetingTimeout: PATIENCE,
     socketTimeout: 2 * PATIENCE,
   });
-  return {
-    async sendCode(address, code) {
-      await transport.sendMail({
-        from,
-        // As an object, the address is never parsed as a list of recipients.
-        to: { name: "", address },
-        headers: { "Auto-Submitted": "auto-generated" },
-        ...signInMail(code),
-      });
-    },
-  };
+  async function send(address: string, mail: Mail) {
+    await transport.sendMail({
+      from,
+      // As an object, the address is never parsed as a list of recipients.
+      to: { name: "", address },
+      headers: { "Auto-Submitted": "auto-generated" },
+      ...mail,
+    });
+  }
+  return { send, sendCode: (address, code) => send(address, signInMail(code)) };
 }
 
 const terminalMailer: Mailer = {
+  async send(address, { subject }) {
+    console.log(`Mail for ${address}: ${subject}`);
+  },
   async sendCode(address, code) {
     console.log(`Sign-in code for ${address}: ${code}`);
   },

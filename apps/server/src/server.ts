@@ -1,4 +1,4 @@
-import { MINUTE } from "@gunbegun/domain/days";
+import { MINUTE, SECOND } from "@gunbegun/domain/days";
 import type { FastifyInstance } from "fastify";
 
 import { buildApp } from "./app";
@@ -8,6 +8,8 @@ import { type OpenDatabase, openDatabase } from "./db/database";
 import { relaySockets } from "./db/socket-relay";
 import { seedDemo } from "./demo/seed-demo";
 import { accountDeletion } from "./features/account/deletion-form";
+import { mailTeachers } from "./features/chat/mail";
+import { mailModerators } from "./features/moderation/mail";
 import { type Chore, startHousekeeping } from "./housekeeping";
 import { closeConnectionsOnStop } from "./http/draining";
 import { addSecurityHeaders } from "./http/security-headers";
@@ -24,6 +26,8 @@ export interface RunningServer {
 
 const choresOf = (app: FastifyInstance, { tidy }: OpenDatabase): Chore[] => [
   { name: "sweep", every: MINUTE, run: () => sweep(app.scope()) },
+  { name: "moderators' mail", every: 5 * SECOND, run: () => mailModerators(app.scope()) },
+  { name: "teachers' mail", every: MINUTE, run: () => mailTeachers(app.scope()) },
   ...(tidy ? [{ name: "tidy", every: 10 * MINUTE, run: tidy }] : []),
 ];
 

@@ -1,12 +1,28 @@
 import { lte } from "drizzle-orm";
 
 import { recountStaleScores } from "./counts/teacher-scores";
-import { accessTokens, idempotencyKeys, rateLimits, sessions, signInCodes } from "./db/schema";
+import {
+  accessTokens,
+  idempotencyKeys,
+  rateLimits,
+  reports,
+  suspendedMailboxes,
+  sessions,
+  signInCodes,
+} from "./db/schema";
 import { finishDeletions } from "./features/account/deletion";
 import { forgetPastCircles } from "./features/circle/check-ins";
 import type { Scope } from "./scope";
 
-const EXPIRING = [signInCodes, accessTokens, sessions, idempotencyKeys, rateLimits];
+const EXPIRING = [
+  signInCodes,
+  accessTokens,
+  sessions,
+  idempotencyKeys,
+  rateLimits,
+  reports,
+  suspendedMailboxes,
+];
 
 /** Clears what has run out and finishes interrupted deletions. Any process may run it at any time. */
 export async function sweep(scope: Scope): Promise<void> {

@@ -2,6 +2,7 @@ import { joinThreadSchema, newMessageSchema } from "@gunbegun/domain/api/chat";
 import { pathOf } from "@gunbegun/domain/api/endpoint";
 import { errorBodySchema } from "@gunbegun/domain/api/errors";
 import fc from "fast-check";
+import { updateTeacherSettings } from "@gunbegun/domain/api/teachers";
 import { expect, test } from "vitest";
 import * as z from "zod/mini";
 
@@ -76,16 +77,17 @@ onEachDatabase(() => {
   test("a body that is no JSON object, or is too large, is refused by every route that takes one", async ({
     world,
   }) => {
-    const rows = everyRoute(await setScene(world)).filter(([endpoint]) => endpoint.body);
-    const moderator = await world.moderator();
+    const scene = await setScene(world);
+    const rows = everyRoute(scene).filter(([endpoint]) => endpoint.body);
     for (const [endpoint, { params }] of rows) {
+      const caller = endpoint === updateTeacherSettings ? scene.teacher : await world.moderator();
       const send = async (payload, type?) =>
         expectRefusal(
           await world.app.inject({
             method: endpoint.method,
             url: pathOf(endpoint, params),
             payload,
-            headers: headersOf(moderator, type),
+            headers: headersOf(caller, type),
           }),
           nameOf(endpoint),
         );

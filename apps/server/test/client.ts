@@ -1,5 +1,6 @@
 import { getMe } from "@gunbegun/domain/api/account/profile";
 import { refreshTokens, type Tokens } from "@gunbegun/domain/api/account/sign-in";
+import { listActivity } from "@gunbegun/domain/api/activity";
 import {
   type Endpoint,
   IDEMPOTENCY_HEADER,
@@ -87,6 +88,11 @@ export class Client {
     const expected = endpoint.status ?? (endpoint.reply ? 200 : 204);
     expect(status, `${endpoint.method} ${endpoint.path}: ${JSON.stringify(body)}`).toBe(expected);
     return body;
+  }
+
+  /** The kinds of the bell's items, newest first. */
+  async news(): Promise<string[]> {
+    return (await this.call(listActivity)).items.map(({ kind }) => kind);
   }
 
   async points(): Promise<number> {

@@ -5,8 +5,12 @@ import { createComment, createPost, getFeed, type NewPost } from "@gunbegun/doma
 import {
   approveTeacher,
   createReport,
+  listModerationActions,
+  listReports,
+  type ModerationAction,
   type NewReport,
   suspendReported,
+  undoModerationAction,
 } from "@gunbegun/domain/api/moderation";
 import { acceptFriendRequest, sendFriendRequest } from "@gunbegun/domain/api/people";
 import type { Content } from "@gunbegun/domain/content";
@@ -20,6 +24,7 @@ import { type AppParts, buildApp } from "../src/app";
 import type { Database, OpenDatabase } from "../src/db/database";
 import { loadContent } from "../src/features/content/load-content";
 import { makeModerator } from "../src/features/moderation/make-moderator";
+import type { Mail } from "../src/mailer";
 import { readSettings } from "../src/settings";
 
 import { Client, on, times } from "./client";
@@ -37,6 +42,7 @@ export class World {
   now: Instant = NOON;
   mailIsDown = false;
   readonly codes = new Map<string, string>();
+  readonly mails: (Mail & { to: string })[] = [];
   readonly clock = () => this.now;
   private running?: FastifyInstance;
   private staff?: Promise<Client>;
@@ -55,16 +61,19 @@ export class World {
   /** Starts the app, or restarts it on the same database. */
   async start(parts: Partial<AppParts> = {}, settings: Partial<AppParts["settings"]> = {}) {
     await this.stop();
-    const sendCode = async (address: string, code: string) => {
+    const deliver = async (keep: () => unknown) => {
       if (this.mailIsDown) throw new Error("The mail server is down.");
-      this.codes.set(address, code);
+      keep();
     };
     const { db, content, clock } = this;
     this.running = await buildApp({
       db,
       content,
       clock,
-      mailer: { sendCode },
+      mailer: {
+        send: (to, mail) => deliver(() => this.mails.push({ to, ...mail })),
+        sendCode: (to, code) => deliver(() => this.codes.set(to, code)),
+      },
       settings: { ...SETTINGS, ...settings },
       ...parts,
     });
@@ -85,8 +94,8 @@ export class World {
     return client.keep(await client.call(verifyCode, { body }));
   }
 
-  async join(answers: Partial<Onboarding> = {}): Promise<Client> {
-    const client = await this.signIn();
+  async join(answers: Partial<Onboarding> = {}, email?: string): Promise<Client> {
+    const client = await this.signIn(email);
     const body: Onboarding = {
       displayName: "Ayşe",
       role: "student",
@@ -102,11 +111,13 @@ export class World {
 
   /** The same one throughout a test. */
   moderator(): Promise<Client> {
-    this.staff ??= this.join().then(async (client) => {
-      await makeModerator(this.db, client.email);
-      return client;
-    });
-    return this.staff;
+    return (this.staff ??= this.newModerator());
+  }
+
+  async newModerator(): Promise<Client> {
+    const client = await this.join();
+    await makeModerator(this.db, client.email);
+    return client;
   }
 
   /** Approved, and open to contact. */
@@ -140,6 +151,19 @@ export class World {
     reporter.call(createReport, {
       body: { targetType, targetId: id, reason: "abuse", withContext },
     });
+
+  worry = (reader: Client, targetType: NewReport["targetType"], { id }: { id: string }) =>
+    reader.call(createReport, { body: { targetType, targetId: id, reason: "worried" } });
+
+  queue = async () => (await (await this.moderator()).call(listReports)).items;
+
+  /** Undoes the latest action of that kind. */
+  async undo(kind: ModerationAction["kind"]): Promise<void> {
+    const moderator = await this.moderator();
+    const { items } = await moderator.call(listModerationActions);
+    const [action = { id: kind }] = items.filter((item) => item.kind === kind);
+    await moderator.call(undoModerationAction, on(action));
+  }
 
   async befriend(one: Client, other: Client): Promise<void> {
     await other.call(

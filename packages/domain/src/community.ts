@@ -5,7 +5,9 @@ export const ROLES = ["student", "teacher", "moderator"] as const;
 export const TEACHER_STATUSES = ["none", "pending", "approved"] as const;
 export const USER_STATUSES = ["active", "suspended"] as const;
 export const REPORT_TARGETS = ["post", "comment", "message", "user"] as const;
-export const REPORT_REASONS = ["spam", "abuse", "harmful", "other"] as const;
+export const COMPLAINT_REASONS = ["spam", "abuse", "harmful", "other"] as const;
+/** `worried` accuses nobody: it brings the author Support, tells a moderator and hides nothing. */
+export const REPORT_REASONS = [...COMPLAINT_REASONS, "worried"] as const;
 /** Preset lines: "Kolay gelsin", "Yapabilirsin", "Yanındayım", "Eline sağlık". */
 export const CHEER_KINDS = ["kolay-gelsin", "yapabilirsin", "yanindayim", "eline-saglik"] as const;
 
@@ -23,8 +25,8 @@ export const REPORTS_TO_HIDE = 3;
 export const REPORT_CONTEXT_MESSAGES = 10;
 export const MAX_PENDING_CONTACT_REQUESTS = 3;
 export const CONTACT_REQUEST_LIFETIME = 14 * DAY;
-/** How long someone whose friend request was declined waits before asking that person again. */
-export const DECLINED_FRIEND_WAIT = 7 * DAY;
+/** How long someone whose friend or contact request was declined waits to ask that person again. */
+export const DECLINED_WAIT = 7 * DAY;
 export const FEATURED_TEACHERS = 10;
 export const FEATURED_WINDOW = 30 * DAY;
 export const ANSWERS_ON_HOME = 2;
@@ -68,6 +70,14 @@ export function tracksOf(member: Membership): Track[] {
   if (member.teacherStatus !== "approved") return [member.track];
   return TRACKS.filter((track) => track === member.track || member.teacherTracks.includes(track));
 }
+
+/** The teacher mark, and with it every way for a student to reach the teacher. */
+export const isActiveTeacher = (user: { teacherStatus: TeacherStatus; status: UserStatus }) =>
+  user.teacherStatus === "approved" && user.status === "active";
+
+/** Only a student starts anything between a teacher and a student. */
+export const mayAskToBeFriends = (asker: { role: Role }, other: { isTeacher: boolean }) =>
+  asker.role !== "teacher" || other.isTeacher;
 
 /** Which tracks' communities the operator has left on. */
 export type CommunitySwitches = Record<Track, boolean>;

@@ -8,6 +8,7 @@ export const TEXT_LIMITS = {
   contactNote: 300,
   message: 1000,
   teacherBio: 300,
+  teacherApplication: 300,
   moderatorNote: 300,
   quote: 140,
 } as const;

@@ -38,12 +38,16 @@ export const useUnreadCounts = (enabled: boolean): Unread | undefined =>
 
 const markReadMutation = mutationOf(markActivityRead, { stale: [getUnread] });
 
+/** If this fails the bell stays marked, and the next visit tries again. */
+export function useMarkRead(): (upToId: string) => void {
+  const { run } = useAction(markReadMutation, { onFailure: () => true });
+  return (upToId) => run({ body: { upToId } });
+}
+
 /** What is shown counts as read. It keeps its "new" mark until the user leaves. */
 export function useActivity() {
   const list = useServerList(listActivity, { query: {} });
-  // If this fails the bell stays marked, and the next visit tries again.
-  const { run } = useAction(markReadMutation, { onFailure: () => true });
-  const markRead = useEffectEvent((upToId: string) => run({ body: { upToId } }));
+  const markRead = useEffectEvent(useMarkRead());
   const newest = list.items?.find(({ read }) => !read)?.id;
   useEffect(() => {
     if (newest) markRead(newest);

@@ -3,6 +3,7 @@ import { IDEMPOTENCY_HEADER, type Endpoint } from "@gunbegun/domain/api/endpoint
 import { ERROR_STATUS, type ErrorCode } from "@gunbegun/domain/api/errors";
 import * as moderation from "@gunbegun/domain/api/moderation";
 import { listBlocks, listFriendRequests, listFriends } from "@gunbegun/domain/api/people";
+import { getTeacherSettings } from "@gunbegun/domain/api/teachers";
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";
 
 import { Accounts } from "./accounts";
@@ -46,6 +47,7 @@ export class FakeServer {
     ...this.accounts.routes,
     ...this.feed.routes,
     ...this.chat.routes,
+    route(getTeacherSettings, () => ({ application: "", wantsMail: true })),
     ...EMPTY_LISTS.map((endpoint) => ({ endpoint, handle: () => pageAt([]) })),
   ];
 

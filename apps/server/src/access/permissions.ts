@@ -1,4 +1,4 @@
-import { isCommunityOn, openTracksOf } from "@gunbegun/domain/community";
+import { isCommunityOn, openTracksOf, type Role } from "@gunbegun/domain/community";
 import type { Track } from "@gunbegun/domain/tracks";
 
 import { ApiError } from "../http/api-error";
@@ -40,9 +40,11 @@ export const notSuspended: Requirement = ({ viewer }) => {
   if (viewer.status === "suspended") throw new ApiError("suspended");
 };
 
-const isModerator: Requirement = ({ viewer }) => {
-  if (viewer.role !== "moderator") throw new ApiError("forbidden");
-};
+const hasRole =
+  (role: Role): Requirement =>
+  ({ viewer }) => {
+    if (viewer.role !== role) throw new ApiError("forbidden");
+  };
 
 export const anyone: Permission<Scope> = (scope) => scope;
 
@@ -66,4 +68,6 @@ export const user = userWho();
 export const member = userWho(inCommunity);
 /** Adds something that others see. */
 export const writer = userWho(inCommunity, notSuspended);
-export const moderator = userWho(isModerator, notSuspended);
+/** Approved or not. */
+export const teacher = userWho(hasRole("teacher"));
+export const moderator = userWho(hasRole("moderator"), notSuspended);

@@ -1,5 +1,5 @@
 import type { Role } from "@gunbegun/domain/community";
-import { and, eq, inArray, or, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { and, eq, inArray, ne, or, sql, type SQLWrapper } from "drizzle-orm";
 
 import { posts } from "../db/schema";
 import type { Call } from "../scope";
@@ -16,9 +16,12 @@ export const isVisible = eq(posts.visibility, "visible");
  * Who may see a post, on a track that is theirs. Every query that shows posts asks here.
  * A moderator sees them all: neither hiding nor a block keeps a post from one.
  */
-export const shownTo = ({ id, role }: PostViewer, state: SQL = isVisible) =>
-  or(sql`${role} = 'moderator'`, and(state, notBlocked(id, posts.authorId)));
+export const shownTo = ({ id, role }: PostViewer) =>
+  or(sql`${role} = 'moderator'`, and(isVisible, notBlocked(id, posts.authorId)));
 
-/** The posts that the viewer may open. */
-export const readable = (call: Call, state?: SQL) =>
-  and(inArray(posts.track, openTracks(call)), shownTo(call.viewer, state));
+const onOpenTrack = (call: Call) => inArray(posts.track, openTracks(call));
+
+export const readable = (call: Call) => and(onOpenTrack(call), shownTo(call.viewer));
+
+/** What may still be on the viewer's screen: a block or a review does not put it out of reach. */
+export const reportable = (call: Call) => and(onOpenTrack(call), ne(posts.visibility, "hidden"));

@@ -54,3 +54,7 @@ export const onTracks = (tracks: Track[]) =>
     eq(users.role, "moderator"),
     and(eq(users.teacherStatus, "approved"), arrayOverlaps(users.teacherTracks, tracks)),
   );
+
+/** `isActiveTeacher` as a condition on `users`, or an alias of it. */
+export const activeTeacher = (user: Record<"teacherStatus" | "status", Column> = users) =>
+  and(eq(user.teacherStatus, "approved"), eq(user.status, "active"));

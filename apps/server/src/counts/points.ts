@@ -1,6 +1,6 @@
 import { dayAt } from "@gunbegun/domain/days";
 import { badgeFor, POINTS, RANKS, withinCap } from "@gunbegun/domain/people/points";
-import { and, eq, type SQL, sql, sum } from "drizzle-orm";
+import { and, eq, inArray, type SQL, sql, sum } from "drizzle-orm";
 
 import { pointEntries, users } from "../db/schema";
 import { found } from "../http/api-error";
@@ -61,21 +61,28 @@ const negated = ({ userId, amount }: Change): Change => ({ userId, amount: -amou
 async function applyChanges(scope: Scope, changes: Change[]): Promise<void> {
   const totals = new Map<string, number>();
   for (const { userId, amount } of changes) totals.set(userId, (totals.get(userId) ?? 0) + amount);
-  // By id, so that two transactions never wait for each other's users.
-  const ordered = [...totals].sort(([one], [other]) => (one < other ? -1 : 1));
-  for (const [userId, amount] of ordered) await addPoints(scope, { userId, amount });
-}
-
-async function addPoints(scope: Scope, { userId, amount }: Change): Promise<void> {
+  if (totals.size === 0) return;
   const { db } = scope;
-  const { points, topBadge } = await db
+  const affected = inArray(users.id, [...totals.keys()]);
+  // By id, so that two transactions never wait for each other's users.
+  if (totals.size > 1) {
+    await db
+      .select({ id: users.id })
+      .from(users)
+      .where(affected)
+      .orderBy(users.id)
+      .for("no key update");
+  }
+  const amounts = JSON.stringify(Object.fromEntries(totals));
+  const changed = await db
     .update(users)
-    .set({ points: sql`${users.points} + ${amount}` })
-    .where(eq(users.id, userId))
-    .returning({ points: users.points, topBadge: users.topBadge })
-    .then(found);
-  const badge = badgeFor(points);
-  if (RANKS[badge] <= RANKS[topBadge]) return;
-  await db.update(users).set({ topBadge: badge }).where(eq(users.id, userId));
-  await notify(scope, { userId, kind: "badge", badge });
+    .set({ points: sql`${users.points} + (${amounts}::text::jsonb ->> ${users.id}::text)::int` })
+    .where(affected)
+    .returning({ userId: users.id, points: users.points, topBadge: users.topBadge });
+  for (const { userId, points, topBadge } of changed) {
+    const badge = badgeFor(points);
+    if (RANKS[badge] <= RANKS[topBadge]) continue;
+    await db.update(users).set({ topBadge: badge }).where(eq(users.id, userId));
+    await notify(scope, { userId, kind: "badge", badge });
+  }
 }

@@ -1,6 +1,6 @@
 import { FEATURED_WINDOW } from "@gunbegun/domain/community";
 import { TRACKS } from "@gunbegun/domain/tracks";
-import { and, count, eq, gt, lte, min, ne, not, type SQL } from "drizzle-orm";
+import { and, count, eq, gt, lte, min, ne, not, or, type SQL } from "drizzle-orm";
 
 import { comments, likes, posts, teacherScores } from "../db/schema";
 import { found } from "../http/api-error";
@@ -25,12 +25,12 @@ export async function outdateScores(
   { db }: Scope,
   changed: Pick<typeof posts.$inferSelect, "authorId" | "track">[],
 ) {
-  for (const { authorId, track } of changed) {
-    await db
-      .update(teacherScores)
-      .set({ staleAt: LONG_AGO })
-      .where(scoreOf({ teacherId: authorId, track }));
-  }
+  if (changed.length === 0) return;
+  const scores = changed.map(({ authorId, track }) => scoreOf({ teacherId: authorId, track }));
+  await db
+    .update(teacherScores)
+    .set({ staleAt: LONG_AGO })
+    .where(or(...scores));
 }
 
 export async function recountStaleScores(scope: Scope): Promise<void> {

@@ -4,7 +4,9 @@ import type { Scope } from "../scope";
 type Notice = Omit<typeof activities.$inferInsert, "createdAt">;
 
 /** Nobody is told of what they did themselves. */
-export async function notify({ db, now }: Scope, notice: Notice): Promise<void> {
-  if (notice.userId === notice.actorId) return;
-  await db.insert(activities).values({ ...notice, createdAt: new Date(now) });
+export async function notify({ db, now }: Scope, ...notices: Notice[]): Promise<void> {
+  const toOthers = notices.filter(({ userId, actorId }) => userId !== actorId);
+  if (toOthers.length === 0) return;
+  const createdAt = new Date(now);
+  await db.insert(activities).values(toOthers.map((notice) => ({ ...notice, createdAt })));
 }

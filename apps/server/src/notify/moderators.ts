@@ -3,22 +3,28 @@ import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { reports } from "../db/schema";
 import type { Call } from "../scope";
 
-/** Puts a text that matches the self-harm list at the top of the queue. It hides nothing. */
-export async function flagForSupport(
+type Report = typeof reports.$inferInsert;
+
+/** Why a moderator should look at a text that nobody has reported, if one should. */
+function verdictOn(text: string): Pick<Report, "reason" | "needsSupport"> | undefined {
+  return mentionsSelfHarm(text) ? { reason: "harmful", needsSupport: true } : undefined;
+}
+
+/**
+ * Queues a text that the viewer has just written, if the word lists ask for that. It hides nothing,
+ * and is not one of the three reports. What needs support leads the queue and is mailed at once.
+ */
+export async function queueIfNeeded(
   { db, now, viewer }: Call,
-  targetType: "post" | "comment",
-  targetId: string,
-  text: string,
+  written: Pick<Report, "targetType" | "targetId" | "text">,
 ): Promise<void> {
-  if (!mentionsSelfHarm(text)) return;
+  const verdict = verdictOn(written.text);
+  if (!verdict) return;
   await db.insert(reports).values({
-    targetType,
-    targetId,
+    ...written,
+    ...verdict,
     authorId: viewer.id,
-    text,
-    reason: "harmful",
     automatic: true,
-    needsSupport: true,
     createdAt: new Date(now),
   });
 }

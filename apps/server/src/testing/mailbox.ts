@@ -35,7 +35,10 @@ export async function openMailbox(port = 0) {
     url: `smtp://127.0.0.1:${portOf(smtp.server)}`,
     mails,
     codeFor(address: string): string {
-      const mail = mails.findLast(({ recipients }) => recipients.includes(address));
+      const mail = mails.findLast(
+        ({ recipients, subject }) =>
+          recipients.includes(address) && subject?.includes("giriş kodun"),
+      );
       const [code] = mail?.text?.match(/\d{6}/) ?? [];
       if (!code) throw new Error(`No code has come for ${address}.`);
       return code;

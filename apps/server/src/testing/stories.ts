@@ -1,4 +1,6 @@
-import { updateMe } from "@gunbegun/domain/api/account/profile";
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { deleteMe, updateMe } from "@gunbegun/domain/api/account/profile";
 import { requestCode } from "@gunbegun/domain/api/account/sign-in";
 import {
   acceptContactRequest,
@@ -7,7 +9,7 @@ import {
 } from "@gunbegun/domain/api/chat";
 import { sendCheer, takeStep } from "@gunbegun/domain/api/circle";
 import { createComment, createPost, likePost } from "@gunbegun/domain/api/feed";
-import { approveTeacher, createReport } from "@gunbegun/domain/api/moderation";
+import { approveTeacher, createReport, suspendReported } from "@gunbegun/domain/api/moderation";
 import { acceptFriendRequest, blockUser, sendFriendRequest } from "@gunbegun/domain/api/people";
 
 import type { Site } from "./site";
@@ -45,6 +47,15 @@ export async function sendMessage(sender: Visitor, message: NewMessage) {
   }
 }
 
+async function suspendAndLeave(site: Site, moderator: Member): Promise<void> {
+  const leaver = await signUp(moderator.url, site.mailbox);
+  const { id } = await moderator.call(createReport, {
+    body: { targetType: "user", targetId: leaver.id, reason: "spam" },
+  });
+  await moderator.send(suspendReported, { params: { id } });
+  await leaver.send(deleteMe);
+}
+
 /** A day in a small community, through the public API, that leaves rows in every table. */
 export async function liveOneDay(site: Site, url: string) {
   const moderator = await appointModerator(site, url);
@@ -65,6 +76,10 @@ export async function liveOneDay(site: Site, url: string) {
   });
   await friend.send(blockUser, { params: { userId: teacher.id } });
   await sendMessage(student, { requestId, text: AWKWARD_TEXT });
+  await suspendAndLeave(site, moderator);
   await student.send(requestCode, { body: { email: student.email } });
+  // The moderator's mail is the last thing that the server writes by itself.
+  const isToModerator = ({ subject }: { subject?: string }) => subject?.includes("moderasyon");
+  while (!site.mailbox.mails.some(isToModerator)) await sleep(100);
   return { student, post };
 }

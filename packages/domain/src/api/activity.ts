@@ -8,6 +8,7 @@ import { idSchema, pageOf, pageQuery, personSchema } from "./fields";
 
 export const ACTIVITY_KINDS = [
   "comment",
+  "reply",
   "like",
   "friend_request",
   "friend_accepted",
@@ -17,15 +18,26 @@ export const ACTIVITY_KINDS = [
   "contact_declined",
   "badge",
   "post_under_review",
+  "post_hidden",
+  "comment_hidden",
+  "message_hidden",
+  "name_removed",
+  "shown_again",
+  "suspended",
+  "unsuspended",
+  "someone_worried",
   "teacher_approved",
   "teacher_rejected",
+  "teacher_withdrawn",
 ] as const;
 
 export const activitySchema = z.object({
   id: z.string(),
   kind: z.enum(ACTIVITY_KINDS),
-  /** `null` for a badge, a review and a moderator's decision. */
+  /** `null` for a badge, a review, a worried reader and a moderator's decision. */
   actor: z.nullable(personSchema),
+  /** For a like: how many more people have liked the post, which gets one item. */
+  others: z.int(),
   postId: z.nullable(z.string()),
   /** The contact request, for the three `contact_` kinds. */
   requestId: z.nullable(z.string()),
@@ -33,7 +45,7 @@ export const activitySchema = z.object({
   text: z.nullable(z.string()),
   badge: z.nullable(badgeSchema),
   cheer: z.nullable(z.enum(CHEER_KINDS)),
-  /** The post under review matched the self-harm list: tell it with care and the help numbers. */
+  /** A reader is worried, or what was hidden matched the self-harm list: tell it with care and the help numbers. */
   needsSupport: z.boolean(),
   read: z.boolean(),
   createdAt: z.string(),
@@ -45,6 +57,10 @@ export const unreadSchema = z.object({
   messages: z.int(),
   friendRequests: z.int(),
   contactRequests: z.int(),
+  /** The unread item that says a reader is worried about the user, if there is one. */
+  worryId: z.optional(z.string()),
+  /** Only for a moderator. `needsSupport` counts a part of `reports`. */
+  moderation: z.optional(z.object({ reports: z.int(), needsSupport: z.int(), teachers: z.int() })),
 });
 
 export type Activity = z.infer<typeof activitySchema>;

@@ -62,7 +62,7 @@ export type ContactRequest = z.infer<typeof contactRequestSchema>;
 export type ContactState = ContactRequest["state"];
 export type NewContactRequest = z.infer<typeof newContactRequestSchema>;
 
-/** The inbox, with the latest request or message first. */
+/** The inbox: the requests that wait for the caller's answer, then the latest request or message. */
 export const listContactRequests = endpoint({
   method: "GET",
   path: "/contact-requests",

@@ -7,6 +7,8 @@ export const ERROR_STATUS = {
   text_empty: 400,
   text_too_long: 400,
   contact_details: 400,
+  /** The name passes for staff's, or a moderator has removed it. */
+  name_not_allowed: 400,
   code_wrong: 400,
   own_friend_code: 400,
 
@@ -22,6 +24,8 @@ export const ERROR_STATUS = {
   community_off: 403,
   /** The teacher's `acceptsContact` is off. */
   contact_not_accepted: 403,
+  /** A teacher cannot send a student a friend request. */
+  student_asks_first: 403,
 
   not_found: 404,
   friend_code_unknown: 404,

@@ -110,6 +110,7 @@ export const createComment = endpoint({
   status: 201,
 });
 
+/** One's own comment, or anyone's on one's own post. */
 export const deleteComment = endpoint({
   method: "DELETE",
   path: "/comments/:id",

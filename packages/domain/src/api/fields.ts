@@ -14,9 +14,14 @@ const noContactDetails = z.refine<string>((text) => !sharesContactDetails(text),
   error: "contact_details",
 });
 
+const cleanOrEmpty = (text: string) => (isBlank(text) ? "" : cleanText(text));
+
 /** Text that only staff read. */
 export const staffText = (limit: number) =>
   z.string().check(z.overwrite(cleanText), notBlank, atMost(limit));
+
+export const staffTextOrEmpty = (limit: number) =>
+  z.string().check(z.overwrite(cleanOrEmpty), atMost(limit));
 
 /** Text that another user reads. */
 export const publicText = (limit: number) =>
@@ -26,11 +31,7 @@ export const publicLine = (limit: number) =>
   z.string().check(z.overwrite(cleanLine), notBlank, atMost(limit), noContactDetails);
 
 export const publicTextOrEmpty = (limit: number) =>
-  z.string().check(
-    z.overwrite((text) => (isBlank(text) ? "" : cleanText(text))),
-    atMost(limit),
-    noContactDetails,
-  );
+  z.string().check(z.overwrite(cleanOrEmpty), atMost(limit), noContactDetails);
 
 // In lower case, since the server compares ids as strings too.
 export const idSchema = z.uuid().check(z.toLowerCase());
@@ -54,7 +55,7 @@ export const personSchema = z.object({
   id: z.string(),
   displayName: z.string(),
   badge: badgeSchema,
-  /** The teacher mark, which only approved teachers carry. */
+  /** The teacher mark, which only approved teachers carry, and none who is suspended. */
   isTeacher: z.boolean(),
   /** A made-up account of the demo. */
   isSample: z.boolean(),

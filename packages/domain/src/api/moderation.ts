@@ -15,9 +15,20 @@ export const MODERATION_ACTIONS = [
   "suspend",
   "unsuspend",
   "dismiss",
+  "acknowledge",
+  "reopen",
   "approve",
+  "withdraw",
   "reject",
+  "reconsider",
 ] as const;
+
+const UNDOABLE = ["hide", "suspend", "dismiss", "acknowledge", "approve", "reject"] as const;
+
+export type UndoableKind = (typeof UNDOABLE)[number];
+
+export const isUndoable = (kind: string): kind is UndoableKind =>
+  UNDOABLE.some((each) => each === kind);
 
 const targetTypeSchema = z.enum(REPORT_TARGETS);
 const reasonSchema = z.enum(REPORT_REASONS);
@@ -51,31 +62,48 @@ export const contextMessageSchema = z.object({
 /** One target in the queue, under its foremost open report. An action settles all its reports. */
 export const queueItemSchema = z.extend(reportSchema, {
   author: personSchema,
-  authorStatus: z.enum(USER_STATUSES),
+  /** `deleted` only for a teacher, whose open reports outlive the account. */
+  authorStatus: z.enum([...USER_STATUSES, "deleted"]),
+  /** Cannot be suspended. */
+  authorIsModerator: z.boolean(),
+  /** How a deleted teacher had been verified. */
+  approvalNote: z.nullable(z.string()),
   /** The text as it was when reported. For a user: the name, bio and notes to the reporters. */
   text: z.string(),
   context: z.array(contextMessageSchema),
-  /** How many people reported it, and why. Both are empty for a self-harm match alone. */
+  /** How many people complained, and why. Neither counts the word lists or worried readers. */
   reportCount: z.int(),
   reasons: z.array(reasonSchema),
+  worriedCount: z.int(),
+  /** The self-harm list or a worried reader raised it, which `acknowledgeReport` answers. */
+  canAcknowledge: z.boolean(),
+  /** Reporters who share one mailbox, and how many things in the queue they have reported. */
+  sharedMailbox: z.nullable(z.object({ reporters: z.array(personSchema), targetCount: z.int() })),
   /** "May need support": these come first. */
   needsSupport: z.boolean(),
   hidden: z.boolean(),
+  underReview: z.boolean(),
 });
 
-export const pendingTeacherSchema = z.extend(teacherSchema, { createdAt: z.string() });
+export const pendingTeacherSchema = z.extend(teacherSchema, {
+  email: z.string(),
+  /** The school and a way to reach them, as the teacher wrote it. */
+  application: z.string(),
+  createdAt: z.string(),
+});
 
 export const moderationActionSchema = z.object({
   id: z.string(),
   kind: z.enum(MODERATION_ACTIONS),
-  /** `null` once the moderator's account is deleted. */
+  /** `null` once their account is deleted, and for a suspension that came with the mailbox. */
   moderator: z.nullable(personSchema),
-  subject: personSchema,
+  /** `null` for a teacher who had deleted their account. */
+  subject: z.nullable(personSchema),
   targetType: targetTypeSchema,
   targetId: z.string(),
   /** The reported text, or the moderator's note on a teacher. */
   text: z.string(),
-  /** A `hide` or `suspend` that is still in force. */
+  /** It still stands, is of a kind that can be undone, and is not about the caller. */
   canUndo: z.boolean(),
   createdAt: z.string(),
 });
@@ -103,7 +131,7 @@ export const listReports = endpoint({
   reply: pageOf(queueItemSchema),
 });
 
-/** For a post, comment or message. A reported user can only be suspended or dismissed. */
+/** Hides a post, comment or message. Of a user, it removes the name and the bio. */
 export const hideReported = endpoint({
   method: "POST",
   path: "/moderation/reports/:id/hide",
@@ -111,6 +139,7 @@ export const hideReported = endpoint({
   reply: reportSchema,
 });
 
+/** Finds nothing wrong, so a post that reports had hidden is published again. */
 export const dismissReport = endpoint({
   method: "POST",
   path: "/moderation/reports/:id/dismiss",
@@ -118,11 +147,29 @@ export const dismissReport = endpoint({
   reply: reportSchema,
 });
 
+/** Has seen that someone may need support. It hides and publishes nothing, and complaints stay open. */
+export const acknowledgeReport = endpoint({
+  method: "POST",
+  path: "/moderation/reports/:id/acknowledge",
+  params: idParams,
+  reply: reportSchema,
+});
+
+/** Dismisses every open complaint from the item's `sharedMailbox`, and brings back what they hid. */
+export const dismissSharedMailbox = endpoint({
+  method: "POST",
+  path: "/moderation/reports/:id/dismiss-mailbox",
+  params: idParams,
+  body: z.object({ suspend: z.boolean() }),
+});
+
 /** Suspends the author and hides what was reported. Each of the two can be undone by itself. */
 export const suspendReported = endpoint({
   method: "POST",
   path: "/moderation/reports/:id/suspend",
   params: idParams,
+  /** A reported user keeps their name without it, since the report may be about a note. */
+  query: z.object({ removeName: z.optional(z.literal("true")) }),
   reply: reportSchema,
 });
 
@@ -134,17 +181,18 @@ export const listModerationActions = endpoint({
   reply: pageOf(moderationActionSchema),
 });
 
-/** Unhides, or lifts a suspension. */
+/** Unhides, lifts a suspension, reopens reports, or makes a teacher an applicant again. */
 export const undoModerationAction = endpoint({
   method: "POST",
   path: "/moderation/actions/:id/undo",
   params: idParams,
 });
 
+/** Those who wait for approval or, with `status`, those who have it. */
 export const listPendingTeachers = endpoint({
   method: "GET",
   path: "/moderation/teachers",
-  query: pageQuery,
+  query: z.extend(pageQuery, { status: z.optional(z.enum(["pending", "approved"])) }),
   reply: pageOf(pendingTeacherSchema),
 });
 
@@ -163,6 +211,14 @@ export const approveTeacher = endpoint({
 export const rejectTeacher = endpoint({
   method: "POST",
   path: "/moderation/teachers/:id/reject",
+  params: idParams,
+  body: noteBody,
+});
+
+/** The teacher is an applicant again, and their threads close. */
+export const withdrawApproval = endpoint({
+  method: "POST",
+  path: "/moderation/teachers/:id/withdraw",
   params: idParams,
   body: noteBody,
 });

@@ -104,7 +104,7 @@ export const listBlocks = endpoint({
   reply: pageOf(personSchema),
 });
 
-/** Hides the two from each other everywhere, and ends their friendship and threads. */
+/** Hides the two from each other and ends their friendship. Threads close, and stay to be read. */
 export const blockUser = endpoint({ method: "PUT", path: "/blocks/:userId", params: userIdParams });
 
 export const unblockUser = endpoint({

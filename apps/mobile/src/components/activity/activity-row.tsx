@@ -13,6 +13,7 @@ import type { Tone } from "@/constants/theme";
 
 const MARKS: Record<ActivityKind, { icon: IconName; tone: Tone }> = {
   comment: { icon: "chatbubble", tone: "cyan" },
+  reply: { icon: "chatbubbles", tone: "cyan" },
   like: { icon: "heart", tone: "pink" },
   friend_request: { icon: "person-add", tone: "violet" },
   friend_accepted: { icon: "people", tone: "violet" },
@@ -22,18 +23,29 @@ const MARKS: Record<ActivityKind, { icon: IconName; tone: Tone }> = {
   contact_declined: { icon: "mail", tone: "grey" },
   badge: { icon: "ribbon", tone: "green" },
   post_under_review: { icon: "eye-off", tone: "orange" },
+  post_hidden: { icon: "eye-off", tone: "orange" },
+  comment_hidden: { icon: "eye-off", tone: "orange" },
+  message_hidden: { icon: "eye-off", tone: "orange" },
+  name_removed: { icon: "eye-off", tone: "orange" },
+  shown_again: { icon: "eye", tone: "green" },
+  suspended: { icon: "pause", tone: "orange" },
+  unsuspended: { icon: "checkmark", tone: "green" },
+  someone_worried: { icon: "heart", tone: "blue" },
+  teacher_withdrawn: { icon: "school", tone: "grey" },
   teacher_approved: { icon: "school", tone: "blue" },
   teacher_rejected: { icon: "school", tone: "grey" },
 };
 
 /** Opens what the item is about. */
-function useOpen({ kind, postId, requestId, needsSupport }: Activity): () => void {
+function useOpen({ kind, actor, postId, requestId, needsSupport }: Activity): () => void {
   const { navigate } = useNavigation();
   return () => {
     if (needsSupport) return navigate("Support", { care: true });
-    if (postId && kind !== "post_under_review") return navigate("Post", { id: postId });
+    if (postId && actor) return navigate("Post", { id: postId });
     if (requestId) return navigate("Thread", { id: requestId });
-    if (kind === "teacher_approved") return navigate("TeacherProfile");
+    if (["teacher_approved", "teacher_withdrawn"].includes(kind)) return navigate("TeacherProfile");
+    if (kind === "name_removed") return navigate("Settings");
+    if (["post_hidden", "comment_hidden", "suspended"].includes(kind)) return navigate("Rules");
     if (["friend_request", "friend_accepted", "cheer"].includes(kind)) return navigate("Friends");
     navigate("Tabs", { screen: "Profile" }, { pop: true });
   };
@@ -42,9 +54,10 @@ function useOpen({ kind, postId, requestId, needsSupport }: Activity): () => voi
 export function ActivityRow({ item }: { item: Activity }) {
   const { t } = useTranslation();
   const open = useOpen(item);
-  const { kind, actor, badge, cheer, text, needsSupport, read, createdAt } = item;
+  const { kind, actor, others, badge, cheer, text, needsSupport, read, createdAt } = item;
   const names = {
     name: actor?.displayName ?? "",
+    others,
     badge: badge ? t(`people.badges.${badge}`) : "",
   };
   const line = cheer ? t(`circle.cheer.kinds.${cheer}`) : text;
@@ -52,13 +65,19 @@ export function ActivityRow({ item }: { item: Activity }) {
     <Card onPress={open} className="flex-row gap-3">
       <IconChip {...MARKS[kind]} />
       <View className="flex-1 gap-1">
-        <Text variant="label">{t(`activity.kinds.${kind}`, names)}</Text>
+        <Text variant="label">
+          {t(others > 0 ? "activity.likes" : `activity.kinds.${kind}`, names)}
+        </Text>
         {line ? (
           <Text variant="detail" color="quiet" numberOfLines={2}>
             {t("circle.quoted", { line })}
           </Text>
         ) : null}
-        {needsSupport && <Text variant="detail">{t("activity.care")}</Text>}
+        {needsSupport && (
+          <Text variant="detail">
+            {t(kind === "someone_worried" ? "activity.notAlone" : "activity.care")}
+          </Text>
+        )}
         <View className="flex-row flex-wrap items-center gap-2">
           <Age time={createdAt} />
           {actor?.isSample && <Pill label={t("people.sample")} />}

@@ -14,13 +14,15 @@ import { useDelete } from "@/hooks/feed/use-post";
 import { Age } from "./age";
 import { HiddenPill } from "./hidden-pill";
 
-function DeleteSheet({ id, onClose }: { id: string; onClose: () => void }) {
+type SheetProps = { id: string; isOwn: boolean; onClose: () => void };
+
+function DeleteSheet({ id, isOwn, onClose }: SheetProps) {
   const { t } = useTranslation();
   const { remove, isPending } = useDelete("comment", id, onClose);
   return (
     <ConfirmSheet
       title={t("feed.comment.delete")}
-      body={t("feed.comment.deleteBody")}
+      body={t(isOwn ? "feed.comment.deleteBody" : "feed.comment.removeBody")}
       confirmLabel={t("common.delete")}
       busy={isPending}
       onConfirm={remove}
@@ -29,12 +31,15 @@ function DeleteSheet({ id, onClose }: { id: string; onClose: () => void }) {
   );
 }
 
+type Props = { comment: Comment; postAuthorId: string };
+
 /** Give it a `key`, so that a recycled row never carries an open sheet to another comment. */
-export function CommentRow({ comment }: { comment: Comment }) {
+export function CommentRow({ comment, postAuthorId }: Props) {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
-  const isOwn = useUser().id === comment.authorId;
-  const close = () => setOpen(false);
+  const [sheet, setSheet] = useState<"delete" | "report" | null>(null);
+  const userId = useUser().id;
+  const isOwn = userId === comment.authorId;
+  const close = () => setSheet(null);
   return (
     <View role="article" className="gap-1 pb-2">
       <View className="-mr-2.5 flex-row items-center">
@@ -43,12 +48,22 @@ export function CommentRow({ comment }: { comment: Comment }) {
           detail={<Age time={comment.createdAt} />}
           className="flex-1"
         />
-        <IconButton
-          icon={isOwn ? "trash-outline" : "flag-outline"}
-          color="quiet"
-          label={t(isOwn ? "feed.comment.delete" : "moderation.report.titles.comment")}
-          onPress={() => setOpen(true)}
-        />
+        {(isOwn || userId === postAuthorId) && (
+          <IconButton
+            icon="trash-outline"
+            color="quiet"
+            label={t("feed.comment.delete")}
+            onPress={() => setSheet("delete")}
+          />
+        )}
+        {!isOwn && (
+          <IconButton
+            icon="flag-outline"
+            color="quiet"
+            label={t("moderation.report.titles.comment")}
+            onPress={() => setSheet("report")}
+          />
+        )}
       </View>
       <View className="ml-11 items-start gap-1 pl-0.5">
         <Text selectable className="max-w-full">
@@ -56,8 +71,8 @@ export function CommentRow({ comment }: { comment: Comment }) {
         </Text>
         {comment.hidden && <HiddenPill />}
       </View>
-      {isOpen && isOwn && <DeleteSheet id={comment.id} onClose={close} />}
-      {isOpen && !isOwn && (
+      {sheet === "delete" && <DeleteSheet isOwn={isOwn} id={comment.id} onClose={close} />}
+      {sheet === "report" && (
         <ReportSheet targetType="comment" targetId={comment.id} onClose={close} />
       )}
     </View>

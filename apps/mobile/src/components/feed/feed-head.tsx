@@ -3,6 +3,8 @@ import type { Track } from "@gunbegun/domain/tracks";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { WorryRow } from "@/components/activity/worry-row";
+import { ModerationCard } from "@/components/moderation/moderation-row";
 import { TeacherStrip } from "@/components/teachers/teacher-strip";
 import { Card } from "@/components/ui/card";
 import { Segmented } from "@/components/ui/segmented";
@@ -32,6 +34,8 @@ export function FeedHead({ track, filter, onFilter, onRefresh, isSaved }: Props)
   return (
     <View className="gap-3 pb-3">
       <TrackSwitch />
+      <WorryRow />
+      <ModerationCard />
       {status === "suspended" && (
         <Card tone="orange">
           <Text>{t("errors.suspended")}</Text>

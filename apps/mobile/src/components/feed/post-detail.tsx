@@ -32,7 +32,7 @@ function AnsweredQuestion({ quoteId }: { quoteId: number }) {
 
 export function PostDetail({ post }: { post: Post }) {
   const { t } = useTranslation();
-  const [isReporting, setReporting] = useState(false);
+  const [sheet, setSheet] = useState<"report" | "worry" | null>(null);
   const isOwn = useUser().id === post.authorId;
   const leave = useLeave();
   return (
@@ -52,13 +52,28 @@ export function PostDetail({ post }: { post: Post }) {
               variant="ghost"
               icon="flag-outline"
               label={t("moderation.report.action")}
-              onPress={() => setReporting(true)}
+              onPress={() => setSheet("report")}
             />
           )}
         </View>
       </Card>
-      {isReporting && (
-        <ReportSheet targetType="post" targetId={post.id} onClose={() => setReporting(false)} />
+      {!isOwn && (
+        <Button
+          small
+          variant="ghost"
+          icon="hand-left-outline"
+          label={t("moderation.worry.action")}
+          onPress={() => setSheet("worry")}
+          className="-my-2 -mr-1.5 self-end"
+        />
+      )}
+      {sheet && (
+        <ReportSheet
+          targetType="post"
+          targetId={post.id}
+          worried={sheet === "worry"}
+          onClose={() => setSheet(null)}
+        />
       )}
     </View>
   );

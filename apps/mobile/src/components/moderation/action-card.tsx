@@ -1,4 +1,4 @@
-import type { ModerationAction } from "@gunbegun/domain/api/moderation";
+import { isUndoable, type ModerationAction } from "@gunbegun/domain/api/moderation";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -18,21 +18,30 @@ export function ActionCard({ action }: { action: ModerationAction }) {
     <View role="article">
       <Card className="gap-3">
         <View className="flex-row flex-wrap gap-1.5">
-          <Pill tone={canUndo ? "orange" : "grey"} label={t(`moderation.actions.kinds.${kind}`)} />
+          <Pill
+            tone={canUndo && (kind === "hide" || kind === "suspend") ? "orange" : "grey"}
+            label={t(
+              `moderation.actions.${kind === "hide" && targetType === "user" ? "nameRemoved" : (`kinds.${kind}` as const)}`,
+            )}
+          />
           <Pill label={t(`moderation.targets.${targetType}`)} />
         </View>
-        <PersonLine person={subject} detail={<Age time={createdAt} />} />
+        {subject ? (
+          <PersonLine person={subject} detail={<Age time={createdAt} />} />
+        ) : (
+          <Text variant="strong">{t("moderation.actions.deletedSubject")}</Text>
+        )}
         {text ? <Text selectable>{text}</Text> : null}
         {moderator && (
           <Text variant="detail" color="quiet">
             {t("moderation.actions.by", { name: moderator.displayName })}
           </Text>
         )}
-        {canUndo && (
+        {canUndo && isUndoable(kind) && (
           <Button
             small
             variant="outline"
-            label={t(`moderation.actions.undo.${kind === "hide" ? "hide" : "suspend"}`)}
+            label={t(`moderation.actions.undo.${kind}`)}
             busy={isPending}
             onPress={undo}
             className="self-start"

@@ -40,8 +40,10 @@ function VerdictSheet({ teacher, verdict, onClose }: SheetProps) {
   );
 }
 
+type Props = { teacher: PendingTeacher; verdicts: readonly Verdict[] };
+
 /** Give it a `key`, so that a recycled row never carries an open sheet to another teacher. */
-export function ApplicantCard({ teacher }: { teacher: PendingTeacher }) {
+export function ApplicantCard({ teacher, verdicts }: Props) {
   const { t } = useTranslation();
   const [verdict, setVerdict] = useState<Verdict | null>(null);
   return (
@@ -54,18 +56,25 @@ export function ApplicantCard({ teacher }: { teacher: PendingTeacher }) {
           ))}
         </View>
         {teacher.bio ? <Text>{teacher.bio}</Text> : null}
+        <View className="gap-0.5 border-l-2 border-line pl-3">
+          <Text variant="label" color="quiet">
+            {t("moderation.teachers.application")}
+          </Text>
+          <Text selectable>{teacher.application || t("moderation.teachers.noApplication")}</Text>
+          <Text selectable variant="detail">
+            {teacher.email}
+          </Text>
+        </View>
         <View className="flex-row flex-wrap gap-2">
-          <Button
-            small
-            label={t("moderation.teachers.approve")}
-            onPress={() => setVerdict("approve")}
-          />
-          <Button
-            small
-            variant="outline"
-            label={t("moderation.teachers.reject")}
-            onPress={() => setVerdict("reject")}
-          />
+          {verdicts.map((each) => (
+            <Button
+              key={each}
+              small
+              variant={each === "approve" ? undefined : "outline"}
+              label={t(`moderation.teachers.${each}`)}
+              onPress={() => setVerdict(each)}
+            />
+          ))}
         </View>
       </Card>
       {verdict && (

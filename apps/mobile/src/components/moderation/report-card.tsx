@@ -1,7 +1,5 @@
 import type { QueueItem } from "@gunbegun/domain/api/moderation";
-import { REPORTS_TO_HIDE } from "@gunbegun/domain/community";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,10 +8,10 @@ import { HiddenPill } from "@/components/feed/hidden-pill";
 import { PersonLine } from "@/components/people/person-line";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { useReportDecision } from "@/hooks/moderation/use-moderation";
+
+import { Decisions, SharedMailbox } from "./decisions";
 
 type Props = { item: QueueItem };
 
@@ -38,47 +36,29 @@ function Context({ item: { context, author } }: Props) {
   );
 }
 
-function Decisions({ item }: Props) {
+/** Who raised it, and why. */
+function Origin({
+  item: { reasons, reportCount, worriedCount, needsSupport, approvalNote },
+}: Props) {
   const { t } = useTranslation();
-  const { hide, dismiss, suspend, isPending } = useReportDecision(item.id);
-  const [isAsking, setAsking] = useState(false);
-  const button = { small: true, variant: "outline", disabled: isPending } as const;
+  const named = reasons.map((reason) => t(`moderation.report.reasons.${reason}`)).join(", ");
+  const lines = [
+    worriedCount > 0 && t("moderation.reports.worried", { value: worriedCount }),
+    reportCount > 0
+      ? t("moderation.reports.reporters", { value: reportCount, reasons: named })
+      : t(`moderation.reports.${needsSupport ? "supportHint" : "listed"}`),
+    approvalNote !== null && t("moderation.reports.approvalNote", { note: approvalNote }),
+  ];
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        {...button}
-        label={t(`moderation.reports.${item.needsSupport ? "acknowledge" : "dismiss"}`)}
-        onPress={dismiss}
-      />
-      {item.targetType !== "user" && (
-        <Button {...button} label={t("moderation.reports.hide")} onPress={hide} />
-      )}
-      <Button
-        {...button}
-        variant="danger"
-        label={t("moderation.reports.suspend")}
-        onPress={() => setAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmSheet
-          title={t("moderation.reports.suspendTitle", { name: item.author.displayName })}
-          body={t("moderation.reports.suspendBody")}
-          confirmLabel={t("moderation.reports.suspend")}
-          onConfirm={() => {
-            setAsking(false);
-            suspend();
-          }}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </View>
+    <Text variant="detail" color="quiet">
+      {lines.filter(Boolean).join("\n")}
+    </Text>
   );
 }
 
 export function ReportCard({ item }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reasons = item.reasons.map((reason) => t(`moderation.report.reasons.${reason}`)).join(", ");
   return (
     <View role="article">
       <Card tone={item.needsSupport ? "blue" : undefined} className="gap-3">
@@ -87,20 +67,17 @@ export function ReportCard({ item }: Props) {
             <Pill tone="blue" icon="heart" label={t("moderation.reports.needsSupport")} />
           )}
           <Pill label={t(`moderation.targets.${item.targetType}`)} />
-          {item.hidden && <HiddenPill underReview={item.reportCount >= REPORTS_TO_HIDE} />}
-          {item.authorStatus === "suspended" && (
-            <Pill tone="orange" label={t("moderation.reports.suspended")} />
+          {item.hidden && <HiddenPill underReview={item.underReview} />}
+          {item.authorStatus !== "active" && (
+            <Pill tone="orange" label={t(`moderation.reports.${item.authorStatus}`)} />
           )}
         </View>
         <PersonLine person={item.author} detail={<Age time={item.createdAt} />} />
         <Context item={item} />
         <Text selectable>{item.text}</Text>
-        <Text variant="detail" color="quiet">
-          {item.reportCount > 0
-            ? t("moderation.reports.reporters", { value: item.reportCount, reasons })
-            : t("moderation.reports.supportHint")}
-        </Text>
-        {item.targetType === "post" && (
+        <Origin item={item} />
+        <SharedMailbox key={`mailbox ${item.id}`} item={item} />
+        {item.targetType === "post" && item.authorStatus !== "deleted" && (
           <Button
             small
             variant="ghost"

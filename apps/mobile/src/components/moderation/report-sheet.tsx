@@ -16,42 +16,63 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useReport } from "@/hooks/moderation/use-report";
 
-type Props = { targetType: ReportTarget; targetId: string; onClose: () => void };
+type ReasonProps = { reason: ReportReason | null; onChange: (reason: ReportReason) => void };
 
-export function ReportSheet({ targetType, targetId, onClose }: Props) {
+function Reasons({ reason, onChange }: ReasonProps) {
   const { t } = useTranslation();
-  const [reason, setReason] = useState<ReportReason | null>(null);
+  return (
+    <View role="radiogroup" aria-label={t("moderation.report.reason")}>
+      <RowGroup>
+        {REPORT_REASONS.map((each) => (
+          <Touchable
+            key={each}
+            role="radio"
+            aria-checked={each === reason}
+            onPress={() => onChange(each)}
+            className="min-h-13 flex-row items-center gap-3 px-4 py-2"
+          >
+            <Icon name={each === reason ? "radio-button-on" : "radio-button-off"} />
+            <Text className="flex-1">{t(`moderation.report.reasons.${each}`)}</Text>
+          </Touchable>
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
+
+type Props = {
+  targetType: ReportTarget;
+  targetId: string;
+  /** The reader has said that they are worried, so no reason is asked for. */
+  worried?: boolean;
+  onClose: () => void;
+};
+
+export function ReportSheet({ targetType, targetId, worried, onClose }: Props) {
+  const { t } = useTranslation();
+  const [reason, setReason] = useState<ReportReason | null>(worried ? "worried" : null);
   const [withContext, setWithContext] = useState(false);
   const report = reason && { targetType, targetId, reason, withContext };
   const { submit, isPending } = useReport(report, onClose);
-  const send = (
-    <Button
-      label={t("moderation.report.send")}
-      disabled={!reason}
-      busy={isPending}
-      onPress={submit}
-    />
-  );
+  const kind = reason === "worried" ? "worry" : "report";
   return (
-    <Sheet title={t(`moderation.report.titles.${targetType}`)} onClose={onClose} footer={send}>
-      <Text color="quiet">{t("moderation.report.hint")}</Text>
-      <View role="radiogroup" aria-label={t("moderation.report.reason")}>
-        <RowGroup>
-          {REPORT_REASONS.map((each) => (
-            <Touchable
-              key={each}
-              role="radio"
-              aria-checked={each === reason}
-              onPress={() => setReason(each)}
-              className="min-h-13 flex-row items-center gap-3 px-4 py-2"
-            >
-              <Icon name={each === reason ? "radio-button-on" : "radio-button-off"} />
-              <Text className="flex-1">{t(`moderation.report.reasons.${each}`)}</Text>
-            </Touchable>
-          ))}
-        </RowGroup>
-      </View>
-      {reason === "harmful" && <Text variant="label">{t("moderation.report.urgent")}</Text>}
+    <Sheet
+      title={t(worried ? "moderation.worry.action" : `moderation.report.titles.${targetType}`)}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t(`moderation.${kind}.send`)}
+          disabled={!reason}
+          busy={isPending}
+          onPress={submit}
+        />
+      }
+    >
+      <Text color="quiet">{t(`moderation.${kind}.hint`)}</Text>
+      {!worried && <Reasons reason={reason} onChange={setReason} />}
+      {(reason === "harmful" || reason === "worried") && (
+        <Text variant="label">{t("moderation.report.urgent")}</Text>
+      )}
       {targetType === "message" && (
         <RowGroup>
           <SwitchRow

@@ -1,4 +1,5 @@
 import type { PersonCard } from "@gunbegun/domain/api/people";
+import { mayAskToBeFriends } from "@gunbegun/domain/community";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +7,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Text } from "@/components/ui/text";
+import { useUser } from "@/hooks/account/use-user";
 import { useFriendship } from "@/hooks/people/use-friends";
 
 import { RequestButtons } from "./request-buttons";
@@ -13,10 +15,12 @@ import { RequestButtons } from "./request-buttons";
 /** How the user stands with a person, and the next step from there. */
 export function Relation({ person }: { person: PersonCard }) {
   const { t } = useTranslation();
+  const user = useUser();
   const { ask, end, isPending } = useFriendship(person.id);
   const [isEnding, setEnding] = useState(false);
   const { relation, friendRequestId } = person;
   if (relation === "none") {
+    if (!mayAskToBeFriends(user, person)) return null;
     return (
       <Button
         icon="person-add-outline"

@@ -8,28 +8,44 @@ import { useLeave } from "@/hooks/use-leave";
 
 import { BlockSheet } from "./block-sheet";
 
-/** Reporting and blocking, for a screen about one person. Blocking leaves that screen. */
-export function SafetyRows({ person }: { person: Person }) {
+/** Without `person`, the card cannot be shown. Someone behind a block can still be reported. */
+type Props = { id: string; person?: Person };
+
+/** Worry, reporting and blocking, for a screen about one person. Blocking leaves that screen. */
+export function SafetyRows({ id, person }: Props) {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<"report" | "block" | null>(null);
+  const [sheet, setSheet] = useState<"worry" | "report" | "block" | null>(null);
   const leave = useLeave();
   const close = () => setSheet(null);
   return (
     <>
       <RowGroup>
+        {person && (
+          <Row
+            icon="hand-left-outline"
+            label={t("moderation.worry.action")}
+            onPress={() => setSheet("worry")}
+          />
+        )}
         <Row
           icon="flag-outline"
           label={t("moderation.report.titles.user")}
           onPress={() => setSheet("report")}
         />
-        <Row
-          icon="ban-outline"
-          label={t("people.block.action")}
-          onPress={() => setSheet("block")}
-        />
+        {person && (
+          <Row
+            icon="ban-outline"
+            label={t("people.block.action")}
+            onPress={() => setSheet("block")}
+          />
+        )}
       </RowGroup>
-      {sheet === "report" && <ReportSheet targetType="user" targetId={person.id} onClose={close} />}
-      {sheet === "block" && <BlockSheet person={person} onClose={close} onBlocked={leave} />}
+      {(sheet === "worry" || sheet === "report") && (
+        <ReportSheet targetType="user" targetId={id} worried={sheet === "worry"} onClose={close} />
+      )}
+      {sheet === "block" && person && (
+        <BlockSheet person={person} onClose={close} onBlocked={leave} />
+      )}
     </>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { Choice } from "@/components/ui/choice";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
@@ -17,6 +16,28 @@ import { TRACK_OPTIONS } from "@/constants/tracks";
 import { useUser } from "@/hooks/account/use-user";
 import { useTeacherProfile } from "@/hooks/teachers/use-teacher-profile";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
+import { useAction } from "@/queries/mutation";
+import { teacherSettingsMutation, useTeacherSettings } from "@/queries/teachers";
+
+import { ApplicationCard } from "./application-card";
+
+/** Takes effect at once, since it is no part of the profile that students see. */
+function MailSwitch() {
+  const { t } = useTranslation();
+  const settings = useTeacherSettings();
+  const { run, pending } = useAction(teacherSettingsMutation);
+  if (!settings) return null;
+  return (
+    <RowGroup>
+      <SwitchRow
+        label={t("teachers.profile.wantsMail")}
+        detail={t("teachers.profile.wantsMailHint")}
+        value={pending?.body.wantsMail ?? settings.wantsMail}
+        onChange={(wantsMail) => run({ body: { wantsMail } })}
+      />
+    </RowGroup>
+  );
+}
 
 export function TeacherForm() {
   const { t } = useTranslation();
@@ -29,14 +50,7 @@ export function TeacherForm() {
   return (
     <>
       <Body className="gap-5">
-        {!isApproved && (
-          <Card tone="blue" className="gap-1">
-            <Text variant="strong">{t("teachers.pending.title")}</Text>
-            <Text variant="detail" color="quiet">
-              {t("teachers.pending.body")}
-            </Text>
-          </Card>
-        )}
+        {!isApproved && <ApplicationCard />}
         <Field
           multiline
           label={t("teachers.profile.bio")}
@@ -81,6 +95,7 @@ export function TeacherForm() {
             onChange={(acceptsContact) => edit({ acceptsContact })}
           />
         </RowGroup>
+        {isApproved && <MailSwitch />}
       </Body>
       <View className="gap-2 border-t border-line px-4 py-2">
         {form.isDirty && (

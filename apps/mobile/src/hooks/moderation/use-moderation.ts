@@ -1,8 +1,11 @@
+import type { QueueItem } from "@gunbegun/domain/api/moderation";
 import { useState } from "react";
 
 import { useDraft } from "@/hooks/use-draft";
 import { t } from "@/locales";
 import {
+  acknowledgeMutation,
+  dismissMailboxMutation,
   dismissMutation,
   hideMutation,
   suspendMutation,
@@ -17,16 +20,30 @@ export type Verdict = keyof typeof verdictMutations;
 
 const saying = (result: string) => ({ onDone: () => showToast(result) });
 
-export function useReportDecision(id: string) {
-  const hide = useAction(hideMutation, saying(t("moderation.actions.kinds.hide")));
+export function useReportDecision({ id, targetType, reportCount }: QueueItem) {
+  const hidden = targetType === "user" ? "nameRemoved" : "kinds.hide";
+  const seen = reportCount > 0 ? "reports.stillOpen" : "actions.kinds.acknowledge";
+  const hide = useAction(hideMutation, saying(t(`moderation.actions.${hidden}`)));
   const dismiss = useAction(dismissMutation, saying(t("moderation.actions.kinds.dismiss")));
+  const acknowledge = useAction(acknowledgeMutation, saying(t(`moderation.${seen}`)));
   const suspend = useAction(suspendMutation, saying(t("moderation.actions.kinds.suspend")));
+  const params = { id };
   return {
-    hide: () => hide.run({ params: { id } }),
-    dismiss: () => dismiss.run({ params: { id } }),
-    suspend: () => suspend.run({ params: { id } }),
-    isPending: hide.isPending || dismiss.isPending || suspend.isPending,
+    hide: () => hide.run({ params }),
+    dismiss: () => dismiss.run({ params }),
+    acknowledge: () => acknowledge.run({ params }),
+    suspend: (removeName: boolean) =>
+      suspend.run({ params, query: removeName ? { removeName: "true" } : {} }),
+    isPending: [hide, dismiss, acknowledge, suspend].some(({ isPending }) => isPending),
   };
+}
+
+export function useDismissMailbox(id: string) {
+  const { run, isPending } = useAction(
+    dismissMailboxMutation,
+    saying(t("moderation.mailbox.done")),
+  );
+  return { dismiss: (suspend: boolean) => run({ params: { id }, body: { suspend } }), isPending };
 }
 
 export function useUndoDecision(id: string) {
@@ -34,7 +51,7 @@ export function useUndoDecision(id: string) {
   return { undo: () => undo.run({ params: { id } }), isPending: undo.isPending };
 }
 
-/** Either verdict needs a note, which goes into the record. */
+/** Each verdict needs a note, which goes into the record. */
 export function useTeacherVerdict(id: string, verdict: Verdict, onDecided: () => void) {
   const { text, isReady, setText } = useDraft(`${verdict}-${id}`);
   const [error, setError] = useState<string | null>(null);

@@ -9,9 +9,9 @@ import { showToast } from "@/services/toast";
 export function useReport(body: NewReport | null, onSent: () => void) {
   const { t } = useTranslation();
   return useSubmit(reportMutation, () => (body ? { body } : undefined), {
-    onDone: () => {
+    onDone: ({ reason }) => {
       onSent();
-      showToast(t("moderation.report.sent"));
+      showToast(t(`moderation.${reason === "worried" ? "worry" : "report"}.sent`));
     },
   });
 }

@@ -1,3 +1,5 @@
+import { AFTER_DELETION } from "@gunbegun/domain/account/after-deletion";
+
 export const account = {
   deletion: {
     title: "Hesabını sil",
@@ -55,8 +57,8 @@ export const account = {
     server: {
       title: "Sunucuda saklananlar",
       points: [
-        "Giriş kodunu gönderebilmek için e-posta adresin.",
-        "Profilin: adın, rolün, sınavın, sınav tarihin, puanın ve rozetin. Öğretmensen derslerin ve tanıtım yazın.",
+        "Giriş kodunu gönderebilmek için e-posta adresin. Öğretmenlere ve moderatörlere, bekleyen bir şey olduğunu da bu adresten haber veririz.",
+        "Profilin: adın, rolün, sınavın, sınav tarihin, puanın ve rozetin. Öğretmensen derslerin, tanıtım yazın ve başvurun.",
         "Toplulukta yaptıkların: paylaşım, yorum, beğeni, arkadaşlık, moral, istek, mesaj, engelleme ve şikâyetlerin. “Ben de varım” kaydın gün bitince silinir.",
         "Sunucu, bağlandığın internet adresini (IP) görür. Kötüye kullanımı önlemek için girişte bunun bir özetini kısa süre tutar.",
       ],
@@ -68,6 +70,8 @@ export const account = {
         "“Ben de varım” dersen arkadaşların adını, diğerleri yalnızca toplam sayıyı görür.",
         "Bir öğretmenle sohbetini uygulamada yalnızca ikiniz görürsünüz. Biriniz bir mesajı şikâyet ederse moderatör o mesajı, şikâyet eden izin verirse önceki on mesajı da görür.",
         "Bir paylaşım ya da yorumda kendine zarar vermekten söz edersen, destek gerekebilir diye moderatöre iletilir. Günlüğüne hiçbir zaman bakılmaz.",
+        "Biri senin için endişelendiğini söylerse bu da moderatöre iletilir; hiçbir şeyin gizlenmez. Moderatör, şikâyet edenlerin aynı posta kutusunu kullanıp kullanmadığını görür.",
+        "Öğretmensen e-posta adresini ve başvurunu, seni doğrulayabilmek için moderatörler görür.",
         "Mesajlar uçtan uca şifreli değildir. Sunucuyu işletenler orada saklananlara teknik olarak ulaşabilir.",
       ],
     },
@@ -86,6 +90,7 @@ export const account = {
         "Anlamadığın bir yer olursa bu sayfayı güvendiğin bir yetişkinle birlikte oku.",
       ],
     },
+    afterDeletion: AFTER_DELETION,
     withoutApp: "Hesabını uygulama olmadan şu adresten de silebilirsin: {{address}}",
     operator: {
       title: "Bilgilerinden kim sorumlu?",

@@ -7,6 +7,7 @@ export const errors = {
   text_too_long: "Yazdığın biraz uzun olmuş. Kısaltıp yeniden dene.",
   contact_details:
     "Güvenliğin için burada telefon, e-posta ya da başka bir uygulamadaki hesap paylaşılmıyor. O kısmı çıkarman yeterli.",
+  name_not_allowed: "Bu ad burada kullanılamıyor. Başka bir ad seçer misin?",
   code_wrong: "Kod doğru değil. E-postandaki altı rakamı kontrol et.",
   own_friend_code: "Bu senin kendi kodun. Arkadaşının kodunu yaz.",
   unauthorized: "Oturumun doğrulanamadı. Yeniden dene.",
@@ -17,6 +18,7 @@ export const errors = {
   suspended: "Hesabın askıya alındı. Okuyabilirsin ama şimdilik paylaşım yapamazsın.",
   community_off: "Topluluk bu sınav için şu an kapalı.",
   contact_not_accepted: "Bu öğretmen şu an iletişim isteği almıyor.",
+  student_asks_first: "Öğretmenler öğrencilere istek gönderemez; ilk adımı öğrenci atar.",
   not_found: "Aradığın şey artık burada değil.",
   friend_code_unknown: "Bu kodla kimseyi bulamadık. Kodu kontrol eder misin?",
   already_friends: "Zaten arkadaşsınız.",

@@ -49,7 +49,8 @@ export const feed = {
     empty: { title: "İlk yorumu sen yaz", body: "Kısa bir “kolay gelsin” bile iyi gelir." },
     delete: "Yorumu sil",
     deleteBody: "Yorumun silinir, kazandırdığı puan geri alınır.",
-    deleted: "Yorumun silindi.",
+    removeBody: "Paylaşımının altındaki bu yorum herkes için silinir. Kırıcıysa önce şikâyet et.",
+    deleted: "Yorum silindi.",
   },
   compose: {
     title: "Yeni paylaşım",

@@ -16,7 +16,7 @@ export const people = {
   block: {
     action: "Engelle",
     confirm: "{{name}} engellensin mi?",
-    body: "Birbirinizi hiçbir yerde görmezsiniz; arkadaşlığınız ve sohbetiniz sona erer. Ona bir bildirim gitmez.",
+    body: "Toplulukta birbirinizi görmezsiniz; arkadaşlığınız biter. Sohbetiniz kapanır ama okuyup şikâyet edebilirsin. Ona bir bildirim gitmez.",
     done: "Engellendi. Artık birbirinizi görmeyeceksiniz.",
     title: "Engellediklerin",
     undo: "Engeli kaldır",

@@ -26,6 +26,8 @@ export const teachers = {
     tracksLater: "Onaylandıktan sonra YKS ve LGS’nin ikisini birden seçebilirsin.",
     acceptsContact: "İletişim isteği al",
     acceptsContactHint: "Öğrenciler sana kısa bir notla ulaşır. Sohbet, sen kabul edersen açılır.",
+    wantsMail: "E-postayla haber ver",
+    wantsMailHint: "Bir istek ya da mesaj beklediğinde, günde en fazla bir kez.",
     saved: "Profilin kaydedildi.",
     unsaved: "Değişikliklerini henüz kaydetmedin.",
     leaveTitle: "Kaydetmeden çıkılsın mı?",
@@ -34,7 +36,16 @@ export const teachers = {
   },
   pending: {
     title: "Hesabın onay bekliyor",
-    body: "Bir moderatör onaylayınca öğretmen işaretin görünür. O zamana kadar profilini doldurabilirsin.",
+    body: "Bir moderatör, başvurundaki okul ve iletişim bilgisiyle seni doğrulayınca öğretmen işaretin görünür.",
+  },
+  application: {
+    title: "Başvurun",
+    write: "Başvurunu yaz",
+    edit: "Başvurunu düzenle",
+    field: "Okulun ve sana ulaşma yolu",
+    placeholder: "Okulunun adı, ili ve telefonu ya da kurum e-postan",
+    hint: "Bunu ve e-posta adresini yalnızca moderatörler görür.",
+    saved: "Başvurun kaydedildi.",
   },
   contactOff: "İletişim isteklerin kapalı. Buradan açabilirsin.",
 } as const;

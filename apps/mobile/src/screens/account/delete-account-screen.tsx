@@ -31,6 +31,14 @@ export function DeleteAccountScreen() {
             <Text variant="strong">{t("account.deletion.fromServer")}</Text>
             <Text color="quiet">{t("account.deletion.serverList")}</Text>
           </View>
+          <View className="gap-1">
+            <Text variant="strong">{t("account.privacy.afterDeletion.title")}</Text>
+            {t("account.privacy.afterDeletion.points", { returnObjects: true }).map((point) => (
+              <Text key={point} variant="detail" color="quiet">
+                {point}
+              </Text>
+            ))}
+          </View>
         </Card>
         <Text color="quiet">{t("account.deletion.justABreak")}</Text>
         <Field

@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useConfig } from "@/hooks/use-config";
 import { API_URL } from "@/services/api/address";
 
-const TOPICS = ["phone", "server", "audience", "outside", "choices"] as const;
+const TOPICS = ["phone", "server", "audience", "outside", "choices", "afterDeletion"] as const;
 
 export function PrivacyScreen() {
   const { t } = useTranslation();

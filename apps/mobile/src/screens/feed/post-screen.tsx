@@ -31,7 +31,9 @@ function Discussion({ id }: { id: string }) {
       <PagedList
         ref={ref}
         list={comments}
-        renderItem={({ item }) => <CommentRow key={item.id} comment={item} />}
+        renderItem={({ item }) => (
+          <CommentRow key={item.id} comment={item} postAuthorId={post.authorId} />
+        )}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <PostDetail post={post} />

@@ -17,7 +17,12 @@ function PersonPage({ id }: { id: string }) {
   const navigation = useNavigation();
   const { data: person, error, refetch } = usePerson(id);
   if (failureCode(error) === "not_found") {
-    return <Notice icon="person-outline" title={t("people.person.gone")} />;
+    return (
+      <Body>
+        <Notice icon="person-outline" title={t("people.person.gone")} />
+        <SafetyRows id={id} />
+      </Body>
+    );
   }
   if (!person) return <Pending error={error} onRetry={refetch} />;
   return (
@@ -37,7 +42,7 @@ function PersonPage({ id }: { id: string }) {
           />
         </RowGroup>
       )}
-      {person.relation !== "self" && <SafetyRows person={person} />}
+      {person.relation !== "self" && <SafetyRows id={id} person={person} />}
     </Body>
   );
 }

@@ -2,15 +2,37 @@ import { ROLES, TEACHER_STATUSES, USER_STATUSES } from "@gunbegun/domain/communi
 import { BADGES } from "@gunbegun/domain/people/points";
 import { TRACKS } from "@gunbegun/domain/tracks";
 import { sql } from "drizzle-orm";
-import { date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { CASCADE, counter, flag, id, instant, seq, SET_NULL } from "./columns";
 
 /** The sign-in record. It has a row in `users` once onboarding is done. */
 export const accounts = pgTable(
   "accounts",
-  { id: id(), email: text().notNull().unique(), deleting: flag() },
+  {
+    id: id(),
+    email: text().notNull().unique(),
+    /** Where the address's mail arrives. A `+tag` makes no new mailbox, nor do dots at Gmail. */
+    mailbox: text().notNull().generatedAlwaysAs(sql`case
+      when split_part(email, '@', 2) in ('gmail.com', 'googlemail.com')
+      then replace(regexp_replace(email, '[+@].*', ''), '.', '') || '@gmail.com'
+      else regexp_replace(email, '[+][^@]*', '') end`),
+    deleting: flag(),
+    /** When a moderator or a teacher was last told by mail that something waits. */
+    mailedAt: instant(),
+    nextMailAt: instant(),
+  },
   (t) => [
+    index("accounts_mailbox").on(t.mailbox),
     index("accounts_deleting")
       .on(t.id)
       .where(sql`${t.deleting}`),
@@ -34,6 +56,9 @@ export const users = pgTable(
     subjects: text().array().notNull().default([]),
     bio: text().notNull().default(""),
     acceptsContact: flag(),
+    /** A teacher's school and a way to reach them. Only moderators read it. */
+    application: text().notNull().default(""),
+    wantsMail: boolean().notNull().default(true),
     points: counter(),
     /** The highest rank ever reached, so that each is announced once. */
     topBadge: text({ enum: BADGES }).notNull().default("rookie"),
@@ -44,6 +69,9 @@ export const users = pgTable(
     createdAt: instant().notNull(),
   },
   (t) => [
+    index("users_moderators")
+      .on(t.id)
+      .where(sql`${t.role} = 'moderator'`),
     index("users_teachers")
       .on(t.teacherStatus, t.seq)
       .where(sql`${t.teacherStatus} <> 'none'`),
@@ -128,3 +156,9 @@ export const idempotencyKeys = pgTable(
     index("idempotency_keys_expiry").on(t.expiresAt),
   ],
 );
+
+/** Random keys that the server makes on first use. They travel with the database and its backups. */
+export const serverKeys = pgTable("server_keys", {
+  name: text().primaryKey(),
+  key: text().notNull(),
+});

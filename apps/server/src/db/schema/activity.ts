@@ -35,6 +35,9 @@ export const activities = pgTable(
       .where(sql`not ${t.read}`),
     index("activities_actor").on(t.actorId),
     index("activities_post").on(t.postId, t.actorId),
+    index("activities_likes")
+      .on(t.postId, t.seq)
+      .where(sql`${t.kind} = 'like'`),
     index("activities_comment")
       .on(t.commentId)
       .where(sql`${t.commentId} is not null`),

@@ -22,6 +22,7 @@ export const contactRequests = pgTable(
     studentReadSeq: counter(),
     teacherReadSeq: counter(),
     createdAt: instant().notNull(),
+    declinedAt: instant(),
   },
   (t) => [
     index("contact_requests_student").on(t.studentId),

@@ -1,3 +1,4 @@
+import { AFTER_DELETION } from "@gunbegun/domain/account/after-deletion";
 import { DELETION_PATH } from "@gunbegun/domain/account/deletion";
 import { APP_NAME } from "@gunbegun/domain/brand";
 import escape from "escape-html";
@@ -55,6 +56,8 @@ export const addressPage = (form: Form = {}) =>
     "Hesabını sil",
     `<p>Hesabınla birlikte gönderilerin, yorumların, beğenilerin, arkadaşlıkların ve mesajların kalıcı olarak silinir.</p>
 <p>Günlüğün ve planın bizde değil, yalnızca telefonunda. Hesabın telefonunda açıksa, uygulama internete bağlandığında onlar da silinir.</p>
+<p><strong>${AFTER_DELETION.title}</strong></p>
+${AFTER_DELETION.points.map((point) => `<p>${point}</p>`).join("\n")}
 <form method="post" action="${CODE_PATH}">
 ${field(form, "email", "E-posta", 'inputmode="email" autocomplete="email" autocapitalize="none" spellcheck="false"')}
 <button>Kod gönder</button>

@@ -1,6 +1,6 @@
 import { deleteMe, getMe, onboard } from "@gunbegun/domain/api/account/profile";
 import { refreshTokens, requestCode } from "@gunbegun/domain/api/account/sign-in";
-import { checkIn, sendCheer } from "@gunbegun/domain/api/circle";
+import { checkIn, sendCheer, takeSeat } from "@gunbegun/domain/api/circle";
 import { createComment, createPost, getPost, likePost } from "@gunbegun/domain/api/feed";
 import { dismissReport } from "@gunbegun/domain/api/moderation";
 import { blockUser } from "@gunbegun/domain/api/people";
@@ -15,13 +15,15 @@ import { connect } from "../../../test/socket";
 import { onEachDatabase } from "../../../test/world";
 import { sha256 } from "../../hash";
 import { sweep } from "../../sweep";
+import { STEP } from "../../writes/steps";
 
 /** In the leaver's name and in all that they write. */
 const MARK = "Gidecek";
 
-/** The others hold only totals, and the scores of teachers. */
+/** The others hold totals, the scores of teachers, and what only a suspension leaves. */
 const STUDENT_TABLES = TABLES.filter(
-  (table) => !["circle_totals", "teacher_scores"].includes(table),
+  (table) =>
+    !["circle_totals", "teacher_scores", "server_keys", "suspended_mailboxes"].includes(table),
 );
 
 /** A student with a row in each of those tables, and a friend whose counts they have touched. */
@@ -35,7 +37,7 @@ async function livedIn(world) {
   await Promise.all([leaver.call(likePost, on(theirs)), friend.call(likePost, on(own))]);
   const comment = await world.comment(leaver, theirs, MARK);
   await world.comment(friend, own);
-  await leaver.call(checkIn);
+  await leaver.call(takeSeat, { body: { minutes: 25 } });
   await friend.call(sendCheer, { body: { toId: leaver.id, kind: "kolay-gelsin" }, key: "k" });
   await foe.call(blockUser, onUser(leaver));
 
@@ -111,7 +113,8 @@ onEachDatabase(() => {
   }) => {
     const scene = await livedIn(world);
     await whileFailing(world, "comments", () => scene.leaver.try(deleteMe));
-    await Promise.all([sweep(world.app.scope()), sweep(world.app.scope())]);
+    const otherProcess = { ...world.app.scope(), db: Object.create(world.db) };
+    await Promise.all([sweep(world.app.scope()), sweep(otherProcess)]);
     await expectGone(world, scene);
   });
 
@@ -155,6 +158,26 @@ onEachDatabase(() => {
     expect(await miscounts(world.db)).toEqual([]);
   });
 
+  test("more of everything than one step takes goes whole, with counts and points put right", async ({
+    world,
+  }) => {
+    const [leaver, ...others] = await world.crowd(4);
+    for (let index = 0; index <= STEP.counted; index++) {
+      const other = others[index % others.length];
+      const [own, theirs] = [await world.post(leaver), await world.post(other)];
+      for (const [user, post] of [
+        [leaver, theirs],
+        [other, own],
+      ]) {
+        await user.call(likePost, on(post));
+        await world.comment(user, post);
+      }
+    }
+    await Promise.all([leaver.try(deleteMe), leaver.try(deleteMe)]);
+    expect(await tablesMentioning(world.db, leaver.id)).toEqual([]);
+    expect(await miscounts(world.db)).toEqual([]);
+  });
+
   test("the sweep clears what has run out and nothing else", async ({ world }) => {
     const { traces } = await livedIn(world);
     const cleared = async (days) => {
@@ -163,7 +186,7 @@ onEachDatabase(() => {
       const left = await traces();
       return STUDENT_TABLES.filter((table) => !left.includes(table)).sort();
     };
-    const shortLived = ["access_tokens", "check_ins", "rate_limits", "sign_in_codes"];
+    const shortLived = ["access_tokens", "check_ins", "rate_limits", "seats", "sign_in_codes"];
     expect(await cleared(0)).toEqual([]);
     expect(await cleared(1)).toEqual(shortLived);
     expect(await cleared(180)).toEqual(

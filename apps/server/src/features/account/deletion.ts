@@ -1,15 +1,21 @@
-import { and, eq, inArray, or, type SQL } from "drizzle-orm";
+import { and, eq, inArray, or, type SQL, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 
+import { perDatabase } from "../../db/per-database";
 import {
   accessTokens,
   accounts,
+  activities,
   comments,
   contactRequests,
   friendships,
   likes,
+  messages,
+  pointEntries,
   posts,
   rateLimits,
   refreshTokens,
+  reports,
   sessions,
   signInCodes,
 } from "../../db/schema";
@@ -17,11 +23,13 @@ import { sha256 } from "../../hash";
 import { announce, announceToFriends } from "../../notify/announce";
 import { userRoom } from "../../notify/rooms";
 import type { Scope } from "../../scope";
+import { deleteInSteps, inSteps, STEP } from "../../writes/steps";
 import { transact } from "../../writes/transaction";
 import { leaveCircle } from "../circle/check-ins";
-import { removeComment } from "../feed/comments";
-import { removeLike } from "../feed/likes";
-import { removePost } from "../feed/posts";
+import { removeComments } from "../feed/comments";
+import { removeLikes } from "../feed/likes";
+import { removePosts } from "../feed/posts";
+import { dropKeptContext, keepEvidence, rememberSuspension } from "../moderation/after-deletion";
 
 type Account = typeof accounts.$inferSelect;
 type Step = (scope: Scope, account: Account) => Promise<unknown>;
@@ -40,40 +48,70 @@ export async function finishDeletions(scope: Scope, among?: SQL): Promise<void> 
     .select()
     .from(accounts)
     .where(and(eq(accounts.deleting, true), among));
+  const running = runningOn(scope.db);
   for (const account of begun) {
-    for (const step of STEPS) await step(scope, account);
+    const { id } = account;
+    if (!running.has(id))
+      running.set(
+        id,
+        runSteps(scope, account).finally(() => running.delete(id)),
+      );
+    await running.get(id);
   }
 }
 
-/** A short transaction for each, so that no busy post stays locked for the whole deletion. */
-async function oneByOne(
-  scope: Scope,
-  rows: PromiseLike<{ id: string }[]>,
-  remove: (scope: Scope, id: string) => Promise<unknown>,
-): Promise<void> {
-  for (const { id } of await rows) await transact(scope, (scope) => remove(scope, id));
+/** A retry, or the sweep, waits for a long deletion in this process and does not double its load. */
+const runningOn = perDatabase(() => new Map<string, Promise<void>>());
+
+async function runSteps(scope: Scope, account: Account): Promise<void> {
+  for (const step of STEPS) await step(scope, account);
 }
 
-const deletePosts: Step = (scope, { id }) =>
-  oneByOne(
-    scope,
-    scope.db.select({ id: posts.id }).from(posts).where(eq(posts.authorId, id)),
-    removePost,
-  );
+/** The next few of a column's values. Counts and points follow each, so a step takes few. */
+async function nextIds({ db }: Scope, column: PgColumn, condition: SQL): Promise<string[]> {
+  const rows = await db
+    .select({ id: sql<string>`${column}` })
+    .from(column.table)
+    .where(condition)
+    .limit(STEP.counted);
+  return rows.map(({ id }) => id);
+}
+
+const removeInSteps = (
+  scope: Scope,
+  column: PgColumn,
+  condition: SQL,
+  remove: (scope: Scope, ids: string[]) => Promise<unknown>,
+) =>
+  inSteps(scope, async (scope) => {
+    const ids = await nextIds(scope, column, condition);
+    if (ids.length > 0) await remove(scope, ids);
+    return ids;
+  });
+
+/** What hangs on a post goes before it, since a cascade would take it all in one long step. */
+const deletePosts: Step = async (scope, { id }) => {
+  const next = () => nextIds(scope, posts.id, eq(posts.authorId, id));
+  await deleteInSteps(scope, pointEntries, eq(pointEntries.userId, id));
+  await deleteInSteps(scope, activities, eq(activities.userId, id));
+  for (let ids = await next(); ids.length > 0; ids = await next()) {
+    await deleteInSteps(scope, likes, inArray(likes.postId, ids));
+    await deleteInSteps(scope, activities, inArray(activities.postId, ids));
+    await removeInSteps(scope, comments.id, inArray(comments.postId, ids), removeComments);
+    await removeInSteps(scope, posts.id, inArray(posts.id, ids), removePosts);
+  }
+};
 
 const deleteComments: Step = (scope, { id }) =>
-  oneByOne(
-    scope,
-    scope.db.select({ id: comments.id }).from(comments).where(eq(comments.authorId, id)),
-    removeComment,
-  );
+  removeInSteps(scope, comments.id, eq(comments.authorId, id), removeComments);
 
 const deleteLikes: Step = (scope, { id }) =>
-  oneByOne(
-    scope,
-    scope.db.select({ id: likes.postId }).from(likes).where(eq(likes.userId, id)),
-    (scope, postId) => removeLike(scope, postId, id),
+  removeInSteps(scope, likes.postId, eq(likes.userId, id), (scope, postIds) =>
+    removeLikes(scope, id, postIds),
   );
+
+const deleteReports: Step = (scope, { id }) =>
+  deleteInSteps(scope, reports, eq(reports.authorId, id));
 
 /** A friend keeps the points that the friendship gave, as after any other parting. */
 const deleteFriendships: Step = ({ db }, { id }) =>
@@ -81,10 +119,11 @@ const deleteFriendships: Step = ({ db }, { id }) =>
 
 /** With both sides' messages. */
 const deleteThreads: Step = async (scope, { id }) => {
-  const threads = await scope.db
-    .delete(contactRequests)
-    .where(or(eq(contactRequests.studentId, id), eq(contactRequests.teacherId, id)))
-    .returning();
+  const own = or(eq(contactRequests.studentId, id), eq(contactRequests.teacherId, id));
+  for (const thread of await scope.db.select().from(contactRequests).where(own)) {
+    await deleteInSteps(scope, messages, eq(messages.requestId, thread.id));
+  }
+  const threads = await scope.db.delete(contactRequests).where(own).returning();
   const parties = threads.flatMap(({ studentId, teacherId }) => [studentId, teacherId]);
   announce(scope, parties, "chat:update");
 };
@@ -112,6 +151,10 @@ const STEPS = [
   deleteComments,
   deleteLikes,
   deleteFriendships,
+  keepEvidence,
+  dropKeptContext,
   deleteThreads,
+  deleteReports,
+  rememberSuspension,
   deleteSignIn,
 ];

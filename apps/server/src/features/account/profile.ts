@@ -17,6 +17,8 @@ import { announceToFriends } from "../../notify/announce";
 import type { Call, Scope } from "../../scope";
 import { lockAccount, transact, write } from "../../writes/transaction";
 import { leaveCircle } from "../circle/check-ins";
+import { inheritSuspension } from "../moderation/suspension";
+import { refuseRemovedName } from "../moderation/visibility";
 
 type UserRow = typeof users.$inferSelect;
 
@@ -89,6 +91,7 @@ export const createProfile = (scope: Scope, id: string, { role, ...answers }: On
       friendCode: randomFriendCode(),
       createdAt: new Date(scope.now),
     });
+    await inheritSuspension(scope, id);
     return readProfile(scope, id);
   });
 
@@ -102,6 +105,7 @@ async function applyChange(call: Call, wanted: ProfileChange): Promise<User> {
   const current = await readProfile(call, call.viewer.id);
   const change = withoutEchoes(wanted, current);
   checkAllowed(call, change);
+  if (change.displayName) await refuseRemovedName(call, change.displayName);
   const { tracks, examDate, subjects, ...plain } = change;
   const preferred = change.track ?? current.track;
   // A teacher who gives up their own track moves to the one that they kept.

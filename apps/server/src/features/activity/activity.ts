@@ -1,19 +1,67 @@
 import type { Activity } from "@gunbegun/domain/api/activity";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
-import { and, desc, eq, isNull, lte, not, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, exists, gt, isNull, lte, ne, not, notExists, or, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 
 import { personColumns, toPerson } from "../../access/person";
 import { isVisible, readable } from "../../access/posts";
 import { notBlocked } from "../../access/relations";
-import { activities, comments, posts, users } from "../../db/schema";
+import { activities, comments, contactRequests, friendships, posts, users } from "../../db/schema";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Call } from "../../scope";
+import { isPending } from "../chat/thread";
+import { likedBy } from "../feed/post-view";
 
 /** The bell has no room for a larger number. */
 const UNREAD_CEILING = 99;
 
+const later = alias(activities, "later");
+
+/** A post's likes are one item, the latest. A request is one only while it waits for an answer. */
+function isCurrent(call: Call) {
+  const { db, viewer } = call;
+  const laterLike = db
+    .select({ id: later.id })
+    .from(later)
+    .where(
+      and(
+        sql`${later.kind} = 'like'`,
+        eq(later.postId, activities.postId),
+        gt(later.seq, activities.seq),
+        notBlocked(viewer.id, later.actorId),
+      ),
+    );
+  const friendRequest = db
+    .select({ id: friendships.id })
+    .from(friendships)
+    .where(and(eq(friendships.id, activities.friendshipId), eq(friendships.state, "pending")));
+  const contactRequest = db
+    .select({ id: contactRequests.id })
+    .from(contactRequests)
+    .where(and(eq(contactRequests.id, activities.requestId), isPending(call)));
+  return and(
+    or(ne(activities.kind, "like"), notExists(laterLike)),
+    or(ne(activities.kind, "friend_request"), exists(friendRequest)),
+    or(ne(activities.kind, "contact_request"), exists(contactRequest)),
+  );
+}
+
 /** Leaves out what concerns a blocked person, or something that the viewer can no longer open. */
-const selectActivity = (call: Call, condition: SQL | undefined) =>
+const shown = (call: Call) =>
+  and(
+    eq(activities.userId, call.viewer.id),
+    or(
+      isNull(activities.actorId),
+      and(
+        notBlocked(call.viewer.id, activities.actorId),
+        sql`${comments.hidden} is not true`,
+        or(isNull(activities.postId), and(readable(call), isVisible)),
+        isCurrent(call),
+      ),
+    ),
+  );
+
+const selectActivity = (call: Call, cursor: Cursor) =>
   call.db
     .select({
       item: activities,
@@ -21,58 +69,54 @@ const selectActivity = (call: Call, condition: SQL | undefined) =>
       actor: personColumns(users),
       postText: posts.text,
       commentText: comments.text,
+      likesOfOthers: sql<number>`${posts.likeCount} - (${likedBy(call.viewer.id)})::int`,
     })
     .from(activities)
     .leftJoin(users, eq(users.id, activities.actorId))
     .leftJoin(posts, eq(posts.id, activities.postId))
     .leftJoin(comments, eq(comments.id, activities.commentId))
-    .where(and(eq(activities.userId, call.viewer.id), stillShown(call), condition));
-
-const stillShown = (call: Call) =>
-  or(
-    isNull(activities.actorId),
-    and(
-      notBlocked(call.viewer.id, activities.actorId),
-      sql`${comments.hidden} is not true`,
-      or(isNull(activities.postId), and(readable(call), isVisible)),
-    ),
-  );
+    .where(and(shown(call), before(activities.seq, cursor)))
+    .orderBy(desc(activities.seq))
+    .limit(PAGE_AND_ONE);
 
 type ActivityRow = Awaited<ReturnType<typeof selectActivity>>[number];
 
-function toActivity({ item, actor, postText, commentText }: ActivityRow): Activity {
-  const underReview = item.kind === "post_under_review";
+function toActivity({ item, actor, postText, commentText, likesOfOthers }: ActivityRow): Activity {
+  const text = commentText ?? postText;
+  // Without an actor, the text is the viewer's own and hidden, so they cannot read it either.
+  const ownHiddenText = actor ? null : text;
   return {
     id: item.id,
     kind: item.kind,
     actor: actor && toPerson(actor),
+    others: item.kind === "like" ? likesOfOthers - 1 : 0,
     postId: item.postId,
     requestId: item.requestId,
-    text: underReview ? null : (commentText ?? postText),
+    text: actor && text,
     badge: item.badge,
     cheer: item.cheer,
-    needsSupport: underReview && mentionsSelfHarm(postText ?? ""),
+    needsSupport: item.kind === "someone_worried" || mentionsSelfHarm(ownHiddenText ?? ""),
     read: item.read,
     createdAt: item.createdAt.toISOString(),
   };
 }
 
-export async function listActivity(call: Call, cursor: Cursor) {
-  const rows = await selectActivity(call, before(activities.seq, cursor))
-    .orderBy(desc(activities.seq))
-    .limit(PAGE_AND_ONE);
-  return toPage(rows, toActivity);
-}
+export const listActivity = async (call: Call, cursor: Cursor) =>
+  toPage(await selectActivity(call, cursor), toActivity);
 
-export async function countUnreadActivity(call: Call): Promise<number> {
-  const unread = call.db
-    .select({ id: activities.id })
+export async function countUnreadActivity(call: Call) {
+  const unread = await call.db
+    .select({ id: activities.id, kind: activities.kind })
     .from(activities)
     .leftJoin(posts, eq(posts.id, activities.postId))
     .leftJoin(comments, eq(comments.id, activities.commentId))
-    .where(and(eq(activities.userId, call.viewer.id), not(activities.read), stillShown(call)))
+    .where(and(shown(call), not(activities.read)))
+    .orderBy(desc(activities.seq))
     .limit(UNREAD_CEILING);
-  return call.db.$count(unread.as("unread"));
+  return {
+    activity: unread.length,
+    worryId: unread.find(({ kind }) => kind === "someone_worried")?.id,
+  };
 }
 
 export async function markActivityRead({ db, viewer }: Call, upToId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { and, count, desc, eq } from "drizzle-orm";
+import { and, count, desc, eq, inArray, sql } from "drizzle-orm";
 
 import { contactRequests, messages } from "../../db/schema";
 import { found } from "../../http/api-error";
@@ -15,24 +15,39 @@ import {
   unreadBy,
 } from "./thread";
 
+/** Lifts a request above every `seq`, and still fits a cursor. */
+const AHEAD = 100_000_000_000_000;
+
+const toAnswer = (call: Call) =>
+  and(eq(contactRequests.teacherId, call.viewer.id), isPending(call));
+
 export async function listInbox(call: Call, cursor: Cursor) {
-  const shown = and(ownThreads(call), before(contactRequests.seq, cursor));
-  const rows = await selectThreads(call, call.viewer.id, shown)
-    .orderBy(desc(contactRequests.seq))
+  const place = sql<number>`(${contactRequests.seq} + case when ${toAnswer(call)} then ${AHEAD}::bigint else 0 end)`;
+  const page = await call.db
+    .select({ id: contactRequests.id, seq: place.mapWith(Number) })
+    .from(contactRequests)
+    .where(and(ownThreads(call), before(place, cursor)))
+    .orderBy(desc(place))
     .limit(PAGE_AND_ONE);
-  return toPage(rows, (row) => toContactRequest(call, row));
+  const { items: ids, nextCursor } = toPage(page, ({ id }) => id);
+  const rows = await selectThreads(call, call.viewer.id, inArray(contactRequests.id, ids)).orderBy(
+    desc(place),
+  );
+  return { items: rows.map((row) => toContactRequest(call, row)), nextCursor };
 }
 
 export async function countInbox(call: Call) {
   const { db, viewer } = call;
-  const toAnswer = and(ownThreads(call), eq(contactRequests.teacherId, viewer.id), isPending(call));
   const { unread } = await db
     .select({ unread: count() })
     .from(contactRequests)
     .innerJoin(messages, unreadBy(viewer.id))
     .where(ownThreads(call))
     .then(found);
-  return { messages: unread, contactRequests: await db.$count(contactRequests, toAnswer) };
+  return {
+    messages: unread,
+    contactRequests: await db.$count(contactRequests, and(ownThreads(call), toAnswer(call))),
+  };
 }
 
 /** The mark only moves forward, and never past the last message. */

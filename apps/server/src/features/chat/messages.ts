@@ -5,7 +5,8 @@ import type { Page } from "@gunbegun/domain/api/fields";
 import { MESSAGE_PAGE_SIZE } from "@gunbegun/domain/community";
 import { and, desc, eq, sql } from "drizzle-orm";
 
-import { contactRequests, messages } from "../../db/schema";
+import { activeTeacher } from "../../access/relations";
+import { contactRequests, messages, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, toPage } from "../../http/paging";
 import { userRoom } from "../../notify/rooms";
@@ -64,7 +65,10 @@ async function findSent({ db, viewer }: Call, requestId: string, clientId: strin
 
 async function append(call: Call, thread: Thread, clientId: string, text: string) {
   const { db, now, viewer } = call;
-  if (thread.state !== "accepted") throw new ApiError("thread_closed");
+  const isOpen =
+    thread.state === "accepted" &&
+    (await db.$count(users, and(eq(users.id, thread.teacherId), activeTeacher()))) > 0;
+  if (!isOpen) throw new ApiError("thread_closed");
   await spend(call, "message_limit", viewer.id);
   const seq = thread.lastMessageSeq + 1;
   await db

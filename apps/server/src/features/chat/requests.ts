@@ -1,11 +1,11 @@
 import type { ContactRequest, ContactState, NewContactRequest } from "@gunbegun/domain/api/chat";
-import { MAX_PENDING_CONTACT_REQUESTS } from "@gunbegun/domain/community";
-import { and, eq } from "drizzle-orm";
+import { DECLINED_WAIT, MAX_PENDING_CONTACT_REQUESTS } from "@gunbegun/domain/community";
+import { and, eq, gt } from "drizzle-orm";
 
 import { contactRequests, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { notify } from "../../notify/activity";
-import type { Call } from "../../scope";
+import type { Call, Scope } from "../../scope";
 import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
 import { lockPair, write } from "../../writes/transaction";
@@ -59,12 +59,14 @@ async function insertRequest(call: Call, { teacherId, note }: NewContactRequest)
 }
 
 async function checkMayAsk(call: Call, teacherId: string): Promise<void> {
-  const { db, viewer } = call;
+  const { db, now, viewer } = call;
   if (viewer.role !== "student") throw new ApiError("forbidden");
   const teacher = await db
     .select()
     .from(users)
     .where(and(eq(users.id, teacherId), availableTeacher(call, viewer.track)))
+    // So that a suspension at this moment finds the request, and closes it.
+    .for("share")
     .then(found);
   if (!teacher.acceptsContact) throw new ApiError("contact_not_accepted");
   const pending = and(eq(contactRequests.studentId, viewer.id), isPending(call));
@@ -74,10 +76,17 @@ async function checkMayAsk(call: Call, teacherId: string): Promise<void> {
   if (await db.$count(contactRequests, and(threadsWith(call, teacherId), isLive(call)))) {
     throw new ApiError("contact_exists");
   }
+  const declinedOfLate = gt(contactRequests.declinedAt, new Date(now - DECLINED_WAIT));
+  if (await db.$count(contactRequests, and(threadsWith(call, teacherId), declinedOfLate))) {
+    throw new ApiError("recently_declined");
+  }
 }
 
-const setState = ({ db }: Call, id: string, state: ContactState) =>
-  db.update(contactRequests).set({ state }).where(eq(contactRequests.id, id));
+const setState = ({ db, now }: Call, id: string, state: ContactState) =>
+  db
+    .update(contactRequests)
+    .set({ state, declinedAt: state === "declined" ? new Date(now) : null })
+    .where(eq(contactRequests.id, id));
 
 async function changeThread(
   call: Call,
@@ -124,4 +133,12 @@ export async function closeThreadsWith(call: Call, otherId: string): Promise<str
     .for("no key update");
   for (const thread of live) await end(call, thread);
   return live.map(({ id }) => id);
+}
+
+/** For a teacher who is suspended or loses approval. Both sides keep what was written. */
+export async function closeTeachersThreads(scope: Scope, teacherId: string): Promise<void> {
+  await scope.db
+    .update(contactRequests)
+    .set({ state: "closed" })
+    .where(and(eq(contactRequests.teacherId, teacherId), isLive(scope)));
 }

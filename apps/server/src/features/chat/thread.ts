@@ -5,7 +5,7 @@ import { and, eq, gt, inArray, ne, not, or, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import { personColumns, toPerson } from "../../access/person";
-import { between, notBlocked } from "../../access/relations";
+import { between, type UserKey } from "../../access/relations";
 import { contactRequests, messages, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import { userRoom } from "../../notify/rooms";
@@ -34,13 +34,14 @@ export const threadsWith = ({ viewer }: Call, otherId: string) =>
 export const viewerIsParty = ({ viewer }: Call) =>
   or(eq(contactRequests.studentId, viewer.id), eq(contactRequests.teacherId, viewer.id));
 
-/** The threads that the viewer may open. A moderator has no more of them than anyone else. */
+/**
+ * The threads that the viewer may open. A block only closes one, so that it can still be read and
+ * reported. A moderator has no more of them than anyone else.
+ */
 export const ownThreads = (call: Call) =>
   and(
     viewerIsParty(call),
     inArray(contactRequests.track, openTracksOf(TRACKS, call.settings.community)),
-    notBlocked(call.viewer.id, contactRequests.studentId),
-    notBlocked(call.viewer.id, contactRequests.teacherId),
   );
 
 export const ownThread = (call: Call, id: string) =>
@@ -56,7 +57,7 @@ export const lockThread = (call: Call, id: string): Promise<Thread> =>
     .then(found);
 
 /** Relates `messages` to `contactRequests`: what the other side wrote and the reader has not seen. */
-export const unreadBy = (readerId: string) =>
+export const unreadBy = (readerId: UserKey) =>
   and(
     eq(messages.requestId, contactRequests.id),
     ne(messages.senderId, readerId),
@@ -72,7 +73,6 @@ export const selectThreads = ({ db }: Scope, readerId: string, condition: SQL | 
   db
     .select({
       thread: contactRequests,
-      seq: contactRequests.seq,
       student: personColumns(students),
       teacher: personColumns(teachers),
       lastMessage: lastMessages,

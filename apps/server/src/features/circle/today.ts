@@ -7,7 +7,7 @@ import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 
 import { chooseTrack } from "../../access/permissions";
 import { isVisible, shownTo } from "../../access/posts";
-import { notBlocked } from "../../access/relations";
+import { activeTeacher, notBlocked } from "../../access/relations";
 import { selectTotals } from "../../counts/circle-totals";
 import { perDatabase } from "../../db/per-database";
 import { checkIns, cheers, posts } from "../../db/schema";
@@ -42,9 +42,7 @@ const queriesOf = perDatabase((db) => {
   return {
     totals: selectTotals(reader, day, track).prepare("today_totals"),
     friends: selectFriends(reader, day, eq(checkIns.track, track)).prepare("today_friends"),
-    teachersAnswer: latest(eq(authors.teacherStatus, "approved"), 1).prepare(
-      "today_teachers_answer",
-    ),
+    teachersAnswer: latest(activeTeacher(authors), 1).prepare("today_teachers_answer"),
     answers: latest(undefined, ANSWERS_ON_HOME).prepare("today_answers"),
     cheers: selectCheers(reader, received).prepare("today_cheers"),
   };

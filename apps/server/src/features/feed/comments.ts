@@ -1,14 +1,15 @@
 import type { Comment } from "@gunbegun/domain/api/feed";
-import { and, eq, inArray, not, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, not, notInArray, or, type SQL, sql } from "drizzle-orm";
 
 import { personColumns, toPerson } from "../../access/person";
+import { readable } from "../../access/posts";
 import { notBlocked } from "../../access/relations";
 import { award, awardCapped, revoke, withhold } from "../../counts/points";
-import { comments, pointEntries, posts, users } from "../../db/schema";
+import { blocks, comments, pointEntries, posts, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import { notify } from "../../notify/activity";
-import { flagForSupport } from "../../notify/moderators";
+import { queueIfNeeded } from "../../notify/moderators";
 import type { Call, Scope } from "../../scope";
 import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
@@ -17,11 +18,15 @@ import { write } from "../../writes/transaction";
 import { lockOpenPost, lockPosts, supportFor } from "./post-view";
 import { readPost } from "./posts";
 
+/** Someone whose last comment is further back than this has left the conversation. */
+const CONVERSATION_LENGTH = 30;
+
 const selectComments = ({ db }: Scope, condition: SQL | undefined) =>
   db
     .select({ comment: comments, seq: comments.seq, author: personColumns(users) })
     .from(comments)
     .innerJoin(users, eq(users.id, comments.authorId))
+    .innerJoin(posts, eq(posts.id, comments.postId))
     .where(condition);
 
 type CommentRow = Awaited<ReturnType<typeof selectComments>>[number];
@@ -36,11 +41,21 @@ const toComment = ({ comment, author }: CommentRow): Comment => ({
   createdAt: comment.createdAt.toISOString(),
 });
 
-const readableComment = ({ viewer }: Call) =>
-  and(
-    notBlocked(viewer.id, comments.authorId),
-    viewer.role === "moderator" ? undefined : not(comments.hidden),
+/** A post's author still sees a comment by someone who has blocked them, and so can remove it. */
+function readableComment({ db, viewer }: Call) {
+  if (viewer.role === "moderator") return undefined;
+  const ownBlocks = db
+    .select({ id: blocks.blockedId })
+    .from(blocks)
+    .where(eq(blocks.blockerId, viewer.id));
+  return and(
+    not(comments.hidden),
+    or(
+      notBlocked(viewer.id, comments.authorId),
+      and(eq(posts.authorId, viewer.id), notInArray(comments.authorId, ownBlocks)),
+    ),
   );
+}
 
 export async function listComments(call: Call, postId: string, cursor: Cursor) {
   await readPost(call, postId);
@@ -51,14 +66,6 @@ export async function listComments(call: Call, postId: string, cursor: Cursor) {
     .orderBy(comments.seq)
     .limit(PAGE_AND_ONE);
   return toPage(rows, toComment);
-}
-
-export async function readComment(call: Call, id: string): Promise<Comment> {
-  const row = await selectComments(call, and(eq(comments.id, id), readableComment(call))).then(
-    found,
-  );
-  await readPost(call, row.comment.postId);
-  return toComment(row);
 }
 
 export async function createComment(call: Call, postId: string, text: string): Promise<Comment> {
@@ -78,29 +85,60 @@ async function insertComment(call: Call, postId: string, text: string): Promise<
     .then(found);
   const about = { kind: "comment", postId, commentId: id } as const;
   await countComments(call, postId, 1);
-  await notify(call, { ...about, userId: post.authorId, actorId: viewer.id });
+  await tellOfComment(call, post, id);
   await (post.authorId === viewer.id ? awardCapped : award)(call, { ...about, userId: viewer.id });
-  await flagForSupport(call, "comment", id, text);
+  await queueIfNeeded(call, { targetType: "comment", targetId: id, text });
   return id;
 }
 
-export const deleteOwnComment = (call: Call, id: string) =>
+/** The post's author hears of a comment, and so do those who have commented before. */
+async function tellOfComment(
+  call: Call,
+  post: { id: string; authorId: string },
+  commentId: string,
+) {
+  const earlier = await call.db
+    .select({ authorId: comments.authorId })
+    .from(comments)
+    .where(and(eq(comments.postId, post.id), not(comments.hidden)))
+    .orderBy(desc(comments.seq))
+    .limit(CONVERSATION_LENGTH);
+  const listeners = new Set([post, ...earlier].map(({ authorId }) => authorId));
+  await notify(
+    call,
+    ...[...listeners].map((userId) => ({
+      userId,
+      kind: userId === post.authorId ? ("comment" as const) : ("reply" as const),
+      actorId: call.viewer.id,
+      postId: post.id,
+      commentId,
+    })),
+  );
+}
+
+export const deleteComment = (call: Call, id: string) =>
   write(call, async (call) => {
-    const own = and(eq(comments.id, id), eq(comments.authorId, call.viewer.id));
-    if (await call.db.$count(comments, own)) return removeComment(call, id);
-    await readComment(call, id);
+    const find = (condition: SQL | undefined) =>
+      selectComments(call, and(eq(comments.id, id), condition));
+    const { viewer } = call;
+    const [own] = await find(or(eq(comments.authorId, viewer.id), eq(posts.authorId, viewer.id)));
+    if (own) return removeComments(call, [id]);
+    await find(and(readable(call), readableComment(call))).then(found);
     throw new ApiError("forbidden");
   });
 
-export async function removeComment(scope: Scope, id: string): Promise<void> {
-  await lockPostOf(scope, id);
-  await revoke(scope, eq(pointEntries.commentId, id));
-  const [removed] = await scope.db.delete(comments).where(eq(comments.id, id)).returning();
-  if (removed && !removed.hidden) await countComments(scope, removed.postId, -1);
+export async function removeComments(scope: Scope, ids: string[]): Promise<void> {
+  await lockPostsOf(scope, ids);
+  await revoke(scope, inArray(pointEntries.commentId, ids));
+  const removed = await scope.db.delete(comments).where(inArray(comments.id, ids)).returning();
+  const counted = removed.filter(({ hidden }) => !hidden).map(({ postId }) => postId);
+  for (const postId of new Set(counted)) {
+    await countComments(scope, postId, -counted.filter((each) => each === postId).length);
+  }
 }
 
 export async function setCommentHidden(scope: Scope, id: string, hidden: boolean): Promise<void> {
-  await lockPostOf(scope, id);
+  await lockPostsOf(scope, [id]);
   const [changed] = await scope.db
     .update(comments)
     .set({ hidden })
@@ -111,12 +149,12 @@ export async function setCommentHidden(scope: Scope, id: string, hidden: boolean
   await withhold(scope, eq(pointEntries.commentId, id), hidden);
 }
 
-function lockPostOf(scope: Scope, commentId: string) {
-  const postId = scope.db
+function lockPostsOf(scope: Scope, commentIds: string[]) {
+  const postIds = scope.db
     .select({ id: comments.postId })
     .from(comments)
-    .where(eq(comments.id, commentId));
-  return lockPosts(scope, inArray(posts.id, postId));
+    .where(inArray(comments.id, commentIds));
+  return lockPosts(scope, inArray(posts.id, postIds));
 }
 
 const countComments = ({ db }: Scope, postId: string, change: number) =>

@@ -1,5 +1,5 @@
 import type { LikeState } from "@gunbegun/domain/api/feed";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 
 import { awardCapped, revoke } from "../../counts/points";
 import { activities, likes, pointEntries, posts } from "../../db/schema";
@@ -21,7 +21,7 @@ export const like = (call: Call, id: string): Promise<LikeState> =>
       .returning();
     if (!added) return { liked: true, likeCount };
     await spend(call, "like_limit", viewer.id);
-    await countLikes(call, postId, 1);
+    await countLikes(call, [postId], 1);
     await notify(call, { userId: authorId, kind: "like", actorId: viewer.id, postId });
     if (authorId !== viewer.id) {
       await awardCapped(call, { userId: authorId, kind: "like", postId, otherId: viewer.id });
@@ -32,35 +32,36 @@ export const like = (call: Call, id: string): Promise<LikeState> =>
 export const unlike = (call: Call, postId: string): Promise<LikeState> =>
   write(call, async (call) => {
     const { likeCount } = await lockOpenPost(call, postId);
-    const removed = await removeLike(call, postId, call.viewer.id);
-    return { liked: false, likeCount: removed ? likeCount - 1 : likeCount };
+    const removed = await removeLikes(call, call.viewer.id, [postId]);
+    return { liked: false, likeCount: likeCount - removed };
   });
 
-/** Says whether there was a like to remove. */
-export async function removeLike(scope: Scope, postId: string, userId: string): Promise<boolean> {
+/** Takes back the user's likes of these posts, and says how many there were. */
+export async function removeLikes(scope: Scope, userId: string, postIds: string[]) {
   const { db } = scope;
-  await lockPosts(scope, eq(posts.id, postId));
-  const [removed] = await db
+  await lockPosts(scope, inArray(posts.id, postIds));
+  const removed = await db
     .delete(likes)
-    .where(and(eq(likes.userId, userId), eq(likes.postId, postId)))
-    .returning();
-  if (!removed) return false;
-  await countLikes(scope, postId, -1);
+    .where(and(eq(likes.userId, userId), inArray(likes.postId, postIds)))
+    .returning({ postId: likes.postId });
+  const ids = removed.map(({ postId }) => postId);
+  if (ids.length === 0) return 0;
+  await countLikes(scope, ids, -1);
   await db
     .delete(activities)
     .where(
       and(
-        eq(activities.postId, postId),
+        inArray(activities.postId, ids),
         eq(activities.actorId, userId),
         eq(activities.kind, "like"),
       ),
     );
-  await revoke(scope, and(eq(pointEntries.postId, postId), eq(pointEntries.otherId, userId)));
-  return true;
+  await revoke(scope, and(inArray(pointEntries.postId, ids), eq(pointEntries.otherId, userId)));
+  return ids.length;
 }
 
-const countLikes = ({ db }: Scope, postId: string, change: number) =>
+const countLikes = ({ db }: Scope, postIds: string[], change: number) =>
   db
     .update(posts)
     .set({ likeCount: sql`${posts.likeCount} + ${change}` })
-    .where(eq(posts.id, postId));
+    .where(inArray(posts.id, postIds));

@@ -5,7 +5,7 @@ import { alias } from "drizzle-orm/pg-core";
 
 import { personColumns, toPerson } from "../../access/person";
 import { isVisible, readable } from "../../access/posts";
-import { type Reader, type UserKey } from "../../access/relations";
+import { notBlocked, type Reader, type UserKey } from "../../access/relations";
 import { outdateScores } from "../../counts/teacher-scores";
 import { likes, posts, users } from "../../db/schema";
 import { found } from "../../http/api-error";
@@ -58,11 +58,19 @@ export const supportFor = (text: string) => (mentionsSelfHarm(text) ? { needsSup
 
 /** Whatever changes a post, or its likes, comments or points, begins here. */
 export async function lockPosts(scope: Scope, condition: SQL | undefined) {
-  const locked = await scope.db.select().from(posts).where(condition).for("no key update");
+  const locked = await scope.db
+    .select()
+    .from(posts)
+    .where(condition)
+    .orderBy(posts.id)
+    .for("no key update");
   await outdateScores(scope, locked);
   return locked;
 }
 
-/** A post that the viewer may like or comment on. */
+/** A post that the viewer may like or comment on. That is contact, so a block stops a moderator too. */
 export const lockOpenPost = (call: Call, id: string) =>
-  lockPosts(call, and(eq(posts.id, id), readable(call), isVisible)).then(found);
+  lockPosts(
+    call,
+    and(eq(posts.id, id), readable(call), isVisible, notBlocked(call.viewer.id, posts.authorId)),
+  ).then(found);

@@ -1,7 +1,7 @@
 import type { NewPost, Post } from "@gunbegun/domain/api/feed";
 import { dayAt } from "@gunbegun/domain/days";
 import { quoteFor } from "@gunbegun/domain/quote/quote";
-import { and, desc, eq, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, type SQL } from "drizzle-orm";
 
 import { chooseTrack } from "../../access/permissions";
 import { readable } from "../../access/posts";
@@ -11,7 +11,7 @@ import { pointEntries, posts } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import { invalidInput } from "../../http/refusals";
-import { flagForSupport } from "../../notify/moderators";
+import { queueIfNeeded } from "../../notify/moderators";
 import type { Call, Scope } from "../../scope";
 import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
@@ -41,7 +41,7 @@ async function insertPost(call: Call, { text, quoteId, track }: NewPost): Promis
   const { id } = post;
   await countAnswer(call, post, 1);
   await award(call, { userId: viewer.id, kind: "post", postId: id });
-  await flagForSupport(call, "post", id, text);
+  await queueIfNeeded(call, { targetType: "post", targetId: id, text });
   return id;
 }
 
@@ -75,16 +75,17 @@ export const deleteOwnPost = (call: Call, id: string) =>
       posts,
       and(eq(posts.id, id), eq(posts.authorId, call.viewer.id)),
     );
-    if (own) return removePost(call, id);
+    if (own) return removePosts(call, [id]);
     await readPost(call, id);
     throw new ApiError("forbidden");
   });
 
-/** Its likes and comments go with it, and so does every point that any of them gave. */
-export async function removePost(scope: Scope, id: string): Promise<void> {
-  for (const post of await lockPosts(scope, eq(posts.id, id))) await countAnswer(scope, post, -1);
-  await revoke(scope, eq(pointEntries.postId, id));
-  await scope.db.delete(posts).where(eq(posts.id, id));
+/** Their likes and comments go with them, and so does every point that any of them gave. */
+export async function removePosts(scope: Scope, ids: string[]): Promise<void> {
+  for (const post of await lockPosts(scope, inArray(posts.id, ids)))
+    await countAnswer(scope, post, -1);
+  await revoke(scope, inArray(pointEntries.postId, ids));
+  await scope.db.delete(posts).where(inArray(posts.id, ids));
 }
 
 type Visibility = Pick<typeof posts.$inferInsert, "visibility" | "cleared">;

@@ -4,7 +4,7 @@ import * as api from "@gunbegun/domain/api/feed";
 import { member, user, writer } from "../../access/permissions";
 import type { Route } from "../../http/route";
 
-import { createComment, deleteOwnComment, listComments } from "./comments";
+import { createComment, deleteComment, listComments } from "./comments";
 import { readFeed } from "./feed";
 import { like, unlike } from "./likes";
 import { createPost, deleteOwnPost, listOwnPosts, readPost } from "./posts";
@@ -21,7 +21,7 @@ export function feedRoutes(route: Route): void {
   route(api.createComment, writer, (call, { params, body }) =>
     createComment(call, params.id, body.text),
   );
-  route(api.deleteComment, user, (call, { params }) => deleteOwnComment(call, params.id));
+  route(api.deleteComment, user, (call, { params }) => deleteComment(call, params.id));
   route(api.likePost, writer, (call, { params }) => like(call, params.id));
   route(api.unlikePost, member, (call, { params }) => unlike(call, params.id));
 }

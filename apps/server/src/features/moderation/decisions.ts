@@ -1,104 +1,166 @@
 import type { Report } from "@gunbegun/domain/api/moderation";
-import type { UserStatus } from "@gunbegun/domain/community";
-import { and, eq } from "drizzle-orm";
+import { and, inArray, lte, max, not, type SQL } from "drizzle-orm";
 
-import { contactRequests, messages, moderationActions, reports, users } from "../../db/schema";
+import { placeInQueue, reports } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
-import { invalidInput } from "../../http/refusals";
-import { announce, announceToFriends } from "../../notify/announce";
-import type { Call } from "../../scope";
+import type { Call, Scope } from "../../scope";
+import { inSteps, STEP } from "../../writes/steps";
 import { lockName, write } from "../../writes/transaction";
-import { leaveCircle } from "../circle/check-ins";
 
-import { type Action, canUndo, type Case, record } from "./record";
-import { findReport, openOn, type ReportRow, toReport } from "./reports";
-import { SET_HIDDEN } from "./visibility";
+import { announceDecisionOn } from "./announce";
+import { firstReportsOn } from "./first-reports";
+import { waitsFor } from "./queue";
+import { aboutUser, type Case, record } from "./record";
+import {
+  findReport,
+  isComplaint,
+  isConcern,
+  isReportedEnough,
+  openOn,
+  type ReportRow,
+  toReport,
+} from "./reports";
+import { complaintsFrom, selectReporters, sharedMailboxIn } from "./shared-mailbox";
+import { suspend, suspendMailbox } from "./suspension";
+import { endReview, hide } from "./visibility";
 
-type Decision = (call: Call, about: Case, settled: ReportRow[]) => Promise<void>;
-
-/** Open apps drop a hidden message, and a suspended friend's seat, without being asked to. */
-async function announceOutcome(call: Call, { targetType, targetId, subjectId }: Case) {
-  await announceToFriends(call, subjectId);
-  if (targetType !== "message") return;
-  const [parties] = await call.db
-    .select({ student: contactRequests.studentId, teacher: contactRequests.teacherId })
-    .from(messages)
-    .innerJoin(contactRequests, eq(contactRequests.id, messages.requestId))
-    .where(eq(messages.id, targetId));
-  if (parties) announce(call, [parties.student, parties.teacher], "chat:update");
+interface Decision {
+  kind: "hide" | "suspend" | "dismiss" | "acknowledge";
+  /** Which of the target's open reports it settles, if not all. */
+  only?: SQL;
+  /** Records the action and gives its id. The reports are still open. */
+  carryOut(call: Call, about: Case): Promise<string>;
 }
 
-/** Settles every open report on the report's target, then carries out the decision. */
-const settle = (state: Report["state"], decide: Decision) => async (call: Call, id: string) => {
-  const report = await write(call, async (call) => {
-    await lockName(call, (await findReport(call, id)).targetId);
+const STATES = {
+  hide: "actioned",
+  suspend: "actioned",
+  dismiss: "dismissed",
+  acknowledge: "dismissed",
+} as const;
+
+async function anyReport({ db }: Scope, condition: SQL | undefined): Promise<boolean> {
+  return (await db.select({ id: reports.id }).from(reports).where(condition).limit(1)).length > 0;
+}
+
+async function findOwnWork(call: Call, id: string): Promise<ReportRow> {
+  const report = await findReport(call, id);
+  if (report.authorId === call.viewer.id) throw new ApiError("forbidden");
+  return report;
+}
+
+/** Settling a complaint against a deleted teacher ends the keeping of its evidence. */
+async function settleKept(call: Call, report: ReportRow, { kind }: Decision): Promise<void> {
+  if (kind === "suspend" && report.kept) await suspendMailbox(call, report.kept.mailboxHash);
+  await record(call, kind, { ...report, subjectId: null, targetId: report.id, text: "" });
+}
+
+/** The decision and its first reports are one transaction. Thousands more follow in steps. */
+async function settle(call: Call, id: string, decision: Decision): Promise<Report> {
+  const state = STATES[decision.kind];
+  const { report, settleSome } = await write(call, async (call) => {
+    await lockName(call, (await findOwnWork(call, id)).targetId);
     const report = await findReport(call, id);
-    if (report.state !== "open") throw new ApiError("already_settled");
-    const settled = await call.db
-      .update(reports)
-      .set({ state })
-      .where(openOn(report.targetId))
-      .returning();
-    await decide(call, { ...report, subjectId: report.authorId }, settled);
-    return report;
+    const { authorId: subjectId } = report;
+    const { newest } = await call.db
+      .select({ newest: max(reports.seq) })
+      .from(reports)
+      .where(and(openOn(report.targetId), decision.only))
+      .then(found);
+    if (report.state !== "open" || newest === null) throw new ApiError("already_settled");
+    const actionId = subjectId
+      ? await decision.carryOut(call, { ...report, subjectId })
+      : await settleKept(call, report, decision);
+
+    function settleSome({ db }: Scope) {
+      const next = db
+        .select({ id: reports.id })
+        .from(reports)
+        .where(and(openOn(report.targetId), decision.only, lte(reports.seq, Number(newest))))
+        .orderBy(placeInQueue(reports))
+        .limit(STEP.plain);
+      const some = inArray(reports.id, next);
+      return actionId
+        ? db.update(reports).set({ state, actionId }).where(some).returning({ id: reports.id })
+        : db.delete(reports).where(some).returning({ id: reports.id });
+    }
+    await settleSome(call);
+    return { report, settleSome };
   });
-  await announceOutcome(call, { ...report, subjectId: report.authorId });
+  await inSteps(call, settleSome);
+  if (report.authorId) await announceDecisionOn(call, report.authorId);
   return toReport({ ...report, state });
-};
-
-async function setHidden(call: Call, about: Case, hidden: boolean): Promise<void> {
-  if (about.targetType === "user") throw invalidInput("a user cannot be hidden, only suspended");
-  await SET_HIDDEN[about.targetType](call, about.targetId, hidden);
-  await record(call, hidden ? "hide" : "unhide", about);
 }
 
-async function setStatus(call: Call, about: Case, status: UserStatus): Promise<void> {
-  if (status === "suspended") await leaveCircle(call, about.subjectId);
-  await call.db.update(users).set({ status }).where(eq(users.id, about.subjectId));
-  await record(call, status === "suspended" ? "suspend" : "unsuspend", about);
-}
+export const hideReported = (call: Call, id: string) =>
+  settle(call, id, { kind: "hide", carryOut: hide });
 
-export const hideReported = settle("actioned", (call, about) => setHidden(call, about, true));
-
-export const suspendReported = settle("actioned", async (call, about) => {
-  // Nobody might be left to lift it.
-  if (about.subjectId === call.viewer.id) throw new ApiError("forbidden");
-  if (about.targetType !== "user") await setHidden(call, about, true);
-  await setStatus(call, about, "suspended");
-});
-
-export const dismissReport = settle("dismissed", async (call, about, settled) => {
-  // Having looked at a self-harm match is no verdict on reports that nobody has made yet.
-  if (about.targetType === "post" && settled.some(({ automatic }) => !automatic)) {
-    await SET_HIDDEN.post(call, about.targetId, false);
-  }
-  await record(call, "dismiss", about);
-});
-
-export async function undoAction(call: Call, id: string): Promise<void> {
-  const undone = await write(call, async (call) => {
-    const recorded = call.db.select().from(moderationActions).where(eq(moderationActions.id, id));
-    await lockName(call, found(await recorded).targetId);
-    const action = found(await recorded);
-    if (!canUndo(action)) throw new ApiError("already_settled");
-    await markUndone(call, action);
-    await (action.kind === "hide"
-      ? setHidden(call, action, false)
-      : setStatus(call, action, "active"));
-    return action;
+export const suspendReported = (call: Call, id: string, { removeName }: { removeName?: "true" }) =>
+  settle(call, id, {
+    kind: "suspend",
+    async carryOut(call, about) {
+      if (about.targetType !== "user" || removeName) await hide(call, about);
+      return suspend(call, about);
+    },
   });
-  await announceOutcome(call, undone);
+
+export const acknowledgeReport = (call: Call, id: string) =>
+  settle(call, id, {
+    kind: "acknowledge",
+    only: isConcern,
+    carryOut: (call, about) => record(call, "acknowledge", about),
+  });
+
+export const dismissReport = (call: Call, id: string) =>
+  settle(call, id, {
+    kind: "dismiss",
+    async carryOut(call, about) {
+      // Having looked at a word list's match is no verdict on complaints that nobody has made yet.
+      const judged =
+        about.targetType === "post" &&
+        (await anyReport(call, and(openOn(about.targetId), isComplaint)));
+      const post = judged ? await endReview(call, about.targetId, { cleared: true }) : undefined;
+      return record(call, "dismiss", about, { cleared: post?.cleared });
+    },
+  });
+
+/** The posts were not judged, so other people's reports can still hide them. */
+const dismissComplaints = (call: Call, id: string, complaints: SQL | undefined) =>
+  settle(call, id, {
+    kind: "dismiss",
+    only: complaints,
+    async carryOut(call, about) {
+      const others = complaints && not(complaints);
+      if (about.targetType === "post" && !(await isReportedEnough(call, about.targetId, others))) {
+        await endReview(call, about.targetId, { cleared: false });
+      }
+      return record(call, "dismiss", about, {});
+    },
+  });
+
+/** Each dismissal and each suspension is recorded, and can be undone, by itself. */
+export async function dismissSharedMailbox(call: Call, id: string, alsoSuspend: boolean) {
+  const { targetId } = await findOwnWork(call, id);
+  const mailbox = sharedMailboxIn(await firstReportsOn(call, [targetId]));
+  if (!mailbox) throw new ApiError("already_settled");
+  for (const reporter of alsoSuspend ? await selectReporters(call, mailbox) : []) {
+    if (reporter.status === "suspended" || reporter.role === "moderator") continue;
+    await write(call, (call) => suspend(call, aboutUser(reporter.id)));
+    await announceDecisionOn(call, reporter.id);
+  }
+  const complaints = complaintsFrom(call, mailbox);
+  const oneOnEachTarget = await call.db
+    .selectDistinctOn([reports.targetId], { id: reports.id })
+    .from(reports)
+    .where(and(complaints, waitsFor(call.viewer.id)))
+    .orderBy(reports.targetId);
+  for (const report of oneOnEachTarget) {
+    await dismissComplaints(call, report.id, complaints).catch(unlessSettledMeanwhile);
+  }
 }
 
-/** Someone who was suspended twice is let back once, so both records stop being in force. */
-const markUndone = ({ db }: Call, { kind, subjectId, targetId }: Action) =>
-  db
-    .update(moderationActions)
-    .set({ undone: true })
-    .where(
-      and(
-        eq(moderationActions.subjectId, subjectId),
-        eq(moderationActions.kind, kind),
-        kind === "hide" ? eq(moderationActions.targetId, targetId) : undefined,
-      ),
-    );
+function unlessSettledMeanwhile(error: unknown): void {
+  const isGone =
+    error instanceof ApiError && ["already_settled", "not_found"].includes(error.body.code);
+  if (!isGone) throw error;
+}

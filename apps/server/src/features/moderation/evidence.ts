@@ -1,27 +1,34 @@
-import type { ReportTarget } from "@gunbegun/domain/community";
-import { and, desc, eq, ne } from "drizzle-orm";
+import type { ContextMessage } from "@gunbegun/domain/api/moderation";
+import { REPORT_CONTEXT_MESSAGES, type ReportTarget } from "@gunbegun/domain/community";
+import { and, desc, eq, lt, not } from "drizzle-orm";
 
-import { readable } from "../../access/posts";
-import { contactRequests, messages, posts, users } from "../../db/schema";
+import { reportable } from "../../access/posts";
+import { comments, contactRequests, messages, posts, users } from "../../db/schema";
 import { found } from "../../http/api-error";
-import type { Call } from "../../scope";
+import type { Call, Scope } from "../../scope";
 import { viewerIsParty } from "../chat/thread";
-import { readComment } from "../feed/comments";
 import { knownUser } from "../people/people";
 
 export type Evidence = { authorId: string; text: string };
 
 const BREAK = "\n\n";
 
-/** A post under review counts too: it may still be on the reporter's screen. */
+// A block stops none of these, or an abuser could block their victim to escape a report.
+
 const ofPost = (call: Call, id: string) =>
   call.db
     .select({ authorId: posts.authorId, text: posts.text })
     .from(posts)
-    .where(and(eq(posts.id, id), readable(call, ne(posts.visibility, "hidden"))))
+    .where(and(eq(posts.id, id), reportable(call)))
     .then(found);
 
-// A block stops neither of the next two, or an abuser could block their victim to escape a report.
+const ofComment = (call: Call, id: string) =>
+  call.db
+    .select({ authorId: comments.authorId, text: comments.text })
+    .from(comments)
+    .innerJoin(posts, eq(posts.id, comments.postId))
+    .where(and(eq(comments.id, id), not(comments.hidden), reportable(call)))
+    .then(found);
 
 const ofMessage = (call: Call, id: string) =>
   call.db
@@ -54,7 +61,24 @@ export function joinEvidence([first = "", ...later]: string[]): string {
 /** Each finds only what the reporter could have seen. */
 export const EVIDENCE: Record<ReportTarget, (call: Call, id: string) => Promise<Evidence>> = {
   post: ofPost,
-  comment: readComment,
+  comment: ofComment,
   message: ofMessage,
   user: ofUser,
 };
+
+/** Read live, so that they go with either party's account. Only `keepEvidence` copies them. */
+export async function messagesBefore({ db }: Scope, messageId: string): Promise<ContextMessage[]> {
+  const [reported] = await db.select().from(messages).where(eq(messages.id, messageId));
+  if (!reported) return [];
+  const earlier = await db
+    .select()
+    .from(messages)
+    .where(and(eq(messages.requestId, reported.requestId), lt(messages.seq, reported.seq)))
+    .orderBy(desc(messages.seq))
+    .limit(REPORT_CONTEXT_MESSAGES);
+  return earlier.toReversed().map(({ senderId, text, createdAt }) => ({
+    fromAuthor: senderId === reported.senderId,
+    text,
+    createdAt: createdAt.toISOString(),
+  }));
+}

@@ -1,97 +1,127 @@
-import type { ContextMessage, QueueItem } from "@gunbegun/domain/api/moderation";
-import { REPORT_CONTEXT_MESSAGES, type ReportReason } from "@gunbegun/domain/community";
-import { and, desc, eq, lt, lte, min, sql } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
+import type { Person } from "@gunbegun/domain/api/fields";
+import type { QueueItem } from "@gunbegun/domain/api/moderation";
+import { and, count, countDistinct, eq, inArray, min, sql } from "drizzle-orm";
 
 import { toPerson } from "../../access/person";
+import type { UserKey } from "../../access/relations";
 import { comments, messages, placeInQueue, posts, reports, users } from "../../db/schema";
+import { found } from "../../http/api-error";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
-import type { Scope } from "../../scope";
+import type { Call, Scope } from "../../scope";
 
-import { joinEvidence } from "./evidence";
-import { toReport } from "./reports";
+import { joinEvidence, messagesBefore } from "./evidence";
+import { type FirstReport, firstReportsOn } from "./first-reports";
+import { isComplaint, isConcern, isOpen, type ReportRow, toReport } from "./reports";
+import { describeSharedMailbox } from "./shared-mailbox";
 
-const siblings = alias(reports, "siblings");
+/** A moderator neither sees nor settles a report about themself. */
+export const waitsFor = (moderatorId: UserKey) =>
+  and(isOpen, sql`${reports.authorId} is distinct from ${moderatorId}`);
 
-/** The open reports on the target of the report in the query around it. */
-function onSameTarget({ db }: Scope) {
-  const byPeople = sql`filter (where not ${siblings.automatic})`;
-  return db
+export async function countWaiting({ db }: Scope, moderatorId: string) {
+  const targets = await db
     .select({
-      firstPlace: min(placeInQueue(siblings)).as("first_place"),
-      texts: sql<string[]>`array_agg(${siblings.text} order by ${siblings.seq})`.as("texts"),
-      reportCount: sql`count(*) ${byPeople}`.mapWith(Number).as("report_count"),
-      reasons: sql<ReportReason[] | null>`array_agg(distinct ${siblings.reason}) ${byPeople}`.as(
-        "reasons",
+      reports: countDistinct(reports.targetId),
+      needsSupport: countDistinct(
+        sql`case when ${reports.needsSupport} then ${reports.targetId} end`,
       ),
     })
-    .from(siblings)
-    .where(and(eq(siblings.targetId, reports.targetId), eq(siblings.state, "open")))
-    .as("target");
+    .from(reports)
+    .where(waitsFor(moderatorId))
+    .then(found);
+  return { ...targets, teachers: await db.$count(users, eq(users.teacherStatus, "pending")) };
 }
 
-/** Each target once, under its foremost report. */
-function selectQueue(scope: Scope, cursor: Cursor) {
-  const target = onSameTarget(scope);
-  const place = placeInQueue(reports);
-  return scope.db
+const selectTallies = ({ db }: Scope, targetIds: string[]) =>
+  db
     .select({
-      seq: placeInQueue(reports).mapWith(Number),
-      texts: target.texts,
-      reportCount: target.reportCount,
-      reasons: target.reasons,
+      targetId: reports.targetId,
+      reason: reports.reason,
+      all: count(),
+      complaints: count(sql`case when ${isComplaint} then 1 end`),
+      concerns: count(sql`case when ${isConcern} then 1 end`),
+    })
+    .from(reports)
+    .where(and(inArray(reports.targetId, targetIds), isOpen))
+    .groupBy(reports.targetId, reports.reason)
+    .orderBy(reports.reason);
+
+const selectTargets = ({ db }: Scope, reportIds: string[]) =>
+  db
+    .select({
       report: reports,
       author: users,
-      message: messages,
+      visibility: posts.visibility,
       hidden: sql<boolean>`coalesce(${posts.visibility} <> 'visible', ${comments.hidden}, ${messages.hidden}, false)`,
     })
     .from(reports)
-    .innerJoinLateral(target, lte(place, target.firstPlace))
-    .innerJoin(users, eq(users.id, reports.authorId))
+    .leftJoin(users, eq(users.id, reports.authorId))
     .leftJoin(posts, eq(posts.id, reports.targetId))
     .leftJoin(comments, eq(comments.id, reports.targetId))
     .leftJoin(messages, eq(messages.id, reports.targetId))
-    .where(and(eq(reports.state, "open"), after(place, cursor)))
+    .where(inArray(reports.id, reportIds))
+    .orderBy(placeInQueue(reports));
+
+type Tally = Awaited<ReturnType<typeof selectTallies>>[number];
+type Target = Awaited<ReturnType<typeof selectTargets>>[number];
+
+/** Each target once, under its foremost report. */
+export async function listQueue(call: Call, cursor: Cursor) {
+  const place = min(placeInQueue(reports));
+  const rows = await call.db
+    .select({ targetId: reports.targetId, seq: place.mapWith(Number) })
+    .from(reports)
+    .where(waitsFor(call.viewer.id))
+    .groupBy(reports.targetId)
+    .having(after(place, cursor))
     .orderBy(place)
     .limit(PAGE_AND_ONE);
+  const { items: targetIds, nextCursor } = toPage(rows, ({ targetId }) => targetId);
+  const firstReports = await firstReportsOn(call, targetIds);
+  const tallies = await selectTallies(call, targetIds);
+  const foremost = targetIds.flatMap(
+    (id) => firstReports.find(({ targetId }) => targetId === id)?.id ?? [],
+  );
+  const items = (await selectTargets(call, foremost)).map((target) => {
+    const onTarget = ({ targetId }: { targetId: string }) => targetId === target.report.targetId;
+    return toQueueItem(call, target, firstReports.filter(onTarget), tallies.filter(onTarget));
+  });
+  return { items: await Promise.all(items), nextCursor };
 }
 
-type QueueRow = Awaited<ReturnType<typeof selectQueue>>[number];
-
-export async function listQueue(scope: Scope, cursor: Cursor) {
-  const page = toPage(await selectQueue(scope, cursor), (row) => toQueueItem(scope, row));
-  return { ...page, items: await Promise.all(page.items) };
-}
-
-const toQueueItem = async (
-  scope: Scope,
-  { report, author, message, ...row }: QueueRow,
-): Promise<QueueItem> => ({
-  ...toReport(report),
-  author: toPerson(author),
-  authorStatus: author.status,
-  text: joinEvidence(row.texts),
-  context: message && report.withContext ? await messagesBefore(scope, message) : [],
-  reportCount: row.reportCount,
-  reasons: row.reasons ?? [],
-  needsSupport: report.needsSupport,
-  hidden: row.hidden,
+const deletedAuthor = ({ id, kept }: ReportRow): Person => ({
+  id,
+  displayName: kept?.displayName ?? "",
+  badge: "rookie",
+  isTeacher: true,
+  isSample: false,
 });
 
-/** Read live and never copied, so that they go when either party deletes their account. */
-async function messagesBefore(
-  { db }: Scope,
-  reported: typeof messages.$inferSelect,
-): Promise<ContextMessage[]> {
-  const earlier = await db
-    .select()
-    .from(messages)
-    .where(and(eq(messages.requestId, reported.requestId), lt(messages.seq, reported.seq)))
-    .orderBy(desc(messages.seq))
-    .limit(REPORT_CONTEXT_MESSAGES);
-  return earlier.toReversed().map(({ senderId, text, createdAt }) => ({
-    fromAuthor: senderId === reported.senderId,
-    text,
-    createdAt: createdAt.toISOString(),
-  }));
+async function toQueueItem(
+  scope: Scope,
+  { report, author, visibility, hidden }: Target,
+  firstReports: FirstReport[],
+  tallies: Tally[],
+): Promise<QueueItem> {
+  const withContext =
+    report.targetType === "message" && firstReports.some((each) => each.withContext);
+  const inOrderOfArrival = firstReports.toSorted((one, other) => one.seq - other.seq);
+  return {
+    ...toReport(report),
+    author: author ? toPerson(author) : deletedAuthor(report),
+    authorStatus: author?.status ?? "deleted",
+    authorIsModerator: author?.role === "moderator",
+    approvalNote: report.kept?.approvalNote ?? null,
+    text: joinEvidence(inOrderOfArrival.map(({ text }) => text)),
+    context:
+      report.kept?.context ?? (withContext ? await messagesBefore(scope, report.targetId) : []),
+    reportCount: tallies.reduce((sum, { complaints }) => sum + complaints, 0),
+    reasons: tallies.filter(({ complaints }) => complaints > 0).map(({ reason }) => reason),
+    worriedCount: tallies.find(({ reason }) => reason === "worried")?.all ?? 0,
+    canAcknowledge: tallies.some(({ concerns }) => concerns > 0),
+    sharedMailbox: await describeSharedMailbox(scope, firstReports),
+    needsSupport: report.needsSupport,
+    hidden,
+    underReview: visibility === "under_review",
+  };
 }

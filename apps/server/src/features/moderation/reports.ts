@@ -1,10 +1,11 @@
 import type { NewReport, Report } from "@gunbegun/domain/api/moderation";
 import { REPORTS_TO_HIDE } from "@gunbegun/domain/community";
+import { DAY } from "@gunbegun/domain/days";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
-import { and, eq, isNotNull, not } from "drizzle-orm";
+import { and, eq, gt, not, type SQL, sql } from "drizzle-orm";
 
 import { isVisible } from "../../access/posts";
-import { posts, reports } from "../../db/schema";
+import { activities, posts, reports, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { notify } from "../../notify/activity";
 import type { Call, Scope } from "../../scope";
@@ -17,8 +18,16 @@ import { EVIDENCE, joinEvidence } from "./evidence";
 
 export type ReportRow = typeof reports.$inferSelect;
 
-export const openOn = (targetId: string) =>
-  and(eq(reports.targetId, targetId), eq(reports.state, "open"));
+// Written out, so that the planner can use the indexes of open reports.
+export const isOpen = sql`${reports.state} = 'open'`;
+
+export const openOn = (targetId: string) => and(eq(reports.targetId, targetId), isOpen);
+
+/** A person says that a rule was broken. */
+export const isComplaint = sql`(not ${reports.automatic} and ${reports.reason} <> 'worried')`;
+
+/** The self-harm list or a worried reader says that someone may need support. */
+export const isConcern = sql`(${reports.needsSupport} and not ${isComplaint})`;
 
 export const findReport = ({ db }: Scope, id: string): Promise<ReportRow> =>
   db.select().from(reports).where(eq(reports.id, id)).then(found);
@@ -41,13 +50,20 @@ export async function createReport(call: Call, report: NewReport): Promise<Repor
 async function insertReport(call: Call, report: NewReport): Promise<string> {
   const { db, now, viewer } = call;
   const { targetType, targetId } = report;
+  const isWorry = report.reason === "worried";
   await lockName(call, targetId);
   const { authorId, text } = await EVIDENCE[targetType](call, targetId);
   if (authorId === viewer.id) throw new ApiError("forbidden");
   const [earlier] = await db
     .select()
     .from(reports)
-    .where(and(openOn(targetId), eq(reports.reporterId, viewer.id)));
+    .where(
+      and(
+        openOn(targetId),
+        eq(reports.reporterId, viewer.id),
+        isWorry ? not(isComplaint) : isComplaint,
+      ),
+    );
   if (earlier) return addTo(call, earlier, { text, withContext: report.withContext ?? false });
   await spend(call, "report_limit", viewer.id);
   const { id } = await db
@@ -57,12 +73,13 @@ async function insertReport(call: Call, report: NewReport): Promise<string> {
       authorId,
       text,
       reporterId: viewer.id,
-      needsSupport: mentionsSelfHarm(text),
+      needsSupport: isWorry || mentionsSelfHarm(text),
       createdAt: new Date(now),
     })
     .returning()
     .then(found);
-  if (targetType === "post") await reviewIfReportedEnough(call, targetId);
+  if (isWorry) await offerSupport(call, authorId);
+  else if (targetType === "post") await reviewIfReportedEnough(call, targetId);
   return id;
 }
 
@@ -78,16 +95,40 @@ async function addTo(
   await spend(call, "report_limit", call.viewer.id);
   await call.db
     .update(reports)
-    .set({ text, withContext, needsSupport: mentionsSelfHarm(text) })
+    .set({ text, withContext, needsSupport: earlier.needsSupport || mentionsSelfHarm(text) })
     .where(eq(reports.id, earlier.id));
   return earlier.id;
 }
 
-async function reviewIfReportedEnough(scope: Scope, postId: string): Promise<void> {
-  const { db } = scope;
-  // Those who still have an account, or one person could report, leave and come back three times.
-  const reporters = await db.$count(reports, and(openOn(postId), isNotNull(reports.reporterId)));
-  if (reporters < REPORTS_TO_HIDE) return;
+/** Who is worried stays unsaid, and once a day is enough, so that it cannot be used to pester. */
+async function offerSupport(scope: Scope, userId: string): Promise<void> {
+  const notice = { userId, kind: "someone_worried" } as const;
+  await lockName(scope, `support ${userId}`);
+  const today = and(
+    eq(activities.userId, userId),
+    eq(activities.kind, notice.kind),
+    gt(activities.createdAt, new Date(scope.now - DAY)),
+  );
+  if (!(await scope.db.$count(activities, today))) await notify(scope, notice);
+}
+
+/** Counts those who still have an account, or one person could report, leave and come back. */
+export async function isReportedEnough(
+  { db }: Scope,
+  postId: string,
+  among?: SQL,
+): Promise<boolean> {
+  const reporters = await db
+    .select({ id: users.id })
+    .from(reports)
+    .innerJoin(users, eq(users.id, reports.reporterId))
+    .where(and(openOn(postId), isComplaint, among, eq(users.status, "active")))
+    .limit(REPORTS_TO_HIDE);
+  return reporters.length === REPORTS_TO_HIDE;
+}
+
+export async function reviewIfReportedEnough(scope: Scope, postId: string): Promise<void> {
+  if (!(await isReportedEnough(scope, postId))) return;
   const unjudged = and(eq(posts.id, postId), isVisible, not(posts.cleared));
   const post = await setVisibility(scope, unjudged, { visibility: "under_review" });
   if (post) await notify(scope, { userId: post.authorId, kind: "post_under_review", postId });

@@ -1,12 +1,12 @@
 import type { FriendRequest, NewFriendRequest } from "@gunbegun/domain/api/people";
-import { DECLINED_FRIEND_WAIT } from "@gunbegun/domain/community";
+import { DECLINED_WAIT, mayAskToBeFriends } from "@gunbegun/domain/community";
 import { and, desc, eq, type SQL } from "drizzle-orm";
 
 import { openTracks } from "../../access/permissions";
 import { personColumns, toPerson } from "../../access/person";
 import { friendshipBetween, notBlocked, onTracks } from "../../access/relations";
 import { award } from "../../counts/points";
-import { activities, friendships, pointEntries, users } from "../../db/schema";
+import { friendships, pointEntries, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import { notify } from "../../notify/activity";
@@ -83,6 +83,12 @@ async function ask(call: Call, toId: string): Promise<string> {
     if (earlier.toId === viewer.id) await accept(call, earlier);
     return earlier.id;
   }
+  const other = await db
+    .select(personColumns(users))
+    .from(users)
+    .where(eq(users.id, toId))
+    .then(found);
+  if (!mayAskToBeFriends(viewer, toPerson(other))) throw new ApiError("student_asks_first");
   if (earlier) await forgetDecline(call, earlier);
   const { id } = await db
     .insert(friendships)
@@ -100,7 +106,7 @@ async function ask(call: Call, toId: string): Promise<string> {
 
 /** The one who declined may change their mind at once. The one who asked has to wait. */
 async function forgetDecline({ db, now, viewer }: Call, { id, fromId, answeredAt }: Friendship) {
-  const recent = answeredAt !== null && now - answeredAt.getTime() < DECLINED_FRIEND_WAIT;
+  const recent = answeredAt !== null && now - answeredAt.getTime() < DECLINED_WAIT;
   if (recent && fromId === viewer.id) throw new ApiError("recently_declined");
   await db.delete(friendships).where(eq(friendships.id, id));
 }
@@ -125,10 +131,7 @@ const settle = ({ db, now }: Call, id: string, state: Friendship["state"]) =>
     .set({ state, answeredAt: new Date(now) })
     .where(eq(friendships.id, id));
 
-async function decline(call: Call, { id }: Friendship): Promise<void> {
-  await settle(call, id, "declined");
-  await call.db.delete(activities).where(eq(activities.friendshipId, id));
-}
+const decline = (call: Call, { id }: Friendship) => settle(call, id, "declined");
 
 async function accept(call: Call, { id, fromId, toId }: Friendship): Promise<void> {
   const kind = "friendship";

@@ -99,7 +99,9 @@ onEachDatabase(() => {
   });
 
   describe("blocks", () => {
-    test("a block hides the two from each other everywhere", async ({ world }) => {
+    test("a block hides the two from each other everywhere but in their closed thread", async ({
+      world,
+    }) => {
       const [student, teacher, host] = [
         await world.join(),
         await world.teacher(),
@@ -120,7 +122,7 @@ onEachDatabase(() => {
       await student.call(api.blockUser, onUser(teacher));
 
       for (const [one, other] of pairs) {
-        const views = [getToday, listActivity, listTeachers, listContactRequests, api.listFriends];
+        const views = [getToday, listActivity, listTeachers, api.listFriends];
         const seen = await Promise.all([
           ...views.map((view) => one.call(view)),
           one.call(listComments, on(shared)),

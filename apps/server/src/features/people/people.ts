@@ -1,4 +1,5 @@
 import type { PersonCard } from "@gunbegun/domain/api/people";
+import { isActiveTeacher } from "@gunbegun/domain/community";
 import { and, eq, exists, inArray, or } from "drizzle-orm";
 
 import { openTracks } from "../../access/permissions";
@@ -45,14 +46,19 @@ export async function readPersonCard(call: Call, id: string): Promise<PersonCard
     .from(users)
     .leftJoin(friendships, friendshipBetween(viewer.id, id))
     .leftJoin(contactRequests, and(threadsWith(call, id), isLive(call)))
-    .where(and(knownUser(call, id), notBlocked(viewer.id, users.id)))
+    .where(
+      and(
+        knownUser(call, id),
+        viewer.role === "moderator" ? undefined : notBlocked(viewer.id, users.id),
+      ),
+    )
     .then(found);
   const { user, friendship, contactRequestId } = row;
   return {
     ...toPerson(user),
     relation: user.id === viewer.id ? "self" : relationOf(viewer.id, friendship),
     friendRequestId: friendship?.state === "pending" ? friendship.id : null,
-    teacher: user.teacherStatus === "approved" ? toTeacherProfile(user) : null,
+    teacher: isActiveTeacher(user) ? toTeacherProfile(user) : null,
     contactRequestId,
   };
 }

@@ -6,7 +6,7 @@ import { and, desc, eq } from "drizzle-orm";
 
 import { chooseTrack } from "../../access/permissions";
 import { toPerson } from "../../access/person";
-import { notBlocked, onTracks } from "../../access/relations";
+import { activeTeacher, notBlocked, onTracks } from "../../access/relations";
 import { recountStaleScores } from "../../counts/teacher-scores";
 import { teacherScores, users } from "../../db/schema";
 import type { Call } from "../../scope";
@@ -27,12 +27,7 @@ export const toTeacher = (user: UserRow): Teacher => ({
 
 /** The teachers whom the viewer can be shown, and can ask, on a track. */
 export const availableTeacher = ({ viewer }: Call, track: Track) =>
-  and(
-    eq(users.teacherStatus, "approved"),
-    eq(users.status, "active"),
-    onTracks([track]),
-    notBlocked(viewer.id, users.id),
-  );
+  and(activeTeacher(), onTracks([track]), notBlocked(viewer.id, users.id));
 
 export async function listFeaturedTeachers(call: Call, wanted?: Track): Promise<Page<Teacher>> {
   const track = chooseTrack(call, wanted);

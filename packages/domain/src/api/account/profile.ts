@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 
 import { ROLES, TEACHER_STATUSES, USER_STATUSES } from "../../community";
 import { daySchema } from "../../days";
+import { passesForStaff } from "../../people/names";
 import { badgeSchema } from "../../people/points";
 import { TEXT_LIMITS } from "../../text";
 import { ALL_SUBJECTS, TRACKS, trackSchema } from "../../tracks";
@@ -36,7 +37,9 @@ export const userSchema = z.object({
   createdAt: z.string(),
 });
 
-export const displayNameSchema = publicLine(TEXT_LIMITS.displayName);
+export const displayNameSchema = publicLine(TEXT_LIMITS.displayName).check(
+  z.refine((name) => !passesForStaff(name), { error: "name_not_allowed" }),
+);
 
 /** `null`, or the track's official date itself, follows the official date from then on. */
 const examDateChoice = z.nullable(daySchema.check(z.regex(/^20/)));

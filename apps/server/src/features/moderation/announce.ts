@@ -1,0 +1,16 @@
+import { eq, or } from "drizzle-orm";
+
+import { contactRequests } from "../../db/schema";
+import { announce, announceToFriends } from "../../notify/announce";
+import type { Scope } from "../../scope";
+
+/** Open apps drop a hidden message, a closed thread and a suspended friend's seat unasked. */
+export async function announceDecisionOn(scope: Scope, userId: string): Promise<void> {
+  const { studentId, teacherId } = contactRequests;
+  const threads = await scope.db
+    .select({ studentId, teacherId })
+    .from(contactRequests)
+    .where(or(eq(studentId, userId), eq(teacherId, userId)));
+  announce(scope, [...new Set(threads.flatMap(Object.values<string>))], "chat:update");
+  await announceToFriends(scope, userId);
+}
