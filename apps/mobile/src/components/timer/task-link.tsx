@@ -1,4 +1,4 @@
-import { addDays } from "@gunbegun/domain/days";
+import { livedDays } from "@gunbegun/domain/days";
 import type { Task } from "@gunbegun/domain/plan/task";
 import { linkableTasks } from "@gunbegun/domain/timer/recording";
 import { useState } from "react";
@@ -19,7 +19,7 @@ import { sendToTimer } from "@/stores/timer-store";
 function TaskPicker({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { today, hour } = useClock();
-  const study = useStudy([addDays(today, -1), today]);
+  const study = useStudy(livedDays(today, hour));
   const tasks = study ? linkableTasks(study, today, hour) : [];
   const detailOf = ({ date, subject }: Task) =>
     [date < today && t("timer.task.yesterday"), subject].filter(Boolean).join(" · ");

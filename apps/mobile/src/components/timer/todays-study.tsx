@@ -1,4 +1,4 @@
-import { addDays, HOUR, startOfDay } from "@gunbegun/domain/days";
+import { HOUR, livedDays, startOfDay } from "@gunbegun/domain/days";
 import { logOf, summariseDay } from "@gunbegun/domain/road/study-log";
 import { summariseWeek } from "@gunbegun/domain/road/week";
 import { studyDay } from "@gunbegun/domain/timer/recording";
@@ -16,7 +16,7 @@ import { useClock } from "@/stores/clock-store";
 export function TodaysStudy() {
   const { t } = useTranslation();
   const { today, hour } = useClock();
-  const study = useStudy([addDays(today, -1), today]);
+  const study = useStudy(livedDays(today, hour));
   if (!study) return null;
   const day = studyDay(study, startOfDay(today) + hour * HOUR);
   const own = logOf(study, (other) => other === day);

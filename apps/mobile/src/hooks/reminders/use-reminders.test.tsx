@@ -39,7 +39,7 @@ describe("the round's alert", () => {
     await send("pause");
     expect(times("round")).toEqual([]);
 
-    jest.setSystemTime(Date.now() + 8 * 60 * MINUTE);
+    jest.setSystemTime(Date.now() + 3 * 60 * MINUTE);
     await send("start");
     expect(times("round")).toEqual([Date.now() + 15 * MINUTE]);
   });
