@@ -1,64 +1,52 @@
-import { fold } from "../text";
+import { URGING } from "./abuse-wording";
+import { LESSON } from "./lesson-wording";
+import { holds, holdsAny, readings, without } from "./patterns";
+import { ABOUT_OTHERS, IDIOMS, NEAR_ONE, OWN_VOICE, SELF_HARM_WORDING } from "./self-harm-wording";
+import {
+  EVERYDAY_REASONS,
+  GRAVE_SIGNS,
+  UNDERTONES,
+  WARNING_SIGNS,
+  type Sign,
+} from "./warning-signs";
 
-import { SELF_HARM_WORDING } from "./self-harm-wording";
+const PASSAGE_WORDS = 24;
+const SHORT_PASSAGE_WORDS = 14;
 
-const LETTER = "[a-zöş]";
-const LOOK_ALIKES: Record<string, string> = { 0: "o", 1: "i", 3: "e", 4: "a", "!": "i", "@": "a" };
-const DISGUISED = /[0134](?=[a-zöş])|(?<=[a-zöş])(?:[0134]|[!@](?=[a-zöş]))/g;
-const SPELT_OUT = /(?<![a-zöş])(?:[a-zöş][ .]){2,}[a-zöş](?![a-zöş])/g;
-const MASK_READINGS = ["", "a", "e", "i", "ö", "u"];
-
-const SIGNS: Record<string, string> = {
-  " ": "[ .]?",
-  "~": `(?: [a-zöş0-9]{1,16}){0,3}[ .]?`,
-  "#": `(?:(?<!${LETTER})|(?!${LETTER}))`,
-  ö: "[öo]",
-  ş: "[şs]",
-  Ö: "ö",
-};
-
-/**
- * People leave dots off but never add them, so a typed "ö" or "ş" is kept:
- * it is all that tells "kendimi aşacağım" from "kendimi asacağım".
- */
-const foldMost = (text: string): string => text.normalize("NFC").replace(/[^öşÖŞ]+/g, fold);
-
-const unstretch = (text: string): string => text.replace(/([a-zöş])\1+/g, "$1");
-
-/** Words with one space between them, or one full stop where a clause ends. */
-const toWords = (text: string): string =>
-  unstretch(
-    text
-      .replace(DISGUISED, (sign) => LOOK_ALIKES[sign] ?? sign)
-      .replace(/[^a-zöş0-9]+/g, (gap) => (/[.,;!?\n]/.test(gap) ? "." : " "))
-      .replace(SPELT_OUT, (letters) => letters.replace(/[ .]/g, "")),
+/** Overlapping stretches, so that signs far apart in a long text do not add up. */
+function passages(words: string): string[][] {
+  const all = words.match(/[^ .]+[ .]*/g) ?? [];
+  const step = PASSAGE_WORDS / 2;
+  return Array.from({ length: Math.max(1, Math.ceil(all.length / step) - 1) }, (_, index) =>
+    all.slice(index * step, index * step + PASSAGE_WORDS),
   );
-
-/** A star hides a letter or only breaks a word up, so starred text is read in each way. */
-function readings(raw: string): string[] {
-  const text = foldMost(raw)
-    .toLowerCase()
-    .replace(/[\u00AD\u200B-\u200F\u2060\uFEFF]/g, "");
-  if (!text.includes("*")) return [toWords(text)];
-  return [" ", ...MASK_READINGS].map((letter) => toWords(text.replaceAll("*", letter)));
 }
 
-const compile = (pattern: string): RegExp =>
-  new RegExp(
-    unstretch(foldMost(pattern)).replace(
-      // Signs mean nothing inside a character class, which is passed over whole.
-      /\[[^\]]*\]|[ ~#öşÖ]/g,
-      (sign) => SIGNS[sign] ?? sign,
-    ),
-  );
+/** A grave sign weighs 3, a warning sign 2, an undertone 1, and an everyday reason takes 2 away. */
+function isWorrying(passage: string[]): boolean {
+  const words = passage.join("");
+  const count = (signs: readonly Sign[]) =>
+    signs.filter(({ pattern }) => holds(words, pattern)).length;
+  const warnings = 3 * count(GRAVE_SIGNS) + 2 * count(WARNING_SIGNS);
+  if (warnings === 0) return false;
+  const weight = warnings + Math.min(2, count(UNDERTONES)) - 2 * count(EVERYDAY_REASONS);
+  // The more words, the more signs meet by chance.
+  return weight >= (passage.length <= SHORT_PASSAGE_WORDS ? 3 : 5);
+}
 
-let patterns: RegExp[] | undefined;
+function speaksOfSelfHarm(reading: string): boolean {
+  let words = without(reading, IDIOMS);
+  if (holdsAny(words, URGING)) {
+    // Whoever tells another to die is not the one in danger, unless they speak of themself too.
+    words = without(words, URGING);
+    if (!holds(words, OWN_VOICE)) return false;
+  }
+  if (holds(words, { pattern: LESSON, unless: NEAR_ONE })) words = without(words, ABOUT_OTHERS);
+  return (
+    SELF_HARM_WORDING.some(({ wordings }) => wordings.some(({ rule }) => holds(words, rule))) ||
+    passages(words).some(isWorrying)
+  );
+}
 
 /** Whether the text speaks of suicide or self-injury. Never called on the diary. */
-export function mentionsSelfHarm(text: string): boolean {
-  // Compiled on first use, which keeps it out of the app's start.
-  const all = (patterns ??= SELF_HARM_WORDING.flatMap(({ wordings }) =>
-    wordings.map(({ pattern }) => compile(pattern)),
-  ));
-  return readings(text).some((words) => all.some((pattern) => pattern.test(words)));
-}
+export const mentionsSelfHarm = (text: string): boolean => readings(text).some(speaksOfSelfHarm);

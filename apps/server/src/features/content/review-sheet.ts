@@ -3,6 +3,7 @@ import { NOTE_IDS, type Content, type NoteId } from "@gunbegun/domain/content";
 import type { Quote, Step } from "@gunbegun/domain/quote/quote";
 import { THEME_NAMES } from "@gunbegun/domain/quote/theme-names";
 import { SELF_HARM_WORDING } from "@gunbegun/domain/safety/self-harm-wording";
+import { GRAVE_SIGNS, WARNING_SIGNS } from "@gunbegun/domain/safety/warning-signs";
 import { TRACKS, type Track } from "@gunbegun/domain/tracks";
 import escape from "escape-html";
 
@@ -112,10 +113,16 @@ const careSections = ({ guidance, supportContacts }: Content) => [
     "Kendine zarar verme ifadeleri",
     "Gönderi, yorum, not ya da mesajında bunlardan birini veya bir benzerini yazan kişi hemen Destek ekranını görür. Yazısı engellenmez; gönderi ve yorumlar moderatöre de iletilir. Günlük hiç taranmaz. Liste her ifadeyi yakalayamaz; eksik gördüklerinizi lütfen ekleyin.",
     ["Tür", "Örnekler"],
-    SELF_HARM_WORDING.map(({ title, wordings }) => [
-      title,
-      wordings.map(({ example }) => example).join(" · "),
-    ]),
+    [
+      ...SELF_HARM_WORDING.map(({ title, wordings }) => [
+        title,
+        wordings.map(({ example }) => example).join(" · "),
+      ]),
+      [
+        "Gündelik bir nedeni yoksa sayılan dolaylı işaretler",
+        [...GRAVE_SIGNS, ...WARNING_SIGNS].map(({ title }) => title).join(" · "),
+      ],
+    ],
   ),
 ];
 

@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { NOTE_IDS } from "@gunbegun/domain/content";
 import { addDays, dayNumber, daysFrom } from "@gunbegun/domain/days";
 import { inEffect, quoteFor, THEMES } from "@gunbegun/domain/quote/quote";
+import { judgeAbuse } from "@gunbegun/domain/safety/abuse";
 import { sharesContactDetails } from "@gunbegun/domain/safety/contact-details";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { fold } from "@gunbegun/domain/text";
@@ -96,9 +97,11 @@ test("no quote, step or question is repeated", () => {
   expect(texts.filter((_, index) => folded.indexOf(folded[index]) !== index)).toEqual([]);
 });
 
-test("a student who repeats the app's own words sets off neither safety check", () => {
-  const isCaught = (text) => mentionsSelfHarm(text) || sharesContactDetails(text);
-  expect([...texts, ...noteTexts].filter(isCaught)).toEqual([]);
+test("a student who repeats the app's own words sets off no safety check", () => {
+  const isCaught = (text) =>
+    mentionsSelfHarm(text) || sharesContactDetails(text) || judgeAbuse(text) !== "pass";
+  const all = [...texts, ...noteTexts];
+  expect([...all, ...all.map(fold)].filter(isCaught)).toEqual([]);
 });
 
 test.each(TRACKS)("every %s subject has a channel", (track) => {
