@@ -43,6 +43,7 @@ import { TeacherProfileScreen } from "@/screens/teachers/teacher-profile-screen"
 import { TeacherScreen } from "@/screens/teachers/teacher-screen";
 import { PomodoroScreen } from "@/screens/timer/pomodoro-screen";
 import { StudyScreen } from "@/screens/timer/study-screen";
+import { TransferScreen } from "@/screens/transfer/transfer-screen";
 
 // A method, so that screens with different parameters fit one type.
 type Screen = { draw(props: object): ReactNode }["draw"];
@@ -132,6 +133,7 @@ export const SIGNED_IN_SCREENS = {
   Thread: { path: "inbox/:id", screen: () => ThreadScreen },
 
   Settings: { path: "settings", screen: () => SettingsScreen },
+  Transfer: { path: "transfer", screen: () => TransferScreen },
   ErrorLog: { path: "error-log", screen: () => ErrorLogScreen },
   DeleteAccount: { path: "delete-account", screen: () => DeleteAccountScreen },
 };

@@ -5,6 +5,7 @@ import { t } from "@/locales";
 import { queryClient } from "@/queries/client";
 import { failureCode } from "@/services/api/api-error";
 import { call } from "@/services/api/client";
+import { removeSharedFiles } from "@/services/documents";
 import { disk, eraseRecords } from "@/services/storage/records";
 import { clearTokens } from "@/services/storage/tokens";
 import { showToast } from "@/services/toast";
@@ -47,6 +48,7 @@ async function eraseFromPhone(id: string): Promise<void> {
   await eraseRecords(`${sessionShelf.keyOf()}#`);
   await clearReminders();
   await eraseMusic();
+  removeSharedFiles();
 }
 
 /** Rejects for as long as asking again can help. */

@@ -19,6 +19,7 @@ import { stopMusic } from "@/stores/music/player";
 import { changeSettings } from "@/stores/settings/settings-store";
 import { themeShelf } from "@/stores/settings/theme-store";
 import { watchWrite } from "@/stores/storage-health";
+import { dismissOffer } from "@/stores/transfer/transfer-store";
 
 import { beginDeletion, showEntry } from "./deletion";
 import { enter, eraseAbsent, loadAbsent } from "./recovery";
@@ -93,7 +94,8 @@ export async function signIn(
 export async function finishOnboarding(user: User, settings: Partial<Settings>): Promise<void> {
   await askNotificationPermission();
   await enter(user);
-  if (currentUser()) await changeSettings(settings);
+  // An account that was made just now has no old phone to ask about.
+  if (currentUser()) await Promise.all([changeSettings(settings), dismissOffer()]);
 }
 
 /** Works offline too: the server then never hears of it, and the token that is gone expires. */

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand";
 
 import { onOutsideChange } from "@/services/storage/outside-changes";
 import {
+  decodeRecord,
   disk,
   eraseRecords,
   listRecords,
@@ -10,6 +11,7 @@ import {
   setAside,
   versionOf,
   writeRecord,
+  type Decoded,
   type Format,
 } from "@/services/storage/records";
 
@@ -25,6 +27,8 @@ export type Shelf<T> = {
   store: StoreApi<Record<string, T>>;
   /** The version in which its records are written. */
   version: number;
+  /** Reads a record that comes from elsewhere, as one on the disk is read. */
+  decode: (record: unknown) => Decoded<T>;
   keyOf: (part?: string) => string;
   /** Resolves to `undefined` when the part could not be read. */
   load: (part?: string) => Promise<T | undefined>;
@@ -158,6 +162,7 @@ export function createShelf<T>(definition: Definition<T>): Shelf<T> {
   return {
     store,
     version: versionOf(format),
+    decode: (record) => decodeRecord(record, format),
     keyOf,
     load: (part) => loadKey(keyOf(part)),
     peek: (part) => store.getState()[keyOf(part)],

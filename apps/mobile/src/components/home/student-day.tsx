@@ -7,6 +7,7 @@ import { NoteCard } from "@/components/quote/note-card";
 import { TodaysQuote } from "@/components/quote/todays-quote";
 import { StepLine } from "@/components/quote/todays-step";
 import { Rhythm } from "@/components/road/rhythm";
+import { NewPhoneCard } from "@/components/transfer/new-phone-card";
 import { Later } from "@/components/ui/later";
 import { useClosing } from "@/hooks/home/use-closing";
 import { useHome } from "@/hooks/home/use-home";
@@ -53,6 +54,7 @@ export function StudentDay() {
       )}
       <Later>
         <HomeCircle />
+        <NewPhoneCard />
       </Later>
       {home && (
         <>

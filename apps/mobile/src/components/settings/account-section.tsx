@@ -23,6 +23,12 @@ export function AccountSection() {
       </Text>
       <RowGroup>
         <Row
+          icon="phone-portrait-outline"
+          label={t("transfer.title")}
+          detail={t("transfer.hint")}
+          onPress={() => navigation.navigate("Transfer")}
+        />
+        <Row
           icon="log-out-outline"
           label={t("settings.account.signOut")}
           detail={t("settings.account.signOutHint")}

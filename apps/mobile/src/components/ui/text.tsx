@@ -39,6 +39,7 @@ export function Text({ variant = "body", color = "ink", className = "", ...props
   const Base = props["aria-live"] || props.role === "status" ? LiveText : NativeText;
   return (
     <Base
+      aria-level={props.role === "heading" ? 1 : undefined}
       maxFontSizeMultiplier={growth}
       className={`${classes} ${COLORS[color]} ${className}`}
       {...props}

@@ -6,7 +6,7 @@ export const account = {
     warning: "Bu işlem geri alınamaz",
     fromPhone: "Bu telefondan",
     phoneList:
-      "Günlüğün, planın, turların, kaydettiğin sözler, ayarların ve indirilen müzikler silinir.",
+      "Günlüğün, planın, turların, denemelerin, kaydettiğin sözler, ayarların ve indirilen müzikler silinir.",
     fromServer: "Sunucudan",
     serverList:
       "Paylaşımların, yorumların, beğenilerin, puanın, arkadaşlıkların, isteklerin, mesajların ve e-posta adresin silinir.",
@@ -49,8 +49,8 @@ export const account = {
     phone: {
       title: "Telefonunda kalanlar",
       points: [
-        "Günlüğün, ruh hâlin, görevlerin, turların, kaydettiğin sözler ve hatırlatma saatlerin yalnızca burada durur. Bunları ne biz görebiliriz ne de öğretmenler.",
-        "Bunlar yedeklenmez. Uygulamayı kaldırırsan ya da telefon değiştirirsen geri getiremeyiz.",
+        "Günlüğün, ruh hâlin, görevlerin, turların, soru sayıların, denemelerin, güneşlerin, kaydettiğin sözler ve hatırlatma saatlerin yalnızca burada durur. Bunları ne biz görebiliriz ne de öğretmenler.",
+        "Bunlar yedeklenmez; uygulamayı kaldırırsan geri getiremeyiz. Telefon değiştirirken günlüğün ve ruh hâlin dışındakileri Ayarlar’dan bir dosyayla taşıyabilirsin. O dosya sunucudan geçmez.",
         "Çıkış yapınca silinmezler; dönünce seni tanımak için e-posta adresin de telefonda kalır. Başka bir hesap bunları göremez. Ama hesabın açıkken telefonunu eline alan görebilir; ekran kilidi kullan.",
       ],
     },

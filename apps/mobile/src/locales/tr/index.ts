@@ -20,6 +20,7 @@ import { settings } from "./settings";
 import { support } from "./support";
 import { teachers } from "./teachers";
 import { timer } from "./timer";
+import { transfer } from "./transfer";
 
 export const tr = {
   account,
@@ -44,4 +45,5 @@ export const tr = {
   support,
   teachers,
   timer,
+  transfer,
 };

@@ -23,10 +23,12 @@ export const unchanged: Migration = (data) => data;
 
 export const versionOf = ({ migrations = [] }: Format<unknown>): number => migrations.length + 1;
 
+export type Decoded<T> = { status: "found"; value: T } | { status: "newer" | "unreadable" };
+
 export type Reading<T> =
   | { status: "found"; value: T }
-  | { status: "missing" | "newer" }
-  | { status: "unreadable"; text: string };
+  | { status: "missing" }
+  | { status: "newer" | "unreadable"; text: string };
 
 const envelopeSchema = z.object({ v: z.int().check(z.minimum(1)), data: z.optional(z.unknown()) });
 
@@ -35,22 +37,33 @@ export const disk = createDisk(AsyncStorage);
 /** The start of every key of one account, or of the phone itself. */
 export const ownerPrefix = (owner: string): string => `gunbegun/${owner}/`;
 
-function decode<T>(text: string, format: Format<T>): Reading<T> {
+/** A `{ v, data }` of any version so far, brought up to date and checked. */
+export function decodeRecord<T>(record: unknown, format: Format<T>): Decoded<T> {
   try {
-    const { v, data } = envelopeSchema.parse(JSON.parse(text));
+    const { v, data } = envelopeSchema.parse(record);
     if (v > versionOf(format)) return { status: "newer" };
     const due = format.migrations?.slice(v - 1) ?? [];
     const migrated = due.reduce((record, migrate) => migrate(record), data);
     return { status: "found", value: format.schema.parse(migrated) };
   } catch {
-    return { status: "unreadable", text };
+    return { status: "unreadable" };
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
   }
 }
 
 /** Rejects when the storage itself fails. */
 export async function readRecord<T>(key: string, format: Format<T>): Promise<Reading<T>> {
   const text = await disk.read(key);
-  return text === null ? { status: "missing" } : decode(text, format);
+  if (text === null) return { status: "missing" };
+  const decoded = decodeRecord(parseJson(text), format);
+  return decoded.status === "found" ? decoded : { status: decoded.status, text };
 }
 
 /** Text that makes no sense is moved out of the way, never replaced. */
