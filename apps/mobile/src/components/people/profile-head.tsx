@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ModerationRow } from "@/components/moderation/moderation-row";
 import { Pill } from "@/components/ui/pill";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
@@ -44,14 +45,7 @@ export function ProfileHead({ hasCommunity }: { hasCommunity: boolean }) {
       {hasCommunity && <RankCard />}
       {(hasCommunity || role === "moderator") && (
         <RowGroup>
-          {role === "moderator" && (
-            <Row
-              icon="shield-checkmark-outline"
-              tone="orange"
-              label={t("moderation.title")}
-              onPress={() => navigate("Moderation")}
-            />
-          )}
+          {role === "moderator" && <ModerationRow />}
           {hasCommunity && role === "teacher" && (
             <Row
               icon="school-outline"
