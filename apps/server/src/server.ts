@@ -6,6 +6,7 @@ import { readContent } from "./commands/content";
 import { acceptJobs } from "./commands/jobs";
 import { type OpenDatabase, openDatabase } from "./db/database";
 import { relaySockets } from "./db/socket-relay";
+import { seatSamples } from "./demo/sample-table";
 import { seedDemo } from "./demo/seed-demo";
 import { accountDeletion } from "./features/account/deletion-form";
 import { mailTeachers } from "./features/chat/mail";
@@ -24,11 +25,12 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-const choresOf = (app: FastifyInstance, { tidy }: OpenDatabase): Chore[] => [
+const choresOf = (app: FastifyInstance, { tidy }: OpenDatabase, { demo }: Settings): Chore[] => [
   { name: "sweep", every: MINUTE, run: () => sweep(app.scope()) },
   { name: "moderators' mail", every: 5 * SECOND, run: () => mailModerators(app.scope()) },
   { name: "teachers' mail", every: MINUTE, run: () => mailTeachers(app.scope()) },
   ...(tidy ? [{ name: "tidy", every: 10 * MINUTE, run: tidy }] : []),
+  ...(demo ? [{ name: "table", every: MINUTE / 2, run: () => seatSamples(app.scope()) }] : []),
 ];
 
 async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
@@ -60,7 +62,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   const stopJobs =
     settings.database.kind === "folder" && (await acceptJobs(settings.database.dir, db));
   const url = await listen(app, settings);
-  const stopHousekeeping = startHousekeeping(choresOf(app, database), app.log);
+  const stopHousekeeping = startHousekeeping(choresOf(app, database, settings), app.log);
 
   return {
     url,
