@@ -4,11 +4,11 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
+import { Pending } from "@/components/app/pending";
 import { ReportSheet } from "@/components/moderation/report-sheet";
 import { PersonLink } from "@/components/people/person-line";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { Pending } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/account/use-user";
 import type { ServerList } from "@/queries/use-server-list";

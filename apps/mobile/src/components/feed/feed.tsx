@@ -6,8 +6,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PagedList } from "@/components/app/paged-list";
 import { Button } from "@/components/ui/button";
-import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useFeed } from "@/hooks/feed/use-feed";

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PagedList } from "@/components/app/paged-list";
 import { HelpNumbers } from "@/components/support/help-numbers";
 import { Card } from "@/components/ui/card";
-import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { PagedList } from "@/components/ui/list";
+import { PagedList } from "@/components/app/paged-list";
 import { Notice } from "@/components/ui/notice";
 import { Segmented } from "@/components/ui/segmented";
 import { useModerationActions, useReports, useTeachers } from "@/queries/moderation";

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Pending } from "@/components/app/pending";
 import { Card } from "@/components/ui/card";
-import { Pending } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import { useFriendRequests } from "@/queries/people";
 

@@ -3,10 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
 import { useColors } from "@/hooks/use-theme";
-import { useOnline } from "@/queries/use-server";
-import { describeFailure } from "@/services/failure";
 
-import { Button } from "./button";
 import type { IconName } from "./icon";
 import { IconChip } from "./icon-chip";
 import { Text } from "./text";
@@ -41,21 +38,5 @@ export function Spinner() {
       color={useColors().quiet}
       className="py-8"
     />
-  );
-}
-
-/** Stands in for server data that has not come: loading, offline or failed. */
-export function Pending({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
-  const { t } = useTranslation();
-  if (!useOnline()) return <Notice icon="cloud-offline-outline" title={t("common.offlineHint")} />;
-  if (!error) return <Spinner />;
-  return (
-    <Notice
-      icon="alert-circle-outline"
-      title={t("common.loadFailed")}
-      body={describeFailure(error)}
-    >
-      <Button small variant="outline" label={t("common.retry")} onPress={onRetry} />
-    </Notice>
   );
 }

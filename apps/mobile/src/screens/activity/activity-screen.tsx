@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import { ActivityRow } from "@/components/activity/activity-row";
-import { PagedList } from "@/components/ui/list";
+import { OfflinePill } from "@/components/app/offline-pill";
+import { PagedList } from "@/components/app/paged-list";
 import { Notice } from "@/components/ui/notice";
-import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
 import { useActivity } from "@/queries/activity";
 

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import { OfflinePill } from "@/components/app/offline-pill";
+import { PagedList } from "@/components/app/paged-list";
 import { InboxCard } from "@/components/chat/inbox-card";
-import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
-import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
 import { useUser } from "@/hooks/account/use-user";
 import { useInbox } from "@/queries/chat";

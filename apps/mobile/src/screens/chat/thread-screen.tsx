@@ -2,9 +2,10 @@ import { otherParty } from "@gunbegun/domain/chat/thread";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { Pending } from "@/components/app/pending";
 import { Conversation } from "@/components/chat/conversation";
 import { ThreadMenu } from "@/components/chat/thread-menu";
-import { Notice, Pending } from "@/components/ui/notice";
+import { Notice } from "@/components/ui/notice";
 import { StackScreen } from "@/components/ui/screen";
 import { useUser } from "@/hooks/account/use-user";
 import { useContactRequest } from "@/queries/chat";

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { WaitingButton } from "@/components/activity/waiting-button";
+import { OfflinePill } from "@/components/app/offline-pill";
 import { Feed } from "@/components/feed/feed";
 import { OffNotice } from "@/components/feed/off-notice";
 import { Fab } from "@/components/ui/fab";
-import { OfflinePill } from "@/components/ui/offline-pill";
 import { TabScreen } from "@/components/ui/screen";
 import { useUnread } from "@/hooks/activity/use-unread";
 import { useFeedTrack } from "@/hooks/feed/use-feed-track";

@@ -2,11 +2,12 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PagedList } from "@/components/app/paged-list";
+import { Pending } from "@/components/app/pending";
 import { CommentBox } from "@/components/feed/comment-box";
 import { CommentRow } from "@/components/feed/comment-row";
 import { PostDetail } from "@/components/feed/post-detail";
-import { PagedList } from "@/components/ui/list";
-import { Notice, Pending } from "@/components/ui/notice";
+import { Notice } from "@/components/ui/notice";
 import { StackScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { useReveal } from "@/hooks/use-reveal";

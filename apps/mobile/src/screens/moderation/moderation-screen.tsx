@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { OfflinePill } from "@/components/app/offline-pill";
 import { RefreshButton } from "@/components/feed/refresh-button";
 import { ActionRecord, ReportQueue, TeacherQueue } from "@/components/moderation/queues";
 import { Notice } from "@/components/ui/notice";
-import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { useUser } from "@/hooks/account/use-user";

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import { OfflinePill } from "@/components/app/offline-pill";
+import { PagedList } from "@/components/app/paged-list";
 import { PersonLine } from "@/components/people/person-line";
 import { PersonRow } from "@/components/people/person-row";
 import { Button } from "@/components/ui/button";
-import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
-import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
 import { useUnblock } from "@/hooks/people/use-block";
 import { useBlocks } from "@/queries/people";

@@ -4,6 +4,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { OfflinePill } from "@/components/app/offline-pill";
+import { PagedList } from "@/components/app/paged-list";
 import { CheerButton } from "@/components/circle/cheer-button";
 import { CheerSheet } from "@/components/circle/cheer-sheet";
 import { AddByCode, OwnCode } from "@/components/people/friend-code";
@@ -11,9 +13,7 @@ import { FriendRequests } from "@/components/people/friend-requests";
 import { PersonLink } from "@/components/people/person-line";
 import { PersonRow } from "@/components/people/person-row";
 import { IconButton } from "@/components/ui/icon-button";
-import { PagedList } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
-import { OfflinePill } from "@/components/ui/offline-pill";
 import { StackScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { useFriends } from "@/queries/people";

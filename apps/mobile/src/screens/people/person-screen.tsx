@@ -1,12 +1,13 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { OfflinePill } from "@/components/app/offline-pill";
+import { Pending } from "@/components/app/pending";
 import { PersonLine } from "@/components/people/person-line";
 import { Relation } from "@/components/people/relation";
 import { SafetyRows } from "@/components/people/safety-rows";
 import { Card } from "@/components/ui/card";
-import { Notice, Pending } from "@/components/ui/notice";
-import { OfflinePill } from "@/components/ui/offline-pill";
+import { Notice } from "@/components/ui/notice";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Body, StackScreen } from "@/components/ui/screen";
 import { usePerson } from "@/queries/people";

@@ -1,9 +1,10 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { Pending } from "@/components/app/pending";
 import { TeacherPage } from "@/components/teachers/teacher-page";
 import { IconButton } from "@/components/ui/icon-button";
-import { Notice, Pending } from "@/components/ui/notice";
+import { Notice } from "@/components/ui/notice";
 import { Body, StackScreen } from "@/components/ui/screen";
 import { usePerson } from "@/queries/people";
 import { failureCode } from "@/services/api/api-error";

@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
 import { useOnline } from "@/queries/use-server";
-
-import { Icon } from "./icon";
-import { Text } from "./text";
 
 /** Floats at the bottom of its parent, on the screens that need the server. */
 export function OfflinePill() {
