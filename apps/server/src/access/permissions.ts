@@ -3,7 +3,7 @@ import type { Track } from "@gunbegun/domain/tracks";
 
 import { ApiError } from "../http/api-error";
 import type { Permission } from "../http/route";
-import type { Call, Scope, Viewer } from "../scope";
+import type { Asker, Call, Scope, Viewer } from "../scope";
 import { idempotencyOf } from "../writes/idempotency";
 
 import { accessTokenIn, identify, type Identity } from "./identity";
@@ -22,7 +22,7 @@ export function viewerOf({ deleting, viewer }: Identity): Viewer {
 }
 
 /** The viewer's tracks whose community is switched on. */
-export const openTracks = ({ viewer, settings }: Call): Track[] =>
+export const openTracks = ({ viewer, settings }: Asker): Track[] =>
   openTracksOf(viewer.tracks, settings.community);
 
 /** The track that a call names, or else the viewer's own. */

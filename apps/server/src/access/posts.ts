@@ -2,7 +2,7 @@ import type { Role } from "@gunbegun/domain/community";
 import { and, eq, inArray, ne, or, sql, type SQLWrapper } from "drizzle-orm";
 
 import { posts } from "../db/schema";
-import type { Call } from "../scope";
+import type { Asker, Call } from "../scope";
 
 import { openTracks } from "./permissions";
 import { notBlocked, type UserKey } from "./relations";
@@ -19,9 +19,9 @@ export const isVisible = eq(posts.visibility, "visible");
 export const shownTo = ({ id, role }: PostViewer) =>
   or(sql`${role} = 'moderator'`, and(isVisible, notBlocked(id, posts.authorId)));
 
-const onOpenTrack = (call: Call) => inArray(posts.track, openTracks(call));
+const onOpenTrack = (call: Asker) => inArray(posts.track, openTracks(call));
 
-export const readable = (call: Call) => and(onOpenTrack(call), shownTo(call.viewer));
+export const readable = (call: Asker) => and(onOpenTrack(call), shownTo(call.viewer));
 
 /** What may still be on the viewer's screen: a block or a review does not put it out of reach. */
 export const reportable = (call: Call) => and(onOpenTrack(call), ne(posts.visibility, "hidden"));

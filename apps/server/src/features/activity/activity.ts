@@ -8,7 +8,7 @@ import { isVisible, readable } from "../../access/posts";
 import { notBlocked } from "../../access/relations";
 import { activities, comments, contactRequests, friendships, posts, users } from "../../db/schema";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
-import type { Call } from "../../scope";
+import type { Asker, Call } from "../../scope";
 import { isPending } from "../chat/thread";
 import { likedBy } from "../feed/post-view";
 
@@ -18,7 +18,7 @@ const UNREAD_CEILING = 99;
 const later = alias(activities, "later");
 
 /** A post's likes are one item, the latest. A request is one only while it waits for an answer. */
-function isCurrent(call: Call) {
+function isCurrent(call: Asker) {
   const { db, viewer } = call;
   const laterLike = db
     .select({ id: later.id })
@@ -47,7 +47,7 @@ function isCurrent(call: Call) {
 }
 
 /** Leaves out what concerns a blocked person, or something that the viewer can no longer open. */
-const shown = (call: Call) =>
+const shown = (call: Asker) =>
   and(
     eq(activities.userId, call.viewer.id),
     or(
@@ -104,20 +104,15 @@ function toActivity({ item, actor, postText, commentText, likesOfOthers }: Activ
 export const listActivity = async (call: Call, cursor: Cursor) =>
   toPage(await selectActivity(call, cursor), toActivity);
 
-export async function countUnreadActivity(call: Call) {
-  const unread = await call.db
-    .select({ id: activities.id, kind: activities.kind })
+export const selectUnreadActivity = (call: Asker) =>
+  call.db
+    .select({ id: activities.id, seq: activities.seq, kind: activities.kind })
     .from(activities)
     .leftJoin(posts, eq(posts.id, activities.postId))
     .leftJoin(comments, eq(comments.id, activities.commentId))
     .where(and(shown(call), not(activities.read)))
     .orderBy(desc(activities.seq))
     .limit(UNREAD_CEILING);
-  return {
-    activity: unread.length,
-    worryId: unread.find(({ kind }) => kind === "someone_worried")?.id,
-  };
-}
 
 export async function markActivityRead({ db, viewer }: Call, upToId: string): Promise<void> {
   const own = eq(activities.userId, viewer.id);

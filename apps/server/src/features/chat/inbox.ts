@@ -1,9 +1,8 @@
 import { and, count, desc, eq, inArray, sql } from "drizzle-orm";
 
 import { contactRequests, messages } from "../../db/schema";
-import { found } from "../../http/api-error";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
-import type { Call } from "../../scope";
+import type { Asker, Call } from "../../scope";
 import { write } from "../../writes/transaction";
 
 import {
@@ -18,7 +17,7 @@ import {
 /** Lifts a request above every `seq`, and still fits a cursor. */
 const AHEAD = 100_000_000_000_000;
 
-const toAnswer = (call: Call) =>
+const toAnswer = (call: Asker) =>
   and(eq(contactRequests.teacherId, call.viewer.id), isPending(call));
 
 export async function listInbox(call: Call, cursor: Cursor) {
@@ -36,17 +35,17 @@ export async function listInbox(call: Call, cursor: Cursor) {
   return { items: rows.map((row) => toContactRequest(call, row)), nextCursor };
 }
 
-export async function countInbox(call: Call) {
-  const { db, viewer } = call;
-  const { unread } = await db
-    .select({ unread: count() })
+/** Two subqueries: the unread messages, and the requests that the viewer has to answer. */
+export function inboxCounts(asker: Asker) {
+  const { db, viewer } = asker;
+  const unread = db
+    .select({ count: count() })
     .from(contactRequests)
     .innerJoin(messages, unreadBy(viewer.id))
-    .where(ownThreads(call))
-    .then(found);
+    .where(ownThreads(asker));
   return {
-    messages: unread,
-    contactRequests: await db.$count(contactRequests, and(ownThreads(call), toAnswer(call))),
+    messages: sql`${unread}`.mapWith(Number),
+    contactRequests: db.$count(contactRequests, and(ownThreads(asker), toAnswer(asker))),
   };
 }
 

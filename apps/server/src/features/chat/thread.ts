@@ -9,7 +9,7 @@ import { between, type UserKey } from "../../access/relations";
 import { contactRequests, messages, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import { userRoom } from "../../notify/rooms";
-import type { Call, Scope } from "../../scope";
+import type { Asker, Call, Scope } from "../../scope";
 
 export type Thread = typeof contactRequests.$inferSelect;
 
@@ -17,13 +17,17 @@ const students = alias(users, "students");
 const teachers = alias(users, "teachers");
 const lastMessages = alias(messages, "last_messages");
 
-const lapseLine = ({ now }: Scope) => new Date(now - CONTACT_REQUEST_LIFETIME);
+export const stateOf = ({ now }: Scope, { state, createdAt }: Thread): ContactState =>
+  state === "pending" && createdAt.getTime() <= now - CONTACT_REQUEST_LIFETIME ? "lapsed" : state;
 
-export const stateOf = (scope: Scope, { state, createdAt }: Thread): ContactState =>
-  state === "pending" && createdAt <= lapseLine(scope) ? "lapsed" : state;
-
-export const isPending = (scope: Scope) =>
-  and(eq(contactRequests.state, "pending"), gt(contactRequests.createdAt, lapseLine(scope)));
+export const isPending = ({ now }: Pick<Asker, "now">) =>
+  and(
+    eq(contactRequests.state, "pending"),
+    gt(
+      contactRequests.createdAt,
+      sql`to_timestamp((${now}::float8 - ${CONTACT_REQUEST_LIFETIME}::float8) / 1000)`,
+    ),
+  );
 
 /** Waiting for an answer, or open. */
 export const isLive = (scope: Scope) => or(isPending(scope), eq(contactRequests.state, "accepted"));
@@ -31,14 +35,14 @@ export const isLive = (scope: Scope) => or(isPending(scope), eq(contactRequests.
 export const threadsWith = ({ viewer }: Call, otherId: string) =>
   between(contactRequests.studentId, contactRequests.teacherId, viewer.id, otherId);
 
-export const viewerIsParty = ({ viewer }: Call) =>
+export const viewerIsParty = ({ viewer }: Asker) =>
   or(eq(contactRequests.studentId, viewer.id), eq(contactRequests.teacherId, viewer.id));
 
 /**
  * The threads that the viewer may open. A block only closes one, so that it can still be read and
  * reported. A moderator has no more of them than anyone else.
  */
-export const ownThreads = (call: Call) =>
+export const ownThreads = (call: Asker) =>
   and(
     viewerIsParty(call),
     inArray(contactRequests.track, openTracksOf(TRACKS, call.settings.community)),

@@ -10,7 +10,7 @@ import { friendships, pointEntries, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import { notify } from "../../notify/activity";
-import type { Call } from "../../scope";
+import type { Asker, Call } from "../../scope";
 import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
 import { lockPair, write } from "../../writes/transaction";
@@ -49,7 +49,7 @@ export async function listFriendRequests(call: Call, cursor: Cursor) {
   return toPage(rows, toRequest);
 }
 
-export const countFriendRequests = ({ db, viewer }: Call) =>
+export const friendRequestCount = ({ db, viewer }: Asker) =>
   db.$count(friendships, and(eq(friendships.toId, viewer.id), isPending));
 
 export async function sendFriendRequest(call: Call, to: NewFriendRequest): Promise<FriendRequest> {
