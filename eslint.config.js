@@ -161,6 +161,20 @@ export default defineConfig([
     },
   },
   {
+    files: [`${APP}/**`, "packages/domain/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "MemberExpression[object.name=Intl][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+          message: "Hermes lacks this part of Intl.",
+        },
+      ],
+    },
+  },
+  {
     files: [`${APP}/services/**`],
     ignores: TESTS,
     rules: {

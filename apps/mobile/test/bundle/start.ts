@@ -1,12 +1,14 @@
-// Times one start of a bundle, from its first line until a text is there. `npm run bench` runs it.
+// Times one start of a bundle, from its first line until each of some texts is there. `npm run bench` runs it.
 import { Phone } from "../native/phone";
 
 import { Bundle } from "./bundle";
 import { RunningApp } from "./running-app";
 
-export type Start = {
+type Timing = { ms: number; modules: number };
+
+type Start = {
   dir: string;
-  awaited: string;
+  awaited: string[];
   now: number;
   storage: Record<string, string>;
   keychain: Record<string, string>;
@@ -24,11 +26,16 @@ async function time({ dir, awaited, now, storage, keychain }: Start) {
   });
 
   const began = performance.now();
+  async function timeUntil(text: string): Promise<Timing> {
+    const isThere = () => app.views.all.some(({ props }) => props.text === text);
+    await app.until(text, isThere, 1);
+    return { ms: performance.now() - began, modules: app.moduleCount };
+  }
   app.load().show();
-  await app.until(awaited, () => app.texts.includes(awaited), 1);
-  const ms = performance.now() - began;
+  const timings: Timing[] = [];
+  for (const text of awaited) timings.push(await timeUntil(text));
   if (app.errors.length > 0) throw new Error(app.errors.join("\n"));
-  return { ms, modules: app.moduleCount };
+  return timings;
 }
 
 void time(JSON.parse(process.argv[2] ?? "")).then((result) => console.log(JSON.stringify(result)));

@@ -18,6 +18,7 @@ const SILENT = [
   "KeyboardObserver",
   "ModalManager",
   "NativeAnimatedModule",
+  "NativeAnimatedTurboModule",
   "NativeReactNativeFeatureFlagsCxx",
   "RNSModule",
   "RNSVGRenderableModule",
