@@ -7,7 +7,7 @@ import { announce, MOBILE } from "./tools";
 export const PLATFORMS = ["android", "ios"] as const;
 
 /** Node cannot run Hermes bytecode, so these stop one step short of it. */
-export const AS_JAVASCRIPT = ["--no-bytecode", "--source-maps"];
+const AS_JAVASCRIPT = ["--no-bytecode", "--source-maps"];
 
 /** Makes one phone's release bundle for Node to run, and gives its folder. */
 export async function buildPhone(platform: (typeof PLATFORMS)[number]): Promise<string> {

@@ -32,7 +32,7 @@ const project = (platform, ignored = []) => ({
     "/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/",
   ],
   moduleNameMapper: {
-    "\\.css$": "<rootDir>/test/native/stylesheet.ts",
+    "(\\.css|/styled-controls)$": "<rootDir>/test/native/stylesheet.ts",
     "^@content/(.*)$": "<rootDir>/../../content/$1",
   },
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],

@@ -1,28 +1,17 @@
-import { QueryClientProvider } from "@tanstack/react-query";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { Frame } from "@/components/app/frame";
-import { KeyboardProvider } from "@/components/ui/keyboard";
 import { Notice } from "@/components/ui/notice";
 import { t } from "@/locales";
 import { Root } from "@/navigation/root";
-import { queryClient } from "@/queries/client";
 import { API_URL } from "@/services/api/address";
 
 export function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <Frame>
-            {API_URL ? (
-              <Root />
-            ) : (
-              <Notice icon="alert-circle-outline" title={t("common.noAddress")} />
-            )}
-          </Frame>
-        </QueryClientProvider>
-      </KeyboardProvider>
+      <Frame>
+        {API_URL ? <Root /> : <Notice icon="alert-circle-outline" title={t("common.noAddress")} />}
+      </Frame>
     </SafeAreaProvider>
   );
 }

@@ -17,6 +17,8 @@ type Start = {
 /** Who is signed in: a new YKS student with these fields, an account of `server`, or nobody. */
 type Opening = Start & { user?: Partial<User> | null };
 
+const FRAME_MS = 16;
+
 let isRunning = false;
 
 /**
@@ -63,6 +65,9 @@ export async function restartApp({ at, path }: Start = {}): Promise<void> {
   jest.requireActual("@/index");
   const [App] = jest.requireMock("expo").registerRootComponent.mock.lastCall;
   await render(createElement(App));
+  await settle();
+  // The navigator comes a frame after the opening.
+  await wait(FRAME_MS);
   await settle();
 }
 

@@ -1,84 +1,30 @@
-import type { User } from "@gunbegun/domain/api/account/profile";
-import { APP_NAME } from "@gunbegun/domain/brand";
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useState } from "react";
+import { Platform } from "react-native";
 
-import { UpdateBanner } from "@/components/app/update-banner";
-import { WhileSignedIn } from "@/components/app/while-signed-in";
-import { Later } from "@/components/ui/later";
-import { TodayContext } from "@/components/ui/today";
-import { PALETTES, type Scheme } from "@/constants/theme";
 import { UserContext } from "@/hooks/account/use-user";
-import { useServerSync } from "@/hooks/use-server-sync";
+import { useHasPainted } from "@/hooks/use-has-painted";
 import { useStored } from "@/hooks/use-stored";
-import { useScheme } from "@/hooks/use-theme";
-import { useClockKeeping } from "@/hooks/use-time-keeping";
-import { awaitFirstPaint } from "@/services/first-paint";
-import { hideSplash } from "@/services/splash";
-import { dropUndoOffers } from "@/services/undo";
+import { Opening } from "@/screens/home/opening";
 import { sessionShelf, userOf } from "@/stores/account/session-store";
-import { useToday } from "@/stores/clock-store";
 import { configShelf } from "@/stores/config-store";
 
-import { linkingFor, type Status } from "./linking";
-import { Stack } from "./stack";
-
-const DOCUMENT_TITLE = { formatter: () => APP_NAME };
-
-function navigationTheme(scheme: Scheme): Theme {
-  const base = scheme === "dark" ? DarkTheme : DefaultTheme;
-  const { page, ink, line } = PALETTES[scheme];
-  return {
-    ...base,
-    colors: { ...base.colors, background: page, card: page, text: ink, border: line },
-  };
-}
-
-function onReady() {
-  hideSplash();
-  awaitFirstPaint();
-}
-
-function ServerSync({ isSignedIn }: { isSignedIn: boolean }) {
-  useServerSync(isSignedIn);
-  return null;
-}
-
-function Navigation({ status, user }: { status: Status; user: User | null }) {
-  const theme = navigationTheme(useScheme());
-  useClockKeeping();
-  // What one student removed is not offered to the next.
-  useEffect(() => dropUndoOffers, [user?.id]);
-  return (
-    <UserContext value={user}>
-      <TodayContext value={useToday()}>
-        <NavigationContainer
-          key={user?.id ?? status}
-          theme={theme}
-          linking={linkingFor(status)}
-          documentTitle={DOCUMENT_TITLE}
-          onReady={onReady}
-        >
-          <Stack status={status} />
-          {user && (
-            <Later>
-              <WhileSignedIn />
-            </Later>
-          )}
-        </NavigationContainer>
-        <Later>
-          <ServerSync isSignedIn={user !== null} />
-          <UpdateBanner />
-        </Later>
-      </TodayContext>
-    </UserContext>
-  );
-}
+import { Navigation } from "./navigation";
 
 /** Waits for the cached config, so that a changed list never flashes the wrong quote. */
 export function Root() {
   const session = useStored(sessionShelf);
   const hasConfig = useStored(configShelf) !== undefined;
-  if (!session || session.status === "first-launch") return null;
-  return hasConfig ? <Navigation status={session.status} user={userOf(session)} /> : null;
+  const hasPainted = useHasPainted();
+  const [hasOpened, setOpened] = useState(false);
+  if (!session || session.status === "first-launch" || !hasConfig) return null;
+
+  const user = userOf(session);
+  // A browser reloads on any address, where a phone starts on Home.
+  const isOpening = !hasPainted && user !== null && Platform.OS !== "web";
+  return (
+    <UserContext value={user}>
+      {isOpening && <Opening onShown={() => setOpened(true)} />}
+      {(hasOpened || !isOpening) && <Navigation status={session.status} user={user} />}
+    </UserContext>
+  );
 }

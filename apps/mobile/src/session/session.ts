@@ -14,7 +14,6 @@ import { showToast } from "@/services/toast";
 import { absentAccountShelf, knownAs, noteAbsent } from "@/stores/account/absent-accounts-store";
 import { currentUser, sessionShelf, setSession } from "@/stores/account/session-store";
 import { configShelf } from "@/stores/config-store";
-import { readAheadForHome } from "@/stores/home/read-ahead";
 import { stopMusic } from "@/stores/music/player";
 import { changeSettings } from "@/stores/settings/settings-store";
 import { themeShelf } from "@/stores/settings/theme-store";
@@ -57,7 +56,6 @@ export async function openSession(): Promise<void> {
   // Followed instead of read once, since a read that fails now can be tried again later.
   sessionShelf.store.subscribe(greetFirstLaunch);
   const [session] = await Promise.all([sessionShelf.load(), configShelf.load(), themeShelf.load()]);
-  if (session?.status === "signed-in") readAheadForHome();
   if (session?.status !== "signed-out") return;
   // The app may have died in the middle of signing out, or in the last write of a deletion.
   void keepReminders();

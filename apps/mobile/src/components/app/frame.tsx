@@ -4,13 +4,12 @@ import { View } from "react-native";
 
 import { TapShield } from "@/components/ui/tap-shield";
 import { ThemeScope } from "@/components/ui/theme-scope";
-import { ToastHost } from "@/components/ui/toast-host";
 import { useChosenScheme } from "@/hooks/settings/use-chosen-scheme";
 
 import { ErrorBoundary } from "./error-boundary";
 import { StorageBanner } from "./storage-banner";
 
-/** What every screen stands in: the theme, a phone-width column, toasts and the storage banner. */
+/** What every screen stands in: the theme, a phone-width column and the storage banner. */
 export function Frame({ children }: { children: ReactNode }) {
   const scheme = useChosenScheme();
   return (
@@ -23,7 +22,6 @@ export function Frame({ children }: { children: ReactNode }) {
             <StorageBanner />
           </ErrorBoundary>
         </View>
-        <ToastHost />
         <TapShield />
       </View>
     </ThemeScope>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
+import { Later } from "@/components/ui/later";
 import { Pill } from "@/components/ui/pill";
 
 import { SaveButton } from "./save-button";
@@ -16,16 +17,18 @@ export function QuoteHead({ day, quote, label, canSave = true }: Props) {
   const { t } = useTranslation();
   const [isSharing, setSharing] = useState(false);
   return (
-    <View className="-my-2 -mr-2.5 flex-row items-center">
+    <View className="-my-2 -mr-2.5 min-h-11 flex-row items-center">
       <View className="flex-1 flex-row py-2">
         <Pill tone="amber" label={label} />
       </View>
-      {canSave && <SaveButton day={day} quote={quote} />}
-      <IconButton
-        icon="share-outline"
-        label={t("quote.share.open")}
-        onPress={() => setSharing(true)}
-      />
+      <Later>
+        {canSave && <SaveButton day={day} quote={quote} />}
+        <IconButton
+          icon="share-outline"
+          label={t("quote.share.open")}
+          onPress={() => setSharing(true)}
+        />
+      </Later>
       {isSharing && <ShareSheet quote={quote} onClose={() => setSharing(false)} />}
     </View>
   );

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
+import { Later } from "@/components/ui/later";
 import { SKIES } from "@/constants/skies";
 import type { ColorRole } from "@/constants/theme";
 import { useColors, useScheme } from "@/hooks/use-theme";
@@ -26,6 +27,15 @@ type Props = SunPlace & {
   children?: ReactNode;
 };
 
+function Hills({ far, near, scale }: { far: string; near: string; scale: number }) {
+  return (
+    <Svg width="100%" height={HILLS * scale} viewBox="0 0 360 30" preserveAspectRatio="none">
+      <Path d={FAR_HILL} fill={far} />
+      <Path d={NEAR_HILL} fill={near} />
+    </Svg>
+  );
+}
+
 /** The app's one picture: words on the hour's sky, over two hills and the student's sun. */
 export function Sky({ part, ground, scale = 1, style, children, ...sun }: Props) {
   const { top, horizon, hill } = SKIES[useScheme()][part];
@@ -36,10 +46,9 @@ export function Sky({ part, ground, scale = 1, style, children, ...sun }: Props)
       <View aria-hidden className="pointer-events-none absolute inset-0 justify-end">
         <RisingSun {...sun} scale={scale} />
         <View className="-mb-px">
-          <Svg width="100%" height={HILLS * scale} viewBox="0 0 360 30" preserveAspectRatio="none">
-            <Path d={FAR_HILL} fill={hill} />
-            <Path d={NEAR_HILL} fill={colors[ground]} />
-          </Svg>
+          <Later>
+            <Hills far={hill} near={colors[ground]} scale={scale} />
+          </Later>
         </View>
       </View>
       <View className="grow" style={{ paddingBottom: HORIZON * scale }}>

@@ -25,16 +25,25 @@ const GROW = { flexGrow: 1 };
 /** Tabs and screens that are out of sight stay mounted. */
 const ScreenUndo = () => (useIsFocused() ? <UndoBar /> : null);
 
-/** One of the five tabs, with a large title. Its child is a `Body` or a list. */
-export function TabScreen({ title, actions, children }: Props) {
+/** As tall without its buttons as with them, so that nothing moves when they come. */
+export function TabHeader({ title, actions }: Omit<Props, "children">) {
   return (
-    <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
-      <View className="flex-row items-center pb-2 pl-4 pr-1.5 pt-4">
+    <View className="pb-2 pl-4 pr-1.5" style={{ paddingTop: useSafeAreaInsets().top + 16 }}>
+      <View className="min-h-11 flex-row items-center">
         <Text role="heading" variant="title" className="min-w-0 flex-1">
           {title}
         </Text>
         {actions}
       </View>
+    </View>
+  );
+}
+
+/** One of the five tabs, with a large title. Its child is a `Body` or a list. */
+export function TabScreen({ title, actions, children }: Props) {
+  return (
+    <View className="flex-1 bg-page">
+      <TabHeader title={title} actions={actions} />
       <View className="flex-1">{children}</View>
       <ScreenUndo />
     </View>

@@ -22,10 +22,14 @@ export function SunriseScreen({ route }: StaticScreenProps<{ day: Day | undefine
   const study = useStudy([day]);
   const sunrise = study && sunriseOn(study, day);
   const { bottom } = useSafeAreaInsets();
-  useEffect(haptics.success, []);
+  useEffect(() => void haptics.success(), []);
   return (
     <View className="flex-1 bg-page" style={{ paddingBottom: bottom }}>
-      <FormScroll tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+      <FormScroll
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
         <SunriseSky sun={study && sunOf(study, day)} sunrise={sunrise} />
         <View className="gap-3 px-4 pt-2">
           {sunrise?.task?.questionTarget !== undefined && (
