@@ -33,7 +33,7 @@ export function useDraftSending<Input, Reply>(
   function read() {
     const sent = draftShelf.peek(place);
     // First, so that Support opens whatever becomes of the sending.
-    if (mentionsSelfHarm(sent?.text ?? "")) navigation.navigate("Support", { care: true });
+    if (mentionsSelfHarm(sent?.text ?? "")) navigation.navigate("Support", { needsSupport: true });
     const input = inputOf(sent?.text ?? "");
     const problem = mutation.check(input);
     report(problem);

@@ -91,7 +91,7 @@ export const ENTRIES = {
 
 /** Help is there before signing in too. */
 export const OPEN_SCREENS = {
-  Support: { path: "support", screen: () => SupportScreen, parse: { care: flag } },
+  Support: { path: "support", screen: () => SupportScreen, parse: { needsSupport: flag } },
   Breathing: { path: "breathing", screen: () => BreathingScreen },
   Privacy: { path: "privacy", screen: () => PrivacyScreen },
 };

@@ -1,4 +1,4 @@
-import { live } from "@test/app";
+import { live, phone } from "@test/app";
 import { restartStores } from "@test/study";
 
 const drafts = live("@/stores/draft-store");
@@ -9,6 +9,12 @@ async function type(text) {
 }
 
 beforeEach(() => restartStores());
+
+test("a draft of the first release opens whole", async () => {
+  const data = { text: "Bugün türev", key: "c46e3258-1d52-4d14-a685-7be9bc1d0ef6" };
+  phone.storage.data.set(drafts.draftShelf.keyOf("post"), JSON.stringify({ v: 1, data }));
+  expect(await drafts.draftShelf.load("post")).toEqual(data);
+});
 
 test("a draft keeps its key through corrections, until it is emptied", async () => {
   const { key } = await type("Merhba");

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { newId } from "@/services/stamp";
+import { unchanged } from "@/services/storage/records";
 
 import { createShelf } from "./shelf";
 
@@ -18,6 +19,7 @@ export type Draft = z.infer<typeof draftSchema>;
 export const draftShelf = createShelf<Draft | null>({
   name: "drafts",
   schema: z.nullable(draftSchema),
+  migrations: [unchanged],
   empty: null,
 });
 

@@ -40,7 +40,7 @@ const MARKS: Record<ActivityKind, { icon: IconName; tone: Tone }> = {
 function useOpen({ kind, actor, postId, requestId, needsSupport }: Activity): () => void {
   const { navigate } = useNavigation();
   return () => {
-    if (needsSupport) return navigate("Support", { care: true });
+    if (needsSupport) return navigate("Support", { needsSupport: true });
     if (postId && actor) return navigate("Post", { id: postId });
     if (requestId) return navigate("Thread", { id: requestId });
     if (["teacher_approved", "teacher_withdrawn"].includes(kind)) return navigate("TeacherProfile");
@@ -75,7 +75,7 @@ export function ActivityRow({ item }: { item: Activity }) {
         ) : null}
         {needsSupport && (
           <Text variant="detail">
-            {t(kind === "someone_worried" ? "activity.notAlone" : "activity.care")}
+            {t(kind === "someone_worried" ? "activity.notAlone" : "activity.concern")}
           </Text>
         )}
         <View className="flex-row flex-wrap items-center gap-2">

@@ -21,7 +21,7 @@ export function WorryRow() {
         detail={t("activity.notAlone")}
         onPress={() => {
           markRead(worryId);
-          navigate("Support", { care: true });
+          navigate("Support", { needsSupport: true });
         }}
       />
     </RowGroup>

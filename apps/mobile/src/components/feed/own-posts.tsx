@@ -35,7 +35,7 @@ function ClosedPost({ post }: { post: Post }) {
       <Text color={reason ? "quiet" : "ink"}>{reason ? t(reason) : post.text}</Text>
       {post.hidden && post.needsSupport && (
         <>
-          <Text>{t("support.care.body")}</Text>
+          <Text>{t("support.concern.body")}</Text>
           <HelpNumbers />
         </>
       )}

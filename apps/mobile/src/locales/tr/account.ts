@@ -59,7 +59,7 @@ export const account = {
       points: [
         "Giriş kodunu gönderebilmek için e-posta adresin. Öğretmenlere ve moderatörlere, bekleyen bir şey olduğunu da bu adresten haber veririz.",
         "Profilin: adın, rolün, sınavın, sınav tarihin, puanın ve rozetin. Öğretmensen derslerin, tanıtım yazın ve başvurun.",
-        "Toplulukta yaptıkların: paylaşım, yorum, beğeni, arkadaşlık, moral, istek, mesaj, engelleme ve şikâyetlerin. “Ben de varım” kaydın gün bitince silinir.",
+        "Toplulukta yaptıkların: paylaşım, yorum, beğeni, arkadaşlık, moral, istek, mesaj, engelleme ve şikâyetlerin. “Ben de varım” ve “Ben de attım” kayıtların gün bitince, masadaki yerin turun bitince silinir.",
         "Sunucu, bağlandığın internet adresini (IP) görür. Kötüye kullanımı önlemek için girişte bunun bir özetini kısa süre tutar.",
       ],
     },
@@ -68,6 +68,7 @@ export const account = {
       points: [
         "Adını, rozetini, paylaşım ve yorumlarını sınavının topluluğundaki herkes görür. E-posta adresini ve sınav tarihini diğer öğrenciler ve öğretmenler göremez.",
         "“Ben de varım” dersen arkadaşların adını, diğerleri yalnızca toplam sayıyı görür.",
+        "“Birlikte başla” dersen yalnızca turunun süresi gönderilir. Öğrenci arkadaşların adını ve kalan süreni görür; öğretmenler masada kimin olduğunu görmez.",
         "Bir öğretmenle sohbetini uygulamada yalnızca ikiniz görürsünüz. Biriniz bir mesajı şikâyet ederse moderatör o mesajı, şikâyet eden izin verirse önceki on mesajı da görür.",
         "Bir paylaşım ya da yorumda kendine zarar vermekten söz edersen, destek gerekebilir diye moderatöre iletilir. Günlüğüne hiçbir zaman bakılmaz.",
         "Biri senin için endişelendiğini söylerse bu da moderatöre iletilir; hiçbir şeyin gizlenmez. Moderatör, şikâyet edenlerin aynı posta kutusunu kullanıp kullanmadığını görür.",

@@ -31,6 +31,6 @@ export const activity = {
   },
   likes: "{{name}} ve {{others}} kişi daha paylaşımını beğendi",
   notAlone: "Zorlanıyorsan yalnız değilsin. Konuşabileceğin birileri var; görmek için dokun.",
-  care: "Bu bir ceza değil. Zorlanıyorsan yalnız değilsin; arayabileceğin numaralar için dokun.",
+  concern: "Bu bir ceza değil. Zorlanıyorsan yalnız değilsin; arayabileceğin numaralar için dokun.",
   waiting: "{{label}}, {{value}} yeni",
 } as const;

@@ -1,7 +1,7 @@
 export const support = {
   need: "Desteğe ihtiyacın var mı?",
   title: "Destek",
-  care: {
+  concern: {
     title: "Zor bir zamandan geçiyor olabilirsin",
     body: "Öyleyse bunu tek başına taşımak zorunda değilsin. Şimdi güvendiğin birine söyle ya da aşağıdaki numaralardan birini ara. Başkası için endişeleniyorsan da arayabilirsin.",
   },

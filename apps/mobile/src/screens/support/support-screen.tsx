@@ -11,8 +11,8 @@ import { Text } from "@/components/ui/text";
 import { useConfig } from "@/hooks/use-config";
 import { formatFullDate } from "@/locales/format";
 
-/** `care` opens with a word to someone whose text matched the self-harm list. */
-type Params = { card?: Guidance["id"]; care?: boolean };
+/** `needsSupport` opens with a word to someone whose text matched the self-harm list. */
+type Params = { card?: Guidance["id"]; needsSupport?: boolean };
 
 export function SupportScreen({ route }: StaticScreenProps<Params | undefined>) {
   const { t } = useTranslation();
@@ -21,10 +21,10 @@ export function SupportScreen({ route }: StaticScreenProps<Params | undefined>) 
   return (
     <StackScreen title={t("support.title")}>
       <Body>
-        {route.params?.care && (
+        {route.params?.needsSupport && (
           <Card tone="blue" washed className="gap-2">
-            <Text variant="section">{t("support.care.title")}</Text>
-            <Text>{t("support.care.body")}</Text>
+            <Text variant="section">{t("support.concern.title")}</Text>
+            <Text>{t("support.concern.body")}</Text>
           </Card>
         )}
         {asked && <GuidanceCard card={asked} startsOpen />}
