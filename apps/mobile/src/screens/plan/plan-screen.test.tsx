@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { fill, openApp, phone, press, restartApp, wait } from "@test/app";
+import { fill, openApp, phone, press, restartApp, server, wait } from "@test/app";
 
 const listed = () =>
   screen
@@ -45,17 +45,38 @@ test("a screen reader deletes and reorders without a gesture", async () => {
 });
 
 test("a task that cannot be saved stays in its form, and overwrites nothing", async () => {
-  await openApp({ path: "plan" });
-  await add("A");
-  // The start reads them ahead, and the form is the second to try.
-  for (let read = 0; read < 2; read++) phone.storage.throwOnce("read", "totals");
+  async function addForTomorrow(title: string) {
+    await press("Görev ekle");
+    await fill("Görev", title);
+    await press("Gün, tur hedefi ve tekrar");
+    await press("Yarın", "checkbox");
+    await press("Ekle");
+  }
+  await openApp({ path: "plan", at: "2027-02-28 09:00" });
+  await addForTomorrow("A");
   await restartApp({ path: "plan" });
-  await add("B");
+  // Nothing on February's page has read March's totals, which the save needs.
+  phone.storage.throwOnce("read", "day-totals/2027-03");
+  await addForTomorrow("B");
   expect(screen.getByText(/kaydedemedik/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Görev")).toHaveDisplayValue("B");
   await press("Ekle");
-  await restartApp({ path: "plan" });
+  await restartApp({ path: "plan?day=2027-03-01" });
   expect(listed()).toEqual(["A", "B"]);
+});
+
+test("a routine's last day follows the exam when its date changes", async () => {
+  const user = await openApp({
+    path: "plan",
+    user: { examDate: "2027-01-10", examDateIsOfficial: false },
+  });
+  await add("A", "Çarşamba");
+  expect(screen.getByRole("button", { name: "13 Ocak 2027" })).toBeOnTheScreen();
+  server.accounts.byId(user.id).examDate = "2027-01-20";
+  await restartApp({ path: "plan" });
+  await wait(1000);
+  expect(screen.getByRole("button", { name: "13 Ocak 2027, görev var" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "20 Ocak 2027" })).toBeOnTheScreen();
 });
 
 test("a task typed through midnight goes to the day that it was begun for", async () => {
