@@ -7,10 +7,10 @@ import {
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFieldError } from "@/hooks/use-field-error";
 import { useStored } from "@/hooks/use-stored";
 import { requestCodeMutation, verifyCodeMutation } from "@/queries/account";
 import { useAction } from "@/queries/mutation";
-import { describeFailure, describeProblem } from "@/services/failure";
 import { showToast } from "@/services/toast";
 import { signIn } from "@/session/session";
 import { absentAccountShelf, knownAs } from "@/stores/account/absent-accounts-store";
@@ -21,11 +21,11 @@ export function useSignIn() {
   const [email, setEmail] = useState("");
   const [code, setCode] = useState("");
   const [sentTo, setSentTo] = useState<string | null>(null);
-  const [error, setError] = useState<string | null>(null);
+  const { error, report } = useFieldError(sentTo ? code : email);
   const absent = useStored(absentAccountShelf) ?? [];
 
   const onFailure = (failure: unknown) => {
-    setError(describeFailure(failure));
+    report(failure);
     return true;
   };
   const request = useAction(requestCodeMutation, {
@@ -40,14 +40,14 @@ export function useSignIn() {
 
   function sendCode() {
     const address = emailSchema.safeParse(email);
-    setError(address.success ? null : describeProblem(address.error));
+    report(address.error);
     if (address.success) request.run({ body: { email: address.data } });
   }
 
   function verify(digits = code) {
     if (!sentTo || check.isPending) return;
     const isWhole = digits.length === CODE_LENGTH;
-    setError(isWhole ? null : t("errors.code_wrong"));
+    report(isWhole ? null : t("errors.code_wrong"));
     const heldIds = knownAs(absent, sentTo)
       .slice(-MAX_HELD_IDS)
       .map(({ id }) => id);
@@ -57,14 +57,10 @@ export function useSignIn() {
   function typeCode(typed: string) {
     const digits = cleanCode(typed);
     setCode(digits);
-    setError(null);
     if (digits.length === CODE_LENGTH && digits !== code) verify(digits);
   }
 
-  function changeEmail() {
-    setSentTo(null);
-    setError(null);
-  }
+  const changeEmail = () => setSentTo(null);
 
   const busy = { isSending: request.isPending, isChecking: check.isPending };
   return { email, setEmail, code, typeCode, sentTo, error, sendCode, verify, changeEmail, ...busy };
