@@ -81,6 +81,14 @@ const privacy = [
   },
 ];
 
+const kit = {
+  target: `${APP}/components/ui`,
+  from: ["session", "background", "queries", "stores", "services/api"].map(
+    (folder) => `${APP}/${folder}`,
+  ),
+  message: "The kit knows no server and no store. Hand it what it shows.",
+};
+
 const workspaces = [
   { target: "packages", from: "apps", message: "The domain depends on neither app." },
   { target: APP, from: ["apps/server", "apps/mobile/test"] },
@@ -142,7 +150,7 @@ export default defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
       "import/no-restricted-paths": [
         "error",
-        { basePath: import.meta.dirname, zones: [...layering, ...privacy, ...workspaces] },
+        { basePath: import.meta.dirname, zones: [...layering, ...privacy, kit, ...workspaces] },
       ],
     },
   },

@@ -41,6 +41,8 @@ test.for([
   ["Geometri test 3 (Sal, Per)", "24|Geometri test 3"],
   ["📚 *Çarşamba:* 🧪 Kimya 20 soru", "3|Kimya 20 soru"],
   ["1) Cuma: Tarih", "5|Tarih"],
+  ["2. Hafta içi: 30 problem", "12345|30 problem"],
+  ["1. gün: türev", "|1. gün: türev"],
   ["10. Optik", "|Optik"],
   ["3- 40 soru", "|40 soru"],
   ["2️⃣ Optik", "|Optik"],

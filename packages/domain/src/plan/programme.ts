@@ -37,7 +37,8 @@ function withoutMarks(raw: string): string {
   const rest = line.replace(NUMBERING, "");
   // In "12. sınıf" and "3. ünite" the number is the line's own.
   const isOrdinal =
-    /^\d+\./.test(line) && /^(sinif|unite|bolum|donem|gun\b|hafta\b)/.test(fold(rest));
+    /^\d+\./.test(line) &&
+    /^(sinif|unite|bolum|donem|gun\b|hafta\b(?! (ici|son)))/.test(fold(rest));
   return isOrdinal ? line : rest.replace(BULLETS, "");
 }
 

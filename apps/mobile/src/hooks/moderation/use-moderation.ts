@@ -1,7 +1,7 @@
 import type { QueueItem } from "@gunbegun/domain/api/moderation";
-import { useState } from "react";
 
 import { useDraft } from "@/hooks/use-draft";
+import { useFieldError } from "@/hooks/use-field-error";
 import { t } from "@/locales";
 import {
   acknowledgeMutation,
@@ -13,7 +13,6 @@ import {
   verdictMutations,
 } from "@/queries/moderation";
 import { useAction, useSubmit } from "@/queries/mutation";
-import { describeProblem } from "@/services/failure";
 import { showToast } from "@/services/toast";
 
 export type Verdict = keyof typeof verdictMutations;
@@ -54,13 +53,13 @@ export function useUndoDecision(id: string) {
 /** Each verdict needs a note, which goes into the record. */
 export function useTeacherVerdict(id: string, verdict: Verdict, onDecided: () => void) {
   const { text, isReady, setText } = useDraft(`${verdict}-${id}`);
-  const [error, setError] = useState<string | null>(null);
+  const { error, report } = useFieldError(text);
   const mutation = verdictMutations[verdict];
 
   function read() {
     const input = { params: { id }, body: { note: text } };
     const problem = mutation.check(input);
-    setError(problem ? describeProblem(problem) : null);
+    report(problem);
     return problem ? undefined : input;
   }
 
@@ -72,10 +71,9 @@ export function useTeacherVerdict(id: string, verdict: Verdict, onDecided: () =>
     },
   });
 
-  function onChangeText(typed: string) {
-    setError(null);
-    setText(typed);
-  }
-
-  return { field: { value: text, onChangeText, editable: isReady, error }, send, isPending };
+  return {
+    field: { value: text, onChangeText: setText, editable: isReady, error },
+    send,
+    isPending,
+  };
 }

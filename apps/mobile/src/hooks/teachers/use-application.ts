@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDraft } from "@/hooks/use-draft";
+import { useFieldError } from "@/hooks/use-field-error";
 import { useSubmit } from "@/queries/mutation";
 import { teacherSettingsMutation } from "@/queries/teachers";
-import { describeProblem } from "@/services/failure";
 import { showToast } from "@/services/toast";
 
 /** The teacher's private application as a form, which is kept as a draft until it is saved. */
@@ -12,13 +12,13 @@ export function useApplication(saved: string, onSaved: () => void) {
   const { t } = useTranslation();
   const { draft, isReady, setText } = useDraft("teacher-application");
   const [typed, setTyped] = useState<string>();
-  const [error, setError] = useState<string>();
   const value = typed ?? draft?.text ?? saved;
+  const { error, report } = useFieldError(value);
 
   function read() {
     const input = { body: { application: value } };
     const problem = teacherSettingsMutation.check(input);
-    setError(problem && describeProblem(problem));
+    report(problem);
     return problem ? undefined : input;
   }
 
@@ -31,7 +31,6 @@ export function useApplication(saved: string, onSaved: () => void) {
   });
 
   function onChangeText(text: string) {
-    setError(undefined);
     setTyped(text);
     setText(text);
   }

@@ -45,23 +45,25 @@ test("a screen reader deletes and reorders without a gesture", async () => {
 });
 
 test("a task that cannot be saved stays in its form, and overwrites nothing", async () => {
-  async function addForTomorrow(title: string) {
+  async function addForFebruary(title: string) {
     await press("Görev ekle");
     await fill("Görev", title);
     await press("Gün, tur hedefi ve tekrar");
-    await press("Yarın", "checkbox");
+    await press("Başka gün");
+    await press("Sonraki ay");
+    await press("20 Şubat 2027");
     await press("Ekle");
   }
-  await openApp({ path: "plan", at: "2027-02-28 09:00" });
-  await addForTomorrow("A");
+  await openApp({ path: "plan" });
+  await addForFebruary("A");
   await restartApp({ path: "plan" });
-  // Nothing on February's page has read March's totals, which the save needs.
-  phone.storage.throwOnce("read", "day-totals/2027-03");
-  await addForTomorrow("B");
+  // Nothing on screen has read February, so the save is the first to try.
+  phone.storage.throwOnce("read", "tasks/2027-02");
+  await addForFebruary("B");
   expect(screen.getByText(/kaydedemedik/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Görev")).toHaveDisplayValue("B");
   await press("Ekle");
-  await restartApp({ path: "plan?day=2027-03-01" });
+  await restartApp({ path: "plan?day=2027-02-20" });
   expect(listed()).toEqual(["A", "B"]);
 });
 
