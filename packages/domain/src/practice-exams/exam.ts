@@ -55,17 +55,15 @@ export const hasAnswers = ({ tests }: ExamPaper): boolean =>
 
 export type ExamStudy = {
   minutes: number;
-  /** Whose minutes they are: `null` unless the exam is of one subject. */
+  /** Whose study it is: `null` unless the exam is of one subject. */
   subject: string | null;
-  /** The questions that were answered, for each test that has any. */
-  questions: { subject: string | null; count: number }[];
+  /** The questions that were answered. */
+  questions: number;
 };
 
 /** What an exam adds to its day. */
 export const studyOfExam = ({ minutes, tests }: PracticeExam): ExamStudy => ({
   minutes,
   subject: tests.length === 1 ? (tests[0]?.subject ?? null) : null,
-  questions: tests
-    .map(({ subject, right, wrong }) => ({ subject, count: right + wrong }))
-    .filter(({ count }) => count > 0),
+  questions: tests.reduce((count, { right, wrong }) => count + right + wrong, 0),
 });

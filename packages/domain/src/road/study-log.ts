@@ -46,11 +46,6 @@ export const logOf = (log: StudyLog, isWanted: (day: Day) => boolean): StudyLog 
   closings: log.closings.filter(({ day }) => isWanted(day)),
 });
 
-function effortOfExam(source: PracticeExam): Effort {
-  const { subject, minutes, questions } = studyOfExam(source);
-  return { subject, source, minutes, questions: sum(questions, ({ count }) => count) };
-}
-
 export const effortsOf = ({ tasks, rounds, exams }: StudyLog): Effort[] => [
   ...rounds.map(({ subject, taskId, minutes }) => ({
     subject,
@@ -64,7 +59,7 @@ export const effortsOf = ({ tasks, rounds, exams }: StudyLog): Effort[] => [
     minutes: task.done ? (task.extraMinutes ?? 0) : 0,
     questions: questionsOf(task),
   })),
-  ...exams.map(effortOfExam),
+  ...exams.map((exam) => ({ ...studyOfExam(exam), source: exam })),
 ];
 
 export function summariseDay(log: StudyLog, day: Day): DaySummary {

@@ -6,6 +6,8 @@ import { ArchiveLink } from "@/components/quote/archive-link";
 import { NoteCard } from "@/components/quote/note-card";
 import { TodaysQuote } from "@/components/quote/todays-quote";
 import { StepLine } from "@/components/quote/todays-step";
+import { LookBackCard } from "@/components/road/look-back-card";
+import { MilestoneCard } from "@/components/road/milestone-card";
 import { Rhythm } from "@/components/road/rhythm";
 import { NewPhoneCard } from "@/components/transfer/new-phone-card";
 import { Later } from "@/components/ui/later";
@@ -55,6 +57,8 @@ export function StudentDay() {
       <Later>
         <HomeCircle />
         <NewPhoneCard />
+        <MilestoneCard />
+        <LookBackCard />
       </Later>
       {home && (
         <>

@@ -10,7 +10,6 @@ import { WeekdayNames } from "@/components/ui/calendar-day";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Spinner } from "@/components/ui/notice";
-import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useRoad, useStretch } from "@/hooks/road/use-road";
@@ -21,6 +20,7 @@ import { formatNearDay } from "@/locales/format";
 
 import { describeAmounts } from "./describe";
 import { MilestoneLines } from "./milestone-lines";
+import { RecordsPill } from "./records-pill";
 import { RoadFigures } from "./road-figures";
 import { RoadWeeks } from "./road-weeks";
 import { SunMark } from "./sun-mark";
@@ -97,7 +97,7 @@ export function RoadSummary() {
             <Text role="heading" aria-level={2} variant="section">
               {t("road.title")}
             </Text>
-            <Pill icon="lock-closed-outline" label={t("common.privateNote")} />
+            <RecordsPill />
           </View>
           {total ? <RoadFigures total={total} /> : <Spinner />}
         </View>

@@ -1,9 +1,8 @@
 import { dayAt, type Day } from "@gunbegun/domain/days";
-import { examOf } from "@gunbegun/domain/home/countdown";
 import { roadOf, stretchOf, type Road, type Stretch } from "@gunbegun/domain/road/road";
 
 import { useUser } from "@/hooks/account/use-user";
-import { useConfig } from "@/hooks/use-config";
+import { useExam } from "@/hooks/home/use-exam";
 import { useToday } from "@/stores/clock-store";
 import { monthsOf } from "@/stores/study-store";
 
@@ -12,7 +11,7 @@ import { useDayTotals, useMonthTotals } from "./use-totals";
 /** `undefined` until the totals have been read. */
 export function useRoad(): Road | undefined {
   const user = useUser();
-  const exam = examOf(user, useConfig());
+  const exam = useExam();
   const today = useToday();
   const months = useMonthTotals();
   return months && roadOf(months, dayAt(Date.parse(user.createdAt)), exam, today);

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { OwnPosts } from "@/components/feed/own-posts";
 import { ProfileHead } from "@/components/people/profile-head";
 import { RoadSummary } from "@/components/road/road-summary";
+import { LoadSample, RemoveSample } from "@/components/road/sample-study";
 import { IconButton } from "@/components/ui/icon-button";
 import { Body, TabScreen } from "@/components/ui/screen";
 import { useUser } from "@/hooks/account/use-user";
@@ -22,7 +23,9 @@ export function ProfileScreen() {
   const head = (
     <>
       {hasRoad && <RoadSummary />}
+      {isStudent && <LoadSample />}
       <ProfileHead hasCommunity={hasCommunity} />
+      <RemoveSample />
     </>
   );
   return (
