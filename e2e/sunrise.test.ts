@@ -15,7 +15,7 @@ test("the step's round ends in a sunrise, once, with its count, its break and th
   context,
 }) => {
   const day = dayWith(({ step }) => step.questions !== undefined);
-  const { step } = quoteOn(day);
+  const { step, question } = quoteOn(day);
   await page.clock.install({ time: istanbul(`${day} 08:00`) });
   await enter(page, (await demo.newAccount()).email);
   await openTab(page, "Plan");
@@ -28,6 +28,7 @@ test("the step's round ends in a sunrise, once, with its count, its break and th
 
   await expect(sunrise(page)).toBeVisible();
   await expect(text(page, "Adımı attın. Bu, yolundaki ilk güneş.")).toBeVisible();
+  await expect(text(page, question)).toBeInViewport();
   await expect(field(page, "Kaç soru çözdün?")).toHaveValue(String(step.questions));
   await field(page, "Kaç soru çözdün?").fill("12");
   await expect(button(page, "Sıradaki: Kelime")).toBeInViewport();

@@ -8,23 +8,34 @@ import { CircleRow } from "./circle-row";
 import { SayButton } from "./say-button";
 
 /**
- * Who else took today's step, with "Ben de attım". Place it only where today's step is done.
+ * Who else took today's step, with "Ben de attım" for a student whose own step `isTaken`.
  * `inset` is for the inside of another card. Offline or with the community off it draws nothing.
  */
-export function StepCompany({ inset }: { inset?: boolean }) {
+export function StepCompany({ inset, isTaken }: { inset?: boolean; isTaken: boolean }) {
   const { t } = useTranslation();
   const circle = useOwnCircle();
   if (!circle) return null;
   const { tookStep, stepCount, stepFriendCount } = circle;
   const others = stepCount - Number(tookStep);
+  if (!isTaken && others === 0) return null;
   const alone = t(tookStep ? "circle.step.onlyYou" : "circle.step.nobody");
   const hint = t(tookStep ? "circle.step.counted" : "circle.step.whatIsSent");
   const row = (
     <CircleRow
-      title={others > 0 ? t("circle.step.others", { value: others }) : alone}
-      detail={stepFriendCount > 0 ? t("circle.step.friends", { value: stepFriendCount }) : hint}
+      title={
+        others > 0
+          ? t(isTaken ? "circle.step.others" : "circle.step.othersOnly", { value: others })
+          : alone
+      }
+      detail={
+        stepFriendCount > 0
+          ? t("circle.step.friends", { value: stepFriendCount })
+          : isTaken
+            ? hint
+            : undefined
+      }
     >
-      <SayButton what="step" isSaid={tookStep} />
+      {isTaken && <SayButton what="step" isSaid={tookStep} />}
     </CircleRow>
   );
   if (inset) return <View className="border-t border-line pt-3">{row}</View>;

@@ -2,10 +2,12 @@ import { View } from "react-native";
 
 import { HomeCircle } from "@/components/circle/home-circle";
 import { LeftoversCard } from "@/components/plan/leftovers-card";
+import { StarterWeekCard } from "@/components/plan/starter-week-card";
 import { ArchiveLink } from "@/components/quote/archive-link";
+import { DoneStep } from "@/components/quote/done-step";
 import { NoteCard } from "@/components/quote/note-card";
 import { TodaysQuote } from "@/components/quote/todays-quote";
-import { StepLine } from "@/components/quote/todays-step";
+import { WaitingStep } from "@/components/quote/todays-step";
 import { LookBackCard } from "@/components/road/look-back-card";
 import { MilestoneCard } from "@/components/road/milestone-card";
 import { Rhythm } from "@/components/road/rhythm";
@@ -38,11 +40,7 @@ export function StudentDay() {
       {note && <NoteCard note={note} />}
       <TodaysQuote sun={home?.sun}>
         {home ? <MainAction home={home} onClose={setOpenDay} /> : <View className="h-32" />}
-        {home?.step && (
-          <View className="gap-3 border-t border-line pt-3">
-            <StepLine />
-          </View>
-        )}
+        {home?.step === "waiting" && <WaitingStep />}
       </TodaysQuote>
       <View className="flex-row flex-wrap gap-3">
         <CountdownGlance />
@@ -56,7 +54,7 @@ export function StudentDay() {
       )}
       <Later>
         <HomeCircle />
-        <NewPhoneCard />
+        {home?.step === "done" && <DoneStep />}
         <MilestoneCard />
         <LookBackCard />
       </Later>
@@ -72,6 +70,8 @@ export function StudentDay() {
       )}
       <Later>
         <Rhythm />
+        {home && home.rest !== "exam" && <StarterWeekCard />}
+        <NewPhoneCard />
         <ArchiveLink />
       </Later>
       {openDay && <CloseDaySheet day={openDay} onDone={finish} onClose={() => setOpenDay(null)} />}

@@ -2,13 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { SubjectChips } from "@/components/plan/subject-chips";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
-import { IconChip } from "@/components/ui/icon-chip";
+import { Sheet } from "@/components/ui/sheet";
 import { useStep } from "@/hooks/quote/use-step";
 import { useTodaysQuote } from "@/hooks/use-config";
 
-import { StepSubjectSheet } from "./step-subject-sheet";
 import { StepText } from "./step-text";
 
 /** The step as Home's main action. */
@@ -41,41 +41,36 @@ export function LeadingStep() {
         )}
       </View>
       {isChoosing && (
-        <StepSubjectSheet
-          chosen={subject}
-          onChoose={chooseSubject}
-          onClose={() => setChoosing(false)}
-        />
+        <Sheet title={t("quote.step.whichSubject")} onClose={() => setChoosing(false)}>
+          <SubjectChips
+            chosen={subject}
+            onChoose={(chosen) => {
+              void chooseSubject(chosen);
+              setChoosing(false);
+            }}
+          />
+        </Sheet>
       )}
     </>
   );
 }
 
-/** The step in one line, under another main action. */
-export function StepLine() {
+/** The step in one line, while it waits under another main action. */
+export function WaitingStep() {
   const { t } = useTranslation();
   const quote = useTodaysQuote();
   const { state, needsTick, start, tick, putAway } = useStep(quote);
-  const isDone = state === "done";
   return (
-    <View className="flex-row flex-wrap items-center gap-3">
-      {isDone && <IconChip icon="checkmark" tone="amber" />}
+    <View className="flex-row flex-wrap items-center gap-x-2 border-t border-line pt-3">
       <StepText step={quote.step} state={state} className="shrink grow basis-[8rem]" />
-      {!isDone && (
-        <View className="-mr-2.5 flex-row">
-          {needsTick ? (
-            <IconButton icon="checkmark" label={t("quote.step.didIt")} onPress={tick} />
-          ) : (
-            <IconButton icon="play" label={t("quote.step.start")} onPress={start} />
-          )}
-          <IconButton
-            icon="close"
-            color="quiet"
-            label={t("quote.step.notToday")}
-            onPress={putAway}
-          />
-        </View>
-      )}
+      <View className="-mr-2.5 flex-row">
+        {needsTick ? (
+          <IconButton icon="checkmark" label={t("quote.step.didIt")} onPress={tick} />
+        ) : (
+          <IconButton icon="play" label={t("quote.step.start")} onPress={start} />
+        )}
+        <IconButton icon="close" color="quiet" label={t("quote.step.notToday")} onPress={putAway} />
+      </View>
     </View>
   );
 }

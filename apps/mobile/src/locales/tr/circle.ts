@@ -17,6 +17,7 @@ export const circle = {
     nobody: "İlk adım senden olsun",
     onlyYou: "Adımın sayıldı",
     others: "{{value}} kişi de bu adımı attı",
+    othersOnly: "Günün adımını {{value}} kişi attı",
     friends: "Aralarında {{value}} arkadaşın var",
     whatIsSent: "Yalnızca attığın görünür.",
     counted: "Eline sağlık.",

@@ -7,9 +7,8 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SunriseActions } from "@/components/home/sunrise-actions";
+import { SunriseCards } from "@/components/home/sunrise-cards";
 import { SunriseSky } from "@/components/home/sunrise-sky";
-import { QuestionCount } from "@/components/plan/question-count";
-import { Card } from "@/components/ui/card";
 import { FormScroll } from "@/components/ui/form-scroll";
 import { useStudy } from "@/hooks/use-study";
 import { haptics } from "@/services/haptics";
@@ -31,13 +30,7 @@ export function SunriseScreen({ route }: StaticScreenProps<{ day: Day | undefine
         contentContainerStyle={{ flexGrow: 1 }}
       >
         <SunriseSky sun={study && sunOf(study, day)} sunrise={sunrise} />
-        <View className="gap-3 px-4 pt-2">
-          {sunrise?.task?.questionTarget !== undefined && (
-            <Card>
-              <QuestionCount task={sunrise.task} />
-            </Card>
-          )}
-        </View>
+        {sunrise && <SunriseCards sunrise={sunrise} />}
       </FormScroll>
       <SunriseActions />
     </View>
