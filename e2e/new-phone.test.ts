@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 
+import { deleteMe } from "@gunbegun/domain/api/account/profile";
 import type { Page } from "@playwright/test";
 
 import {
@@ -109,4 +110,21 @@ test("after the server has lost its database, the same address is offered its re
     await page.unrouteAll({ behavior: "ignoreErrors" });
     await emptied.close();
   }
+});
+
+test("an account deleted elsewhere after a sign-out here leaves the phone at the next sign-in", async ({
+  page,
+  demo,
+}) => {
+  const student = await demo.newAccount();
+  await enter(page, student.email);
+  await planAndWrite(page);
+  await page.goto("./settings");
+  await button(page, /^Çıkış yap/).click();
+  await button(sheet(page), "Çıkış yap").click();
+  await student.api.send(deleteMe);
+
+  await signIn(page, student.email);
+  await expect(field(page, "Adın")).toBeVisible();
+  expect([await stored(page, "diary"), await stored(page, "tasks")]).toEqual([[], []]);
 });

@@ -3,6 +3,7 @@ import { lte } from "drizzle-orm";
 import { recountStaleScores } from "./counts/teacher-scores";
 import {
   accessTokens,
+  deletionReceipts,
   idempotencyKeys,
   rateLimits,
   reports,
@@ -22,6 +23,7 @@ const EXPIRING = [
   rateLimits,
   reports,
   suspendedMailboxes,
+  deletionReceipts,
 ];
 
 /** Clears what has run out and finishes interrupted deletions. Any process may run it at any time. */

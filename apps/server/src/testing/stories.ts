@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { deleteMe, updateMe } from "@gunbegun/domain/api/account/profile";
+import { DELETION_PATH } from "@gunbegun/domain/account/deletion";
+import { updateMe } from "@gunbegun/domain/api/account/profile";
 import { requestCode } from "@gunbegun/domain/api/account/sign-in";
 import {
   acceptContactRequest,
@@ -53,7 +54,10 @@ async function suspendAndLeave(site: Site, moderator: Member): Promise<void> {
     body: { targetType: "user", targetId: leaver.id, reason: "spam" },
   });
   await moderator.send(suspendReported, { params: { id } });
-  await leaver.send(deleteMe);
+  const { email } = leaver;
+  await leaver.send(requestCode, { body: { email } });
+  const body = new URLSearchParams({ email, code: site.mailbox.codeFor(email), confirm: "SİL" });
+  await fetch(moderator.url + DELETION_PATH, { method: "POST", body });
 }
 
 /** A day in a small community, through the public API, that leaves rows in every table. */

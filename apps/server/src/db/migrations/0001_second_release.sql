@@ -1,3 +1,13 @@
+CREATE TABLE "deleted_ids" (
+	"hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deletion_receipts" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"had_account" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "server_keys" (
 	"name" text PRIMARY KEY NOT NULL,
 	"key" text NOT NULL
@@ -24,6 +34,7 @@ ALTER TABLE "accounts" ADD COLUMN "mailbox" text GENERATED ALWAYS AS (case
       else regexp_replace(email, '[+][^@]*', '') end) STORED NOT NULL;--> statement-breakpoint
 ALTER TABLE "accounts" ADD COLUMN "mailed_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "accounts" ADD COLUMN "next_mail_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "exam_date_is_guess" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "application" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "wants_mail" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "contact_requests" ADD COLUMN "declined_at" timestamp with time zone;--> statement-breakpoint
@@ -34,6 +45,7 @@ ALTER TABLE "reports" ADD COLUMN "expires_at" timestamp with time zone;--> state
 ALTER TABLE "check_ins" ADD COLUMN "took_step" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "circle_totals" ADD COLUMN "steps" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "deletion_receipts_expiry" ON "deletion_receipts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "suspended_mailboxes_expiry" ON "suspended_mailboxes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "seats_taken" ON "seats" USING btree ("track","ends_at");--> statement-breakpoint
 CREATE INDEX "accounts_mailbox" ON "accounts" USING btree ("mailbox");--> statement-breakpoint

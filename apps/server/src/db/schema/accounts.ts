@@ -51,6 +51,8 @@ export const users = pgTable(
     track: text({ enum: TRACKS }).notNull(),
     /** `null` follows the track's official date. */
     ownExamDate: date(),
+    /** The date is a guess at next year's, which gives way to the official one when that comes. */
+    examDateIsGuess: flag(),
     teacherStatus: text({ enum: TEACHER_STATUSES }).notNull(),
     teacherTracks: text({ enum: TRACKS }).array().notNull().default([]),
     subjects: text().array().notNull().default([]),
@@ -162,3 +164,13 @@ export const serverKeys = pgTable("server_keys", {
   name: text().primaryKey(),
   key: text().notNull(),
 });
+
+/** A keyed hash of each deleted account's id, so that a phone can ask about the id that it holds. */
+export const deletedIds = pgTable("deleted_ids", { hash: text().primaryKey() });
+
+/** What the deletion page answered, by a keyed hash of the address and its code. */
+export const deletionReceipts = pgTable(
+  "deletion_receipts",
+  { hash: text().primaryKey(), hadAccount: flag(), expiresAt: instant().notNull() },
+  (t) => [index("deletion_receipts_expiry").on(t.expiresAt)],
+);

@@ -1,12 +1,13 @@
 import { DELETION_PATH } from "@gunbegun/domain/account/deletion";
 import { getMe } from "@gunbegun/domain/api/account/profile";
+import { requestCode, verifyCode } from "@gunbegun/domain/api/account/sign-in";
 import { createPost, getFeed } from "@gunbegun/domain/api/feed";
 import { RATE_LIMITS } from "@gunbegun/domain/community";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { openSite, type Site } from "../../testing/site";
 import { allowSlowTests } from "../../testing/test-site";
-import { signUp } from "../../testing/visitor";
+import { signUp, Visitor } from "../../testing/visitor";
 
 import { CODE_PATH } from "./deletion-page";
 
@@ -53,6 +54,33 @@ test("a wrong word or a wrong code deletes nothing, and keeps what was typed", a
   expect(await student.call(getMe)).toMatchObject({ id: student.id });
 
   expect(await submit(DELETION_PATH, { ...form, confirm: "SİL" })).toMatchObject({ status: 200 });
+});
+
+test("a second tap gets the first one's answer, and spares an account made since", async () => {
+  const { student, form } = await studentWithCode();
+  const tap = async () => (await submit(DELETION_PATH, { ...form, confirm: "SİL" })).page;
+  const done = expect.stringContaining("Hesabın silindi");
+  expect(await Promise.all([tap(), tap()])).toEqual([done, done]);
+
+  const { email } = student;
+  const guest = new Visitor(url);
+  await guest.call(requestCode, { body: { email } });
+  const body = { email, code: site.mailbox.codeFor(email) };
+  const { accessToken } = await guest.call(verifyCode, { body });
+  expect(await tap()).toEqual(done);
+  await expect(new Visitor(url, accessToken).call(getMe)).rejects.toThrow("onboarding_required");
+});
+
+test("the owner of an address with no account is told so, and nobody else", async () => {
+  const email = "hesapsiz@example.org";
+  await submit(CODE_PATH, { email });
+  const form = { email, code: site.mailbox.codeFor(email), confirm: "SİL" };
+  for (const tap of [1, 2]) {
+    expect((await submit(DELETION_PATH, form)).page, `tap ${tap}`).toContain(
+      "Bu adreste hesap yok",
+    );
+  }
+  expect(await submit(DELETION_PATH, { ...form, code: "000000" })).toMatchObject({ status: 410 });
 });
 
 test("the page does not show whether an address has an account", async () => {

@@ -1,22 +1,15 @@
 import formBody from "@fastify/formbody";
 import { confirmsDeletion, DELETION_PATH } from "@gunbegun/domain/account/deletion";
-import { deleteMe } from "@gunbegun/domain/api/account/profile";
-import {
-  cleanEmail,
-  requestCode,
-  tokensSchema,
-  verifyCode,
-} from "@gunbegun/domain/api/account/sign-in";
-import { type ErrorCode, errorBodySchema } from "@gunbegun/domain/api/errors";
-import type {
-  FastifyPluginAsync,
-  FastifyReply,
-  InjectOptions,
-  LightMyRequestResponse,
-} from "fastify";
+import { codeSchema, emailSchema } from "@gunbegun/domain/api/account/sign-in";
+import type { ErrorCode } from "@gunbegun/domain/api/errors";
+import type { FastifyPluginAsync, FastifyReply } from "fastify";
 import * as z from "zod";
 
-import { addressPage, CODE_PATH, confirmPage, donePage } from "./deletion-page";
+import { ApiError } from "../../http/api-error";
+
+import { sendCode } from "./codes";
+import { deleteByCode } from "./deletion-by-code";
+import { addressPage, CODE_PATH, confirmPage, donePage, noAccountPage } from "./deletion-page";
 
 const text = z.string().catch("");
 const formSchema = z.object({ email: text, code: text, confirm: text });
@@ -30,37 +23,42 @@ const PROBLEMS: Partial<Record<ErrorCode, string>> = {
 const UNFINISHED = "Bir sorun çıktı ve işlem tamamlanamadı. Biraz sonra yeniden kod iste.";
 const NOT_CONFIRMED = "Devam etmek için bu kutuya SİL yaz.";
 
-function explain(response: LightMyRequestResponse) {
-  const { code, retryAfter } = errorBodySchema.parse(response.json());
+function explain(reply: FastifyReply, error: unknown) {
+  const { status, body } = error instanceof ApiError ? error : new ApiError("internal");
+  if (status >= 500) reply.log.error({ err: error }, "The deletion page failed");
+  const { code, retryAfter } = body;
   const wait =
     retryAfter && `Çok fazla deneme oldu. ${Math.ceil(retryAfter / 60)} dakika sonra yeniden dene.`;
-  return { code, text: PROBLEMS[code] ?? (wait || UNFINISHED) };
+  return { status, code, text: PROBLEMS[code] ?? (wait || UNFINISHED) };
 }
+
+function refuse(code: ErrorCode): never {
+  throw new ApiError(code);
+}
+
+const addressIn = (typed: string) => emailSchema.safeParse(typed).data ?? refuse("invalid_email");
+const codeIn = (typed: string) => codeSchema.safeParse(typed).data ?? refuse("code_wrong");
 
 const show = (reply: FastifyReply, status: number, page: string) =>
   reply.code(status).type("text/html; charset=utf-8").send(page);
 
-const failed = (response: LightMyRequestResponse) => response.statusCode >= 400;
-
-/**
- * Deletes an account without the app, and without scripts. It makes the same three calls as the
- * app, as the visitor, so every limit on codes holds here too.
- */
+/** Deletes an account without the app, and without scripts. Every limit on codes holds here too. */
 export const accountDeletion: FastifyPluginAsync = async (app) => {
   await app.register(formBody);
-
-  const call = (ip: string, to: Pick<InjectOptions, "method" | "path">, options: InjectOptions) =>
-    app.inject({ method: to.method, url: to.path, remoteAddress: ip, ...options });
 
   app.get(DELETION_PATH, (_request, reply) => show(reply, 200, addressPage()));
   app.get(CODE_PATH, (_request, reply) => reply.redirect(DELETION_PATH));
 
   app.post(CODE_PATH, async ({ body, ip }, reply) => {
-    const { email } = formSchema.parse({ ...Object(body) });
-    const sent = await call(ip, requestCode, { body: { email } });
-    if (!failed(sent)) return show(reply, 200, confirmPage({ email: cleanEmail(email) }));
-    const problem = { field: "email", text: explain(sent).text } as const;
-    return show(reply, sent.statusCode, addressPage({ email, problem }));
+    const form = formSchema.parse({ ...Object(body) });
+    try {
+      const email = addressIn(form.email);
+      await sendCode(app.scope(), email, ip);
+      return show(reply, 200, confirmPage({ email }));
+    } catch (error) {
+      const { status, text } = explain(reply, error);
+      return show(reply, status, addressPage({ ...form, problem: { field: "email", text } }));
+    }
   });
 
   app.post(DELETION_PATH, async ({ body, ip }, reply) => {
@@ -69,20 +67,18 @@ export const accountDeletion: FastifyPluginAsync = async (app) => {
       const problem = { field: "confirm", text: NOT_CONFIRMED } as const;
       return show(reply, 400, confirmPage({ ...form, problem }));
     }
-
-    let outcome = await call(ip, verifyCode, { body: { email: form.email, code: form.code } });
-    if (!failed(outcome)) {
-      const authorization = `Bearer ${tokensSchema.parse(outcome.json()).accessToken}`;
-      outcome = await call(ip, deleteMe, { headers: { authorization } });
+    try {
+      const proof = { email: addressIn(form.email), code: codeIn(form.code) };
+      const { hadAccount } = await deleteByCode(app.scope(), proof, ip);
+      return show(reply, 200, hadAccount ? donePage() : noAccountPage(proof.email));
+    } catch (error) {
+      // A mistyped code can be typed again. Anything else takes a new code.
+      const { status, code, text } = explain(reply, error);
+      const page =
+        code === "code_wrong"
+          ? confirmPage({ ...form, problem: { field: "code", text } })
+          : addressPage({ ...form, problem: { field: "email", text } });
+      return show(reply, status, page);
     }
-    if (!failed(outcome)) return show(reply, 200, donePage());
-
-    // A mistyped code can be typed again. Anything else takes a new code.
-    const { code, text } = explain(outcome);
-    const page =
-      code === "code_wrong"
-        ? confirmPage({ ...form, problem: { field: "code", text } })
-        : addressPage({ email: form.email, problem: { field: "email", text } });
-    return show(reply, outcome.statusCode, page);
   });
 };

@@ -55,7 +55,7 @@ export const addressPage = (form: Form = {}) =>
   layout(
     "Hesabını sil",
     `<p>Hesabınla birlikte gönderilerin, yorumların, beğenilerin, arkadaşlıkların ve mesajların kalıcı olarak silinir.</p>
-<p>Günlüğün ve planın bizde değil, yalnızca telefonunda. Hesabın telefonunda açıksa, uygulama internete bağlandığında onlar da silinir.</p>
+<p>Günlüğün ve planın bizde değil, yalnızca telefonunda. Hesabın telefonunda açıksa uygulama internete bağlandığında, çıkış yaptıysan aynı adresle yeniden girdiğinde onlar da silinir.</p>
 <p><strong>${AFTER_DELETION.title}</strong></p>
 ${AFTER_DELETION.points.map((point) => `<p>${point}</p>`).join("\n")}
 <form method="post" action="${CODE_PATH}">
@@ -83,4 +83,12 @@ export const donePage = () =>
   layout(
     "Hesabın silindi",
     "<p>Bu adrese bağlı bir hesap artık yok. Yolun açık olsun; dönmek istersen aynı adresle yeniden başlayabilirsin.</p>",
+  );
+
+/** Only someone who has read the address's mail gets this far, so it tells a stranger nothing. */
+export const noAccountPage = (email: string) =>
+  layout(
+    "Bu adreste hesap yok",
+    `<p><strong>${escape(email)}</strong> adresine bağlı bir hesap bulamadık, bu yüzden hiçbir şey silinmedi. Uygulamaya başka bir adresle girmiş olabilirsin.</p>
+<a href="${DELETION_PATH}">Başka bir adres dene</a>`,
   );

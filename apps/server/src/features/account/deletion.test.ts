@@ -1,5 +1,7 @@
+import { randomUUID } from "node:crypto";
+
 import { deleteMe, getMe, onboard } from "@gunbegun/domain/api/account/profile";
-import { refreshTokens, requestCode } from "@gunbegun/domain/api/account/sign-in";
+import { refreshTokens, requestCode, verifyCode } from "@gunbegun/domain/api/account/sign-in";
 import { checkIn, sendCheer, takeSeat } from "@gunbegun/domain/api/circle";
 import { createComment, createPost, getPost, likePost } from "@gunbegun/domain/api/feed";
 import { dismissReport } from "@gunbegun/domain/api/moderation";
@@ -20,10 +22,17 @@ import { STEP } from "../../writes/steps";
 /** In the leaver's name and in all that they write. */
 const MARK = "Gidecek";
 
-/** The others hold totals, the scores of teachers, and what only a suspension leaves. */
+/** The others hold totals, the scores of teachers, and what only a deletion leaves. */
 const STUDENT_TABLES = TABLES.filter(
   (table) =>
-    !["circle_totals", "teacher_scores", "server_keys", "suspended_mailboxes"].includes(table),
+    ![
+      "circle_totals",
+      "teacher_scores",
+      "server_keys",
+      "suspended_mailboxes",
+      "deleted_ids",
+      "deletion_receipts",
+    ].includes(table),
 );
 
 /** A student with a row in each of those tables, and a friend whose counts they have touched. */
@@ -134,6 +143,35 @@ onEachDatabase(() => {
     await sweep(world.app.scope());
     expect((await user.send(getMe)).outcome).toBe("account_deleted");
     expect((await user.send(refreshTokens, { body: user.tokens })).outcome).toBe("account_deleted");
+  });
+
+  test("a sign-in hears which held ids were deleted, and an unknown one is not among them", async ({
+    world,
+  }) => {
+    const [leaver, other] = await world.crowd(2);
+    await leaver.call(deleteMe);
+    world.now += 400 * DAY;
+    await sweep(world.app.scope());
+
+    const { email } = leaver;
+    const phone = world.visitor();
+    await phone.call(requestCode, { body: { email } });
+    const body = {
+      email,
+      code: world.codes.get(email),
+      heldIds: [randomUUID(), leaver.id, other.id],
+    };
+    expect(await phone.call(verifyCode, { body })).toMatchObject({
+      user: null,
+      deletedIds: [leaver.id],
+    });
+  });
+
+  test("a database that has lost an account never calls it deleted", async ({ world }) => {
+    const user = await world.join();
+    await world.db.execute(sql`truncate accounts cascade`);
+    expect((await user.send(getMe)).outcome).toBe("unauthorized");
+    expect((await user.send(refreshTokens, { body: user.tokens })).outcome).toBe("session_ended");
   });
 
   test("writes that race a deletion leave nothing behind", async ({ world }) => {

@@ -31,6 +31,8 @@ import { removeLikes } from "../feed/likes";
 import { removePosts } from "../feed/posts";
 import { dropKeptContext, keepEvidence, rememberSuspension } from "../moderation/after-deletion";
 
+import { rememberDeletion } from "./deleted-ids";
+
 type Account = typeof accounts.$inferSelect;
 type Step = (scope: Scope, account: Account) => Promise<unknown>;
 
@@ -156,5 +158,6 @@ const STEPS = [
   deleteThreads,
   deleteReports,
   rememberSuspension,
+  rememberDeletion,
   deleteSignIn,
 ];

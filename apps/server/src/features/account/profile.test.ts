@@ -67,6 +67,21 @@ onEachDatabase(() => {
     expect((await typed.call(updateMe, { body: { examDate: null } })).examDate).toBe(LGS.date);
   });
 
+  test("a guess at next year's date gives way to the official one, and a typed date stays", async ({
+    world,
+  }) => {
+    const guessed = await world.join({ examDate: "2028-06-17" });
+    const typed = await world.join({ examDate: "2028-06-18" });
+    const { LGS, YKS } = world.content.examDates;
+    const examDates = { LGS, YKS: { ...YKS, date: "2028-06-24" } };
+    await world.start({ content: { ...world.content, examDates } });
+
+    expect([await guessed.call(getMe), await typed.call(getMe)]).toMatchObject([
+      { examDate: "2028-06-24", examDateIsOfficial: true },
+      { examDate: "2028-06-18", examDateIsOfficial: false },
+    ]);
+  });
+
   test("a teacher starts pending with contact off, and has two tracks only once approved", async ({
     world,
   }) => {

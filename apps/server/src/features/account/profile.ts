@@ -1,6 +1,7 @@
 import { randomInt } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 
+import { examDateFor, guessNextYear } from "@gunbegun/domain/account/exam-date";
 import type { Onboarding, ProfileChange, User } from "@gunbegun/domain/api/account/profile";
 import { FRIEND_CODE_ALPHABET, FRIEND_CODE_LENGTH, tracksOf } from "@gunbegun/domain/community";
 import type { Day } from "@gunbegun/domain/days";
@@ -27,11 +28,19 @@ const randomFriendCode = () =>
     FRIEND_CODE_ALPHABET.charAt(randomInt(FRIEND_CODE_ALPHABET.length)),
   ).join("");
 
-const ownExamDate = ({ content }: Scope, track: Track, chosen: Day | null) =>
-  chosen === content.examDates[track].date ? null : chosen;
+function examColumns({ content }: Scope, track: Track, chosen: Day | null) {
+  const official = content.examDates[track];
+  return {
+    ownExamDate: chosen === official.date ? null : chosen,
+    examDateIsGuess: chosen === guessNextYear(official),
+  };
+}
 
 function toUser({ content }: Scope, row: UserRow, email: string): User {
   const badge = badgeFor(row.points);
+  const official = content.examDates[row.track];
+  const isOvertaken = row.examDateIsGuess && !examDateFor(row.ownExamDate, official).estimated;
+  const ownDate = isOvertaken ? null : row.ownExamDate;
   return {
     id: row.id,
     email,
@@ -39,8 +48,8 @@ function toUser({ content }: Scope, row: UserRow, email: string): User {
     role: row.role,
     track: row.track,
     tracks: tracksOf(row),
-    examDate: row.ownExamDate ?? content.examDates[row.track].date,
-    examDateIsOfficial: row.ownExamDate === null,
+    examDate: ownDate ?? official.date,
+    examDateIsOfficial: ownDate === null,
     teacherStatus: row.teacherStatus,
     acceptsContact: row.acceptsContact,
     subjects: row.subjects,
@@ -86,7 +95,7 @@ export const createProfile = (scope: Scope, id: string, { role, ...answers }: On
       role,
       displayName: answers.displayName,
       track: answers.track,
-      ownExamDate: ownExamDate(scope, answers.track, answers.examDate),
+      ...examColumns(scope, answers.track, answers.examDate),
       teacherStatus: role === "teacher" ? "pending" : "none",
       friendCode: randomFriendCode(),
       createdAt: new Date(scope.now),
@@ -117,7 +126,7 @@ async function applyChange(call: Call, wanted: ProfileChange): Promise<User> {
     // With a single track there is nothing to remember: it is `track`, and moves with it.
     teacherTracks: tracks && (new Set(tracks).size > 1 ? tracks : []),
     subjects: subjects && [...new Set(subjects)],
-    ownExamDate: examDate === undefined ? undefined : ownExamDate(call, track, examDate),
+    ...(examDate !== undefined && examColumns(call, track, examDate)),
   });
 }
 

@@ -1,4 +1,5 @@
-import type { SignIn } from "@gunbegun/domain/api/account/sign-in";
+import type { SignIn, verifyCode } from "@gunbegun/domain/api/account/sign-in";
+import type { ParsedOf } from "@gunbegun/domain/api/endpoint";
 import { eq } from "drizzle-orm";
 
 import { accounts } from "../../db/schema";
@@ -7,22 +8,24 @@ import type { Scope } from "../../scope";
 import { transact } from "../../writes/transaction";
 
 import { redeemCode } from "./codes";
+import { deletedAmong } from "./deleted-ids";
 import { finishDeletions } from "./deletion";
 import { findProfile } from "./profile";
 import { startSession } from "./sessions";
 
 export async function signIn(
   scope: Scope,
-  { email, code }: { email: string; code: string },
+  { email, code, heldIds }: ParsedOf<typeof verifyCode>["body"],
   ip: string,
 ): Promise<SignIn> {
   await redeemCode(scope, email, code, ip);
   // Someone who comes back during an interrupted deletion starts afresh, not in its remains.
   await finishDeletions(scope, eq(accounts.email, email));
+  const deletedIds = heldIds && (await deletedAmong(scope, heldIds));
   return transact(scope, async (scope) => {
     const accountId = await openAccount(scope, email);
     const tokens = await startSession(scope, accountId);
-    return { ...tokens, user: await findProfile(scope, accountId) };
+    return { ...tokens, user: await findProfile(scope, accountId), deletedIds };
   });
 }
 
