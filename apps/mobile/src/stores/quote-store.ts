@@ -1,5 +1,5 @@
 import { daySchema } from "@gunbegun/domain/days";
-import { lastDayOf, quoteSchema, type DatedQuote, type Quote } from "@gunbegun/domain/quote/quote";
+import { lastDayOf, THEMES, type DatedQuote, type Quote } from "@gunbegun/domain/quote/quote";
 import * as z from "zod/mini";
 
 import { BUNDLED_CONFIG } from "@/constants/bundled-config";
@@ -7,7 +7,26 @@ import { migration } from "@/services/storage/records";
 
 import { createShelf } from "./shelf";
 
-const savedSchema = z.array(z.object({ day: daySchema, quote: quoteSchema }));
+/** Not the content's schema, since a field added there would make every saved quote unreadable. */
+const savedQuoteSchema = z.object({
+  id: z.int(),
+  text: z.string(),
+  author: z.optional(z.string()),
+  from: z.optional(daySchema),
+  until: z.optional(daySchema),
+  theme: z.enum(THEMES),
+  step: z.object({
+    kind: z.enum(["study", "care"]),
+    text: z.string(),
+    minutes: z.int(),
+    questions: z.optional(z.int()),
+    subject: z.optional(z.string()),
+    opens: z.optional(z.enum(["breathing", "diary"])),
+  }),
+  question: z.string(),
+});
+
+const savedSchema = z.array(z.object({ day: daySchema, quote: savedQuoteSchema }));
 
 const newestFirst = (saved: readonly DatedQuote[]): DatedQuote[] =>
   [...saved].sort((a, b) => Date.parse(b.day) - Date.parse(a.day));
