@@ -19,30 +19,30 @@ test("a teacher answers requests, the two talk, and the student closes the threa
   await page.goto(`inbox/${id}`);
   await expect(button(page, "İsteği geri çek")).toBeVisible();
 
-  const desk = await otherPhone(teacher.email);
-  await button(desk, /2 iletişim isteği yanıtını bekliyor/).click();
-  await checkScreen(desk, "inbox-teacher");
-  await button(desk, "Reddet").first().click();
-  await expect(text(desk, "Kabul edilmedi")).toBeVisible();
-  await button(desk, "Kabul et").click();
-  await say(desk, "Merhaba, hangi soruda takıldın?");
-  await expect(field(desk, "Mesajın")).toHaveValue("");
-  await goBack(desk);
+  const teachersPhone = await otherPhone(teacher.email);
+  await button(teachersPhone, /2 iletişim isteği yanıtını bekliyor/).click();
+  await checkScreen(teachersPhone, "inbox-teacher");
+  await button(teachersPhone, "Reddet").first().click();
+  await expect(text(teachersPhone, "Kabul edilmedi")).toBeVisible();
+  await button(teachersPhone, "Kabul et").click();
+  await say(teachersPhone, "Merhaba, hangi soruda takıldın?");
+  await expect(field(teachersPhone, "Mesajın")).toHaveValue("");
+  await goBack(teachersPhone);
 
   await say(page, "Mercek sorularında <b>odak</b> uzaklığını bulamıyorum.");
-  await button(desk, /1 yeni mesaj/).click();
+  await button(teachersPhone, /1 yeni mesaj/).click();
   const talk = [
     "Merhaba, hangi soruda takıldın?",
     "Mercek sorularında <b>odak</b> uzaklığını bulamıyorum.",
   ];
-  await expect.poll(() => bubbles(desk)).toEqual(talk);
+  await expect.poll(() => bubbles(teachersPhone)).toEqual(talk);
   await expect.poll(() => bubbles(page)).toEqual(talk);
   await checkScreen(page, "thread");
-  await goBack(desk);
-  await expect(text(desk, "1 yeni mesaj")).toBeHidden();
+  await goBack(teachersPhone);
+  await expect(text(teachersPhone, "1 yeni mesaj")).toBeHidden();
 
   await button(page, "Bu mesajı şikâyet et").click();
-  await sheet(page).getByRole("radio").last().click();
+  await sheet(page).getByRole("radio").first().click();
   await checkScreen(page, "report-message");
   await button(page, "Şikâyeti gönder").click();
   await expect(sheet(page)).toBeHidden();
@@ -53,7 +53,7 @@ test("a teacher answers requests, the two talk, and the student closes the threa
   await checkScreen(page, "close-thread");
   await button(sheet(page), "Sohbeti kapat").click();
   await expect(field(page, "Mesajın")).toBeHidden();
-  await expect(text(desk, "Kapatıldı")).toBeVisible();
+  await expect(text(teachersPhone, "Kapatıldı")).toBeVisible();
 });
 
 test("a long thread opens at its end and pages back; a stranger cannot open it", async ({

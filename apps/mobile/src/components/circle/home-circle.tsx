@@ -4,7 +4,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconChip } from "@/components/ui/icon-chip";
 import { useUser } from "@/hooks/account/use-user";
@@ -29,6 +28,7 @@ function LiveliestRow({ circle, unreadMessages, onPress }: Props) {
   const company = useCompany(circle.table);
   const isSeated = useIsSeated(useUser().track);
   const shown = liveliest({ ...circle, ...company, isSeated, unreadMessages });
+  const checkIn = !circle.checkedIn && <SayButton what="check-in" isSaid={false} />;
   switch (shown.kind) {
     case "seated":
       return <OwnSeat company={company} onPress={onPress} />;
@@ -47,20 +47,15 @@ function LiveliestRow({ circle, unreadMessages, onPress }: Props) {
         <CircleRow
           mark={<IconChip icon="mail-unread" tone="blue" size={36} />}
           title={t("chat.waiting.messages", { value: unreadMessages })}
-          onPress={onPress}
+          onPress={() => navigation.navigate("Inbox")}
         >
-          <Button
-            small
-            variant="outline"
-            label={t("circle.read")}
-            onPress={() => navigation.navigate("Inbox")}
-          />
+          {checkIn}
         </CircleRow>
       );
     case "cheer":
       return (
         <CheerRow cheer={shown.cheer} onPress={onPress}>
-          {!circle.checkedIn && <SayButton what="check-in" isSaid={false} />}
+          {checkIn}
         </CheerRow>
       );
     case "table":

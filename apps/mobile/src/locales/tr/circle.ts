@@ -38,7 +38,6 @@ export const circle = {
     about: "Herkes kendi turunda.",
     failed: "Masaya oturamadın ama turun sürüyor.",
   },
-  read: "Oku",
   allFriends: "Bütün arkadaşların",
   talk: "Günün sohbeti",
   talkOf: "{{track}} · Günün sohbeti",
