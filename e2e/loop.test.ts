@@ -17,7 +17,7 @@ test("two friends live the whole loop, from the quote to a new badge", async ({
   const can = await demo.newAccount({ displayName: "Örnek Can" });
   // 94 points: her post and his like will make them 100.
   await earn(demo, ece, 17, 20);
-  await befriend(can, ece);
+  await befriend(ece, can);
   const sent: string[] = [];
   page.on("request", (request) => sent.push(request.postData() ?? ""));
 
