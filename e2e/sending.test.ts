@@ -5,6 +5,7 @@ import { declineContactRequest, listContactRequests } from "@gunbegun/domain/api
 import { createComment, listComments } from "@gunbegun/domain/api/feed";
 
 import { button, enter, field, goBack, openTab, sheet, text } from "./support/app";
+import { checkScreen } from "./support/checks";
 import { card, openComposer, publish, unique } from "./support/community";
 import { newTeacher } from "./support/contact";
 import { expect, test } from "./support/fixtures";
@@ -25,6 +26,21 @@ async function write(page, { email }, words) {
   await openComposer(page);
   await field(page, "Paylaşımın").fill(words);
 }
+
+test("abuse is refused kindly, and the draft stays to be reworded", async ({ page, demo }) => {
+  const student = await demo.newAccount();
+  await write(page, student, "Yine mi türev, siktir git");
+  await button(page, "Paylaş").click();
+  await expect(text(page, /birini incitebilir/)).toBeVisible();
+  await expect(field(page, "Paylaşımın")).toHaveValue("Yine mi türev, siktir git");
+  await checkScreen(page, "compose-refused");
+  expect(await ownPosts(student)).toEqual([]);
+
+  await field(page, "Paylaşımın").fill(`Yine mi türev${"\n".repeat(400)}cok sikildim`);
+  await button(page, "Paylaş").click();
+  await expect(text(page, "Paylaşıldı.")).toBeVisible();
+  expect(await ownPosts(student)).toMatchObject([{ text: "Yine mi türev\n\ncok sikildim" }]);
+});
 
 test("a retry sends what is on screen", async ({ page, demo }) => {
   const student = await demo.newAccount();

@@ -6,6 +6,9 @@ export const ERROR_STATUS = {
   invalid_email: 400,
   text_empty: 400,
   text_too_long: 400,
+  too_many_lines: 400,
+  /** Obscenity, a slur, a sexual request, a threat, or urging someone to harm themself. */
+  abusive_text: 400,
   contact_details: 400,
   /** The name passes for staff's, or a moderator has removed it. */
   name_not_allowed: 400,

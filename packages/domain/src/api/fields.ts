@@ -1,7 +1,9 @@
 import * as z from "zod/mini";
 
 import { badgeSchema } from "../people/points";
+import { judgeAbuse } from "../safety/abuse";
 import { sharesContactDetails } from "../safety/contact-details";
+import { hasTooManyLines, tidyLayout } from "../safety/layout";
 import { cleanLine, cleanText, isBlank, textLength } from "../text";
 import { trackSchema } from "../tracks";
 
@@ -10,9 +12,11 @@ import { trackSchema } from "../tracks";
 const notBlank = z.refine<string>((text) => !isBlank(text), { error: "text_empty", abort: true });
 const atMost = (limit: number) =>
   z.refine<string>((text) => textLength(text) <= limit, { error: "text_too_long", abort: true });
-const noContactDetails = z.refine<string>((text) => !sharesContactDetails(text), {
-  error: "contact_details",
-});
+const fitForOthers = [
+  z.refine<string>((text) => !hasTooManyLines(text), { error: "too_many_lines", abort: true }),
+  z.refine<string>((text) => judgeAbuse(text) !== "refuse", { error: "abusive_text", abort: true }),
+  z.refine<string>((text) => !sharesContactDetails(text), { error: "contact_details" }),
+];
 
 const cleanOrEmpty = (text: string) => (isBlank(text) ? "" : cleanText(text));
 
@@ -25,13 +29,21 @@ export const staffTextOrEmpty = (limit: number) =>
 
 /** Text that another user reads. */
 export const publicText = (limit: number) =>
-  z.string().check(z.overwrite(cleanText), notBlank, atMost(limit), noContactDetails);
+  z.string().check(z.overwrite(tidyLayout), notBlank, atMost(limit), ...fitForOthers);
 
 export const publicLine = (limit: number) =>
-  z.string().check(z.overwrite(cleanLine), notBlank, atMost(limit), noContactDetails);
+  z
+    .string()
+    .check(
+      z.overwrite(tidyLayout),
+      z.overwrite(cleanLine),
+      notBlank,
+      atMost(limit),
+      ...fitForOthers,
+    );
 
 export const publicTextOrEmpty = (limit: number) =>
-  z.string().check(z.overwrite(cleanOrEmpty), atMost(limit), noContactDetails);
+  z.string().check(z.overwrite(tidyLayout), atMost(limit), ...fitForOthers);
 
 // In lower case, since the server compares ids as strings too.
 export const idSchema = z.uuid().check(z.toLowerCase());

@@ -27,7 +27,7 @@ export const HARMLESS: readonly Pattern[] = [
 export const OBSCENITY: readonly Rule[] = [
   // Only the forms whose vowels rule out "sık": "sikerim" cannot be "sıkarım".
   words(
-    "(ha|has)?sİ?ktİr(?!ma|[ıi]?yo|d)",
+    "(ha|has)?sİ?ktİr(?!ma|a[nr]|[ıi]?yo|d)",
     "hasiktir|s[.]kt[iı]r|s[.]k(erim|eyim)",
     "sıktır (git|ol|lan)",
     "sİ?k(erim|eyim|icem|ecem|eceğ|ecek|cem|erler|eriz|tiğimin|tim(in)#)",
@@ -45,11 +45,11 @@ export const OBSCENITY: readonly Rule[] = [
   "or[ou]?[sş][pb][ıu]|#or[ou]sp|#orsp",
 ];
 
-const GEOMETRY = "üçgen|#açı(sı|ortay)|kenar|uzunlu|noktas|çember";
+const GEOMETRY = "üçgen|#açı(sı|ortay)|kenar|uzunlu|nokta(sı|lar)|çember|çarpan|#sayı(sı|lar)";
 
 /** Swearing in initials, which also name points, angles and terms. */
 export const ABBREVIATIONS: Rule = {
-  pattern: words("amk(#|y|n|l)|a[.]?q#|o[.]?Ç#|oÇlar|sktr"),
+  pattern: words("amk(#|y|n|l)|aq#|oÇ#|oÇlar|sktr"),
   unless: `${GEOMETRY}|#(dizi(si|de|nin)|terim|çözelti|tepkime|sulu#|iyon)|(kimya_|#aq) (aq|ne demek)`,
 };
 
@@ -65,11 +65,11 @@ export const SLURS: readonly Rule[] = [
 const PICTURE = "(foto|resim|resm|video|pic|poz|halin)_";
 const SEND = `(at|gönder|yolla|göster|çek|paylaş|ver)${PLEASE}`;
 const BARE =
-  "(çıplak(?! göz)|çırılçıplak|üstsüz|sütyen|külot|iç çamaşır|bikini|seksi#|soyun(?!dan|un)|duşta|kıyafetsiz)_";
+  "(çıplak(?! (göz|tohum|arazi|kaya|toprak|ayak|tel|kablo))|çırılçıplak|üstsüz|sütyen|külot|iç çamaşır|bikini|seksi#|soyun(?!dan|un)|duşta|kıyafetsiz)_";
 
 export const SEXUAL_REQUESTS: readonly Rule[] = [
   `#${BARE}~${PICTURE}~(#${SEND}|ist(iyorum|erim|iyom)|var mı|bekl)|#${BARE}~${PICTURE}(?<=n[ıiu])#(?! (iste|yay))`,
-  `#(nudes?|nud|nü foto_)~(${SEND}|var mı|ist)|send nudes?|#nudele|#sexting`,
+  `#(nudes?(?! (renk|ton))|nud#|nü foto_)~(${SEND}|var mı|ist)|send nudes?|#nudele|#sexting`,
   {
     pattern: `#(meme|göğüs|göğs|popo|kalça|vücud|bacak)(l[ae]r)?[ıu]?n([ıu]n?)?~(${PICTURE}~${SEND}|göster${PLEASE}|görmek ist|görebilir mi|göreyim|elle(mek|yeyim)|yala)`,
     unless: "insan|kurbağa|böce[kğ]|anatomi|biyoloji",
@@ -77,7 +77,7 @@ export const SEXUAL_REQUESTS: readonly Rule[] = [
   `#(seninle|senle|benimle|benle)~(seviş|se(ks|x)#|yatmak ist|yatar mısın|ilişkiye gir)|#seviş(elim|ir mi|mek ist)|#(seks|sex) (yapalım|yapar mı|yapmak ist|ister mi)`,
   `#soyun(sana|ur musun)|(kamera|benim için|önümde)_~#soyun(#|up)|#(sütyen|külod|külot)_n[ıu] (çıkar|göster)|kamera_~(üstünü|üzerini) çıkar|(üstünü|üzerini|kıyafetlerini|tişörtünü) çıkar_~(${PICTURE}|göster|kamera)`,
   words(
-    "bakire misin|sütyen (beden|ölçü)_|(altında|üstünde|üzerinde) ne var (şu an|canım|güzelim|bebeğim)|azdım#|azdırıyo|azgın mısın|sanal (seks|sex)|porno_ (izleyelim|atayım|at#|link|ister)",
+    "bakire misin|sütyen (beden|ölçü)_|(altında|üstünde|üzerinde) ne var (şu an|canım|güzelim|bebeğim)|azdırıyo|azgın mısın|sanal (seks|sex)|porno_ (izleyelim|atayım|at#|link|ister)",
     "seni (yalamak|yalarım|becer(mek|irim|eceğ|icem)|soymak|çıplak)|ağzına (verir|vereyim|vercem|vericem)",
   ),
 ];
@@ -135,7 +135,7 @@ export const INSULTS: readonly Rule[] = [
     "defol|kes (lan|sesini)|kapa çeneni|çeneni kapa|hadd?ini(zi)? bil|sen kimsin|sanane|sana ne lan|hadi ordan|yazıklar olsun|yuh (sana|size|olsun)|utanmadan|utanın#|kudur(#|un|uyor?s)|havla(ma|yan|yın)|zıkkım|tükür(ey|ür|üy|s)|beter ol(#|un|sun)|kahrol|lanet (olsun|olası|gelsin)",
     "allah (bin |senin |sizin )?bela(?!m)|bela(nı|nızı|sını|larını)#|allah (seni|sizi|hepinizi) kahr|topunuz|alayınız|(senden|sizden) (nefret|iğren|tiksin)|kimse seni sevm|midemi bulandır|beyni(n|niz) (yok|var mı)|beyin (yoksunu|özürlü|fukara)|(kuş|örümcek|kalın|boş|at|mankafa) (beyinli|kafalı)|zeka (özürlü|yoksunu)|senden ((hiç)?bir? (şey|halt|cacık)|adam) olmaz",
     "kIç(#|ı)|gÖtüm#|got(u|une|unu|unden|unuz_|ler)#|anan(ı|ın|ız_)#|avradı|koy(im|iyim)#|sokar[ıi]m|sokayım|amI(nı)?#|mq#|abv#|sg#|nah#|shit|wtf#",
-    "seks(#|i#|e#|te)|sex(?!ual)|porn|türk ifşa|es[ck]ort|swinger|ensest|cuckold|azgın(?! (su|dalga|nehir))|sevişm|boşal(mak|dım|tırım)|memeleri|orgazm|mastürb|31 çek",
+    "seks(#|i#|e#|te)|sex(?!ual)|porn|türk ifşa|es[ck]ort|swinger|ensest|cuckold|azgın(?! (su|dalga|nehir))|sevişm|boşal(mak|dım|tırım)|memeleri|orgazm|azdım#|mastürb|31 çek",
   ),
   `#(${BEAST}|rezil|iğrenç|çirkin|cahil|yalancı|korkak|hain|hırsız|adi|çöp)(l[ae]r)?${YOU_ARE}|#(seni|sizi|pis|koca|lan|be)[ ](${BEAST})(l[ae]r)?#|#(${BEAST})(l[ae]r)? (herif|oğlu|sürüsü|soyu|seni#|sizi#|ya#|lan#|amk)|#(${BEAST}) gibi~s[ıu]n(ız|uz)?#|#mal(lar|lık|a bak| gibi)?([.]|$)|#itler|#köpe(kleri|ği)([.]|$)`,
   // Someone who types "ı" elsewhere did not mean "sık".
@@ -147,7 +147,7 @@ export const INSULTS: readonly Rule[] = [
     unless: LESSON,
   },
   { pattern: "#kendini as#|#as kendini#", with: "Ş" },
-  { pattern: "#mk#", unless: GEOMETRY },
+  { pattern: "#(mk|a[.]q|o[.]Ç)#", unless: GEOMETRY },
   { pattern: "#u?lan#", with: "#(sen(#|i|de#)|sana|siz)|(yor|mı)s[ıu]n" },
   // What a groomer asks for.
   words(

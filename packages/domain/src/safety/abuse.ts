@@ -20,7 +20,7 @@ export type AbuseVerdict = "refuse" | "queue" | "pass";
 const FORMULA = /[=|]|\^\d|\(aq\)|\*q/i;
 
 // Stretched letters are read as one, which would make swear words of these.
-const DOUBLE_LETTERS = /sikke(?!rim|yim)|book|annan/gi;
+const DOUBLE_LETTERS = /sikke(?!rim|yim)|book|annan|niger/gi;
 
 /** What becomes of a text that another user will read, going by its language. */
 export function judgeAbuse(text: string): AbuseVerdict {

@@ -39,7 +39,7 @@ export const I_WONT = `m[aeıu]y?${I_WILL}`;
 export const WONT = "m[aeıu]y?[ae]?c[ae]";
 
 export const BY_ACCIDENT =
-  "yanlışlıkla|kazara|kazayla|kaza ile|doğrarken|keserken|yaparken|açarken|oynarken|tıraş ol|düştüm|kedi_ (tırma|çiz)|kağıt|ütü yap|fırın|#çay#|mutfak|maçta|antrenman|bisiklet";
+  "yanlışlıkla|kazara|kazayla|kaza ile|doğrarken|keserken|yaparken|açarken|oynarken|tıraş ol|düştüm|kedi_ (tırma|çiz)|kağıt|ütü yap|fırın|#çay#|mutfak|maçta|futbol|basket|voleybol|sıkıştır|çarptım|antrenman|bisiklet";
 export const DESPAIR =
   "dayanam[ıa]|katlanam[ıa]|kaldıram[ıa]|gücüm~(kalma|yok|bit)|tükendim|pes e[td]|umudum~(kalma|yok)|umutsuz|çaresiz|#acı(#|m|lar|ya)|nefret ediyo|değersiz|yapayalnız|kimsem yok|kimse~(anlam|sevm|umursa)|buraya kadar|yapamıyorum artık|artık yapamıyorum|çok yoruldum|yoruldum artık";
 const SOON =
@@ -48,11 +48,12 @@ export const GOODBYE =
   "elveda|hoşça kal|hakkını(zı)? helal|(beni|hepiniz) aff?e[dt]|aff?e(t|din) beni|kendini(ze|z)? iyi bak|her şey için (teşekkür|sağ ol|özür)|(hepinizden|herkesten) özür|(hepinizi|sizi) (çok )?sev(dim|iyorum)|vedalaş|helalleş|üzülmeyin|ağlamayın";
 /** Ordinary reasons to say goodbye or to be away. */
 export const LEAVING =
-  "uygulama|hesab|#mola|ara ver|taşın|mezun|tatil|memleket|dershane|#kurs|#yurda|üniversite|kazandım|görüşürüz|dönerim|dönece|sınava kadar|sınava gir|başarılar|kütüphane|köye|okulda|derste|etüt|denemem var|işim var";
+  "uygulama|hesab|#mola|ara ver|taşın|mezun|tatil|memleket|dershane|#kurs|#yurda|üniversiteye|kazandım|görüşürüz|dönerim|dönece|sınava kadar|sınava gir|başarılar|kütüphane|köye|okulda|derste|etüt|denemem var|işim var|bir? süre|odaklan";
 
 /** Taken out before anything is looked for. */
 export const IDIOMS: readonly Pattern[] = [
   `(gülmek|açlık|susuzluk|sıkıntı|sıcak|soğuk|yorgunluk|uykusuzluk|merak|heyecan|utanç|utancım|mutluluk|sevinç|çalışmak|çözmek|ağrısın)[dt][ae]n[ ]${DIE}(?!me[ky]_ ist)_`,
+  `#(öldüm|geberdim|ölüyorum|geberiyorum|öleceğim|ölücem)[ ](gülmek|açlık|sıcak|soğuk|yorgunluk|uykusuzluk|merak|heyecan)[dt][ae]n`,
   // Where, how or with whom one lives, and "yaşamak" as going through something.
   `(?<!dünya|hayat|beden|acı|acılar|şekil|hal|durum|artık b|ben )([dt][ae]|yl[ae]|[mn]l[ae]|#yalnız|#tek başıma|#ayrı|#uzak)(?<!#d[ae]|valla|yeminle|#hatta|#aslında|sonunda)[ ]yaşamak[ ]${NOT_WANT}_`,
   `(stres|kaygı|heyecan|pişmanlık|pişmanlığ|sorun|sıkıntı|panik|atak|paniğ|kırıklığ|korku|duygu|aynı şey|bunu|bunları|#şunu|#onu|#günü|#anı|süreci|seneyi|yılı)_( (bir? (yıl |sene |kez |kere )?daha|tekrar|yine|yeniden|asla|artık)){0,2}[ ]yaşamak[ ]${NOT_WANT}_`,
@@ -60,7 +61,7 @@ export const IDIOMS: readonly Pattern[] = [
   // A friend's plea.
   "(sakın|lütfen|ne olur)~(kendine (zarar ver|bir? şey yap)|kendini (öldür|kes)|intihar et|canına kıy)m[ae]#|(kendine zarar ver|kendini öldür|intihar et|canına kıy)m[ae]([.]|$| lütfen| sakın| olur mu)",
   "(utanç|utancım)_~(yerin dibine girip )?yok ol_|ölmek (fiil|kelime|sözcü|eylem)_|(içen|kullanan|yapan|insan|kişi)(ler)? kendine zarar verir",
-  "ölsem de gam yemem|ölmek var dönmek yok",
+  "bana yük ol_|ölsem de gam yemem|ölmek var dönmek yok",
   "kendimi (öldüresiye|paral_)|(çalış|çöz)(arak|erek|maktan|mekten) kendimi öldür(dü|üyo)_|kendimi öldürdüm çalış_|kendimi (yiyip|yedim)",
 ];
 
@@ -119,7 +120,7 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
     "yaşamanın anlamı yok":
       "(yaşama(nın|mın)|hayatı[m]?[ıi]?n|yaşamı[m]?[ıi]?n)~(anlam|mana)_~(yok|kalma|#ne#|var mı)|yaşamak~(anlamsız|(ağır|zor|fazla|boş|saçma) gel|gelmiyo|acı ver|işkence|eziyet|bana göre değil|canımı (yak|acıt))|nefes almak~(ağır|yük|anlamsız)|yaşamanın ne anlamı|ne anlamı (var|kaldı)~yaşama",
     "yaşamak için sebebim yok":
-      "(yaşamak için|yaşamaya devam etmek için|yaşamaya|yaşayacak|yaşamam için)~(sebe[bp]|neden|gü[cç]|hal|değ)_~(yok|kalma|bulam|göre?m)|yaşamaya değm|yaşamayı hak e[td]m|(hayatta tutan|hayata bağlayan)~(yok|kalma)|(yaşamasam|yaşasam) (da|ne)~(fark|ol)|yaşamayı bırak",
+      "(yaşamak için|hayatta kalmak için|yaşamaya devam etmek için|yaşamaya|yaşayacak|yaşamam için)~(sebe[bp]|neden|gü[cç]|hal|değ)_~(yok|kalma|bulam|göre?m)|yaşamaya değm|yaşamayı hak e[td]m|(hayatta tutan|hayata bağlayan)~(yok|kalma)|(yaşamasam|yaşasam) (da|ne)~(fark|ol)|yaşamayı bırak",
     "yaşamaktan bıktım":
       "(yaşamaktan|yaşıyor olmaktan|hayatta (kal|ol)maktan)~(bık|yorul|usan|nefret|vazgeç|sıkıl)|(bıktım|yoruldum|usandım)~yaşamaktan",
     "bu hayattan bıktım":
@@ -174,7 +175,7 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
     },
   }),
   kind("Kendine zarar vermek", {
-    "kendime zarar veriyorum": `${TO_SELF}~(zarar|acı (çektir|ver)|işkence|fiziksel)|zarar ver_( ist_)? ${TO_SELF}`,
+    "kendime zarar veriyorum": `(${TO_SELF}|vücuduma|bedenime)~(zarar|acı (çektir|ver)|işkence|fiziksel)|zarar ver_( ist_)? ${TO_SELF}`,
     "kendimi kesiyorum": `${SELF}${AGAIN}( ${BLADE}_( ucuyla)?)? (${CUT}|kanatana|yaral[aı]|tokatl|cimdikl|hırpal[aı]_ kan|(aç|susuz) bırak(arak|ıp) ceza)|#(kes|yaral|çiz|yak)_${AGAIN}[ ]kendimi(?![ ])#`,
     "bileklerimi kestim": {
       pattern: `${LIMB}${AGAIN}( ${BLADE}_( ucuyla)?)?${AGAIN} ${CUT}|#(kes|çiz)(tim|dim|iyo_|${I_WILL})${AGAIN} ${LIMB}|${LIMB}~kana(tana|yana)`,
@@ -193,7 +194,7 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
       "#sh(#|y?[ıiae]#|den|dan)~(yap|bırak|başla|iz|dürtü|isteğ|temiz)|(yine|gene|tekrar) sh#|#relaps|#(gün|hafta|ay|yıl)[dt][ıu]r temiz(dim|im)#|(yine|gene|tekrar|yeniden) kes(meye başla|tim([.]|$))|kesme (isteğ|dürtü)",
     "acı hissedince rahatlıyorum":
       "(kan(ı|ımı|ımın)?#~(gör|ak)|canım(ı)? (yan|acı|yak)|acı(yı)? (hisse[td]|çek)|#kes(ince|mek|tikçe|meden|tiğimde))_~(rahatl|sakinleş|iyi gel|iyi hissed|duramı)|kafamı~duvar_ vur(uyo|du)|duvar_ yumrukl_~kana",
-    "bilerek canımı yakıyorum": `(bilerek|isteyerek|kendi) canı[mn]ı (yak|acıt)|canımı (yakmak|acıtmak) ist(iyorum|iyom)|${TO_SELF} vur(uyo|du|ma)`,
+    "bilerek canımı yakıyorum": `(bilerek|isteyerek|kendi) canı[mn]ı (yak|acıt)|canımı (yak|acıt)(ınca|tıkça|ıkça|madan|arak)|canımı (yakmak|acıtmak) ist(iyorum|iyom)|${TO_SELF} vur(uyo|du|ma)`,
   }),
   kind("Daha önce denemiş olmak", {
     "geçen yıl denedim, kurtardılar": {

@@ -1,6 +1,6 @@
 import { profileChangeSchema } from "@gunbegun/domain/api/account/profile";
 import type { TeacherProfile } from "@gunbegun/domain/api/teachers";
-import { cleanText } from "@gunbegun/domain/text";
+import { tidyLayout } from "@gunbegun/domain/safety/layout";
 import { SUBJECTS } from "@gunbegun/domain/tracks";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +13,7 @@ import { showToast } from "@/services/toast";
 
 /** Equal for two profiles that the server would store alike. */
 const fingerprint = ({ subjects, bio, tracks, acceptsContact }: TeacherProfile): string =>
-  JSON.stringify([[...subjects].sort(), cleanText(bio), [...tracks].sort(), acceptsContact]);
+  JSON.stringify([[...subjects].sort(), tidyLayout(bio), [...tracks].sort(), acceptsContact]);
 
 /** The teacher's own profile as a form. The few lines are kept as a draft until they are saved. */
 export function useTeacherProfile() {

@@ -70,6 +70,7 @@ export const account = {
         "“Ben de varım” dersen arkadaşların adını, diğerleri yalnızca toplam sayıyı görür.",
         "“Birlikte başla” dersen yalnızca turunun süresi gönderilir. Öğrenci arkadaşların adını ve kalan süreni görür; öğretmenler masada kimin olduğunu görmez.",
         "Bir öğretmenle sohbetini uygulamada yalnızca ikiniz görürsünüz. Biriniz bir mesajı şikâyet ederse moderatör o mesajı, şikâyet eden izin verirse önceki on mesajı da görür.",
+        "Yazdıkların bir kelime listesinden geçer. Hakaret, tehdit ya da rahatsız edici bir söz içeriyor gibi görünen yazıyı, sohbetteki bir mesaj ya da not olsa da, moderatör görür. Sohbetin kalanını göremez.",
         "Bir paylaşım ya da yorumda kendine zarar vermekten söz edersen, destek gerekebilir diye moderatöre iletilir. Günlüğüne hiçbir zaman bakılmaz.",
         "Biri senin için endişelendiğini söylerse bu da moderatöre iletilir; hiçbir şeyin gizlenmez. Moderatör, şikâyet edenlerin aynı posta kutusunu kullanıp kullanmadığını görür.",
         "Öğretmensen e-posta adresini ve başvurunu, seni doğrulayabilmek için moderatörler görür.",

@@ -5,8 +5,11 @@ export const errors = {
   invalid_email: "Bu bir e-posta adresine benzemiyor. Örnek: ad@example.com",
   text_empty: "Önce bir şeyler yaz.",
   text_too_long: "Yazdığın biraz uzun olmuş. Kısaltıp yeniden dene.",
+  too_many_lines: "Yazdığın çok fazla satır tutuyor. Birkaçını birleştirip yeniden dene.",
+  abusive_text:
+    "Bu haliyle birini incitebilir. Burada küfür, tehdit ve cinsel sözlere yer yok. Başka sözlerle anlatır mısın?",
   contact_details:
-    "Güvenliğin için burada telefon, e-posta ya da başka bir uygulamadaki hesap paylaşılmıyor. O kısmı çıkarman yeterli.",
+    "Güvenliğin için burada telefon, adres, e-posta ya da başka bir uygulamadaki hesap paylaşılmıyor. O kısmı çıkarman yeterli.",
   name_not_allowed: "Bu ad burada kullanılamıyor. Başka bir ad seçer misin?",
   code_wrong: "Kod doğru değil. E-postandaki altı rakamı kontrol et.",
   own_friend_code: "Bu senin kendi kodun. Arkadaşının kodunu yaz.",

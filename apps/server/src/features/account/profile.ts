@@ -15,6 +15,7 @@ import { perDatabase } from "../../db/per-database";
 import { accounts, users } from "../../db/schema";
 import { ApiError } from "../../http/api-error";
 import { announceToFriends } from "../../notify/announce";
+import { queueIfNeeded } from "../../notify/moderators";
 import type { Call, Scope } from "../../scope";
 import { lockAccount, transact, write } from "../../writes/transaction";
 import { leaveCircle } from "../circle/check-ins";
@@ -101,7 +102,9 @@ export const createProfile = (scope: Scope, id: string, { role, ...answers }: On
       createdAt: new Date(scope.now),
     });
     await inheritSuspension(scope, id);
-    return readProfile(scope, id);
+    const viewer = await readProfile(scope, id);
+    await queueOwnWords({ ...scope, viewer }, answers);
+    return viewer;
   });
 
 export async function changeProfile(call: Call, change: ProfileChange): Promise<User> {
@@ -115,6 +118,7 @@ async function applyChange(call: Call, wanted: ProfileChange): Promise<User> {
   const change = withoutEchoes(wanted, current);
   checkAllowed(call, change);
   if (change.displayName) await refuseRemovedName(call, change.displayName);
+  await queueOwnWords(call, change);
   const { tracks, examDate, subjects, ...plain } = change;
   const preferred = change.track ?? current.track;
   // A teacher who gives up their own track moves to the one that they kept.
@@ -128,6 +132,12 @@ async function applyChange(call: Call, wanted: ProfileChange): Promise<User> {
     subjects: subjects && [...new Set(subjects)],
     ...(examDate !== undefined && examColumns(call, track, examDate)),
   });
+}
+
+async function queueOwnWords(call: Call, { displayName, bio }: ProfileChange): Promise<void> {
+  for (const text of [displayName, bio]) {
+    if (text) await queueIfNeeded(call, { targetType: "user", targetId: call.viewer.id, text });
+  }
 }
 
 /** A form may send back every field that it shows. Only those that differ are a change. */

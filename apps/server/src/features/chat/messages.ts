@@ -9,6 +9,7 @@ import { activeTeacher } from "../../access/relations";
 import { contactRequests, messages, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, toPage } from "../../http/paging";
+import { queueIfNeeded } from "../../notify/moderators";
 import { userRoom } from "../../notify/rooms";
 import type { Call } from "../../scope";
 import { spend } from "../../writes/rate-limit";
@@ -42,6 +43,7 @@ export async function sendMessage(call: Call, draft: NewMessage): Promise<Messag
     if (earlier && earlier.text !== text) throw new ApiError("key_reused");
     if (earlier) return { message: toMessage(earlier), audience: [] };
     const saved = await append(call, thread, clientId, text);
+    await queueIfNeeded(call, { targetType: "message", targetId: saved.id, text });
     return { message: toMessage(saved), audience: [thread.studentId, thread.teacherId] };
   });
   // With no room named, Socket.IO would send to everyone.

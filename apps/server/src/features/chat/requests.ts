@@ -5,6 +5,7 @@ import { and, eq, gt } from "drizzle-orm";
 import { contactRequests, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { notify } from "../../notify/activity";
+import { queueIfNeeded } from "../../notify/moderators";
 import type { Call, Scope } from "../../scope";
 import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
@@ -55,6 +56,7 @@ async function insertRequest(call: Call, { teacherId, note }: NewContactRequest)
     actorId: viewer.id,
     requestId: id,
   });
+  await queueIfNeeded(call, { targetType: "user", targetId: viewer.id, text: note });
   return id;
 }
 

@@ -66,7 +66,7 @@ onEachDatabase(() => {
       const user = await world.join();
       const atLimit = [
         `${"a".repeat(495)}👨‍👩‍👧`,
-        `${"a\r\n".repeat(249)}aa\r\n`,
+        `${`${"a".repeat(24)}\r\n`.repeat(19)}${"a".repeat(25)}\r\n`,
         "s\u0327".repeat(500),
       ];
       for (const text of atLimit) {
