@@ -16,9 +16,9 @@ async function openAt(page, time) {
 
 async function expectCalm(page) {
   await expect(text(page, "Bugün adım yok")).toBeVisible();
-  await expect(button(page, /^(Hadi başla|Yaptım|Günü bitir|Dünü bitir|Bugüne al.*)$/)).toHaveCount(
-    0,
-  );
+  await expect(
+    button(page, /^(Hadi başla|Ben de varım|Yaptım|Günü bitir|Dünü bitir|Bugüne al.*)$/),
+  ).toHaveCount(0);
   await expect(text(page, /^Hedef:|^\d \/ \d gün/)).toHaveCount(0);
 }
 
@@ -30,7 +30,7 @@ test("a YKS student's Home, from the last week to the question of a next exam", 
   await page.clock.setFixedTime(istanbul("2027-06-17 08:00"));
   await enter(page, (await demo.newAccount()).email);
   await expect(text(page, days["2-days"].body)).toBeVisible();
-  await expect(text(page, "2 gün kaldı")).toBeInViewport();
+  await expect(text(page, "2 gün kaldı")).toBeInViewport({ ratio: 1 });
   await checkScreen(page, "home-last-week");
   await openTab(page, "Plan");
   await addTask(page, "Türev");
@@ -72,7 +72,7 @@ test("a YKS student's Home, from the last week to the question of a next exam", 
   await openAt(page, "2027-06-29 09:00");
   await expect(text(page, "Önünde yeni bir sınav var mı?")).toBeHidden();
   await button(page, "Tarihi değiştir").click();
-  await button(sheet(page), /^Gelecek yıl/).click();
+  await button(sheet(page), "Bir sonraki yıl gireceğim").click();
   await expect(text(page, /^YKS · \d+ Haziran 2028 .*tahmini/)).toBeVisible();
 });
 

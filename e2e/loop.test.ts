@@ -1,11 +1,12 @@
+import { getToday, takeStep } from "@gunbegun/domain/api/circle";
 import { MINUTE } from "@gunbegun/domain/days";
 
-import { button, enter, field, goBack, openTab, sheet, text } from "./support/app";
+import { button, enter, field, goBack, leaveSunrise, openTab, sheet, text } from "./support/app";
 import { checkScreen } from "./support/checks";
 import { befriend, card, earn, unique } from "./support/community";
 import { expect, test } from "./support/fixtures";
 import { istanbul } from "./support/phone";
-import { quoteOn, STUDY_DAY } from "./support/quotes";
+import { quoteOn, QUOTES, STUDY_DAY } from "./support/quotes";
 
 test("two friends live the whole loop, from the quote to a new badge", async ({
   page,
@@ -47,6 +48,7 @@ test("two friends live the whole loop, from the quote to a new badge", async ({
 
   await test.step("the cheer is on her Home when the round is over", async () => {
     await page.clock.fastForward(step.minutes * MINUTE);
+    await leaveSunrise(page);
     await text(page, "Örnek Can sana moral verdi").click();
     await expect(button(page, "Moral ver: Örnek Can")).toBeVisible();
   });
@@ -85,4 +87,52 @@ test("two friends live the whole loop, from the quote to a new badge", async ({
 
   expect(sent.join()).not.toContain("Kimse bilmesin");
   expect(sent.join()).not.toContain(step.text);
+});
+
+test("she takes the step beside a friend, sees the sun rise, answers, and is seen", async ({
+  page,
+  demo,
+  otherPhone,
+}) => {
+  // The server's day decides the question, so this runs on the real date, with a step made for it.
+  const step = { kind: "study", text: "Üç soru çöz", minutes: 10, questions: 3 };
+  await page.route("**/config", async (route) => {
+    const config = await (await route.fetch()).json();
+    await route.fulfill({
+      json: { ...config, quotes: QUOTES.map((quote) => ({ ...quote, step })) },
+    });
+  });
+  const profile = { track: "LGS", examDate: "2099-06-13" } as const;
+  const ece = await demo.newAccount({ ...profile, displayName: "Örnek Ece" });
+  const can = await demo.newAccount({ ...profile, displayName: "Örnek Can" });
+  await befriend(can, ece);
+  await can.api.call(takeStep);
+  const friend = await otherPhone(can.email);
+  await page.clock.install();
+  await enter(page, ece.email);
+
+  await expect(text(page, step.text)).toBeVisible();
+  await button(page, "Hadi başla").click();
+  await button(page, "Birlikte başla").click();
+  await button(friend, "Katıl").click();
+  await expect(text(page, "Örnek Can masada")).toBeVisible();
+
+  await page.clock.fastForward(step.minutes * MINUTE);
+  await expect(text(page, "Aralarında 1 arkadaşın var")).toBeVisible();
+  for (const name of ["Ben de attım", "Yanıtla", "5 dakika mola"]) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  }
+  await checkScreen(page, "sunrise-together");
+  await button(page, "Ben de attım").click();
+  await expect.poll(async () => (await can.api.call(getToday)).stepFriendCount).toBe(1);
+
+  const answer = unique("Üç soru derken on oldu");
+  await button(page, "Yanıtla").click();
+  await button(page, "Anladım").click();
+  await field(page, "Paylaşımın").fill(answer);
+  await button(page, "Paylaş").click();
+  await expect(button(page, "5 dakika mola")).toBeVisible();
+  await goBack(friend);
+  await openTab(friend, "Topluluk");
+  await expect(card(friend, answer)).toBeVisible();
 });

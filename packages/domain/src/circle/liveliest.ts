@@ -12,6 +12,10 @@ export type Liveliest =
 type Facts = Pick<Today, "cheers" | "checkedIn"> &
   Company & { isSeated: boolean; unreadMessages: number };
 
+/** Around an exam Home asks for no study, so its card then shows only what was sent to the student. */
+export const hasWordFor = ({ cheers }: Pick<Today, "cheers">, unreadMessages: number): boolean =>
+  cheers.length > 0 || unreadMessages > 0;
+
 /** The one thing that Home's card shows. A crowd of strangers waits until the student is in. */
 export function liveliest(facts: Facts): Liveliest {
   // They come with the longest stay first. The shortest round that can be joined asks the least.

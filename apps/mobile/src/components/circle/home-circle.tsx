@@ -1,5 +1,5 @@
 import type { Today } from "@gunbegun/domain/api/circle";
-import { liveliest } from "@gunbegun/domain/circle/liveliest";
+import { hasWordFor, liveliest } from "@gunbegun/domain/circle/liveliest";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -69,12 +69,12 @@ function LiveliestRow({ circle, unreadMessages, onPress }: Props) {
  * Home's one community card, which opens the rest in a sheet. A teacher gets the day's question.
  * It draws nothing offline, with the community off, and until the server has answered.
  */
-export function HomeCircle() {
+export function HomeCircle({ isResting }: { isResting?: boolean }) {
   const circle = useOwnCircle();
   const { messages } = useUnread();
   const [isOpen, setOpen] = useState(false);
   if (useUser().role === "teacher") return <DayQuestion />;
-  if (!circle) return null;
+  if (!circle || (isResting && !hasWordFor(circle, messages))) return null;
   return (
     <Card bare tone="violet" className="px-4 py-3">
       <LiveliestRow circle={circle} unreadMessages={messages} onPress={() => setOpen(true)} />

@@ -56,7 +56,9 @@ export function CountdownGlance() {
   const today = useToday();
   const exam = useExam();
   const days = daysLeft(exam, today);
-  const label = `${exam.track} · ${formatExamDate(exam, today)}`;
+  // The second exam day goes by its own date.
+  const date = days === 0 ? today : exam.date;
+  const label = `${exam.track} · ${formatExamDate({ ...exam, date }, today)}`;
   if (days < 0) {
     return (
       <Glance tone="blue" label={label} value={t("home.countdown.passed")}>

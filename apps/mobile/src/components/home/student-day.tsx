@@ -35,17 +35,23 @@ export function StudentDay() {
   const home = useHome();
   const { openDay, setOpenDay, finish, offer, closedDay, dismissOffer } = useClosing();
   useSunrise(openDay !== null);
+  const isResting = home?.rest === "exam";
+  const glances = (
+    <View className="flex-row flex-wrap gap-3">
+      <CountdownGlance />
+      <ProgressGlance progress={home?.progress} />
+    </View>
+  );
   return (
     <>
       {note && <NoteCard note={note} />}
+      {note && glances}
       <TodaysQuote sun={home?.sun}>
         {home ? <MainAction home={home} onClose={setOpenDay} /> : <View className="h-32" />}
         {home?.step === "waiting" && <WaitingStep />}
       </TodaysQuote>
-      <View className="flex-row flex-wrap gap-3">
-        <CountdownGlance />
-        <ProgressGlance progress={home?.progress} />
-      </View>
+      {!note && glances}
+      {home?.asksForNextExam && <NextExamCard />}
       {offer === "share" && <ShareOffer day={closedDay} onDismiss={dismissOffer} />}
       {home?.showsQuietCard ? (
         <QuietCard onDismiss={() => Promise.all([dismissQuietCard(today), dismissOffer()])} />
@@ -53,14 +59,13 @@ export function StudentDay() {
         offer === "support" && <QuietCard onDismiss={dismissOffer} />
       )}
       <Later>
-        <HomeCircle />
+        {home && <HomeCircle isResting={isResting} />}
         {home?.step === "done" && <DoneStep />}
         <MilestoneCard />
         <LookBackCard />
       </Later>
       {home && (
         <>
-          {home.asksForNextExam && <NextExamCard />}
           {home.lateTasks.length > 0 && <LateTasks tasks={home.lateTasks} />}
           {home.dayToClose && home.main !== "close" && (
             <CloseButton quiet day={home.dayToClose} onPress={setOpenDay} />
@@ -70,7 +75,7 @@ export function StudentDay() {
       )}
       <Later>
         <Rhythm />
-        {home && home.rest !== "exam" && <StarterWeekCard />}
+        {home && !isResting && <StarterWeekCard />}
         <NewPhoneCard />
         <ArchiveLink />
       </Later>
