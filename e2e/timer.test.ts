@@ -67,7 +67,7 @@ test("acceptance check 4: two one-minute rounds bring the long break", async ({ 
   await button(sheet(page), "Kaydet").click();
   await button(page, "Bir göreve bağla").click();
   await checkScreen(page, "timer-task");
-  await button(sheet(page), "Paragraf").click();
+  await button(sheet(page), /^Paragraf/).click();
 
   await button(page, "Başlat").click();
   await page.clock.setFixedTime(at("09:01"));
