@@ -14,7 +14,8 @@ import { createShelf } from "./shelf";
  */
 export const configShelf = createShelf<Partial<Config>>({
   name: "config",
-  schema: z.partial(configSchema),
+  // A large schema, which is built only if there is a record to check.
+  schema: z.lazy(() => z.partial(configSchema)),
   empty: {},
   shared: true,
   cache: true,
