@@ -79,16 +79,20 @@ describe.each(BUNDLES)("the %s bundle", (platform, dir) => {
     const [alert] = reminders("round");
     expect(alert.content.interruptionLevel).toBe("timeSensitive");
 
-    // The system ends the app during the round, and a tap on the alert starts it again.
-    app.kill();
-    phone.notifications.tap(alert);
-    load({ now: MORNING + (step.minutes + 1) * MINUTE }).show();
-    await app.settle();
+    // The phone sleeps through the round.
+    app.runtime.sleep(step.minutes * MINUTE);
     await app.see("Gün doğdu");
     await app.press("Ben de attım");
     expect(await student.api.call(getToday)).toMatchObject({ tookStep: true });
     await app.press(/dakika mola$/);
     await app.see("Duraklat");
+
+    // The system ends the app during the break, and a tap on its alert opens the timer again.
+    app.kill();
+    phone.notifications.tap(reminders("round").at(-1)!);
+    await load({ now: app.runtime.now + 6 * MINUTE })
+      .show()
+      .see("Başlat");
 
     await app.openLink("plan");
     await app.press("Görev ekle");

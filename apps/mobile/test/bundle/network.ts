@@ -1,5 +1,3 @@
-import { once } from "node:events";
-
 import { WebSocket } from "ws";
 
 import type { Phone } from "../native/phone";
@@ -9,6 +7,9 @@ import type { Runtime } from "./runtime";
 /** Pairs on Android, and an object on iOS. */
 type Headers = [name: string, value: string][] | Record<string, string>;
 type Request = { method: string; url: string; headers: Headers; data?: { string?: string } };
+
+/** Socket.IO's frames for a handshake, and for an event that asks for an acknowledgement. */
+const GETS_AN_ANSWER = /^4(0|2\d)/;
 
 /** React Native's HTTP and WebSocket modules. They reach `server`, and any other host is an error. */
 export function networkModules(runtime: Runtime, phone: Phone, server: string) {
@@ -40,6 +41,9 @@ export function networkModules(runtime: Runtime, phone: Phone, server: string) {
     );
   }
 
+  const awaitAnswer = (socket: WebSocket) =>
+    runtime.awaitReal(new Promise((done) => socket.once("message", done).once("close", done)));
+
   function connect(url: string, _protocols: unknown, _options: unknown, id: number) {
     const fail = () => tell("websocketFailed", { id, message: "offline" });
     if (!canReach(url)) return fail();
@@ -49,7 +53,14 @@ export function networkModules(runtime: Runtime, phone: Phone, server: string) {
       .on("close", (code) => tell("websocketClosed", { id, code, reason: "" }))
       .on("error", fail);
     sockets.set(id, socket);
-    runtime.awaitReal(once(socket, "open").catch(() => undefined));
+    awaitAnswer(socket.setMaxListeners(0));
+  }
+
+  function sendFrame(text: string, id: number) {
+    const socket = sockets.get(id);
+    if (socket?.readyState !== WebSocket.OPEN) return;
+    socket.send(text);
+    if (GETS_AN_ANSWER.test(text)) awaitAnswer(socket);
   }
 
   const Networking = {
@@ -69,7 +80,7 @@ export function networkModules(runtime: Runtime, phone: Phone, server: string) {
     Networking,
     WebSocketModule: {
       connect,
-      send: (text: string, id: number) => sockets.get(id)?.send(text),
+      send: sendFrame,
       close: (code: number, _reason: string, id: number) => sockets.get(id)?.close(code),
     },
     hangUp: () => sockets.forEach((socket) => socket.terminate()),
