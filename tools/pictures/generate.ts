@@ -3,56 +3,48 @@ import { join } from "node:path";
 
 import { chromium, type Page } from "@playwright/test";
 
-import { button, enter, goBack, openTab, sheet } from "../../e2e/support/app";
+import { button, enter, openTab } from "../../e2e/support/app";
 import { startDemo } from "../../e2e/support/demo";
-import { istanbul, PHONE } from "../../e2e/support/phone";
-import { addTask, tickBox } from "../../e2e/support/plan";
-import { STUDY_DAY } from "../../e2e/support/quotes";
+import { PHONE } from "../../e2e/support/phone";
+import { addTask } from "../../e2e/support/plan";
 import { findChromium } from "../../scripts/chromium";
 import { ROOT } from "../../scripts/tools";
 
-const SETTLING_MS = 1000;
+/** Longer than a sunrise. */
+const SETTLING_MS = 1500;
 
 async function liveTheDay(page: Page, address: string): Promise<Buffer[]> {
   const shots: Buffer[] = [];
-  const at = (time: string) => page.clock.setFixedTime(istanbul(`${STUDY_DAY} ${time}`));
   async function shoot(colorScheme: "light" | "dark") {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLING_MS);
     shots.push(await page.screenshot());
   }
 
-  await at("08:00");
+  // The sample community lives on the real clock, so run this on a day whose step is study.
+  await page.clock.install();
   await enter(page, "ogrenci@example.com", address);
+  await openTab(page, "Profil");
+  await button(page, /^Örnek haftaları yükle/).click();
+  await openTab(page, "Plan");
+  await addTask(page, "40 paragraf sorusu");
+  await openTab(page, "Ana Sayfa");
   await shoot("light");
 
   await button(page, "Hadi başla").click();
-  await button(page, "Başlat").click();
-  await button(page, "Duraklat").waitFor();
-  await at("08:03:36");
+  await button(page, "Birlikte başla").click();
+  await page.clock.fastForward("03:36");
   await shoot("dark");
 
-  await at("08:30");
-  await button(page, "Görevi tamamla").click();
-  await goBack(page);
-  await button(page, "Tur bildirimini kapat").click();
-  await openTab(page, "Plan");
-  await addTask(page, "Paragraf, 20 soru", { subject: "Türkçe", target: 1 });
-  await addTask(page, "Türev tekrarı", { subject: "Matematik", target: 2 });
-  await tickBox(page, "Paragraf, 20 soru").click();
+  await page.clock.fastForward("25:00");
+  await page.getByRole("heading", { name: "Gün doğdu" }).waitFor();
   await shoot("light");
 
-  await at("20:30");
-  await page.goto(address);
-  await button(page, "Günü bitir").click();
-  await sheet(page).getByRole("radio", { name: "İyi" }).click();
+  await page.goto(`${address}profile`);
+  await shoot("light");
+  await openTab(page, "Çalış");
+  await button(page, /^Denemeler/).click();
   await shoot("dark");
-
-  await button(sheet(page), "Bitti").click();
-  await page.clock.setFixedTime(Date.now());
-  await page.goto(`${address}community`);
-  await page.getByRole("article").first().waitFor();
-  await shoot("light");
   return shots;
 }
 
