@@ -1,5 +1,5 @@
 import { verifyCode } from "@gunbegun/domain/api/account/sign-in";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import {
   fill,
@@ -112,7 +112,6 @@ test("a secure store that always throws leads to Welcome, and a sign-in opens th
   await signIn(user.email);
   await press("Plan", "tab");
   expect(screen.getByText("Türev")).toBeOnTheScreen();
-  await session.signOut();
-  await wait();
+  await act(session.signOut);
   expect(status()).toBe("signed-out");
 });
