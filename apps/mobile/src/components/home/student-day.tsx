@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { WorryRow } from "@/components/activity/worry-row";
 import { HomeCircle } from "@/components/circle/home-circle";
 import { LeftoversCard } from "@/components/plan/leftovers-card";
 import { StarterWeekCard } from "@/components/plan/starter-week-card";
@@ -59,6 +60,7 @@ export function StudentDay() {
         offer === "support" && <QuietCard onDismiss={dismissOffer} />
       )}
       <Later>
+        <WorryRow />
         {home && <HomeCircle isResting={isResting} />}
         {home?.step === "done" && <DoneStep />}
         <MilestoneCard />

@@ -35,6 +35,9 @@ function Sun({ sun, risesFrom = sun, scale }: Props) {
         useNativeDriver: Platform.OS !== "web",
       }).start(),
     );
+    // A browser animates by the wall clock, which must not be able to leave the sun halfway.
+    const arrival = setTimeout(() => height.setValue(sun), 2 * SUNRISE_MS);
+    return () => clearTimeout(arrival);
   }, [height, sun]);
 
   const size = GLOW * scale;
