@@ -7,11 +7,13 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useCheer } from "@/hooks/circle/use-circle";
 
-export function CheerSheet({ friend, onClose }: { friend: Person; onClose: () => void }) {
+type Props = { friend: Person; onClose: () => void };
+
+export function CheerChoices({ friend, onClose }: Props) {
   const { t } = useTranslation();
   const { cheer, isPending } = useCheer(friend.id, onClose);
   return (
-    <Sheet title={t("circle.cheer.send")} onClose={onClose}>
+    <>
       <Text color="quiet">{t("circle.cheer.hint", { name: friend.displayName })}</Text>
       {CHEER_KINDS.map((kind) => (
         <Button
@@ -22,6 +24,15 @@ export function CheerSheet({ friend, onClose }: { friend: Person; onClose: () =>
           onPress={() => cheer(kind)}
         />
       ))}
+    </>
+  );
+}
+
+export function CheerSheet(props: Props) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t("circle.cheer.send")} onClose={props.onClose}>
+      <CheerChoices {...props} />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { Cheer, Today } from "@gunbegun/domain/api/circle";
 import type { Friend } from "@gunbegun/domain/api/people";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Avatar } from "@/components/people/avatar";
@@ -11,7 +11,6 @@ import { IconChip } from "@/components/ui/icon-chip";
 
 import { CheckIn } from "./check-in";
 import { CheerButton } from "./cheer-button";
-import { CheerSheet } from "./cheer-sheet";
 import { CircleRow } from "./circle-row";
 
 /** The rest are one tap away. */
@@ -31,11 +30,12 @@ export function CheerRow({ cheer: { kind, from }, ...props }: CheerProps) {
   );
 }
 
+type Props = { circle: Today; onCheer: (friend: Friend) => void };
+
 /** Who is in today, with the cheers that came and the friends to cheer. */
-export function CircleFriends({ circle }: { circle: Today }) {
+export function CircleFriends({ circle, onCheer }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [cheering, setCheering] = useState<Friend | null>(null);
   return (
     <Card bare tone="violet" className="gap-2 px-4 py-3">
       <CheckIn circle={circle} />
@@ -49,7 +49,7 @@ export function CircleFriends({ circle }: { circle: Today }) {
           title={friend.displayName}
           detail={t(friend.isSample ? "people.sample" : "people.friends.isIn")}
         >
-          <CheerButton friend={friend} onCheer={setCheering} />
+          <CheerButton friend={friend} onCheer={onCheer} />
         </CircleRow>
       ))}
       {circle.friendCount > SHOWN && (
@@ -60,7 +60,6 @@ export function CircleFriends({ circle }: { circle: Today }) {
           onPress={() => navigation.navigate("Friends")}
         />
       )}
-      {cheering && <CheerSheet friend={cheering} onClose={() => setCheering(null)} />}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { Today } from "@gunbegun/domain/api/circle";
+import type { Friend } from "@gunbegun/domain/api/people";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InboxRow } from "@/components/chat/inbox-row";
@@ -8,6 +9,7 @@ import { RowGroup } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { useUnread } from "@/hooks/activity/use-unread";
 
+import { CheerChoices } from "./cheer-sheet";
 import { CircleFriends } from "./circle-friends";
 import { DayQuestion } from "./day-question";
 import { TableCard } from "./table-card";
@@ -17,7 +19,16 @@ export function CircleSheet({ circle, onClose }: { circle: Today; onClose: () =>
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { messages } = useUnread();
+  const [cheering, setCheering] = useState<Friend | null>(null);
   useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
+  if (cheering) {
+    const back = () => setCheering(null);
+    return (
+      <Sheet title={t("circle.cheer.send")} onClose={back}>
+        <CheerChoices friend={cheering} onClose={back} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={t("circle.title")} onClose={onClose}>
       {messages > 0 && (
@@ -26,7 +37,7 @@ export function CircleSheet({ circle, onClose }: { circle: Today; onClose: () =>
         </RowGroup>
       )}
       <TableCard />
-      <CircleFriends circle={circle} />
+      <CircleFriends circle={circle} onCheer={setCheering} />
       <DayQuestion />
     </Sheet>
   );
