@@ -66,7 +66,7 @@ test("two friends live the whole loop, from the quote to a new badge", async ({
     await button(sheet(page), "Bitti").click();
     await button(page, "Çalışma özetini paylaş").click();
     await expect(field(page, "Paylaşımın")).toHaveValue(
-      `${begun}\n\nBugün 1 tur, ${step.minutes} dakika çalıştım.`,
+      `${begun}\n\nBugün 1 tur, ${step.minutes} dakika çalıştım. ${step.questions} soru çözdüm. 1 görev bitirdim.`,
     );
     expect(sent.join()).not.toContain(begun);
     await button(page, "Paylaş").click();
