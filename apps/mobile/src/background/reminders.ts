@@ -1,8 +1,8 @@
+import { examOf } from "@gunbegun/domain/countdown";
 import { addDays, dayAt } from "@gunbegun/domain/days";
-import { isClosed } from "@gunbegun/domain/home/closing";
-import { examOf } from "@gunbegun/domain/home/countdown";
 import { EMPTY_HISTORY, reminderChanges, type Reminder } from "@gunbegun/domain/reminders/history";
 import { occasions, type Occasion } from "@gunbegun/domain/reminders/reminders";
+import { isClosed } from "@gunbegun/domain/road/closing";
 import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { t } from "@/locales";

@@ -7,7 +7,6 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { UpdateBanner } from "@/components/app/update-banner";
-import { WhileSignedIn } from "@/components/app/while-signed-in";
 import { KeyboardProvider } from "@/components/ui/keyboard";
 import { Later } from "@/components/ui/later";
 import { ToastHost } from "@/components/ui/toast-host";
@@ -24,6 +23,7 @@ import { useToday } from "@/stores/clock-store";
 
 import { linkingFor, type Status } from "./linking";
 import { Stack } from "./stack";
+import { WhileSignedIn } from "./while-signed-in";
 
 const DOCUMENT_TITLE = { formatter: () => APP_NAME };
 

@@ -1,8 +1,8 @@
 import { dayAt, monthOf, type Day, type Month } from "@gunbegun/domain/days";
-import { closingSchema, type Closable, type Closing } from "@gunbegun/domain/home/closing";
 import { routineSchema, type Routine } from "@gunbegun/domain/plan/routine";
 import { taskSchema, type Task } from "@gunbegun/domain/plan/task";
 import { practiceExamSchema, type PracticeExam } from "@gunbegun/domain/practice-exams/exam";
+import { closingSchema, type Closable, type Closing } from "@gunbegun/domain/road/closing";
 import { logOf, type StudyLog } from "@gunbegun/domain/road/study-log";
 import { roundSchema, type Round } from "@gunbegun/domain/timer/round";
 import * as z from "zod/mini";

@@ -1,4 +1,4 @@
-import { daysBehindRun, recordRun } from "@gunbegun/domain/timer/recording";
+import { daysBehindRun, recordRun } from "@gunbegun/domain/road/recording";
 import {
   advance,
   IDLE_TIMER,

@@ -9,7 +9,13 @@ import { parseReply, safeParseReply } from "./unknown-kinds";
 const actor = { id: "a", displayName: "Örnek", badge: "learner", isTeacher: false, isSample: true };
 const activity = (fields) => ({
   ...{ id: "1", kind: "like", actor, postId: null, requestId: null, text: null, badge: null },
-  ...{ cheer: null, needsSupport: false, read: false, createdAt: "2027-01-06T06:00:00.000Z" },
+  ...{
+    others: 0,
+    cheer: null,
+    needsSupport: false,
+    read: false,
+    createdAt: "2027-01-06T06:00:00.000Z",
+  },
   ...fields,
 });
 const readPage = (...items) => parseReply(listActivity.reply, { items, nextCursor: "7" });

@@ -1,15 +1,15 @@
+import { isRestOver, nothingPresses, type Exam } from "../countdown";
 import { addDays, partOfDay, type Day } from "../days";
 import { hasLowStretch, type Mood } from "../diary";
 import { CARRY_OVER_DAYS, leftovers, tasksOn } from "../plan/plan";
 import { isOpen, nextTask, progressOf, type Progress, type Task } from "../plan/task";
 import type { Quote } from "../quote/quote";
 import { findGentleStart, findStep, stepState } from "../quote/step";
+import { isClosed, wasEverClosed, type Closable } from "../road/closing";
 import { summariseDay, type DaySummary } from "../road/study-log";
 import type { Sun } from "../road/sun";
 import { isFocusing, type Timer } from "../timer/timer";
 
-import { isClosed, wasEverClosed, type Closable } from "./closing";
-import { isRestOver, nothingPresses, type Exam } from "./countdown";
 import { visit, type Visits } from "./visits";
 
 export type HomeFacts = {

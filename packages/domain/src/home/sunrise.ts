@@ -1,9 +1,8 @@
 import { livedDays, type Day } from "../days";
 import { tasksOn } from "../plan/plan";
 import type { Task } from "../plan/task";
+import { isClosed, type Closable } from "../road/closing";
 import { isFocusing, type Timer } from "../timer/timer";
-
-import { isClosed, type Closable } from "./closing";
 
 export type SunriseFacts = {
   today: Day;

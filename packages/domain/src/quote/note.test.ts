@@ -2,8 +2,8 @@ import { expect, test } from "vitest";
 
 import notes from "../../../../content/notes.json";
 import papers from "../../../../content/papers.json";
+import { examOf } from "../countdown";
 import { addDays, daysBetween, daysFrom } from "../days";
-import { examOf } from "../home/countdown";
 
 import { morningNote, noteAt } from "./note";
 

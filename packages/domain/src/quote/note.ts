@@ -1,6 +1,6 @@
 import type { Content, EveItem, Note, NoteId } from "../content";
+import { daysLeft, type Exam } from "../countdown";
 import { daysBetween, partOfDay, type Day } from "../days";
-import { daysLeft, type Exam } from "../home/countdown";
 import type { PaperSession } from "../papers";
 
 export type DayNote = Note & {

@@ -1,4 +1,5 @@
 import type { Content } from "../content";
+import { daysLeft, nothingPresses, type Exam } from "../countdown";
 import {
   addDays,
   dayAt,
@@ -10,7 +11,6 @@ import {
   type Day,
   type Instant,
 } from "../days";
-import { daysLeft, nothingPresses, type Exam } from "../home/countdown";
 import { morningNote, type DayNote } from "../quote/note";
 import { quoteFor, type Quote } from "../quote/quote";
 import type { Settings } from "../settings";

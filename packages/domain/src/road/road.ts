@@ -1,5 +1,5 @@
+import type { Exam } from "../countdown";
 import { addDays, addMonths, daysFrom, mondayOf, monthOf, type Day, type Month } from "../days";
-import type { Exam } from "../home/countdown";
 
 import { milestonesIn, type DatedMilestone } from "./milestones";
 import type { Sun } from "./sun";

@@ -1,11 +1,11 @@
 import { addDays, dayNumber, daysFrom, HOUR, startOfDay, weekdayOf, type Day } from "../days";
-import { closeDay, wasEverClosed, type Closable } from "../home/closing";
 import type { Paper } from "../papers";
 import { newTask, type Task } from "../plan/task";
 import type { PracticeExam } from "../practice-exams/exam";
 import { variantsOf } from "../practice-exams/exam-papers";
 import type { Round } from "../timer/round";
 
+import { closeDay, wasEverClosed, type Closable } from "./closing";
 import { sunOf } from "./sun";
 
 // Made-up study for the demo, so that the road can be seen without ten weeks of waiting.

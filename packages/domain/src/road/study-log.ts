@@ -1,9 +1,9 @@
 import type { Day } from "../days";
-import type { Closing } from "../home/closing";
 import { questionsOf, type Task } from "../plan/task";
 import { studyOfExam, type PracticeExam } from "../practice-exams/exam";
 import type { Round } from "../timer/round";
 
+import type { Closing } from "./closing";
 import { sunOf, type Sun } from "./sun";
 
 /** The stored records of some months. */

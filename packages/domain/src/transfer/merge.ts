@@ -1,7 +1,7 @@
 import { monthOf, type Month } from "../days";
-import type { Closable } from "../home/closing";
 import type { Task } from "../plan/task";
 import type { DatedQuote } from "../quote/quote";
+import type { Closable } from "../road/closing";
 import type { StudyLog } from "../road/study-log";
 
 /** All that a student can carry to a new phone. The diary and moods are not among it. */

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Age } from "@/components/feed/age";
+import { Age } from "@/components/app/age";
 import { Card } from "@/components/ui/card";
 import type { IconName } from "@/components/ui/icon";
 import { IconChip } from "@/components/ui/icon-chip";

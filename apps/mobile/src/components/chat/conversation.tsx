@@ -3,7 +3,7 @@ import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ReplyBox } from "@/components/feed/reply-box";
+import { ReplyBox } from "@/components/app/reply-box";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/account/use-user";

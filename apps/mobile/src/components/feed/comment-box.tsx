@@ -1,9 +1,8 @@
 import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useTranslation } from "react-i18next";
 
+import { ReplyBox } from "@/components/app/reply-box";
 import { useCommentComposer } from "@/hooks/feed/use-post";
-
-import { ReplyBox } from "./reply-box";
 
 type Props = { postId: string; onSent: (commentId: string) => void };
 

@@ -3,6 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Age } from "@/components/app/age";
+import { HiddenPill } from "@/components/app/hidden-pill";
 import { ReportSheet } from "@/components/moderation/report-sheet";
 import { PersonLink } from "@/components/people/person-line";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
@@ -10,9 +12,6 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/account/use-user";
 import { useDelete } from "@/hooks/feed/use-post";
-
-import { Age } from "./age";
-import { HiddenPill } from "./hidden-pill";
 
 type SheetProps = { id: string; isOwn: boolean; onClose: () => void };
 

@@ -3,6 +3,7 @@ import type { Track } from "@gunbegun/domain/tracks";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CannotSendNote } from "@/components/app/cannot-send-note";
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { RowGroup, SwitchRow } from "@/components/ui/row";
@@ -11,7 +12,6 @@ import { Text } from "@/components/ui/text";
 import { usePostComposer } from "@/hooks/feed/use-post-composer";
 import { useWhyCannotSend } from "@/hooks/feed/use-why-cannot-send";
 
-import { CannotSendNote } from "./cannot-send-note";
 import { TrackSwitch } from "./track-switch";
 
 export function Composer({ track, startsAsAnswer }: { track: Track; startsAsAnswer: boolean }) {

@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Age } from "@/components/app/age";
+import { HiddenPill } from "@/components/app/hidden-pill";
 import { PagedList } from "@/components/app/paged-list";
 import { HelpNumbers } from "@/components/support/help-numbers";
 import { Card } from "@/components/ui/card";
@@ -12,9 +14,7 @@ import { Text } from "@/components/ui/text";
 import { useFeedTrack } from "@/hooks/feed/use-feed-track";
 import { useOwnPosts } from "@/queries/feed";
 
-import { Age } from "./age";
 import { DeletePostButton } from "./delete-post-button";
-import { HiddenPill } from "./hidden-pill";
 import { PostCard } from "./post-card";
 
 function hiddenReason({ hidden, underReview }: Post) {

@@ -3,14 +3,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Age } from "@/components/app/age";
+import { HiddenPill } from "@/components/app/hidden-pill";
 import { PersonLink } from "@/components/people/person-line";
 import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 
-import { Age } from "./age";
-import { HiddenPill } from "./hidden-pill";
 import { CommentsButton, LikeButton } from "./post-actions";
 
 /** A post of many short lines would otherwise fill the feed. Its own page shows all of it. */

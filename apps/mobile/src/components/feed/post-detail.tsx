@@ -3,6 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Age } from "@/components/app/age";
+import { HiddenPill } from "@/components/app/hidden-pill";
 import { ReportSheet } from "@/components/moderation/report-sheet";
 import { PersonLink } from "@/components/people/person-line";
 import { Button } from "@/components/ui/button";
@@ -13,9 +15,7 @@ import { useUser } from "@/hooks/account/use-user";
 import { useConfig } from "@/hooks/use-config";
 import { useLeave } from "@/hooks/use-leave";
 
-import { Age } from "./age";
 import { DeletePostButton } from "./delete-post-button";
-import { HiddenPill } from "./hidden-pill";
 import { LikeButton } from "./post-actions";
 
 function AnsweredQuestion({ quoteId }: { quoteId: number }) {

@@ -1,4 +1,4 @@
-import { daysLeft } from "@gunbegun/domain/home/countdown";
+import { daysLeft } from "@gunbegun/domain/countdown";
 import type { Progress } from "@gunbegun/domain/plan/task";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";

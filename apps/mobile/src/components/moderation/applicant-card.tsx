@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Age } from "@/components/feed/age";
+import { Age } from "@/components/app/age";
 import { PersonLine } from "@/components/people/person-line";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";

@@ -3,8 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Age } from "@/components/feed/age";
-import { HiddenPill } from "@/components/feed/hidden-pill";
+import { Age } from "@/components/app/age";
+import { HiddenPill } from "@/components/app/hidden-pill";
 import { PersonLine } from "@/components/people/person-line";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";

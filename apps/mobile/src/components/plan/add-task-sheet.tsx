@@ -5,13 +5,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { FormSheet } from "@/components/app/form-sheet";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useProgramme } from "@/hooks/plan/use-programme";
 import { useTaskForm } from "@/hooks/plan/use-task-form";
 import { useToday } from "@/stores/clock-store";
 
-import { FormSheet } from "./form-sheet";
 import { ProgrammePreview } from "./programme-preview";
 import { DayField, TargetFields, WeekdaysField } from "./schedule-fields";
 import { ReadChips, SubjectField, Suggestions, TitleField } from "./task-fields";

@@ -2,6 +2,7 @@ import type { Task } from "@gunbegun/domain/plan/task";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FormSheet } from "@/components/app/form-sheet";
 import { Button } from "@/components/ui/button";
 import { Choice } from "@/components/ui/choice";
 import { Text } from "@/components/ui/text";
@@ -9,7 +10,6 @@ import { useTaskForm } from "@/hooks/plan/use-task-form";
 import { formatDay } from "@/locales/format";
 
 import { deleteWithUndo } from "./delete-with-undo";
-import { FormSheet } from "./form-sheet";
 import { DayField, TargetFields, WeekdaysField } from "./schedule-fields";
 import { ReadChips, SubjectField, TitleField } from "./task-fields";
 

@@ -3,6 +3,7 @@ import type { Rest } from "@gunbegun/domain/plan/routine";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { FormSheet } from "@/components/app/form-sheet";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconChip } from "@/components/ui/icon-chip";
@@ -14,8 +15,6 @@ import { formatDay } from "@/locales/format";
 import { offerUndo } from "@/services/undo";
 import { useToday } from "@/stores/clock-store";
 import { endRest, restRoutines } from "@/stores/plan-store";
-
-import { FormSheet } from "./form-sheet";
 
 const formatRest = ({ from, until }: Rest) =>
   from === until ? formatDay(from) : `${formatDay(from)} – ${formatDay(until)}`;

@@ -12,6 +12,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui/chip";
+import { ChipGroup } from "@/components/ui/chip-group";
 import { ErrorText } from "@/components/ui/error-text";
 import { MonthCalendar } from "@/components/ui/month-calendar";
 import { Stepper } from "@/components/ui/stepper";
@@ -19,8 +20,6 @@ import { useExamDate } from "@/hooks/account/use-user";
 import type { TaskForm } from "@/hooks/plan/use-task-form";
 import { formatNearDay, weekdayName } from "@/locales/format";
 import { useToday } from "@/stores/clock-store";
-
-import { ChipGroup } from "./chip-group";
 
 export function DayField({ form }: { form: TaskForm }) {
   const { t } = useTranslation();

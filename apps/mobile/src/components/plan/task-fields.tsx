@@ -2,6 +2,7 @@ import { isBlank, TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, View } from "react-native";
 
+import { SubjectChips } from "@/components/app/subject-chips";
 import { Chip } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
@@ -9,8 +10,6 @@ import { subjectTone } from "@/constants/subjects";
 import { useSuggestions } from "@/hooks/plan/use-plan";
 import type { TaskForm } from "@/hooks/plan/use-task-form";
 import { valuesOf } from "@/hooks/plan/use-task-values";
-
-import { SubjectChips } from "./subject-chips";
 
 type TitleProps = {
   form: TaskForm;

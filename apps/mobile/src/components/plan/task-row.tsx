@@ -13,12 +13,12 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { subjectTone } from "@/constants/subjects";
 import { useStart } from "@/hooks/home/use-start";
+import { taskDetails } from "@/locales/task-details";
 import { useToday } from "@/stores/clock-store";
 import { tickTask } from "@/stores/plan-store";
 
 import { deleteWithUndo } from "./delete-with-undo";
 import type { OpenSheet } from "./plan-sheet";
-import { taskDetails } from "./task-details";
 
 type Props = { task: Task; onOpen: (sheet: OpenSheet) => void; onSort?: () => void };
 

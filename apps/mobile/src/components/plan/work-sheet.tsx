@@ -3,16 +3,16 @@ import { parseInRange } from "@gunbegun/domain/range";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FormSheet } from "@/components/app/form-sheet";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
+import { ChipGroup } from "@/components/ui/chip-group";
 import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
 import { useSolved } from "@/hooks/plan/use-solved";
 import { formatMinutes } from "@/locales/format";
 import { editTask } from "@/stores/plan-store";
 
-import { ChipGroup } from "./chip-group";
-import { FormSheet } from "./form-sheet";
 import { SolvedFields } from "./question-count";
 
 // 40 minutes is one lesson, and 165 a full TYT mock exam.

@@ -5,12 +5,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { taskDetails } from "@/components/plan/task-details";
 import { formatNet } from "@/components/practice-exams/format-net";
 import { Icon } from "@/components/ui/icon";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { taskDetails } from "@/locales/task-details";
 
 import { describeAmounts, topicName } from "./describe";
 

@@ -4,8 +4,8 @@ import { ROUND_MINUTES_RANGE, type Round } from "@gunbegun/domain/timer/round";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FormSheet } from "@/components/plan/form-sheet";
-import { SubjectChips } from "@/components/plan/subject-chips";
+import { FormSheet } from "@/components/app/form-sheet";
+import { SubjectChips } from "@/components/app/subject-chips";
 import { Button } from "@/components/ui/button";
 import { Stepper } from "@/components/ui/stepper";
 import { offerUndo } from "@/services/undo";

@@ -2,7 +2,7 @@ import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { CannotSendNote } from "@/components/feed/cannot-send-note";
+import { CannotSendNote } from "@/components/app/cannot-send-note";
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Section } from "@/components/ui/section";

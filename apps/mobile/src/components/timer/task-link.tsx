@@ -1,6 +1,6 @@
 import { livedDays } from "@gunbegun/domain/days";
 import type { Task } from "@gunbegun/domain/plan/task";
-import { linkableTasks } from "@gunbegun/domain/timer/recording";
+import { linkableTasks } from "@gunbegun/domain/road/recording";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -1,7 +1,7 @@
 import { HOUR, livedDays, startOfDay } from "@gunbegun/domain/days";
+import { studyDay } from "@gunbegun/domain/road/recording";
 import { logOf, summariseDay } from "@gunbegun/domain/road/study-log";
 import { summariseWeek } from "@gunbegun/domain/road/week";
-import { studyDay } from "@gunbegun/domain/timer/recording";
 import { useTranslation } from "react-i18next";
 
 import { describeAmounts } from "@/components/road/describe";

@@ -1,6 +1,6 @@
 import type { Day } from "@gunbegun/domain/days";
-import { isClosed } from "@gunbegun/domain/home/closing";
 import { afterClosing } from "@gunbegun/domain/home/home";
+import { isClosed } from "@gunbegun/domain/road/closing";
 import { summariseDay } from "@gunbegun/domain/road/study-log";
 import { useState } from "react";
 

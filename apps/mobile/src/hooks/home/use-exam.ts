@@ -1,4 +1,4 @@
-import { examOf, type Exam } from "@gunbegun/domain/home/countdown";
+import { examOf, type Exam } from "@gunbegun/domain/countdown";
 
 import { useUser } from "@/hooks/account/use-user";
 import { useConfig } from "@/hooks/use-config";

@@ -1,4 +1,4 @@
-import { nothingPresses } from "@gunbegun/domain/home/countdown";
+import { nothingPresses } from "@gunbegun/domain/countdown";
 
 import { useExam } from "@/hooks/home/use-exam";
 import { useStored } from "@/hooks/use-stored";

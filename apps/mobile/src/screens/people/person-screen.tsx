@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { OfflinePill } from "@/components/app/offline-pill";
 import { Pending } from "@/components/app/pending";
+import { SafetyRows } from "@/components/moderation/safety-rows";
 import { PersonLine } from "@/components/people/person-line";
 import { Relation } from "@/components/people/relation";
-import { SafetyRows } from "@/components/people/safety-rows";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { Row, RowGroup } from "@/components/ui/row";

@@ -22,7 +22,7 @@ test("a tick shows before the storage answers, and draws no other row or day", a
   await add("A", "Çarşamba");
   await add("B", "Çarşamba");
   await add("C");
-  const rows = jest.spyOn(jest.requireActual("@/components/plan/task-details"), "taskDetails");
+  const rows = jest.spyOn(jest.requireActual("@/locales/task-details"), "taskDetails");
   const days = jest.spyOn(jest.requireActual("@/locales/format"), "formatFullDate");
   phone.storage.delayMs = 2000;
   await press("B", "checkbox");

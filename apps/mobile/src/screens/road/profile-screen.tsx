@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { ProfileHead } from "@/components/account/profile-head";
 import { OwnPosts } from "@/components/feed/own-posts";
-import { ProfileHead } from "@/components/people/profile-head";
 import { RoadSummary } from "@/components/road/road-summary";
 import { LoadSample, RemoveSample } from "@/components/road/sample-study";
 import { IconButton } from "@/components/ui/icon-button";

@@ -1,5 +1,4 @@
 import type { Day } from "@gunbegun/domain/days";
-import { closeDay, wasEverClosed } from "@gunbegun/domain/home/closing";
 import {
   NO_VISITS,
   visit,
@@ -7,6 +6,7 @@ import {
   withEveItem,
   type Visits,
 } from "@gunbegun/domain/home/visits";
+import { closeDay, wasEverClosed } from "@gunbegun/domain/road/closing";
 
 import { unchanged } from "@/services/storage/records";
 import { createShelf } from "@/stores/shelf";

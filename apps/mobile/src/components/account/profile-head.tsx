@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ModerationRow } from "@/components/moderation/moderation-row";
+import { Avatar } from "@/components/people/avatar";
+import { RankCard } from "@/components/people/rank-card";
 import { Pill } from "@/components/ui/pill";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/account/use-user";
-
-import { Avatar } from "./avatar";
-import { RankCard } from "./rank-card";
 
 function Identity() {
   const { t } = useTranslation();

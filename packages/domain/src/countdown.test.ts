@@ -1,9 +1,9 @@
 import { expect, test } from "vitest";
 
-import papers from "../../../../content/papers.json";
-import { addDays, daysFrom } from "../days";
+import papers from "../../../content/papers.json";
 
 import { daysLeft, examOf, isRestOver, nothingPresses } from "./countdown";
+import { addDays, daysFrom } from "./days";
 
 const DATE = "2027-06-19";
 const exam = (track, examDateIsOfficial) =>

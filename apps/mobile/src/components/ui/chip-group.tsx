@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Text } from "@/components/ui/text";
+import { Text } from "./text";
 
 export function ChipGroup({ label, children }: { label: string; children: ReactNode }) {
   return (

@@ -3,7 +3,8 @@ import * as z from "zod/mini";
 import { daySchema, type Day } from "../days";
 import { tasksOn, type Plan } from "../plan/plan";
 import { isOpen } from "../plan/task";
-import { summariseDay, type StudyLog } from "../road/study-log";
+
+import { summariseDay, type StudyLog } from "./study-log";
 
 /** A day that was closed, and how it stood then. The record stays when the day opens again. */
 export const closingSchema = z.object({

@@ -2,11 +2,11 @@ import type { Person } from "@gunbegun/domain/api/fields";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ReportSheet } from "@/components/moderation/report-sheet";
+import { BlockSheet } from "@/components/people/block-sheet";
 import { Row, RowGroup } from "@/components/ui/row";
 import { useLeave } from "@/hooks/use-leave";
 
-import { BlockSheet } from "./block-sheet";
+import { ReportSheet } from "./report-sheet";
 
 /** Without `person`, the card cannot be shown. Someone behind a block can still be reported. */
 type Props = { id: string; person?: Person };

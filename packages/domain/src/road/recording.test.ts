@@ -2,11 +2,11 @@ import { describe, expect, test } from "vitest";
 
 import { MINUTE } from "../days";
 import { newTask } from "../plan/task";
+import { addRound, changeRound, removeRound, roundByHand } from "../timer/round";
+import { DEFAULT_TIMER_SETTINGS } from "../timer/settings";
+import { advance, IDLE_TIMER, withoutClosedTask } from "../timer/timer";
 
 import { linkableTasks, recordRun, studyDay } from "./recording";
-import { addRound, changeRound, removeRound, roundByHand } from "./round";
-import { DEFAULT_TIMER_SETTINGS } from "./settings";
-import { advance, IDLE_TIMER, withoutClosedTask } from "./timer";
 
 const [YESTERDAY, TODAY] = ["2027-01-05", "2027-01-06"];
 const at = (time) => Date.parse(`${TODAY}T${time}+03:00`);

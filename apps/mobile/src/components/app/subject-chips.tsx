@@ -2,10 +2,9 @@ import { STUDY_KINDS, SUBJECTS } from "@gunbegun/domain/tracks";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui/chip";
+import { ChipGroup } from "@/components/ui/chip-group";
 import { subjectTone } from "@/constants/subjects";
 import { useUser } from "@/hooks/account/use-user";
-
-import { ChipGroup } from "./chip-group";
 
 type Props = { chosen: string | null; onChoose: (subject: string | null) => void };
 

@@ -2,10 +2,10 @@ import { addDays, dayAt, hourAt, livedDays, partOfDay, type Day, type Instant } 
 import { findTask, tasksOn, type Plan } from "../plan/plan";
 import { isOpen, type Task } from "../plan/task";
 import { putExam, type PracticeExam, type Sitting } from "../practice-exams/exam";
-import { summariseDay, type StudyLog } from "../road/study-log";
+import { addRound } from "../timer/round";
+import type { EndedRun, Outcome, Timer } from "../timer/timer";
 
-import { addRound } from "./round";
-import type { EndedRun, Outcome, Timer } from "./timer";
+import { summariseDay, type StudyLog } from "./study-log";
 
 type Records = Plan & StudyLog;
 

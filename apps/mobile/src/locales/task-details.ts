@@ -1,7 +1,7 @@
 import { questionsOf, type Task } from "@gunbegun/domain/plan/task";
 
-import { t } from "@/locales";
-import { formatMinutes } from "@/locales/format";
+import { t } from "./.";
+import { formatMinutes } from "./format";
 
 function describeRounds({ pomodoroDone: value, pomodoroTarget: target }: Task): string | null {
   if (value > 0 && target > 0) return t("plan.task.roundsOfTarget", { value, target });

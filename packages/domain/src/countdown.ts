@@ -1,9 +1,8 @@
-import { examDateFor, ownExamDateOf } from "../account/exam-date";
-import type { User } from "../api/account/profile";
-import type { Content, ExamDate } from "../content";
-import { addDays, daysBetween, type Day } from "../days";
-import type { Paper } from "../papers";
-import type { Track } from "../tracks";
+import { examDateFor, ownExamDateOf } from "./account/exam-date";
+import type { Content, ExamDate } from "./content";
+import { addDays, daysBetween, type Day } from "./days";
+import type { Paper } from "./papers";
+import type { Track } from "./tracks";
 
 /** A student's own exam. The countdown runs to `date`. */
 export type Exam = ExamDate & {
@@ -15,7 +14,7 @@ export type Exam = ExamDate & {
 };
 
 export function examOf(
-  user: Pick<User, "track" | "examDate" | "examDateIsOfficial">,
+  user: { track: Track; examDate: Day; examDateIsOfficial: boolean },
   content: Pick<Content, "examDates" | "papers">,
 ): Exam {
   const { track } = user;
