@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from "vitest";
 
-import { createMailer } from "./mailer";
+import { createMailer, findMailProblem, smtpMailer } from "./mailer";
 import { readSettings } from "./settings";
 import { openMailbox } from "./testing/mailbox";
 
@@ -31,6 +31,27 @@ test("sending fails when the mail server refuses the address, or is down", async
   await expect(mailer.sendCode("unknown@example.org", "048213")).rejects.toThrow("No such user");
   await mailbox.close();
   await expect(mailer.sendCode("ayse@example.org", "048213")).rejects.toThrow("ECONNREFUSED");
+});
+
+const smtpAt = (url: string) => ({ url, from: { name: "", address: "giris@example.org" } });
+
+test("a code that a slow server was handed counts as sent, and one that it was not does not", async () => {
+  const { mailbox } = await setUp();
+  const mailer = smtpMailer(smtpAt(mailbox.url), 2000);
+  await Promise.all([
+    mailer.sendCode("slow@example.org", "048213"),
+    expect(mailer.sendCode("stalled@example.org", "048213")).rejects.toThrow("Timeout"),
+  ]);
+  expect(mailbox.mails).toMatchObject([{ recipients: ["slow@example.org"] }]);
+}, 30_000);
+
+test("a mail server is tried without a mail, and a dead one is told without its password", async () => {
+  const { mailbox } = await setUp();
+  expect(await findMailProblem(smtpAt(mailbox.url))).toBeUndefined();
+  expect(mailbox.mails).toEqual([]);
+  await mailbox.close();
+  const problem = await findMailProblem(smtpAt(mailbox.url.replace("//", "//user:secret@")));
+  expect(problem).toMatch(/^SMTP_URL does not work(?!.*secret).*ECONNREFUSED/);
 });
 
 test("with no mail server, the code is printed on one line with its address", async () => {

@@ -6,7 +6,7 @@ import { signInMail } from "./sign-in-mail";
 
 export type Mail = { subject: string; text: string; html?: string };
 
-/** Each resolves once the mail server has taken the mail, and rejects when it has not. */
+/** Each resolves once the mail server has the mail, and rejects when it has not. */
 export interface Mailer {
   send(address: string, mail: Mail): Promise<void>;
   sendCode(address: string, code: string): Promise<void>;
@@ -15,24 +15,55 @@ export interface Mailer {
 /** A student is waiting for the reply, so a silent mail server must fail soon. */
 const PATIENCE = 5 * SECOND;
 
-function smtpMailer({ url, from }: NonNullable<Settings["smtp"]>): Mailer {
-  const transport = createTransport({
+type Smtp = NonNullable<Settings["smtp"]>;
+
+const transportTo = ({ url }: Smtp, patience = PATIENCE) =>
+  createTransport({
     url,
-    dnsTimeout: PATIENCE,
-    connectionTimeout: PATIENCE,
-    greetingTimeout: PATIENCE,
-    socketTimeout: 2 * PATIENCE,
+    dnsTimeout: patience,
+    connectionTimeout: patience,
+    greetingTimeout: patience,
+    socketTimeout: 2 * patience,
   });
-  async function send(address: string, mail: Mail) {
+
+const isRefusal = (error: unknown) => error instanceof Error && "responseCode" in error;
+
+export function smtpMailer(smtp: Smtp, patience?: number): Mailer {
+  async function send(address: string, mail: Mail, onHandedOver = () => {}) {
+    const transport = transportTo(smtp, patience);
+    transport.use("stream", ({ message }, done) => {
+      message.processFunc((body) => body.once("end", onHandedOver));
+      done();
+    });
     await transport.sendMail({
-      from,
+      from: smtp.from,
       // As an object, the address is never parsed as a list of recipients.
       to: { name: "", address },
       headers: { "Auto-Submitted": "auto-generated" },
       ...mail,
     });
   }
-  return { send, sendCode: (address, code) => send(address, signInMail(code)) };
+
+  // A slow server delivers what it was handed, though its word of that comes too late. So the code
+  // must work, and count towards the address's limit.
+  async function sendCode(address: string, code: string) {
+    let isHandedOver = false;
+    await send(address, signInMail(code), () => (isHandedOver = true)).catch((error: unknown) => {
+      if (!isHandedOver || isRefusal(error)) throw error;
+    });
+  }
+  return { send, sendCode };
+}
+
+/** Connects and signs in, and sends nothing. Gives what to tell the operator if that fails. */
+export async function findMailProblem(smtp: Smtp): Promise<string | undefined> {
+  try {
+    await transportTo(smtp).verify();
+    return undefined;
+  } catch (error) {
+    const reason = error instanceof Error ? error.message : String(error);
+    return `SMTP_URL does not work, so nobody can get a sign-in code: ${reason}`;
+  }
 }
 
 const terminalMailer: Mailer = {

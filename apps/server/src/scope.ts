@@ -31,6 +31,9 @@ export interface Scope {
   io: Realtime;
 }
 
+/** All that an operator's command has, since no server need be running. */
+export type Records = Pick<Scope, "db" | "now">;
+
 export interface Viewer {
   id: string;
   role: Role;

@@ -33,13 +33,18 @@ export const ANSWERS_ON_HOME = 2;
 export const MAX_SEAT_MINUTES = 180;
 
 /** At most `max` in a window that opens with the first use, or in one Istanbul day. */
-export type RateLimit = { max: number; per: number | "day" };
+export type RateLimit = {
+  max: number;
+  per: number | "day";
+  /** How much of `max` one network may use, so that a stranger leaves some for the owner. */
+  fromOneNetwork?: number;
+};
 
 /** Keyed by the error code with which the server refuses. */
 export const RATE_LIMITS = {
   /** Wrong codes for one address, however many codes were sent to it. */
-  code_locked: { max: 5, per: HOUR },
-  code_address_limit: { max: 10, per: HOUR },
+  code_locked: { max: 20, per: HOUR, fromOneNetwork: 5 },
+  code_address_limit: { max: 10, per: HOUR, fromOneNetwork: 5 },
   // A whole school can share one IP address.
   code_network_limit: { max: 1000, per: HOUR },
   verify_network_limit: { max: 3000, per: HOUR },

@@ -4,11 +4,11 @@ import { eq } from "drizzle-orm";
 
 import { serverKeys } from "../db/schema";
 import { found } from "../http/api-error";
-import type { Scope } from "../scope";
+import type { Records } from "../scope";
 
 const NAME = "hash";
 
-async function readKey({ db }: Scope): Promise<string> {
+async function readKey({ db }: Records): Promise<string> {
   const stored = db.select().from(serverKeys).where(eq(serverKeys.name, NAME));
   const [existing] = await stored;
   if (existing) return existing.key;
@@ -18,7 +18,7 @@ async function readKey({ db }: Scope): Promise<string> {
 }
 
 /** For what outlives an account. It matches nothing outside this server's database. */
-export const keyedHash = async (scope: Scope, text: string): Promise<string> =>
+export const keyedHash = async (scope: Records, text: string): Promise<string> =>
   createHmac("sha256", await readKey(scope))
     .update(text)
     .digest("base64url");

@@ -4,6 +4,7 @@ import { APP_NAME } from "@gunbegun/domain/brand";
 import { SECOND } from "@gunbegun/domain/days";
 
 import { hasWebBuild } from "../http/web-app";
+import { findMailProblem } from "../mailer";
 import { type RunningServer, startServer } from "../server";
 import type { Settings } from "../settings";
 
@@ -48,4 +49,7 @@ export async function serve(settings: Settings): Promise<void> {
   const server = await startServer(settings);
   stopOnSignal(server);
   console.log(greeting(settings, server.url).join("\n"));
+  // Only a warning: everyone who is signed in can do without mail.
+  const problem = settings.smtp && (await findMailProblem(settings.smtp));
+  if (problem) console.error(problem);
 }

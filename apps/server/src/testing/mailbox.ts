@@ -8,7 +8,10 @@ import { portOf } from "./ports";
 
 export type Mailbox = Awaited<ReturnType<typeof openMailbox>>;
 
-/** A real SMTP server on loopback. It refuses every recipient whose name begins with `unknown`. */
+/**
+ * A real SMTP server on loopback. By how a recipient's name begins, it refuses them (`unknown`),
+ * falls silent before it has the mail (`stalled`), or keeps the mail and never says so (`slow`).
+ */
 export async function openMailbox(port = 0) {
   const mails: (Email & { recipients: string[] })[] = [];
   const smtp = new SMTPServer({
@@ -17,6 +20,7 @@ export async function openMailbox(port = 0) {
     disableReverseLookup: true,
     closeTimeout: 1,
     onRcptTo({ address }, _session, done) {
+      if (address.startsWith("stalled")) return;
       done(address.startsWith("unknown") ? new Error(`No such user: ${address}`) : undefined);
     },
     onData(stream, { envelope }, done) {
@@ -24,7 +28,7 @@ export async function openMailbox(port = 0) {
       buffer(stream)
         .then((bytes) => PostalMime.parse(bytes))
         .then((mail) => mails.push({ ...mail, recipients }))
-        .then(() => done(), done);
+        .then(() => recipients[0]?.startsWith("slow") || done(), done);
     },
   });
   // A sender that is killed in mid-mail is no fault of the mailbox.

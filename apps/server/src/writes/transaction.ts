@@ -3,7 +3,7 @@ import { and, eq, not, sql } from "drizzle-orm";
 import { DEADLOCK, errorCodeOf, FOREIGN_KEY_VIOLATION } from "../db/error-code";
 import { accounts } from "../db/schema";
 import { ApiError } from "../http/api-error";
-import type { Call, Scope } from "../scope";
+import type { Call, Records, Scope } from "../scope";
 
 // Locks are taken in one order: the caller's account, then a pair of users or a reported target,
 // then a thread, or a post and its teacher's score, then a circle's totals, then the users whose
@@ -12,7 +12,7 @@ import type { Call, Scope } from "../scope";
 const ATTEMPTS = 3;
 
 /** The work gets a scope of the same name and type, so it cannot reach the outer `db` by mistake. */
-export async function transact<S extends Scope, Result>(
+export async function transact<S extends Records, Result>(
   scope: S,
   work: (scope: S) => Promise<Result>,
   attemptsLeft = ATTEMPTS,
@@ -45,7 +45,7 @@ export const write = <Result>(call: Call, work: (call: Call) => Promise<Result>)
   });
 
 /** Locks something that has no row of its own, until the transaction ends. */
-export async function lockName({ db }: Scope, name: string): Promise<void> {
+export async function lockName({ db }: Records, name: string): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
 }
 

@@ -105,6 +105,6 @@ test("a failed mail and too many codes are explained", async () => {
   expect(refused.page).toContain("E-postayı şu an gönderemedik");
 
   const ask = () => submit(CODE_PATH, { email: "eager@example.org" });
-  for (let count = 0; count < RATE_LIMITS.code_address_limit.max; count++) await ask();
+  for (let count = 0; count < RATE_LIMITS.code_address_limit.fromOneNetwork; count++) await ask();
   expect(await ask()).toMatchObject({ status: 429, page: expect.stringMatching(/\d+ dakika/) });
 });

@@ -2,7 +2,7 @@ import type { Tokens } from "@gunbegun/domain/api/account/sign-in";
 import { DAY, MINUTE } from "@gunbegun/domain/days";
 import { and, eq, gt, ne } from "drizzle-orm";
 
-import { mintToken, readToken, type StoredToken } from "../../access/tokens";
+import { isSealed, mintToken, readToken, type StoredToken } from "../../access/tokens";
 import { accessTokens, accounts, refreshTokens, sessions } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { sessionRoom } from "../../notify/rooms";
@@ -23,22 +23,30 @@ export async function startSession(scope: Scope, accountId: string): Promise<Tok
   return issueTokens(scope, id);
 }
 
-async function issueTokens({ db, now }: Scope, sessionId: string): Promise<Tokens> {
-  const access = mintToken("access", sessionId);
-  const refresh = mintToken("refresh", sessionId);
+async function issueTokens(scope: Scope, sessionId: string): Promise<Tokens> {
+  const { db, now } = scope;
+  const access = await mintToken(scope, "access", sessionId);
+  const refresh = await mintToken(scope, "refresh", sessionId);
   const expiresAt = new Date(now + ACCESS_LIFETIME);
   await db.insert(accessTokens).values({ ...access.stored, expiresAt });
   await db.insert(refreshTokens).values(refresh.stored);
   return { accessToken: access.text, refreshToken: refresh.text };
 }
 
+const rowOf = ({ sessionId, hash }: StoredToken) =>
+  and(eq(refreshTokens.sessionId, sessionId), eq(refreshTokens.hash, hash));
+
 export async function refreshSession(scope: Scope, refreshToken: string): Promise<Tokens> {
   const token = readToken("refresh", refreshToken);
-  const tokens = token && (await transact(scope, (scope) => exchange(scope, token)));
-  if (tokens) return tokens;
-  // A token that was left behind has come back, so someone else may hold the family.
-  await endSession(scope, refreshToken);
-  throw new ApiError("session_ended");
+  if (!token) throw new ApiError("session_ended");
+  try {
+    return await transact(scope, (scope) => exchange(scope, token));
+  } catch (error) {
+    // If a token that was left behind has come back, someone else may hold the family.
+    const isRefused = error instanceof ApiError && error.body.code === "session_ended";
+    if (isRefused) await endSession(scope, refreshToken);
+    throw error;
+  }
 }
 
 /**
@@ -49,9 +57,9 @@ async function exchange(scope: Scope, { sessionId, hash }: StoredToken) {
   const { db } = scope;
   await prolong(scope, sessionId);
   const ofSession = eq(refreshTokens.sessionId, sessionId);
-  const presented = and(ofSession, eq(refreshTokens.hash, hash));
+  const presented = rowOf({ sessionId, hash });
   const [token] = await db.select().from(refreshTokens).where(presented);
-  if (!token) return undefined;
+  if (!token) throw new ApiError("session_ended");
   await spend(scope, "refresh_limit", sessionId);
   if (!token.used) {
     await db.delete(refreshTokens).where(and(ofSession, ne(refreshTokens.hash, hash)));
@@ -74,9 +82,13 @@ async function prolong({ db, now }: Scope, sessionId: string): Promise<void> {
   if (!account || account.deleting) throw new ApiError("account_deleted");
 }
 
-export async function endSession({ db, io }: Scope, refreshToken: string): Promise<void> {
+/** It takes a token that the session was really given. Knowing the session's id is not enough. */
+export async function endSession(scope: Scope, refreshToken: string): Promise<void> {
+  const { db, io } = scope;
   const token = readToken("refresh", refreshToken);
   if (!token) return;
+  const isCurrent = (await db.$count(refreshTokens, rowOf(token))) > 0;
+  if (!isCurrent && !(await isSealed(scope, refreshToken))) return;
   await db.delete(sessions).where(eq(sessions.id, token.sessionId));
   io.in(sessionRoom(token.sessionId)).disconnectSockets(true);
 }

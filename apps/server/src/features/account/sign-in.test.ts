@@ -11,14 +11,15 @@ import { describe, expect, test } from "vitest";
 import { tally, times } from "../../../test/client";
 import { tablesMentioning } from "../../../test/databases";
 import { onEachDatabase } from "../../../test/world";
-import { rateLimits } from "../../db/schema";
+import { rateLimits, refreshTokens as storedTokens } from "../../db/schema";
+import { sha256 } from "../../hash";
 
 const email = "ali@example.com";
 
 const ask = (world, ip?, address = email) =>
   world.visitor().outcome(requestCode, { body: { email: address }, ip });
-const verify = (world, code = world.codes.get(email)) =>
-  world.visitor().outcome(verifyCode, { body: { email, code } });
+const verify = (world, code = world.codes.get(email), ip?) =>
+  world.visitor().outcome(verifyCode, { body: { email, code }, ip });
 const refresh = (world, { refreshToken }) =>
   world.visitor().send(refreshTokens, { body: { refreshToken } });
 
@@ -55,7 +56,7 @@ onEachDatabase(() => {
       expect(await verify(world)).toBe("code_expired");
     });
 
-    test("five wrong tries lock the address, and a new code does not unlock it", async ({
+    test("five wrong tries lock the address there, and no new code is promised", async ({
       world,
     }) => {
       await ask(world);
@@ -63,11 +64,33 @@ onEachDatabase(() => {
         code_wrong: 5,
         code_locked: 7,
       });
-      await ask(world);
+      const sent = world.codes.get(email);
+      expect(await ask(world)).toBe("code_locked");
+      expect(world.codes.get(email)).toBe(sent);
       expect(await verify(world)).toBe("code_locked");
       world.now += HOUR;
       await ask(world);
       expect(await verify(world)).toBe("ok");
+    });
+
+    test("a stranger who uses up codes and tries leaves the owner elsewhere free", async ({
+      world,
+    }) => {
+      const stranger = "10.0.0.9";
+      expect(await tally(times(12, () => ask(world, stranger)))).toEqual({
+        ok: 5,
+        code_address_limit: 7,
+      });
+      await tally(times(30, () => verify(world, "000000", stranger)));
+      expect(await ask(world)).toBe("ok");
+      expect(await verify(world)).toBe("ok");
+    });
+
+    test("all networks together get twenty guesses an hour", async ({ world }) => {
+      await ask(world);
+      const guesses = times(24, (index) => verify(world, "000000", `10.0.0.${index}`));
+      expect(await tally(guesses)).toEqual({ code_wrong: 20, code_locked: 4 });
+      expect(await ask(world, "10.0.1.1")).toBe("code_locked");
     });
 
     test("only the demo accepts 000000", async ({ world }) => {
@@ -202,6 +225,29 @@ onEachDatabase(() => {
       await user.call(logout, { body: user.tokens });
       expect(await user.outcome(getMe)).toBe("unauthorized");
       expect((await refresh(world, user.tokens)).outcome).toBe("session_ended");
+    });
+
+    test("a made-up secret ends no session, by logout or by refresh", async ({ world }) => {
+      const user = await world.join();
+      const [kind, id, secret, seal] = user.tokens.refreshToken.split(".");
+      const other = "A".repeat(43);
+      for (const rest of [[other], [secret], [other, seal], [secret, other]]) {
+        const body = { refreshToken: [kind, id, ...rest].join(".") };
+        await world.visitor().call(logout, { body });
+        expect((await refresh(world, body)).outcome).toBe("session_ended");
+      }
+      expect(await user.outcome(getMe)).toBe("ok");
+    });
+
+    test("a token of the first release, which has no seal, refreshes and logs out", async ({
+      world,
+    }) => {
+      const user = await world.join();
+      const body = { refreshToken: user.tokens.refreshToken.slice(0, -44) };
+      await world.db.update(storedTokens).set({ hash: sha256(body.refreshToken) });
+      expect((await refresh(world, body)).outcome).toBe("ok");
+      await user.call(logout, { body });
+      expect(await user.outcome(getMe)).toBe("unauthorized");
     });
 
     test("a session ends after 180 days without use", async ({ world }) => {
