@@ -6,6 +6,7 @@ import { takeSeat } from "@gunbegun/domain/api/circle";
 import { createComment } from "@gunbegun/domain/api/feed";
 import { describe, expect, test } from "vitest";
 
+import { openDatabase } from "../db/database";
 import { readSettings } from "../settings";
 import { emptyDatabase, KINDS } from "../testing/empty-database";
 import { readEveryTable } from "../testing/every-table";
@@ -14,6 +15,7 @@ import { liveOneDay } from "../testing/stories";
 import { temporaryFolder } from "../testing/temporary-folder";
 import { allowSlowTests, testSite } from "../testing/test-site";
 
+import { backUp } from "./backup";
 import { restore } from "./restore";
 
 allowSlowTests();
@@ -49,6 +51,15 @@ test.each(KINDS)("a backup of a wrong %s address fails, and keeps the last one",
     output: expect.stringMatching(/Check (DATA_DIR|DATABASE_URL)/),
   });
   expect(readFileSync(join(site.dir, "backup.gz"), "utf8")).toBe("last night's");
+});
+
+test("a database with nothing in it replaces no backup", async () => {
+  const dir = temporaryFolder();
+  writeFileSync(join(dir, "backup.gz"), "last night's");
+  const { db, close } = await openDatabase({ kind: "memory" });
+  await expect(backUp(db, join(dir, "backup.gz")).finally(close)).rejects.toThrow("is empty");
+  expect(readdirSync(dir)).toEqual(["backup.gz"]);
+  expect(readFileSync(join(dir, "backup.gz"), "utf8")).toBe("last night's");
 });
 
 test.each(KINDS)("a restore into a used %s database changes nothing", async (kind) => {

@@ -9,6 +9,7 @@ import { getTableName, sql } from "drizzle-orm";
 import type { Database } from "../db/database";
 import { schemaVersionOf } from "../db/migrate";
 import { seats } from "../db/schema";
+import { OperatorError } from "../operator-error";
 
 import { FORMAT } from "./format";
 import { listSequences, listTables } from "./tables";
@@ -55,6 +56,12 @@ export async function backUp(db: Database, file: string): Promise<number> {
       isolationLevel: "repeatable read",
       accessMode: "read only",
     });
+    // A server that was given the wrong settings makes a new database, which is not the one meant.
+    if (rowCount === 0) {
+      throw new OperatorError(
+        "This database is empty, so no backup was made. Check DATABASE_URL or DATA_DIR.",
+      );
+    }
     await rename(draft, file);
     return rowCount;
   } finally {

@@ -63,3 +63,20 @@ test("a database that a later release has upgraded is left alone", async () => {
   await close();
   await expect(openEmbedded(dir)).rejects.toThrow("does not know this database's schema");
 });
+
+const isRoot = process.getuid?.() === 0;
+
+test.runIf(isRoot)("root leaves another user's database alone", async () => {
+  const dir = temporaryFolder();
+  fs.mkdirSync(clusterIn(dir));
+  fs.chownSync(clusterIn(dir), 1234, 1234);
+  await expect(openEmbedded(dir)).rejects.toThrow("sudo -u '#1234'");
+  expect(fs.readdirSync(clusterIn(dir))).toEqual([]);
+});
+
+test.skipIf(isRoot)("a file that is closed to the server is told with its cure", async () => {
+  const dir = temporaryFolder();
+  fs.mkdirSync(clusterIn(dir));
+  fs.writeFileSync(join(clusterIn(dir), "PG_VERSION"), "", { mode: 0o400 });
+  await expect(openEmbedded(dir)).rejects.toThrow("chown -R");
+});

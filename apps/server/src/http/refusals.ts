@@ -7,7 +7,10 @@ import { errorCodeOf } from "../db/error-code";
 import { ApiError } from "./api-error";
 
 /** Lost connections, a server that is starting or stopping, and one with no room left. */
-const DATABASE_DOWN = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/;
+const DATABASE_DOWN = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)/;
+
+/** A transaction that gets no connection from the pool fails with these words and no code. */
+const NO_CONNECTION = /^(timeout exceeded when trying to connect|Connection terminated)/;
 
 /** A rule with an error code of its own carries that code as its message. */
 export function invalidInput(problem = "", field?: string): ApiError {
@@ -16,6 +19,7 @@ export function invalidInput(problem = "", field?: string): ApiError {
 }
 
 function isDatabaseDown(error: unknown): boolean {
+  if (error instanceof Error && NO_CONNECTION.test(error.message)) return true;
   const code = errorCodeOf(error);
   // The driver gives a connection that ends in mid-query no code at all.
   return DATABASE_DOWN.test(code) || (error instanceof DrizzleQueryError && code === "");

@@ -1,18 +1,21 @@
 import { getHealth } from "@gunbegun/domain/api/open";
-import { sql } from "drizzle-orm";
+import { SECOND } from "@gunbegun/domain/days";
 
 import { anyone } from "../../access/permissions";
+import { probeDatabase } from "../../db/probe";
 import { ApiError } from "../../http/api-error";
 import type { Route } from "../../http/route";
-import type { Scope } from "../../scope";
-
-async function checkHealth({ db }: Scope) {
-  await db.execute(sql`select 1`).catch((cause: unknown) => {
-    throw new ApiError("unavailable", {}, cause);
-  });
-  return { status: "ok" } as const;
-}
 
 export function healthRoutes(route: Route): void {
-  route(getHealth, anyone, checkHealth);
+  // Anyone may ask, so all who ask in the same second share one probe.
+  let latest: { second: number; probe: Promise<void> } | undefined;
+
+  route(getHealth, anyone, async ({ db, now }) => {
+    const second = Math.floor(now / SECOND);
+    if (latest?.second !== second) latest = { second, probe: probeDatabase(db) };
+    await latest.probe.catch((cause: unknown) => {
+      throw new ApiError("unavailable", {}, cause);
+    });
+    return { status: "ok" } as const;
+  });
 }
