@@ -1,9 +1,10 @@
-import { readFileSync, writeFileSync } from "node:fs";
+import { readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { getMe } from "@gunbegun/domain/api/account/profile";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
+import { freePort } from "../testing/ports";
 import { allowSlowTests, testSite } from "../testing/test-site";
 import { signUp } from "../testing/visitor";
 
@@ -50,6 +51,26 @@ test("a moderator is made while the server runs, and while it does not", async (
   expect(await site.run(["moderator", second.email])).toMatchObject({ status: 0 });
   const { url } = await site.start();
   expect(await second.at(url).call(getMe)).toMatchObject({ role: "moderator" });
+});
+
+test("a status and an export reach a running server, and a dead mail server is told", async () => {
+  const site = await testSite();
+  const server = await site.start();
+  const { email } = await signUp(server.url, site.mailbox);
+  expect(await site.run(["status"])).toMatchObject({
+    status: 0,
+    output: expect.stringMatching(/Users: 1 [^]*mail server answers/),
+  });
+  const file = join(site.dir, "data.json");
+  expect(await site.run(["export", email, file])).toMatchObject({ status: 0 });
+  expect(JSON.parse(readFileSync(file, "utf8"))).toMatchObject({ accounts: [{ email }] });
+  expect(statSync(file).mode & 0o077).toBe(0);
+  await server.kill("SIGTERM");
+
+  const dead = { SMTP_URL: `smtp://127.0.0.1:${await freePort()}` };
+  expect(await site.run(["status"], dead)).toMatchObject(failure("Users: 1 [^]*SMTP_URL does not"));
+  const { output } = await site.start(dead);
+  await vi.waitUntil(() => output().includes("SMTP_URL does not work"), { timeout: 30_000 });
 });
 
 test("the running server takes no job from someone who cannot read its folder", async () => {

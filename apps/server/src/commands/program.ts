@@ -1,4 +1,5 @@
 import { statSync } from "node:fs";
+import { writeFile } from "node:fs/promises";
 import { dirname, resolve } from "node:path";
 
 import { emailSchema } from "@gunbegun/domain/api/account/sign-in";
@@ -14,6 +15,7 @@ import { demoSettings, readSettings, VARIABLES } from "../settings";
 import { checkContent, copyContent, writeReviewSheet } from "./content";
 import { runJob } from "./jobs";
 import { serve } from "./serve";
+import { readStatus } from "./status";
 
 const SETTINGS_HELP = `
 Settings come from the environment, or from a .env file in the current folder:
@@ -59,12 +61,42 @@ function addContentCommands(content: Command): void {
     .action((file: string) => say(writeReviewSheet(settings().contentDir, file)));
 }
 
+function addPeopleCommands(program: Command): void {
+  const about = (name: string, description: string) =>
+    program
+      .command(name)
+      .description(description)
+      .argument("<email>", "the address that they sign in with", address);
+
+  for (const [kind, description] of [
+    ["moderator", "make the account with this address a moderator"],
+    ["demote", "take a moderator's role back"],
+    ["unsuspend", "lift an account's suspension"],
+  ] as const) {
+    about(kind, description).action((email: string) =>
+      say(runJob(settings().database, { kind, email })),
+    );
+  }
+  about("export", "write one person's data to a new file")
+    .argument("<file>", "such as data.json", fileToWrite)
+    .action(async (email: string, file: string) => {
+      if (entryAt(file)) throw new OperatorError(`${file} exists already. Name a new file.`);
+      const json = await runJob(settings().database, { kind: "export", email });
+      await writeFile(file, json, { mode: 0o600, flag: "wx" });
+      console.log(`Saved the data of ${email} to ${file}`);
+    });
+}
+
 function addDatabaseCommands(program: Command): void {
   program
-    .command("moderator")
-    .description("make the account with this address a moderator")
-    .argument("<email>", "the address that they sign in with", address)
-    .action((email: string) => say(runJob(settings().database, { kind: "moderator", email })));
+    .command("status")
+    .description("check the database and the mail server, and count what waits for moderators")
+    .action(async () => {
+      const given = settings();
+      const { text, isWell } = await readStatus(given, runJob(given.database, { kind: "status" }));
+      console.log(text);
+      if (!isWell) process.exitCode = 1;
+    });
   program
     .command("backup")
     .description("save the whole database to a file; the server may be running")
@@ -92,6 +124,7 @@ function createProgram(): Command {
     .command("demo")
     .description("serve sample data from memory, on this computer only")
     .action(() => serve(demoSettings(readEnvironment())));
+  addPeopleCommands(program);
   addDatabaseCommands(program);
   addContentCommands(program.command("content").description("copy, check or print the content"));
   return program;

@@ -7,7 +7,7 @@ import type { UserKey } from "../../access/relations";
 import { comments, messages, placeInQueue, posts, reports, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
-import type { Call, Scope } from "../../scope";
+import type { Call, Records, Scope } from "../../scope";
 
 import { joinEvidence, messagesBefore } from "./evidence";
 import { type FirstReport, firstReportsOn } from "./first-reports";
@@ -18,7 +18,7 @@ import { describeSharedMailbox } from "./shared-mailbox";
 export const waitsFor = (moderatorId: UserKey) =>
   and(isOpen, sql`${reports.authorId} is distinct from ${moderatorId}`);
 
-export async function countWaiting({ db }: Scope, moderatorId: string) {
+export async function countWaiting({ db }: Records, moderatorId?: string) {
   const targets = await db
     .select({
       reports: countDistinct(reports.targetId),
@@ -27,7 +27,7 @@ export async function countWaiting({ db }: Scope, moderatorId: string) {
       ),
     })
     .from(reports)
-    .where(waitsFor(moderatorId))
+    .where(moderatorId ? waitsFor(moderatorId) : isOpen)
     .then(found);
   return { ...targets, teachers: await db.$count(users, eq(users.teacherStatus, "pending")) };
 }

@@ -10,7 +10,7 @@ import { personColumns, toPerson } from "../../access/person";
 import { type Before, moderationActions, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
-import type { Call, Scope } from "../../scope";
+import type { Call, Records } from "../../scope";
 
 export type Action = typeof moderationActions.$inferSelect;
 
@@ -40,7 +40,7 @@ export const canUndo = ({ viewer }: Call, action: Action): action is Undoable =>
 
 /** Gives the action's id. Without a viewer, it is the server's own. */
 export async function record(
-  { db, now, viewer }: Scope & Partial<Call>,
+  { db, now, viewer }: Records & Partial<Call>,
   kind: Action["kind"],
   { subjectId, targetType, targetId, text }: About,
   before?: Before,
@@ -57,7 +57,7 @@ export async function record(
 export const actionsOn = (subjectId: string, kind: Action["kind"]) =>
   and(eq(moderationActions.subjectId, subjectId), eq(moderationActions.kind, kind));
 
-export const markUndone = ({ db }: Scope, actions: SQL | undefined) =>
+export const markUndone = ({ db }: Records, actions: SQL | undefined) =>
   db.update(moderationActions).set({ undone: true }).where(actions);
 
 export async function listActions(call: Call, cursor: Cursor) {

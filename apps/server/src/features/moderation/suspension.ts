@@ -5,7 +5,7 @@ import { keyedHash } from "../../access/keyed-hash";
 import { accounts, suspendedMailboxes, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { notify } from "../../notify/activity";
-import type { Call, Scope } from "../../scope";
+import type { Call, Records, Scope } from "../../scope";
 import { closeTeachersThreads } from "../chat/requests";
 import { leaveCircle } from "../circle/check-ins";
 
@@ -13,7 +13,7 @@ import { aboutUser, actionsOn, type Case, markUndone, record } from "./record";
 
 const MAILBOX_REMEMBERED = 365 * DAY;
 
-const mailboxOf = async ({ db }: Scope, accountId: string) =>
+const mailboxOf = async ({ db }: Records, accountId: string) =>
   (await db.select().from(accounts).where(eq(accounts.id, accountId)).then(found)).mailbox;
 
 /** Only the operator can take a moderator's role, so that none can lock the others out. */
@@ -33,7 +33,7 @@ export async function suspend(scope: Scope, about: Case): Promise<string> {
 }
 
 /** Someone who was suspended twice is let back once. */
-export async function liftSuspension(scope: Scope & Partial<Call>, about: Case): Promise<void> {
+export async function liftSuspension(scope: Records & Partial<Call>, about: Case): Promise<void> {
   const { subjectId: userId } = about;
   const hash = await keyedHash(scope, await mailboxOf(scope, userId));
   await markUndone(scope, actionsOn(userId, "suspend"));
