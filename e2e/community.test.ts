@@ -145,7 +145,7 @@ test("the counter and the server agree, and each refusal says why", async ({ pag
   await expect(page.getByRole("alert")).toHaveText("Önce bir şeyler yaz.");
   await post.fill("Beni ara 0532 123 45 67");
   await button(page, "Paylaş").click();
-  await expect(page.getByRole("alert")).toContainText("telefon, e-posta");
+  await expect(page.getByRole("alert")).toContainText("telefon, adres, e-posta");
 
   const atTheLimit = `${"a".repeat(248)}\r\n${"ş".repeat(248)}👩‍🎓`;
   await post.fill(`${atTheLimit}.`);
@@ -227,7 +227,7 @@ test("an answer is found under today's filter, commented on and deleted", async 
   await goBack(page);
 
   await button(card(page, words), "2 yorum").click();
-  await button(page, "Yorumu sil").click();
+  await button(card(page, "Sağ ol, sana da"), "Yorumu sil").click();
   await checkScreen(page, "delete-comment");
   await button(sheet(page), "Sil").click();
   await expect(card(page, "Sağ ol, sana da")).toHaveCount(0);

@@ -40,6 +40,8 @@ export const test = base.extend<Fixtures, { demo: Demo }>({
   async context({ context }, use) {
     const faults = watch(context);
     await use(context);
+    // A screen that follows the server may be in the middle of a routed call.
+    await Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: "ignoreErrors" })));
     expect(faults).toEqual([]);
   },
   async otherPhone({ browser, baseURL }, use) {
