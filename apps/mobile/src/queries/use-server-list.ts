@@ -8,8 +8,10 @@ import { call } from "@/services/api/client";
 
 import { keyOf, queryClient, refresh } from "./client";
 
+type Row = { id: string };
+
 type ListEndpoint = Omit<Endpoint, "params" | "query" | "body"> & {
-  reply: z.ZodMiniType<Page<unknown>>;
+  reply: z.ZodMiniType<Page<Row>>;
 };
 
 export type ServerList<Item> = {
@@ -28,6 +30,17 @@ type Options = {
   pagesReadAgain?: number;
 };
 
+/**
+ * A first page that was read again, made to end where it did. New rows then lengthen the list, and
+ * push none off its end, where the reader is. More than a page of them waits for a refresh.
+ */
+function withSameEnd(fresh: Page<Row>, before: Page<Row>): Page<Row> {
+  const placeOf = (row: Row | undefined) => before.items.findIndex(({ id }) => id === row?.id);
+  const end = placeOf(fresh.items.at(-1));
+  if (end >= 0) return { ...before, items: [...fresh.items, ...before.items.slice(end + 1)] };
+  return fresh.nextCursor && fresh.items.every((row) => placeOf(row) < 0) ? before : fresh;
+}
+
 /** A paged list, read like `useServerQuery`. Its cache entry is TanStack's infinite data. */
 export function useServerList<E extends ListEndpoint>(
   endpoint: E,
@@ -41,10 +54,14 @@ export function useServerList(
 ) {
   const pages = useInfiniteQuery({
     queryKey: keyOf(endpoint, input),
-    queryFn: ({ queryKey, pageParam: cursor }) => {
-      const held = queryClient.getQueryData<InfiniteData<Page<unknown>>>(queryKey);
+    queryFn: async ({ queryKey, pageParam: cursor }) => {
+      const held = queryClient.getQueryData<InfiniteData<Page<Row>>>(queryKey);
       const kept = held?.pages.slice(0, -pagesReadAgain)[held.pageParams.indexOf(cursor)];
-      return kept ?? call(endpoint, { ...input, query: { ...input.query, cursor } });
+      if (kept) return kept;
+      const page = await call(endpoint, { ...input, query: { ...input.query, cursor } });
+      const [first, second] = held?.pages ?? [];
+      const keepsPlace = cursor === undefined && pagesReadAgain < Infinity;
+      return keepsPlace && first && second ? withSameEnd(page, first) : page;
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,

@@ -47,6 +47,12 @@ test.each([
     { hour: 0, greetedOn: TODAY },
     null,
   ],
+  [
+    "today's step unticked, at 00:40",
+    { rounds: [round(YESTERDAY)] },
+    { hour: 0, greetedOn: TODAY },
+    null,
+  ],
   ["yesterday's round, in the morning", { rounds: [round(YESTERDAY)] }, {}, null],
 ])("the day to greet after %s", (_, records, facts, expected) => {
   const study = studyOf(records);

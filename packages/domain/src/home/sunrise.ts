@@ -26,7 +26,7 @@ export function sunriseOn(study: Closable, day: Day): Sunrise | null {
 /** The day that "Gün doğdu" is due for. It comes once a day, and never breaks into a round. */
 export function dayToGreet({ today, hour, study, timer, greetedOn }: SunriseFacts): Day | null {
   const day = livedDays(today, hour).findLast((each) => sunriseOn(study, each));
-  if (!day || day === greetedOn) return null;
+  if (!day || greetedOn === day || greetedOn === today) return null;
   const isBusy = isFocusing(timer) || timer.finishedExam !== null;
   return isBusy || isClosed(study, day) ? null : day;
 }

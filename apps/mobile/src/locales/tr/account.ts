@@ -68,7 +68,7 @@ export const account = {
       points: [
         "Adını, rozetini, paylaşım ve yorumlarını sınavının topluluğundaki herkes görür. E-posta adresini ve sınav tarihini diğer öğrenciler ve öğretmenler göremez.",
         "“Ben de varım” dersen arkadaşların adını, diğerleri yalnızca toplam sayıyı görür.",
-        "“Birlikte başla” dersen yalnızca turunun süresi gönderilir. Öğrenci arkadaşların adını ve kalan süreni görür; öğretmenler masada kimin olduğunu görmez.",
+        "“Birlikte başla” dersen yalnızca turunun süresi gönderilir. Öğrenci arkadaşların adını ve kalan süreni görür; öğretmenler masada kimin olduğunu görmez. Masaya oturmak da “Ben de attım” demek de o gün için “varım” sayılır.",
         "Bir öğretmenle sohbetini uygulamada yalnızca ikiniz görürsünüz. Biriniz bir mesajı şikâyet ederse moderatör o mesajı, şikâyet eden izin verirse önceki on mesajı da görür.",
         "Yazdıkların bir kelime listesinden geçer. Hakaret, tehdit ya da rahatsız edici bir söz içeriyor gibi görünen yazıyı, sohbetteki bir mesaj ya da not olsa da, moderatör görür. Sohbetin kalanını göremez.",
         "Bir paylaşım ya da yorumda kendine zarar vermekten söz edersen, destek gerekebilir diye moderatöre iletilir. Günlüğüne hiçbir zaman bakılmaz.",

@@ -19,7 +19,7 @@ export const circle = {
     others: "{{value}} kişi de bu adımı attı",
     othersOnly: "Günün adımını {{value}} kişi attı",
     friends: "Aralarında {{value}} arkadaşın var",
-    whatIsSent: "Yalnızca attığın görünür.",
+    whatIsSent: "Yalnızca adımı attığın görünür.",
     counted: "Eline sağlık.",
   },
   table: {

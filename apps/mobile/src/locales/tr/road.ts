@@ -22,7 +22,7 @@ export const road = {
   },
   key: {
     title: "Güneş nasıl yükselir?",
-    body: "Günün adımı, bitirdiğin her tur ve görev, bir deneme ve günü kapatmak: her biri güneşi biraz yükseltir.",
+    body: "Günün adımı, bitirdiğin her tur ve görev, bir deneme ve günü bitirmek: her biri güneşi biraz yükseltir.",
     calm: "Saatler güneşi yükseltmez. Dinlendiğin gün hiçbir şeyi bozmaz, yolunu da senden başkası görmez.",
     none: "Dinlendin",
     low: "Doğdu",
@@ -52,7 +52,7 @@ export const road = {
     rest: "Dinlenme günü",
     restBody: "Dinlenmek de yolun bir parçası.",
     open: "Gün seni bekliyor",
-    openBody: "Küçük bir adım, güneşi doğurmaya yeter.",
+    openBody: "Güneşin doğması için küçük bir adım yeter.",
     quote: "Günün sözü",
     tasks: "Görevler",
     rounds: "Turlar",
