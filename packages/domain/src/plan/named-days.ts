@@ -38,6 +38,12 @@ const FILLER = /^(ve|ile|her|gunu|gunleri|sabahi|aksami|arasi|haric)$/;
 const GAP = /^[\s,./&+()–—-]*$/;
 /** "Cuma günkü sınav" and "Salı'ya kadar" tell of a day, and plan nothing for it. */
 const ONLY_MENTIONED = /^(['’]| (gunku|gunune|gunun|kadar|icin)\b)/;
+/** "31 Mart olayı" is a topic. */
+const EVENT =
+  /^ (olay|vak['’]?a|ayaklanma|isyan|darbe|muhtira|karar|devrim|ihtilal|harekat|zafer|bayram|an(t)?lasma)(s?i|l[ae]ri)/;
+/** In "bugün işlenen konular" and "yarın işlenecek konu", the day belongs to the verb. */
+const PARTICIPLE =
+  /^ [a-z]{2,}(?:(?:[iu][ln]|[ae]n)[ae]n(?:l[ae]r[a-z]*)?|[ae]c[ae]k|(?:d|[cpst]t)[iu](?:g|kl)[a-z]+) [a-z]/;
 
 type Word = When & { text: string; start: number; end: number };
 
@@ -64,6 +70,12 @@ const isDay = (word: When): boolean => word.weekdays.length > 0 || word.date !==
 const foldInPlace = (line: string): string =>
   line.replace(/[A-Z\u00C0-\u024F]/g, (letter) => fold(letter).charAt(0) || letter);
 
+/** Whether a date is part of the task's own words. `before` is the run that it would join. */
+function isInTitle({ text, date }: Word, before: readonly Word[], after: string): boolean {
+  if (!NEAR_DAYS.includes(text)) return date !== undefined && EVENT.test(after);
+  return PARTICIPLE.test(after) || (before.some(isDay) && /^ [a-z\d]/.test(after));
+}
+
 /** Unbroken runs of days and the words that join them. */
 function runsIn(folded: string, today: Day): Word[][] {
   const runs: Word[][] = [];
@@ -71,8 +83,10 @@ function runsIn(folded: string, today: Day): Word[][] {
     const end = start + text.length;
     const word = { text, start, end, weekdays: weekdaysIn(text), date: dateIn(text, today) };
     if (!isDay(word) && !FILLER.test(text)) continue;
-    const run = runs.at(-1);
-    if (run && GAP.test(folded.slice(run.at(-1)?.end, start))) run.push(word);
+    const last = runs.at(-1);
+    const run = last && GAP.test(folded.slice(last.at(-1)?.end, start)) ? last : undefined;
+    if (isInTitle(word, run ?? [], folded.slice(end))) continue;
+    if (run) run.push(word);
     else runs.push([word]);
   }
   return runs.filter(

@@ -13,7 +13,7 @@ import {
   tasksOn,
   type Plan,
 } from "./plan";
-import { newTask, type Task } from "./task";
+import { newTask, questionsOf, type Task } from "./task";
 
 const TODAY = "2027-01-06";
 
@@ -54,6 +54,54 @@ test("a moved task ends its new day's list, keeps its rounds, and is open again"
   const plan = moveTask(planOf(old, A), old, TODAY);
   expect(tasksOn(plan, "2026-12-31")).toEqual([]);
   expect(tasksOn(plan, TODAY)).toMatchObject([A, { id: "old", pomodoroDone: 2, letGo: undefined }]);
+});
+
+const TOMORROW = "2027-01-07";
+const BEGUN = task("40 paragraf", {
+  questionTarget: 40,
+  solved: { count: 28, wrong: 3 },
+  pomodoroDone: 1,
+});
+const CARRIED = { id: BEGUN.id, date: TOMORROW };
+const questionsByDay = (plan: Plan) =>
+  [TODAY, TOMORROW].map((day) => tasksOn(plan, day).map(questionsOf));
+
+test("a task that is carried over leaves its questions on their day, and keeps the rest to do", () => {
+  const plan = moveTask(planOf(BEGUN), BEGUN, TOMORROW);
+  expect(questionsByDay(plan)).toEqual([[28], [0]]);
+  expect(tasksOn(plan, TODAY)).toMatchObject([{ solved: BEGUN.solved, pomodoroDone: 0 }]);
+  expect(leftovers(plan, TOMORROW)).toEqual([]);
+  expect(questionsByDay(patchTask(plan, CARRIED, () => ({ done: true })))).toEqual([[28], [12]]);
+});
+
+test.for([40, 28, 20, undefined])("moving back is exact with a target of %s", (questionTarget) => {
+  const plan = planOf(A, { ...BEGUN, questionTarget }, B);
+  const back = moveTask(moveTask(plan, BEGUN, TOMORROW), CARRIED, TODAY);
+  expect(tasksOn(back, TODAY)).toEqual(tasksOn(plan, TODAY));
+  expect(tasksOn(back, TOMORROW)).toEqual([]);
+});
+
+test("questions of the second day stay there when the task moves back", () => {
+  const moved = moveTask(planOf(BEGUN), BEGUN, TOMORROW);
+  const plan = moveTask(
+    patchTask(moved, CARRIED, () => ({ solved: { count: 5 } })),
+    CARRIED,
+    TODAY,
+  );
+  expect(questionsByDay(plan)).toEqual([[28], [5]]);
+  expect(findTask(plan, BEGUN)?.questionTarget).toBe(35);
+});
+
+test("a record that was ticked is neither taken back nor overwritten", () => {
+  const moved = moveTask(planOf(BEGUN), BEGUN, TOMORROW);
+  const ticked = patchTask(moved, tasksOn(moved, TODAY)[0]!, () => ({ done: true }));
+  const back = patchTask(moveTask(ticked, CARRIED, TODAY), BEGUN, () => ({ solved: { count: 5 } }));
+  expect(questionsByDay(moveTask(back, BEGUN, TOMORROW))).toEqual([[28, 5], [0]]);
+});
+
+test("a new date for a ticked task is a correction, and moves its questions too", () => {
+  const plan = moveTask(planOf({ ...BEGUN, done: true }), BEGUN, TOMORROW);
+  expect(questionsByDay(plan)).toEqual([[], [28]]);
 });
 
 test("only the past week's open, one-off tasks are offered again, latest first", () => {

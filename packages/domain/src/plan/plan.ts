@@ -1,6 +1,7 @@
 import { addDays, type Day } from "../days";
 import { cleanLine, fold } from "../text";
 
+import { isLeftBy, rejoinWork, splitWork } from "./left-work";
 import { occurrence, type Routine } from "./routine";
 import { isOpen, type Task, type TaskRef } from "./task";
 
@@ -17,7 +18,8 @@ export function tasksOn(plan: Plan, day: Day): Task[] {
   const stored = plan.tasks.filter((task) => task.date === day);
   const untouched = plan.routines
     .filter((routine) => !stored.some((task) => task.routineId === routine.id))
-    .flatMap((routine) => occurrence(routine, day) ?? []);
+    .flatMap((routine) => occurrence(routine, day) ?? [])
+    .filter(({ id }) => !stored.some((task) => task.id === id));
   return [...untouched, ...stored].sort(inPlanOrder);
 }
 
@@ -65,11 +67,21 @@ export function removeTask(plan: Plan, ref: TaskRef): Plan {
   };
 }
 
-/** A day of a routine that is moved becomes a task of its own. */
+/**
+ * An unfinished task leaves its solved questions on their day, and takes them up again if it comes
+ * back. A ticked one moves whole. A day of a routine that is moved becomes a task of its own.
+ */
 export function moveTask(plan: Plan, ref: TaskRef, date: Day): Plan {
   const task = findTask(plan, ref);
   if (!task || date === ref.date) return plan;
-  return addTask(removeTask(plan, ref), { ...task, date, routineId: undefined, letGo: undefined });
+  const { left, rest } = splitWork(task, plan.tasks);
+  const without = removeTask(plan, ref);
+  const vacated = left ? putTask(without, left) : without;
+  const moved = { ...rest, date, routineId: undefined, letGo: undefined };
+  const earlier = tasksOn(plan, date).find((other) => isLeftBy(other, task));
+  return earlier
+    ? putTask(removeTask(vacated, earlier), rejoinWork(moved, earlier))
+    : addTask(vacated, moved);
 }
 
 /** Puts a task at `position` in its day's list. */

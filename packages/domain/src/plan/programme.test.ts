@@ -59,6 +59,14 @@ test.for([
   ["11 Ocak Pazartesi - limit", "2027-01-11|limit"],
   ["11.01.2027 limit", "2027-01-11|limit"],
   ["19 Mayıs 1919 ve kongreler", "|19 Mayıs 1919 ve kongreler"],
+  ["31 Mart olayı tekrar", "|31 Mart olayı tekrar"],
+  ["Salı 31 Mart Vakası", "2|31 Mart Vakası"],
+  ["31 Mart tekrar", "2027-03-31|tekrar"],
+  ["Her gün bugün işlenen konuların tekrarı", "1234567|bugün işlenen konuların tekrarı"],
+  ["Her akşam yarın için çanta hazırla", "1234567|yarın için çanta hazırla"],
+  ["Bugün öğrendiklerini her akşam yaz", "1234567|Bugün öğrendiklerini yaz"],
+  ["Yarın matematiği bitir", "2027-01-07|matematiği bitir"],
+  ["Perşembe yarın: limit", "2027-01-07|limit"],
   ["Pazar: Dinlenme 😴", "7|Dinlenme 😴|rest"],
   ["HAFTALIK PROGRAM", "|HAFTALIK PROGRAM|heading"],
 ])("%j is read as %j", ([line, entry]) => {
@@ -75,6 +83,25 @@ test("days head the lines under them, and the same task on several days is one r
     "2|Mol",
     "|Pazar|heading",
   ]);
+});
+
+test.for([
+  [
+    "Pazartesi: 40 paragraf\n- Türev\nSalı: optik\n- 20 problem",
+    ["1|40 paragraf", "1|Türev", "2|optik", "2|20 problem"],
+  ],
+  ["*Pzt:* limit\n* Cuma: mol\n* Türev\nKitap", ["1|limit", "5|mol", "1|Türev", "|Kitap"]],
+  ["1. Pzt: limit\n- Türev\n2. Kitap", ["1|limit", "1|Türev", "|Kitap"]],
+  ["- Pzt: limit\n  - Türev\n- Kitap", ["1|limit", "1|Türev", "|Kitap"]],
+  ["1-40 paragraf sorusu\n2-30 mat sorusu", ["|40 paragraf sorusu", "|30 mat sorusu"]],
+  [
+    "Salı\n1.40 paragraf\n2. Optik\nCuma\n1.Mol\n2.20 problem",
+    ["2|40 paragraf", "2|Optik", "5|Mol", "5|20 problem"],
+  ],
+  ["1-2 test çöz\n2-3 sayfa oku", ["|1-2 test çöz", "|2-3 sayfa oku"]],
+  ["1.10.2027 limit\n2.10.2027 mol", ["2027-10-01|limit", "2027-10-02|mol"]],
+] as const)("the list %j is read as %j", ([text, entries]) => {
+  expect(brief(text)).toEqual(entries);
 });
 
 test("a heading with a remark still heads, and its remark is shown", () => {

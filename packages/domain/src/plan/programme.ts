@@ -27,19 +27,52 @@ const CHAT_STAMP = /^\[[\d\s.,:/]{8,24}\] [^:]{1,40}: /;
 const EMPHASIS = /[*_~`]+/g;
 const BULLETS = /^(?:\[[ xX]?\]|\d\uFE0F?\u20E3|[^\p{L}\p{N}("“'%])+/u;
 const NUMBERING = /^(?:\(?\d\d?\s?(?:[.-]?\)|\.(?!\d)|[-–](?!\d|[A-Z] ))|[a-h]\))\s*/;
+/** "1-40 soru" and "1.40 soru", but no date or full hour. */
+const TIGHT_NUMBERING = /^\d\d?(?:[-–](?=\d)|\.(?=[1-9]))(?!\d+[./-]\d{4})/;
 const JOINERS = " :;,.|=>→–—-";
 const REST = /^(dinlenme|dinlen|tatil|serbest|bos|izin|off|mola)( gunu?| zaman)?\W*$/;
 const HEADING =
   /:$|\bprogram(i|in|im|imiz)?\W*$|^(not ?:|merhaba|selam|gunaydin|kolay gelsin|iyi calismalar|basarilar)/;
 
-function withoutMarks(raw: string): string {
-  const line = cleanLine(raw).replace(CHAT_STAMP, "").replace(EMPHASIS, "").replace(BULLETS, "");
+function withoutNumbering(line: string): string {
   const rest = line.replace(NUMBERING, "");
   // In "12. sınıf" and "3. ünite" the number is the line's own.
   const isOrdinal =
     /^\d+\./.test(line) &&
     /^(sinif|unite|bolum|donem|gun\b|hafta\b(?! (ici|son)))/.test(fold(rest));
   return isOrdinal ? line : rest.replace(BULLETS, "");
+}
+
+/** The lines whose numbers run 1, 2, 3, by their index. "1-2 test" above "2-3 sayfa" is no such run. */
+function countedLines(lines: readonly string[]): Set<number> {
+  const runs: number[][] = [];
+  for (const [index, line] of lines.entries()) {
+    if (!NUMBERING.test(line) && !TIGHT_NUMBERING.test(line)) continue;
+    const [number, run] = [parseInt(line, 10), runs.at(-1)];
+    if (number === 1) runs.push([index]);
+    else if (run && number === run.length + 1) run.push(index);
+  }
+  const isRange = (index: number, at: number) =>
+    new RegExp(`^${at + 1}[-–]${at + 2}\\b`).test(lines[index] ?? "");
+  return new Set(runs.filter((run) => run.length > 1 && !run.every(isRange)).flat());
+}
+
+/** Lines of one list have the same `mark`. A plain line's is empty. */
+type Line = { text: string; mark: string };
+
+function readLines(raws: readonly string[]): Line[] {
+  const written = raws.map((raw) => cleanLine(raw).replace(CHAT_STAMP, ""));
+  const bare = written.map((line) => line.replace(EMPHASIS, "").replace(BULLETS, ""));
+  const counted = countedLines(bare);
+  return bare.map((line, index) => {
+    const isTight = counted.has(index) && TIGHT_NUMBERING.test(line);
+    const text = isTight ? line.replace(TIGHT_NUMBERING, "") : withoutNumbering(line);
+    // A star before a space is a bullet, and one before a word is bold type.
+    const start = (written[index] ?? "").replace(/^[*_~`]+(?! )/, "");
+    const bullet = /^[-–—•·*]/.test(start) ? "bullet" : BULLETS.test(start) ? "picture" : "";
+    const indent = /^\s{2}|^\t/.test(raws[index] ?? "") ? "indented " : "";
+    return { text, mark: indent + (text === line ? bullet : "number") };
+  });
 }
 
 /** What is left of a line around its days, without the marks that joined them to it. */
@@ -50,25 +83,27 @@ function tidy(text: string): string {
   return line.slice(0, end);
 }
 
-type Part = { line: string; title: string; when?: When };
+/** `leads` is set where the days come first, so that a list may follow under them. */
+type Part = { line: string; mark: string; title: string; when?: When; leads?: boolean };
 
 /** Days alone, or with a remark: "Salı (dershane günü)", "Çarşamba 13.01", "Cuma programı". */
 const isHeading = ({ title, when }: Part): boolean =>
   when !== undefined && /^(\([^()]*\)|[^a-z]*|programi?)$/.test(fold(title));
 
 /** A line is one task, unless it goes on with another day: "Pzt: türev, Salı: optik". */
-function partsOf(line: string, today: Day): Part[] {
+function partsOf({ text: line, mark }: Line, today: Day): Part[] {
   if (line === "") return [];
   const found = line.length > LONGEST_READ ? [] : findNamedDays(line, today);
   const [first] = found;
-  if (!first) return [{ line, title: line }];
+  if (!first) return [{ line, mark, title: line }];
   const heads = [first, ...found.slice(1).filter(({ end }) => line.charAt(end) === ":")];
   return heads.map(({ start, end, ...when }, index) => {
     const before = index === 0 ? line.slice(0, start) : "";
     const after = line.slice(end, heads[index + 1]?.start);
     // The days may have opened a bracket of their own: "her gün (pazar hariç)".
     const isOpen = line.slice(start, end).includes("(");
-    return { line, title: tidy(`${before} ${isOpen ? after.replace(")", "") : after}`), when };
+    const title = tidy(`${before} ${isOpen ? after.replace(")", "") : after}`);
+    return { line, mark, title, when, leads: before === "" };
   });
 }
 
@@ -109,20 +144,27 @@ export function isProgramme(text: string, today: Day): boolean {
 
 /**
  * Reads a programme as it comes from a message or a note. A line of days alone heads the lines under
- * it. Every other line with a letter or a digit becomes an entry. `null` when there are too many.
+ * it, and one that begins with its days heads a list under it. Every other line with a letter or a
+ * digit becomes an entry. `null` when there are too many.
  */
 export function readProgramme(text: string, track: Track, today: Day): Entry[] | null {
   const lines = linesOf(text);
   if (lines.length > PROGRAMME_LINES) return null;
-  const parts = lines.map(withoutMarks).flatMap((line) => partsOf(line, today));
+  const parts = readLines(lines).flatMap((line) => partsOf(line, today));
   if (parts.length > PROGRAMME_LINES) return null;
   const entries: Entry[] = [];
   let heading = NO_DAYS;
+  /** The lines that the current one is listed under, the nearest last. */
+  let above: Part[] = [];
   for (const [index, part] of parts.entries()) {
     if (!isHeading(part)) {
-      entries.push(entryOf(part.title, part.when ?? heading, track));
+      const level = part.mark === "" ? 0 : above.findIndex(({ mark }) => mark === part.mark);
+      if (level >= 0) above = above.slice(0, level);
+      entries.push(entryOf(part.title, part.when ?? above.at(-1)?.when ?? heading, track));
+      if (part.leads) above.push(part);
       continue;
     }
+    above = [];
     heading = part.when ?? heading;
     // A heading that says more than its days, or heads nothing, is shown so that nothing vanishes.
     const next = parts[index + 1];

@@ -1,6 +1,6 @@
 import { addDays, WEEKDAYS, type Day, type Weekday } from "../days";
 
-import { findTask, patchTask, putTask, type Plan } from "./plan";
+import { findTask, patchTask, putTask, removeTask, type Plan } from "./plan";
 import {
   dueOn,
   endBeforeExam,
@@ -115,7 +115,8 @@ export const endFrom = (day: Day): RoutineEnd => ({
 export function makeRoutineOf(plan: Plan, ref: TaskRef, schedule: Schedule, stamp: Stamp): Plan {
   const task = findTask(plan, ref);
   if (!task) return plan;
-  const begun = addRoutine(plan, newRoutine(task, schedule, stamp));
+  // A routine that the task came from must not fill its day again.
+  const begun = addRoutine(removeTask(plan, ref), newRoutine(task, schedule, stamp));
   return putTask(begun, { ...task, routineId: stamp.id });
 }
 

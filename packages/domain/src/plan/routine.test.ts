@@ -121,6 +121,17 @@ test.for([[[3, 5]], [[5]]])(
   },
 );
 
+test("a day of an ended routine that begins a new one is listed once, and can be deleted", () => {
+  const work = { done: true, solved: { count: 35 } };
+  const ended = only(routineOf([3], { lastDay: jan(6) }), 6, work);
+  const schedule = { ...NO_END, from: jan(7), weekdays: [5] };
+  const plan = makeRoutineOf(ended, on(6), schedule, { id: "new", now: 0 });
+  expect(tasksOn(plan, jan(6))).toMatchObject([work]);
+  expect(days(removeTask(plan, on(6)))).toEqual([8, 15, 22, 29]);
+  const storedEarlier = only(ended, 6, { routineId: "new" });
+  expect(tasksOn(storedEarlier, jan(6))).toMatchObject([work]);
+});
+
 test("a new routine ends before the exam and follows its date, but never in the past", () => {
   const plan = routineOf([3], endBeforeExam(jan(20), jan(6)));
   expect(days(plan)).toEqual([6, 13]);

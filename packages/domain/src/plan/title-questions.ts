@@ -1,5 +1,6 @@
 import { QUESTIONS_RANGE } from "./task";
 import { namesSubject } from "./title-subject";
+import { wordsOf } from "./title-words";
 
 // Words are folded.
 const QUESTION = /^soru(su|yu|sunu|luk)?$/;
@@ -48,6 +49,25 @@ function amountOf(word: string): number {
   return sign === "x" || sign === "×" ? Number(first) * Number(second) : Number(first);
 }
 
+/** The two ends of a guess are close or round: "8-10", "20-30". */
+const isRange = (from: number, to: number): boolean =>
+  from < to && (to - from <= 3 || (from % 5 === 0 && to <= 3 * from));
+
+/** Parts a count from the number or the time before its dash: "Test 3 - 40 soru". */
+function partAtDash(word: string, index: number, words: readonly string[]): string[] {
+  const spaced = /^(.*\d)(?: [-–] ?|[-–] )(.+)$/.exec(word);
+  const [, first = "", last = ""] = spaced ?? /^(.+)[-–](.+)$/.exec(word) ?? [];
+  const [from, to] = [amountOf(first), amountOf(last.replaceAll(" ", ""))];
+  const label = words[index - 1] ?? "";
+  const [next = "", afterNext = ""] = words.slice(index + 1, index + 3);
+  const isSolving = afterNext.startsWith("cozumu");
+  const isCount = QUESTION.test(next) && !isSolving;
+  if (to === 0 || !(spaced || isCount) || (isSolving && to < 10)) return [word];
+  if (spaced && isCount && (PAGE.test(label) || NUMBERED.test(label))) return [first, last];
+  const arePages = PAGE.test(label) && from < to && !isCount;
+  return arePages || isRange(from, to) ? [word] : [first, last];
+}
+
 /** The questions that the number at `index` counts: 0 when it is about something else. */
 function countAt(words: readonly string[], index: number): number {
   const amount = amountOf(words[index] ?? "");
@@ -87,9 +107,43 @@ function countAt(words: readonly string[], index: number): number {
   return isLast && isLabelled && (isRound || label === "sayisi") ? amount : 0;
 }
 
-/** The counts of a title, added up: "20 paragraf + 20 problem" is 40. */
-export function readQuestionTarget(titleWords: readonly string[]): number | undefined {
-  const words = withDigits(titleWords);
-  const total = words.reduce((sum, _, index) => sum + countAt(words, index), 0);
+function countsIn(text: string): number[] {
+  const words = withDigits(wordsOf(text).flatMap(partAtDash));
+  return words.map((_, index) => countAt(words, index)).filter((count) => count > 0);
+}
+
+const sum = (counts: readonly number[]): number => counts.reduce((a, b) => a + b, 0);
+const makeUp = (parts: readonly number[], total?: number): boolean =>
+  parts.length > 1 && sum(parts) === total;
+
+/** What may end a total before its breakdown: a bracket, a colon, or an opening "100 soru". */
+const BEFORE_PARTS = /\(|[a-z] ?:|^(?:toplam |gunde |gunluk )?\d+ ?soru\b(?=[ ,–—-]+\d)/g;
+const BEFORE_TOTAL = /\btoplam|=/;
+
+/** A total and its breakdown count once: "40 soru (20 mat 20 geo)". */
+function totalOf(text: string): number {
+  for (const { 0: mark, index } of text.matchAll(BEFORE_PARTS)) {
+    const head = text.slice(0, index + mark.length);
+    const tail = text.slice(head.length);
+    const [inside = "", ...after] = mark === "(" ? tail.split(")") : [tail];
+    const counts = countsIn(head);
+    const total = counts.at(-1) ?? 0;
+    // Straight after "soru", a breakdown need not name every part.
+    const isAnnounced = /soru(su)? ?[:(]$/.test(head) && !/^ ?\+|soru ?:/.test(inside);
+    // In "Mat: 40 soru, fizik: 20 soru", the second colon opens the next item.
+    const isNextItem = /[,;+]\D*$/.test(head) || /[a-z] ?:/.test(inside);
+    if (total > 0 && (isAnnounced || (!isNextItem && makeUp(countsIn(inside), total)))) {
+      return sum(counts) + Math.max(0, totalOf(inside) - total) + totalOf(after.join(")"));
+    }
+  }
+  const [parts = "", total = ""] = text.split(BEFORE_TOTAL);
+  const counts = countsIn(text);
+  const [stated] = countsIn(total);
+  return stated && makeUp(countsIn(parts), stated) ? sum(counts) - stated : sum(counts);
+}
+
+/** The counts of a folded title, added up: "20 paragraf + 20 problem" is 40. */
+export function readQuestionTarget(folded: string): number | undefined {
+  const total = totalOf(folded);
   return total > 0 && total <= QUESTIONS_RANGE.max ? total : undefined;
 }

@@ -53,6 +53,41 @@ test.for([
 });
 
 test.for([
+  ["Test 3 - 40 soru", 40],
+  ["Test 3-40 soru", 40],
+  ["Deneme 5 - 40 soru", 40],
+  ["Mat 2 - 40 soru", 40],
+  ["Sayfa 45 - 20 soru", 20],
+  ["Sayfa 12 - 20 soru", 20],
+  ["09:00 - 40 soru mat", 40],
+  ["09:00 - 10:30 - 40 soru", 40],
+  ["Test 15 - 20 soru", 20],
+  ["Fizik 11 - 20 soru", 20],
+  ["Test 3 - 20 paragraf", 20],
+  ["Test 3 - 20-30 soru", 20],
+  ["kimya 20 - 30 soru", 20],
+  ["8-10 soru", 8],
+  ["100 soru: 50 mat, 50 türkçe", 100],
+  ["100 soru - 50 mat, 50 türkçe", 100],
+  ["100 soru: 50 mat, 30 türkçe", 100],
+  ["40 soru (20 mat 20 geo)", 40],
+  ["40 soru mat (20 problem, 20 geo)", 40],
+  ["40 soru (20 mat 20 geo) + 20 paragraf", 60],
+  ["20 mat 20 geo toplam 40 soru", 40],
+  ["20 paragraf + 20 problem = 40 soru", 40],
+  ["40 mat, 20 fizik, 20 kimya", 80],
+  ["Mat: 40 soru, fizik: 20 soru, kimya: 20 soru", 80],
+  ["Mat (40 soru) fizik (20 soru)", 60],
+  ["40 soru (+20 paragraf)", 60],
+] as const)("%j has a target of %s", ([title, target]) => {
+  expect(readTitle(title, "YKS").questionTarget).toBe(target);
+});
+
+test.for([
+  "sayfa 112 - 135 problem",
+  "Sayfa 12-35 soru çözümü",
+  "Test 1 - 5 soru çözümü",
+  "Test 1-10 paragraf",
   "2023 TYT soruları",
   "2024 çıkmış soru",
   "2022 AYT matematik sorusu",

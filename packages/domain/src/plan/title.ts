@@ -4,16 +4,14 @@ import type { Track } from "../tracks";
 import type { TaskFields } from "./task";
 import { readQuestionTarget } from "./title-questions";
 import { readSubject } from "./title-subject";
+import { wordsOf } from "./title-words";
 
 export type TitleReading = Pick<TaskFields, "subject" | "questionTarget">;
 
-// A number keeps what makes it a time, a range or an ordinal: 09:00, 20-30, 12.
-const WORD = /\d+(?:(?:[.,:/]|\s?[-–x×]\s?)\d+)*(?:\.|['’]?[iu]?nc[iu]\b)?|[a-z]+/g;
-
 /** What a title says, in any letter case and with or without Turkish letters. */
 export function readTitle(title: string, track: Track): TitleReading {
-  const words = fold(title.slice(0, 2 * TEXT_LIMITS.taskTitle)).match(WORD) ?? [];
-  return { subject: readSubject(words, track), questionTarget: readQuestionTarget(words) };
+  const text = fold(title.slice(0, 2 * TEXT_LIMITS.taskTitle));
+  return { subject: readSubject(wordsOf(text), track), questionTarget: readQuestionTarget(text) };
 }
 
 /**
