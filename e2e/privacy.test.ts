@@ -39,7 +39,7 @@ function recordTraffic(page) {
   return traffic;
 }
 
-test("acceptance check 5: over a whole day, no diary, task or round is sent", async ({
+test("acceptance check 5: over a whole day, no diary, task, count or round is sent", async ({
   page,
   demo,
 }) => {
@@ -56,8 +56,8 @@ test("acceptance check 5: over a whole day, no diary, task or round is sent", as
   await expect(button(page, "Başlat")).toBeVisible();
   await goBack(page);
   await openTab(page, "Plan");
-  await addTask(page, "gizligorev");
-  await tickBox(page, "gizligorev").click();
+  await addTask(page, "gizligorev 737 soru");
+  await tickBox(page, "gizligorev 737 soru").click();
 
   await page.goto(`diary/${STUDY_DAY}`);
   await page.getByRole("textbox").fill("gizligunluk öğlen yazıldı");
@@ -82,6 +82,9 @@ test("acceptance check 5: over a whole day, no diary, task or round is sent", as
   expect(records).toHaveLength(4);
   const secrets = [
     "gizli",
+    "737 soru",
+    "solved",
+    "questionTarget",
     '"great"',
     quoteOn(STUDY_DAY).step.text,
     ...records.map(({ id }) => id),
@@ -110,5 +113,6 @@ test("two people share a phone, and neither sees the other's records", async ({ 
   await switchTo(second);
   await expect(text(page, "Görev yok")).toBeVisible();
   await switchTo(first);
+  await openTab(page, "Plan");
   await expect(text(page, "İlk kişinin görevi")).toBeVisible();
 });
