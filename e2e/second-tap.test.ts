@@ -99,7 +99,7 @@ test("a double tap decides one report", async ({ page, demo }) => {
   });
   await enter(page, "moderator@example.com");
   await openTab(page, "Profil");
-  await button(page, "Moderasyon").click();
+  await button(page, /^Moderasyon/).click();
   await tapTwice(page, button(page, "Sorun yok").first(), page.getByRole("alert"));
   await expect(button(page, "Sorun yok").first()).toBeEnabled();
   expect(decisions).toHaveLength(1);

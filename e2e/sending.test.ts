@@ -77,7 +77,7 @@ test("a deletion whose replies are lost is seen to have worked", async ({ page, 
   await loseReplies(page, "DELETE", /\/(posts|comments)\/[\w-]+$/);
   await button(page, "Yorumu sil").click();
   await button(sheet(page), "Sil").click();
-  await expect(text(page, "Yorumun silindi.")).toBeVisible();
+  await expect(text(page, "Yorum silindi.")).toBeVisible();
   await button(page, "Paylaşımı sil").click();
   await button(sheet(page), "Sil").click();
   await expect(text(page, "Paylaşımın silindi.")).toBeVisible();

@@ -51,7 +51,7 @@ test("a note that cannot be sent says why and is kept; a worrying one opens Supp
   await send("  ");
   await expect(page.getByRole("alert")).toHaveText("Önce bir şeyler yaz.");
   await send("Beni 0532 000 00 00 numarasından arar mısınız?");
-  await expect(page.getByRole("alert")).toContainText("telefon, e-posta");
+  await expect(page.getByRole("alert")).toContainText("telefon, adres, e-posta");
 
   await teacher.api.send(updateMe, { body: { acceptsContact: false } });
   await send("Artık yaşamak istemiyorum.");

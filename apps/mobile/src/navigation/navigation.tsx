@@ -18,6 +18,7 @@ import { useClockKeeping } from "@/hooks/use-time-keeping";
 import { queryClient } from "@/queries/client";
 import { awaitFirstPaint } from "@/services/first-paint";
 import { hideSplash } from "@/services/splash";
+import { handOverToast } from "@/services/toast";
 import { dropUndoOffers } from "@/services/undo";
 import { useToday } from "@/stores/clock-store";
 
@@ -50,6 +51,8 @@ function ServerSync({ isSignedIn }: { isSignedIn: boolean }) {
 export function Navigation({ status, user }: { status: Status; user: User | null }) {
   const theme = navigationTheme(useScheme());
   useClockKeeping();
+  // What was said while the app was starting had no host yet.
+  useEffect(handOverToast, []);
   // What one student removed is not offered to the next.
   useEffect(() => dropUndoOffers, [user?.id]);
   return (

@@ -28,7 +28,7 @@ export function showToast(text: string, action?: ToastAction): void {
   announce(text);
 }
 
-/** Shows the toast of a host that has gone on the host below, for the rest of its time. */
+/** Shows a toast that has lost its host, or came before any, for the rest of its time. */
 export function handOverToast(): void {
   if (current && current.until > Date.now()) show(current);
 }
