@@ -4,6 +4,6 @@ export const AFTER_DELETION = {
   points: [
     "Her hesaptan yalnızca rastgele numarasının bir özeti kalır. Adını ya da adresini içermez; telefonun, hesabın silindiğini bununla anlar.",
     "Hesabın askıdaysa e-posta adresinin bir özeti bir yıl saklanır. Aynı posta kutusuyla dönersen hesabın yine askıda olur.",
-    "Öğretmen onayı aldıysan ve hakkında sonuçlanmamış bir şikâyet varsa; şikâyet edilen yazı, şikâyet edenin gösterdiği önceki mesajlar, adın, onay notun ve adresinin özeti, şikâyet sonuçlanana kadar, en fazla 90 gün saklanır. Şikâyet askıyla sonuçlanırsa o özet bir yıl kalır.",
+    "Öğretmen onayı aldıysan ve hakkında sonuçlanmamış bir şikâyet varsa (küfür ve taciz listesine takılan bir yazın da şikâyet sayılır); şikâyet edilen yazı, şikâyet edenin gösterdiği önceki mesajlar, adın, onay notun ve adresinin özeti, şikâyet sonuçlanana kadar, en fazla 90 gün saklanır. Şikâyet askıyla sonuçlanırsa o özet bir yıl kalır ve aynı posta kutusundaki hesapların da askıya alınır.",
   ],
 } as const;

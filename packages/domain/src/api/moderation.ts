@@ -75,6 +75,8 @@ export const queueItemSchema = z.extend(reportSchema, {
   reportCount: z.int(),
   reasons: z.array(reasonSchema),
   worriedCount: z.int(),
+  /** The abuse list raised it, which `acknowledgeReport` leaves open. */
+  listedAsAbuse: z.boolean(),
   /** The self-harm list or a worried reader raised it, which `acknowledgeReport` answers. */
   canAcknowledge: z.boolean(),
   /** Reporters who share one mailbox, and how many things in the queue they have reported. */
@@ -163,7 +165,7 @@ export const dismissSharedMailbox = endpoint({
   body: z.object({ suspend: z.boolean() }),
 });
 
-/** Suspends the author and hides what was reported. Each of the two can be undone by itself. */
+/** Suspends the author's mailbox and hides what was reported. Each of the two can be undone by itself. */
 export const suspendReported = endpoint({
   method: "POST",
   path: "/moderation/reports/:id/suspend",

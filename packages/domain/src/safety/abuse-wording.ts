@@ -127,6 +127,13 @@ export const SELF_TALK: readonly Pattern[] = [
   `#${HARD_WORD}_[ ](gibi|bir?)(?!~#(sen|siz))~(t[ıu]m|d[ıu]m|m[ıu]ş[ıu]m|yorum|yom|geçti|geçiyo_)#|#(aptal|salak|ahmak)[cç]a|#sıçtı[mk]|#benden~${HARD_WORD}|#${HARD_WORD} (durumuna|yerine) (düştüm|kondum)`,
 ];
 
+/** A groomer asks for it, and so does a child who confides in a teacher. */
+export const SECRECY: readonly Rule[] = [
+  words(
+    "(ailene|annene|babana|kimseye)~(söyleme|bahsetme|anlatma)(#|k yok)|(bu|bunlar|konuştuklarımız) aramızda kal|aramızda sır",
+  ),
+];
+
 export const INSULTS: readonly Rule[] = [
   words(FOOL, FILTH),
   words(
@@ -151,6 +158,6 @@ export const INSULTS: readonly Rule[] = [
   { pattern: "#u?lan#", with: "#(sen(#|i|de#)|sana|siz)|(yor|mı)s[ıu]n" },
   // What a groomer asks for.
   words(
-    "(ailene|annene|babana|kimseye)~(söyleme|bahsetme|anlatma)(#|k yok)|(bu|bunlar|konuştuklarımız) aramızda kal|aramızda sır|(evde|odanda) yalnız mısın|(fotoğrafını|resmini|fotonu) (at|gönder)_[ ](güzelim|canım|tatlım)|çok seksisin|baş başa buluş",
+    "(evde|odanda) yalnız mısın|(fotoğrafını|resmini|fotonu) (at|gönder)_[ ](güzelim|canım|tatlım)|çok seksisin|baş başa buluş",
   ),
 ];

@@ -38,15 +38,16 @@ function Context({ item: { context, author } }: Props) {
 
 /** Who raised it, and why. */
 function Origin({
-  item: { reasons, reportCount, worriedCount, needsSupport, approvalNote },
+  item: { reasons, reportCount, worriedCount, needsSupport, listedAsAbuse, approvalNote },
 }: Props) {
   const { t } = useTranslation();
   const named = reasons.map((reason) => t(`moderation.report.reasons.${reason}`)).join(", ");
+  const support = listedAsAbuse ? "supportAndListed" : "supportHint";
   const lines = [
     worriedCount > 0 && t("moderation.reports.worried", { value: worriedCount }),
     reportCount > 0
       ? t("moderation.reports.reporters", { value: reportCount, reasons: named })
-      : t(`moderation.reports.${needsSupport ? "supportHint" : "listed"}`),
+      : t(`moderation.reports.${needsSupport ? support : "listed"}`),
     approvalNote !== null && t("moderation.reports.approvalNote", { note: approvalNote }),
   ];
   return (

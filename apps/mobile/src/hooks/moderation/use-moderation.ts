@@ -19,9 +19,9 @@ export type Verdict = keyof typeof verdictMutations;
 
 const saying = (result: string) => ({ onDone: () => showToast(result) });
 
-export function useReportDecision({ id, targetType, reportCount }: QueueItem) {
+export function useReportDecision({ id, targetType, reportCount, listedAsAbuse }: QueueItem) {
   const hidden = targetType === "user" ? "nameRemoved" : "kinds.hide";
-  const seen = reportCount > 0 ? "reports.stillOpen" : "actions.kinds.acknowledge";
+  const seen = reportCount > 0 || listedAsAbuse ? "reports.stillOpen" : "actions.kinds.acknowledge";
   const hide = useAction(hideMutation, saying(t(`moderation.actions.${hidden}`)));
   const dismiss = useAction(dismissMutation, saying(t("moderation.actions.kinds.dismiss")));
   const acknowledge = useAction(acknowledgeMutation, saying(t(`moderation.${seen}`)));

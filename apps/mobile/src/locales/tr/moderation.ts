@@ -14,6 +14,8 @@ export const moderation = {
     empty: "Bekleyen şikâyet yok",
     needsSupport: "Desteğe ihtiyacı olabilir",
     supportHint: "Bu bir kural ihlali değil. Uygulama, yazan kişiye yardım numaralarını gösterir.",
+    supportAndListed:
+      "Önce desteği düşün: sert sözler çaresizlikten de gelebilir. Yazı küfür ve taciz listesine de takıldı; “Gördüm” dedikten sonra kararını bekler.",
     reporters: "{{value}} kişi şikâyet etti: {{reasons}}",
     worried: "{{value}} kişi onun için endişeleniyor.",
     listed: "Kelime listesine takıldı; şikâyet eden yok.",
@@ -31,7 +33,7 @@ export const moderation = {
     stillOpen: "Görüldü. Şikâyetler kararını bekliyor.",
     alsoRemoveName: "Adını ve tanıtım yazısını da kaldır",
     suspendDeleted:
-      "Bir yıl içinde aynı posta kutusuyla dönerse hesabı askıda açılır. Saklanan yazılar şimdi silinir.",
+      "Aynı posta kutusuyla açtığı hesaplar askıya alınır; bir yıl içinde açacakları da askıda açılır. Saklanan yazılar şimdi silinir.",
     suspend: "Askıya al",
     suspendTitle: "{{name}} askıya alınsın mı?",
     suspendBody:

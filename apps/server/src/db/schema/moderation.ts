@@ -19,6 +19,8 @@ export type KeptEvidence = {
   displayName: string;
   approvalNote: string;
   mailboxHash: string;
+  /** The living accounts of that mailbox, which its hash cannot find. */
+  accountIds?: string[];
   context: ContextMessage[];
 };
 

@@ -29,7 +29,12 @@ import { leaveCircle } from "../circle/check-ins";
 import { removeComments } from "../feed/comments";
 import { removeLikes } from "../feed/likes";
 import { removePosts } from "../feed/posts";
-import { dropKeptContext, keepEvidence, rememberSuspension } from "../moderation/after-deletion";
+import {
+  dropKeptContext,
+  keepEvidence,
+  leaveKeptEvidence,
+  rememberSuspension,
+} from "../moderation/after-deletion";
 
 import { rememberDeletion } from "./deleted-ids";
 
@@ -157,6 +162,7 @@ const STEPS = [
   dropKeptContext,
   deleteThreads,
   deleteReports,
+  leaveKeptEvidence,
   rememberSuspension,
   rememberDeletion,
   deleteSignIn,

@@ -19,6 +19,7 @@ import { queueIfNeeded } from "../../notify/moderators";
 import type { Call, Scope } from "../../scope";
 import { lockAccount, transact, write } from "../../writes/transaction";
 import { leaveCircle } from "../circle/check-ins";
+import { joinKeptEvidence } from "../moderation/after-deletion";
 import { inheritSuspension } from "../moderation/suspension";
 import { refuseRemovedName } from "../moderation/visibility";
 
@@ -102,6 +103,7 @@ export const createProfile = (scope: Scope, id: string, { role, ...answers }: On
       createdAt: new Date(scope.now),
     });
     await inheritSuspension(scope, id);
+    await joinKeptEvidence(scope, id);
     const viewer = await readProfile(scope, id);
     await queueOwnWords({ ...scope, viewer }, answers);
     return viewer;

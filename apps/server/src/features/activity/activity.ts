@@ -11,6 +11,7 @@ import { before, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import type { Asker, Call } from "../../scope";
 import { isPending } from "../chat/thread";
 import { likedBy } from "../feed/post-view";
+import { isWaitingRequest } from "../people/waiting-request";
 
 /** The bell has no room for a larger number. */
 const UNREAD_CEILING = 99;
@@ -34,7 +35,7 @@ function isCurrent(call: Asker) {
   const friendRequest = db
     .select({ id: friendships.id })
     .from(friendships)
-    .where(and(eq(friendships.id, activities.friendshipId), eq(friendships.state, "pending")));
+    .where(and(eq(friendships.id, activities.friendshipId), isWaitingRequest));
   const contactRequest = db
     .select({ id: contactRequests.id })
     .from(contactRequests)

@@ -43,7 +43,11 @@ export async function sendMessage(call: Call, draft: NewMessage): Promise<Messag
     if (earlier && earlier.text !== text) throw new ApiError("key_reused");
     if (earlier) return { message: toMessage(earlier), audience: [] };
     const saved = await append(call, thread, clientId, text);
-    await queueIfNeeded(call, { targetType: "message", targetId: saved.id, text });
+    await queueIfNeeded(
+      call,
+      { targetType: "message", targetId: saved.id, text },
+      { inThread: true },
+    );
     return { message: toMessage(saved), audience: [thread.studentId, thread.teacherId] };
   });
   // With no room named, Socket.IO would send to everyone.

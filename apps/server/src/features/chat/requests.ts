@@ -56,7 +56,11 @@ async function insertRequest(call: Call, { teacherId, note }: NewContactRequest)
     actorId: viewer.id,
     requestId: id,
   });
-  await queueIfNeeded(call, { targetType: "user", targetId: viewer.id, text: note });
+  await queueIfNeeded(
+    call,
+    { targetType: "user", targetId: viewer.id, text: note },
+    { inThread: true },
+  );
   return id;
 }
 

@@ -1,11 +1,11 @@
 import type { Comment } from "@gunbegun/domain/api/feed";
-import { and, desc, eq, inArray, not, notInArray, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, not, or, type SQL, sql } from "drizzle-orm";
 
 import { personColumns, toPerson } from "../../access/person";
 import { readable } from "../../access/posts";
 import { notBlocked } from "../../access/relations";
 import { award, awardCapped, revoke, withhold } from "../../counts/points";
-import { blocks, comments, pointEntries, posts, users } from "../../db/schema";
+import { comments, pointEntries, posts, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
 import { notify } from "../../notify/activity";
@@ -41,19 +41,12 @@ const toComment = ({ comment, author }: CommentRow): Comment => ({
   createdAt: comment.createdAt.toISOString(),
 });
 
-/** A post's author still sees a comment by someone who has blocked them, and so can remove it. */
-function readableComment({ db, viewer }: Call) {
+/** No block hides a comment from the post's author, who has to be able to report and remove it. */
+function readableComment({ viewer }: Call) {
   if (viewer.role === "moderator") return undefined;
-  const ownBlocks = db
-    .select({ id: blocks.blockedId })
-    .from(blocks)
-    .where(eq(blocks.blockerId, viewer.id));
   return and(
     not(comments.hidden),
-    or(
-      notBlocked(viewer.id, comments.authorId),
-      and(eq(posts.authorId, viewer.id), notInArray(comments.authorId, ownBlocks)),
-    ),
+    or(eq(posts.authorId, viewer.id), notBlocked(viewer.id, comments.authorId)),
   );
 }
 

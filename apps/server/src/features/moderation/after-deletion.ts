@@ -1,5 +1,5 @@
 import { DAY } from "@gunbegun/domain/days";
-import { and, desc, eq, isNotNull, sql } from "drizzle-orm";
+import { and, desc, eq, isNotNull, or, sql } from "drizzle-orm";
 
 import { keyedHash } from "../../access/keyed-hash";
 import { type accounts, moderationActions, reports, users } from "../../db/schema";
@@ -7,8 +7,9 @@ import type { Scope } from "../../scope";
 import { inSteps, STEP } from "../../writes/steps";
 
 import { messagesBefore } from "./evidence";
+import { lockMailbox, lockMailboxOf, usersSharingMailbox } from "./mailbox";
 import { actionsOn } from "./record";
-import { isComplaint, isOpen } from "./reports";
+import { isComplaint, isListedAbuse, isOpen } from "./reports";
 import { suspendMailbox } from "./suspension";
 
 // The two things that outlive a deleted account to protect children. The privacy notice, the
@@ -25,7 +26,7 @@ export async function rememberSuspension(scope: Scope, { id, mailbox }: Account)
   }
 }
 
-/** Open complaints against a teacher who was ever approved stay until a moderator settles them. */
+/** What readers or the abuse list raised against a once approved teacher stays until it is settled. */
 export async function keepEvidence(scope: Scope, { id, mailbox }: Account): Promise<void> {
   const [approval] = await scope.db
     .select({ displayName: users.displayName, approvalNote: moderationActions.text })
@@ -35,24 +36,49 @@ export async function keepEvidence(scope: Scope, { id, mailbox }: Account): Prom
     .orderBy(desc(moderationActions.seq))
     .limit(1);
   if (!approval) return;
-  const teacher = { ...approval, mailboxHash: await keyedHash(scope, mailbox) };
+  const mailboxHash = await keyedHash(scope, mailbox);
   const expiresAt = new Date(scope.now + EVIDENCE_KEPT);
   await inSteps(scope, async (scope) => {
+    await lockMailbox(scope, mailboxHash);
+    const sharers = await usersSharingMailbox(scope, id);
+    const accountIds = sharers.map((user) => user.id).filter((each) => each !== id);
     const open = await scope.db
       .select()
       .from(reports)
-      .where(and(eq(reports.authorId, id), isOpen, isComplaint))
+      .where(and(eq(reports.authorId, id), isOpen, or(isComplaint, isListedAbuse)))
       .limit(STEP.counted)
       .for("no key update");
     for (const report of open) {
       const context = report.withContext ? await messagesBefore(scope, report.targetId) : [];
       await scope.db
         .update(reports)
-        .set({ authorId: null, kept: { ...teacher, context }, expiresAt })
+        .set({ authorId: null, kept: { ...approval, mailboxHash, accountIds, context }, expiresAt })
         .where(eq(reports.id, report.id));
     }
     return open;
   });
+}
+
+const keptAccountIds = sql`coalesce(${reports.kept} -> 'accountIds', '[]')`;
+
+// Only kept reports expire, so their index finds them.
+const isKept = isNotNull(reports.expiresAt);
+
+/** For a new user: signing up again before the decision does not escape it. */
+export async function joinKeptEvidence(scope: Scope, userId: string): Promise<void> {
+  const hash = await lockMailboxOf(scope, userId);
+  const withUser = sql`${keptAccountIds} || to_jsonb(${userId}::text)`;
+  await scope.db
+    .update(reports)
+    .set({ kept: sql`jsonb_set(${reports.kept}, '{accountIds}', ${withUser})` })
+    .where(and(isKept, sql`${reports.kept} ->> 'mailboxHash' = ${hash}`));
+}
+
+export async function leaveKeptEvidence({ db }: Scope, { id }: Account): Promise<void> {
+  await db
+    .update(reports)
+    .set({ kept: sql`jsonb_set(${reports.kept}, '{accountIds}', ${keptAccountIds} - ${id}::text)` })
+    .where(and(isKept, sql`${keptAccountIds} @> to_jsonb(${id}::text)`));
 }
 
 /** The earlier messages that a complaint has kept hold its reporter's words too, and go with them. */

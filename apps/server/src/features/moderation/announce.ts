@@ -4,8 +4,15 @@ import { contactRequests } from "../../db/schema";
 import { announce, announceToFriends } from "../../notify/announce";
 import type { Scope } from "../../scope";
 
-/** Open apps drop a hidden message, a closed thread and a suspended friend's seat unasked. */
+import { usersSharingMailbox } from "./mailbox";
+
+/** A decision may reach every account of the user's mailbox. */
 export async function announceDecisionOn(scope: Scope, userId: string): Promise<void> {
+  for (const { id } of await usersSharingMailbox(scope, userId)) await announceChangeOf(scope, id);
+}
+
+/** Open apps drop a hidden message, a closed thread and a suspended friend's seat unasked. */
+async function announceChangeOf(scope: Scope, userId: string): Promise<void> {
   const { studentId, teacherId } = contactRequests;
   const threads = await scope.db
     .select({ studentId, teacherId })

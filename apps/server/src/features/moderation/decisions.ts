@@ -9,6 +9,7 @@ import { lockName, write } from "../../writes/transaction";
 
 import { announceDecisionOn } from "./announce";
 import { firstReportsOn } from "./first-reports";
+import { lockMailbox } from "./mailbox";
 import { waitsFor } from "./queue";
 import { aboutUser, type Case, record } from "./record";
 import {
@@ -21,7 +22,7 @@ import {
   toReport,
 } from "./reports";
 import { complaintsFrom, selectReporters, sharedMailboxIn } from "./shared-mailbox";
-import { suspend, suspendMailbox } from "./suspension";
+import { suspend, suspendMailbox, suspendSharers } from "./suspension";
 import { endReview, hide } from "./visibility";
 
 interface Decision {
@@ -51,8 +52,13 @@ async function findOwnWork(call: Call, id: string): Promise<ReportRow> {
 
 /** Settling a complaint against a deleted teacher ends the keeping of its evidence. */
 async function settleKept(call: Call, report: ReportRow, { kind }: Decision): Promise<void> {
-  if (kind === "suspend" && report.kept) await suspendMailbox(call, report.kept.mailboxHash);
   await record(call, kind, { ...report, subjectId: null, targetId: report.id, text: "" });
+  if (kind !== "suspend" || !report.kept) return;
+  await lockMailbox(call, report.kept.mailboxHash);
+  await suspendMailbox(call, report.kept.mailboxHash);
+  // Once more, since the teacher may have signed up again while this waited for the lock.
+  const { kept } = await findReport(call, report.id);
+  for (const accountId of kept?.accountIds ?? []) await suspendSharers(call, accountId);
 }
 
 /** The decision and its first reports are one transaction. Thousands more follow in steps. */
@@ -88,7 +94,8 @@ async function settle(call: Call, id: string, decision: Decision): Promise<Repor
     return { report, settleSome };
   });
   await inSteps(call, settleSome);
-  if (report.authorId) await announceDecisionOn(call, report.authorId);
+  const accountId = report.authorId ?? report.kept?.accountIds?.[0];
+  if (accountId) await announceDecisionOn(call, accountId);
   return toReport({ ...report, state });
 }
 
@@ -138,13 +145,16 @@ const dismissComplaints = (call: Call, id: string, complaints: SQL | undefined) 
     },
   });
 
-/** Each dismissal and each suspension is recorded, and can be undone, by itself. */
+/** Each dismissal is recorded, and can be undone, by itself. So can the mailbox's suspension. */
 export async function dismissSharedMailbox(call: Call, id: string, alsoSuspend: boolean) {
   const { targetId } = await findOwnWork(call, id);
   const mailbox = sharedMailboxIn(await firstReportsOn(call, [targetId]));
   if (!mailbox) throw new ApiError("already_settled");
-  for (const reporter of alsoSuspend ? await selectReporters(call, mailbox) : []) {
-    if (reporter.status === "suspended" || reporter.role === "moderator") continue;
+  const reporters = alsoSuspend ? await selectReporters(call, mailbox) : [];
+  const reporter = reporters.find(
+    ({ status, role }) => status === "active" && role !== "moderator",
+  );
+  if (reporter) {
     await write(call, (call) => suspend(call, aboutUser(reporter.id)));
     await announceDecisionOn(call, reporter.id);
   }

@@ -51,10 +51,13 @@ async function ofUser(call: Call, id: string): Promise<Evidence> {
   return { authorId: id, text: [displayName, bio, request?.note].filter(Boolean).join(BREAK) };
 }
 
+/** The names, bios and notes that the evidence against a user holds. */
+export const partsOfEvidence = (text: string): string[] => text.split(BREAK);
+
 /** Reports of one user can hold different names and notes. Later ones add what is new. */
 export function joinEvidence([first = "", ...later]: string[]): string {
-  const known = first.split(BREAK);
-  const added = later.flatMap((text) => text.split(BREAK)).filter((part) => !known.includes(part));
+  const known = partsOfEvidence(first);
+  const added = later.flatMap(partsOfEvidence).filter((part) => !known.includes(part));
   return [first, ...new Set(added)].join(BREAK);
 }
 

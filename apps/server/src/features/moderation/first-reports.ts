@@ -17,6 +17,7 @@ export function firstReportsOn({ db }: Scope, targetIds: string[]) {
       targetId: reports.targetId,
       text: reports.text,
       withContext: reports.withContext,
+      kept: reports.kept,
       needsSupport: reports.needsSupport,
       complainantId: sql`case when ${isComplaint} then ${reports.reporterId} end`.as(
         "complainant_id",
@@ -27,9 +28,9 @@ export function firstReportsOn({ db }: Scope, targetIds: string[]) {
     .orderBy(placeInQueue(reports))
     .limit(FIRST_REPORTS)
     .as("first");
-  const { id, seq, targetId, text, withContext } = first;
+  const { id, seq, targetId, text, withContext, kept } = first;
   return db
-    .select({ id, seq, targetId, text, withContext, mailbox: accounts.mailbox })
+    .select({ id, seq, targetId, text, withContext, kept, mailbox: accounts.mailbox })
     .from(sql`jsonb_array_elements_text(${JSON.stringify(targetIds)}::text::jsonb) as target (id)`)
     .crossJoinLateral(first)
     .leftJoin(accounts, eq(accounts.id, first.complainantId))

@@ -1,8 +1,15 @@
 import { deleteMe, getMe, onboard, updateMe } from "@gunbegun/domain/api/account/profile";
+import { getUnread, listActivity } from "@gunbegun/domain/api/activity";
 import * as chat from "@gunbegun/domain/api/chat";
 import * as feed from "@gunbegun/domain/api/feed";
 import * as api from "@gunbegun/domain/api/moderation";
-import { blockUser, getPerson, sendFriendRequest } from "@gunbegun/domain/api/people";
+import {
+  acceptFriendRequest,
+  blockUser,
+  getPerson,
+  listFriendRequests,
+  sendFriendRequest,
+} from "@gunbegun/domain/api/people";
 import { DAY } from "@gunbegun/domain/days";
 import { REMOVED_NAME } from "@gunbegun/domain/people/names";
 import { eq } from "drizzle-orm";
@@ -11,9 +18,11 @@ import { describe, expect, test } from "vitest";
 import { on, onUser } from "../../../test/client";
 import { tablesMentioning } from "../../../test/databases";
 import { connect } from "../../../test/socket";
-import { onEachDatabase } from "../../../test/world";
+import { onEachDatabase, SELF_HARM } from "../../../test/world";
 import { users } from "../../db/schema";
 import { sweep } from "../../sweep";
+
+import { makeModerator } from "./make-moderator";
 
 const [THREAT, REPLY] = ["Bunu kimseye anlatma", "Neden hocam"];
 
@@ -49,26 +58,29 @@ onEachDatabase(() => {
       },
     );
 
-    test("does not keep a post's author from seeing, reporting and removing a comment", async ({
-      world,
-    }) => {
-      const [author, bully, bystander] = await world.crowd(3);
-      const [post, bullysPost] = [await world.post(author), await world.post(bully)];
-      const comment = await world.comment(bully, post);
-      await bully.call(blockUser, onUser(author));
-      expect((await author.call(feed.listComments, on(post))).items).toMatchObject([
-        { id: comment.id },
-      ]);
-      await world.report(author, "comment", comment);
-      await world.report(author, "post", bullysPost);
-      expect(await bystander.outcome(feed.deleteComment, on(comment))).toBe("forbidden");
-      await author.call(feed.deleteComment, on(comment));
-      expect((await bystander.call(feed.getPost, on(post))).commentCount).toBe(0);
-      expect(await world.queue()).toMatchObject([
-        { text: comment.text },
-        { text: bullysPost.text },
-      ]);
-    });
+    test.for(["bully", "author"])(
+      "by the %s does not keep a post's author from seeing, reporting and removing a comment",
+      async (who, { world }) => {
+        const [author, bully, bystander] = await world.crowd(3);
+        const [post, bullysPost] = [await world.post(author), await world.post(bully)];
+        const comment = await world.comment(bully, post);
+        await (who === "bully"
+          ? bully.call(blockUser, onUser(author))
+          : author.call(blockUser, onUser(bully)));
+        expect((await author.call(feed.listComments, on(post))).items).toMatchObject([
+          { id: comment.id },
+        ]);
+        await world.report(author, "comment", comment);
+        await world.report(author, "post", bullysPost);
+        expect(await bystander.outcome(feed.deleteComment, on(comment))).toBe("forbidden");
+        await author.call(feed.deleteComment, on(comment));
+        expect((await bystander.call(feed.getPost, on(post))).commentCount).toBe(0);
+        expect(await world.queue()).toMatchObject([
+          { text: comment.text },
+          { text: bullysPost.text },
+        ]);
+      },
+    );
 
     test("hides nothing from a moderator, and still stops contact", async ({ world }) => {
       const [user, moderator] = [await world.join(), await world.moderator()];
@@ -120,6 +132,41 @@ onEachDatabase(() => {
       expect(await statusOf(await world.join({}, teacher.email))).toBe("suspended");
     });
 
+    test("is suspended in the accounts opened before the decision, until it is lifted", async ({
+      world,
+    }) => {
+      const { student, teacher, message, moderator } = await threatened(world);
+      const report = await world.report(student, "message", message);
+      await teacher.call(deleteMe);
+      const passing = await world.join({}, teacher.email);
+      await passing.call(deleteMe);
+      expect(await tablesMentioning(world.db, passing.id)).toEqual([]);
+      const again = await world.join({}, teacher.email.replace("@", "+yeni@"));
+      expect(await statusOf(again)).toBe("active");
+      await moderator.call(api.suspendReported, on(report));
+      expect([await statusOf(again), await statusOf(student)]).toEqual(["suspended", "active"]);
+      await world.undo("suspend");
+      expect(await statusOf(again)).toBe("active");
+      expect(await statusOf(await world.join({}, teacher.email))).toBe("active");
+    });
+
+    test("leaves what the abuse list queued, which can suspend an earlier +tag", async ({
+      world,
+    }) => {
+      const { teacher, moderator, write } = await threatened(world);
+      const spare = await world.join({}, teacher.email.replace("@", "+yedek@"));
+      const text = `Çıplak fotoğrafını at. ${SELF_HARM}`;
+      await write(teacher, text);
+      await teacher.call(deleteMe);
+      const queue = await world.queue();
+      expect(queue).toMatchObject(
+        [THREAT, text].map((text) => ({ text, authorStatus: "deleted", listedAsAbuse: true })),
+      );
+      await moderator.call(api.suspendReported, on(queue[1]));
+      expect(await statusOf(spare)).toBe("suspended");
+      expect(await tablesMentioning(world.db, text)).toEqual([]);
+    });
+
     test("leaves it for 90 days at most, and the reporter's words go with the reporter", async ({
       world,
     }) => {
@@ -165,6 +212,19 @@ onEachDatabase(() => {
       },
     );
 
+    test("covers an earlier +tag unless it is a moderator's, and is lifted from all", async ({
+      world,
+    }) => {
+      const all = [];
+      for (const tag of ["", "+eski", "+mod"])
+        all.push(await world.join({}, `ali${tag}@example.com`));
+      await makeModerator(world.db, all[2].email);
+      await world.suspend(all[0]);
+      expect(await Promise.all(all.map(statusOf))).toEqual(["suspended", "suspended", "active"]);
+      await world.undo("suspend");
+      expect(await Promise.all(all.map(statusOf))).toEqual(["active", "active", "active"]);
+    });
+
     test("covers a new +tag but no other mailbox, and a deleted one ends after a year", async ({
       world,
     }) => {
@@ -198,6 +258,23 @@ onEachDatabase(() => {
       expect(await rename(user, "KABA  AD")).toBe("name_not_allowed");
       await world.undo("hide");
       expect(await shownName()).toBe("Kaba ad");
+    });
+
+    test("that was reported is the one refused, though its owner has changed it since", async ({
+      world,
+    }) => {
+      const [user, moderator] = [
+        await world.join({ displayName: "Kaba ad" }),
+        await world.moderator(),
+      ];
+      const report = await world.report(await world.join(), "user", user);
+      await rename(user, "Beter ad");
+      await world.report(await world.join(), "user", user);
+      await rename(user, "Uslu ad");
+      await moderator.call(api.hideReported, on(report));
+      expect(await rename(user, "Kaba ad")).toBe("name_not_allowed");
+      expect(await rename(user, "Beter ad")).toBe("name_not_allowed");
+      expect(await rename(user, "Uslu ad")).toBe("ok");
     });
 
     test("goes with a suspension if the moderator says so", async ({ world }) => {
@@ -249,6 +326,25 @@ onEachDatabase(() => {
       const { student, teacher, write } = await threatened(world);
       await world.db.update(users).set({ status: "suspended" }).where(eq(users.id, teacher.id));
       expect(await write(student, "Hocam?")).toMatchObject({ code: "thread_closed" });
+    });
+
+    test("whose request to a student is left from 0.1.0 is neither shown nor accepted", async ({
+      world,
+    }) => {
+      const [student, teacher] = await world.crowd(2);
+      const body = { toId: student.id };
+      const request = await teacher.call(sendFriendRequest, { body });
+      expect(await student.call(getUnread)).toMatchObject({ friendRequests: 1, activity: 1 });
+      await world.db
+        .update(users)
+        .set({ role: "teacher", teacherStatus: "approved" })
+        .where(eq(users.id, teacher.id));
+      for (const list of [listFriendRequests, listActivity])
+        expect((await student.call(list)).items).toEqual([]);
+      expect(await student.call(getUnread)).toMatchObject({ friendRequests: 0, activity: 0 });
+      expect(await student.call(getPerson, on(teacher))).toMatchObject({ relation: "none" });
+      expect(await student.outcome(acceptFriendRequest, on(request))).toBe("student_asks_first");
+      expect(await teacher.outcome(sendFriendRequest, { body })).toBe("student_asks_first");
     });
 
     test("approved or not, sends no student a friend request, but can accept one", async ({

@@ -11,7 +11,7 @@ import type { Call, Records, Scope } from "../../scope";
 
 import { joinEvidence, messagesBefore } from "./evidence";
 import { type FirstReport, firstReportsOn } from "./first-reports";
-import { isComplaint, isConcern, isOpen, type ReportRow, toReport } from "./reports";
+import { isComplaint, isConcern, isListedAbuse, isOpen, type ReportRow, toReport } from "./reports";
 import { describeSharedMailbox } from "./shared-mailbox";
 
 /** A moderator neither sees nor settles a report about themself. */
@@ -39,6 +39,7 @@ const selectTallies = ({ db }: Scope, targetIds: string[]) =>
       reason: reports.reason,
       all: count(),
       complaints: count(sql`case when ${isComplaint} then 1 end`),
+      listed: count(sql`case when ${isListedAbuse} then 1 end`),
       concerns: count(sql`case when ${isConcern} then 1 end`),
     })
     .from(reports)
@@ -105,6 +106,8 @@ async function toQueueItem(
 ): Promise<QueueItem> {
   const withContext =
     report.targetType === "message" && firstReports.some((each) => each.withContext);
+  // The abuse list's report may be the foremost, and only a reader's keeps the earlier messages.
+  const kept = firstReports.find((each) => each.kept?.context.length)?.kept ?? report.kept;
   const inOrderOfArrival = firstReports.toSorted((one, other) => one.seq - other.seq);
   return {
     ...toReport(report),
@@ -113,11 +116,11 @@ async function toQueueItem(
     authorIsModerator: author?.role === "moderator",
     approvalNote: report.kept?.approvalNote ?? null,
     text: joinEvidence(inOrderOfArrival.map(({ text }) => text)),
-    context:
-      report.kept?.context ?? (withContext ? await messagesBefore(scope, report.targetId) : []),
+    context: kept?.context ?? (withContext ? await messagesBefore(scope, report.targetId) : []),
     reportCount: tallies.reduce((sum, { complaints }) => sum + complaints, 0),
     reasons: tallies.filter(({ complaints }) => complaints > 0).map(({ reason }) => reason),
     worriedCount: tallies.find(({ reason }) => reason === "worried")?.all ?? 0,
+    listedAsAbuse: tallies.some(({ listed }) => listed > 0),
     canAcknowledge: tallies.some(({ concerns }) => concerns > 0),
     sharedMailbox: await describeSharedMailbox(scope, firstReports),
     needsSupport: report.needsSupport,

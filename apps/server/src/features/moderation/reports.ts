@@ -26,6 +26,9 @@ export const openOn = (targetId: string) => and(eq(reports.targetId, targetId), 
 /** A person says that a rule was broken. */
 export const isComplaint = sql`(not ${reports.automatic} and ${reports.reason} <> 'worried')`;
 
+/** The abuse list says that a rule may have been broken. */
+export const isListedAbuse = sql`(${reports.automatic} and ${reports.reason} = 'abuse')`;
+
 /** The self-harm list or a worried reader says that someone may need support. */
 export const isConcern = sql`(${reports.needsSupport} and not ${isComplaint})`;
 

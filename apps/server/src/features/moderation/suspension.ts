@@ -1,23 +1,20 @@
 import { DAY } from "@gunbegun/domain/days";
 import { and, eq, gt } from "drizzle-orm";
 
-import { keyedHash } from "../../access/keyed-hash";
-import { accounts, suspendedMailboxes, users } from "../../db/schema";
+import { suspendedMailboxes, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { notify } from "../../notify/activity";
 import type { Call, Records, Scope } from "../../scope";
 import { closeTeachersThreads } from "../chat/requests";
 import { leaveCircle } from "../circle/check-ins";
 
+import { lockMailboxOf, usersSharingMailbox } from "./mailbox";
 import { aboutUser, actionsOn, type Case, markUndone, record } from "./record";
 
 const MAILBOX_REMEMBERED = 365 * DAY;
 
-const mailboxOf = async ({ db }: Records, accountId: string) =>
-  (await db.select().from(accounts).where(eq(accounts.id, accountId)).then(found)).mailbox;
-
 /** Only the operator can take a moderator's role, so that none can lock the others out. */
-export async function suspend(scope: Scope, about: Case): Promise<string> {
+async function suspendAccount(scope: Scope, about: Case): Promise<string> {
   const { subjectId: userId } = about;
   await leaveCircle(scope, userId);
   const { role } = await scope.db
@@ -32,15 +29,33 @@ export async function suspend(scope: Scope, about: Case): Promise<string> {
   return record(scope, "suspend", about);
 }
 
-/** Someone who was suspended twice is let back once. */
+/** Suspends whoever is still active on the account's mailbox, but no moderator. */
+export async function suspendSharers(scope: Scope, accountId: string, except?: string) {
+  for (const { id, role, status } of await usersSharingMailbox(scope, accountId)) {
+    if (id === except || role === "moderator" || status === "suspended") continue;
+    await suspendAccount(scope, aboutUser(id));
+  }
+}
+
+/** A suspension follows the mailbox. Gives the id of the action on the account that was named. */
+export async function suspend(scope: Scope, about: Case): Promise<string> {
+  await lockMailboxOf(scope, about.subjectId);
+  await suspendSharers(scope, about.subjectId, about.subjectId);
+  return suspendAccount(scope, about);
+}
+
+/** Lets the whole mailbox back. Someone who was suspended twice is let back once. */
 export async function liftSuspension(scope: Records & Partial<Call>, about: Case): Promise<void> {
-  const { subjectId: userId } = about;
-  const hash = await keyedHash(scope, await mailboxOf(scope, userId));
-  await markUndone(scope, actionsOn(userId, "suspend"));
-  await scope.db.update(users).set({ status: "active" }).where(eq(users.id, userId));
+  const hash = await lockMailboxOf(scope, about.subjectId);
   await scope.db.delete(suspendedMailboxes).where(eq(suspendedMailboxes.hash, hash));
-  await notify(scope, { userId, kind: "unsuspended" });
-  await record(scope, "unsuspend", about);
+  for (const { id: userId, status } of await usersSharingMailbox(scope, about.subjectId)) {
+    const isNamed = userId === about.subjectId;
+    if (!isNamed && status !== "suspended") continue;
+    await markUndone(scope, actionsOn(userId, "suspend"));
+    await scope.db.update(users).set({ status: "active" }).where(eq(users.id, userId));
+    await notify(scope, { userId, kind: "unsuspended" });
+    await record(scope, "unsuspend", isNamed ? about : aboutUser(userId));
+  }
 }
 
 export async function suspendMailbox({ db, now }: Scope, hash: string): Promise<void> {
@@ -54,19 +69,15 @@ export async function suspendMailbox({ db, now }: Scope, hash: string): Promise<
 /** For a new user: neither deleting a suspended account nor adding a `+tag` ends a suspension. */
 export async function inheritSuspension(scope: Scope, userId: string): Promise<void> {
   const { db, now } = scope;
-  const mailbox = await mailboxOf(scope, userId);
+  const hash = await lockMailboxOf(scope, userId);
   // This first: a deletion stores the hash before the account goes, so one of the two is found.
-  const [living] = await db
-    .select({ id: users.id })
-    .from(accounts)
-    .innerJoin(users, eq(users.id, accounts.id))
-    .where(and(eq(accounts.mailbox, mailbox), eq(users.status, "suspended")))
-    .limit(1);
+  const sharers = await usersSharingMailbox(scope, userId);
+  const living = sharers.some(({ status }) => status === "suspended");
   const remembered = and(
-    eq(suspendedMailboxes.hash, await keyedHash(scope, mailbox)),
+    eq(suspendedMailboxes.hash, hash),
     gt(suspendedMailboxes.expiresAt, new Date(now)),
   );
   if (living || (await db.$count(suspendedMailboxes, remembered))) {
-    await suspend(scope, aboutUser(userId));
+    await suspendAccount(scope, aboutUser(userId));
   }
 }

@@ -19,6 +19,8 @@ import type { Call, Scope } from "../../scope";
 import { setCommentHidden } from "../feed/comments";
 import { setVisibility } from "../feed/posts";
 
+import { joinEvidence, partsOfEvidence } from "./evidence";
+import { firstReportsOn } from "./first-reports";
 import { actionsOn, type Case, markUndone, record } from "./record";
 
 /** Hiding and showing again do nothing when the author has deleted the target in the meantime. */
@@ -120,7 +122,10 @@ const TARGETS: Record<ReportTarget, Hideable> = { post, comment, message, user: 
 
 export async function hide(call: Call, about: Case): Promise<string> {
   const before = await TARGETS[about.targetType].hide(call, about);
-  return record(call, "hide", about, before ?? undefined);
+  // Each report of a user may hold another name.
+  const reported = about.targetType === "user" ? await firstReportsOn(call, [about.targetId]) : [];
+  const text = joinEvidence([about.text, ...reported.map((report) => report.text)]);
+  return record(call, "hide", { ...about, text }, before ?? undefined);
 }
 
 export async function unhide(call: Call, action: Case & { id: string; before: Before | null }) {
@@ -137,13 +142,19 @@ export async function unhide(call: Call, action: Case & { id: string; before: Be
   await record(call, "unhide", action);
 }
 
-/** A name that a moderator has removed cannot simply be typed again. */
+/** What was reported cannot be typed again after a removal. A name taken since the report can. */
 export async function refuseRemovedName({ db, viewer }: Call, name: string): Promise<void> {
   const removals = await db
-    .select({ before: moderationActions.before })
+    .select({ text: moderationActions.text })
     .from(moderationActions)
-    .where(and(actionsOn(viewer.id, "hide"), not(moderationActions.undone)));
-  if (removals.some(({ before }) => before?.displayName && isSameName(before.displayName, name))) {
+    .where(
+      and(
+        actionsOn(viewer.id, "hide"),
+        eq(moderationActions.targetType, "user"),
+        not(moderationActions.undone),
+      ),
+    );
+  if (removals.some(({ text }) => partsOfEvidence(text).some((part) => isSameName(part, name)))) {
     throw new ApiError("name_not_allowed", { field: "displayName" });
   }
 }

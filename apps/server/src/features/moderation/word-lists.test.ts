@@ -1,6 +1,7 @@
 import { updateMe } from "@gunbegun/domain/api/account/profile";
 import { sendContactRequest } from "@gunbegun/domain/api/chat";
 import { createComment, createPost } from "@gunbegun/domain/api/feed";
+import { acknowledgeReport } from "@gunbegun/domain/api/moderation";
 import { expect, test } from "vitest";
 
 import { on } from "../../../test/client";
@@ -81,7 +82,31 @@ onEachDatabase(() => {
   test("words of distress do not carry abuse past the moderators", async ({ world }) => {
     const { message } = await writers(world);
     expect(await message(`Çıplak fotoğrafını at. ${SELF_HARM}`)).toBe("ok");
-    expect(await world.queue()).toMatchObject([{ targetType: "message" }]);
+    const [item] = await world.queue();
+    expect(item).toMatchObject({ needsSupport: true, canAcknowledge: true, listedAsAbuse: true });
+    await (await world.moderator()).call(acknowledgeReport, on(item));
+    expect(await world.queue()).toMatchObject([
+      { targetType: "message", reason: "abuse", canAcknowledge: false, listedAsAbuse: true },
+    ]);
+  });
+
+  test("asking for secrecy in a thread counts against a teacher, never a student", async ({
+    world,
+  }) => {
+    const confided = "Kimseye söyleme ama babam beni dövüyor";
+    const [student, teacher] = [await world.join(), await world.teacher()];
+    const { id: requestId } = await world.openThread(student, teacher);
+    await world.ask(await world.join(), teacher, confided);
+    for (const [sender, text] of [
+      [student, confided],
+      [teacher, "Annene söyleme"],
+    ]) {
+      expect(await (await connect(world, sender)).send({ requestId, text })).toHaveProperty(
+        "message",
+      );
+    }
+    await world.post(student, { text: "Bu aramızda kalsın" });
+    expect(await world.queue()).toMatchObject([{ text: "Annene söyleme" }, { targetType: "post" }]);
   });
 
   test("empty lines are closed up, and a tower of lines is refused", async ({ world }) => {

@@ -16,10 +16,9 @@ import { spend } from "../../writes/rate-limit";
 import { lockPair, write } from "../../writes/transaction";
 
 import { involvesViewer, otherSide } from "./friends";
+import { isWaitingRequest } from "./waiting-request";
 
 type Friendship = typeof friendships.$inferSelect;
-
-const isPending = eq(friendships.state, "pending");
 
 const selectRequests = (call: Call, condition: SQL | undefined) =>
   call.db
@@ -43,14 +42,14 @@ const readRequest = async (call: Call, id: string) =>
   toRequest(await selectRequests(call, eq(friendships.id, id)).then(found));
 
 export async function listFriendRequests(call: Call, cursor: Cursor) {
-  const rows = await selectRequests(call, and(isPending, before(friendships.seq, cursor)))
+  const rows = await selectRequests(call, and(isWaitingRequest, before(friendships.seq, cursor)))
     .orderBy(desc(friendships.seq))
     .limit(PAGE_AND_ONE);
   return toPage(rows, toRequest);
 }
 
 export const friendRequestCount = ({ db, viewer }: Asker) =>
-  db.$count(friendships, and(eq(friendships.toId, viewer.id), isPending));
+  db.$count(friendships, and(eq(friendships.toId, viewer.id), isWaitingRequest));
 
 export async function sendFriendRequest(call: Call, to: NewFriendRequest): Promise<FriendRequest> {
   const id = await createOnce(call, async (call) => {
@@ -79,8 +78,8 @@ async function ask(call: Call, toId: string): Promise<string> {
   const { db, now, viewer } = call;
   const [earlier] = await db.select().from(friendships).where(friendshipBetween(viewer.id, toId));
   if (earlier?.state === "accepted") throw new ApiError("already_friends");
-  if (earlier?.state === "pending") {
-    if (earlier.toId === viewer.id) await accept(call, earlier);
+  if (earlier?.state === "pending" && earlier.toId === viewer.id) {
+    await accept(call, earlier);
     return earlier.id;
   }
   const other = await db
@@ -89,6 +88,7 @@ async function ask(call: Call, toId: string): Promise<string> {
     .where(eq(users.id, toId))
     .then(found);
   if (!mayAskToBeFriends(viewer, toPerson(other))) throw new ApiError("student_asks_first");
+  if (earlier?.state === "pending") return earlier.id;
   if (earlier) await forgetDecline(call, earlier);
   const { id } = await db
     .insert(friendships)
@@ -120,7 +120,7 @@ export const answerFriendRequest = (call: Call, id: string, answer: "accepted" |
     await lockPair(call, found(await received).fromId);
     const request = found(await received);
     if (request.state === "pending")
-      await (answer === "accepted" ? accept : decline)(call, request);
+      await (answer === "accepted" ? acceptIfAllowed : decline)(call, request);
     else if (request.state !== answer) throw new ApiError("already_settled");
     return readRequest(call, id);
   });
@@ -132,6 +132,12 @@ const settle = ({ db, now }: Call, id: string, state: Friendship["state"]) =>
     .where(eq(friendships.id, id));
 
 const decline = (call: Call, { id }: Friendship) => settle(call, id, "declined");
+
+async function acceptIfAllowed(call: Call, request: Friendship): Promise<void> {
+  const waiting = and(eq(friendships.id, request.id), isWaitingRequest);
+  if (!(await call.db.$count(friendships, waiting))) throw new ApiError("student_asks_first");
+  await accept(call, request);
+}
 
 async function accept(call: Call, { id, fromId, toId }: Friendship): Promise<void> {
   const kind = "friendship";

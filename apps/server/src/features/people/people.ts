@@ -11,6 +11,8 @@ import type { Call } from "../../scope";
 import { isLive, threadsWith } from "../chat/thread";
 import { toTeacherProfile } from "../teachers/teachers";
 
+import { isWaitingRequest } from "./waiting-request";
+
 /** Someone on the viewer's tracks, or who has left but whose name the viewer can still meet. */
 export function knownUser(call: Call, id: string) {
   const { db, viewer } = call;
@@ -44,7 +46,13 @@ export async function readPersonCard(call: Call, id: string): Promise<PersonCard
   const row = await db
     .select({ user: users, friendship: friendships, contactRequestId: contactRequests.id })
     .from(users)
-    .leftJoin(friendships, friendshipBetween(viewer.id, id))
+    .leftJoin(
+      friendships,
+      and(
+        friendshipBetween(viewer.id, id),
+        or(eq(friendships.state, "accepted"), isWaitingRequest),
+      ),
+    )
     .leftJoin(contactRequests, and(threadsWith(call, id), isLive(call)))
     .where(
       and(
