@@ -203,7 +203,7 @@ export default defineConfig([
             },
             {
               group: ["@/queries/*", "@tanstack/react-query"],
-              importNamePattern: "^(mutationOf|use(Server|Infinite)?(Query|List)|useMutation)$",
+              importNamePattern: "^(mutationOf|use(Server|Infinite)?(Query|List))$",
               message: ASK_QUERIES,
             },
           ],

@@ -1,8 +1,8 @@
 import { joinThreadSchema, newMessageSchema } from "@gunbegun/domain/api/chat";
 import { pathOf } from "@gunbegun/domain/api/endpoint";
 import { errorBodySchema } from "@gunbegun/domain/api/errors";
-import fc from "fast-check";
 import { updateTeacherSettings } from "@gunbegun/domain/api/teachers";
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import * as z from "zod/mini";
 

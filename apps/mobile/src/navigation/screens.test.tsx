@@ -1,6 +1,8 @@
+import { getPerson } from "@gunbegun/domain/api/people";
 import { screen } from "@testing-library/react-native";
 
 import { live, restartApp, server, signInAs, wait } from "@test/app";
+import { personOf } from "@test/server/route";
 import { plan, taskOn } from "@test/study";
 
 import { linkingFor } from "./linking";
@@ -21,6 +23,13 @@ function populate(role = "student") {
   const thread = server.chat.add(student, teacher);
   server.feed.add(student, { text: "Üç tur çalıştım." });
   server.chat.send(teacher, { requestId: thread.id, text: "Merhaba, dinliyorum." });
+  server.answer(getPerson, () => ({
+    ...personOf(teacher),
+    relation: "none",
+    friendRequestId: null,
+    contactRequestId: null,
+    teacher: { bio: "", subjects: ["Türkçe"], tracks: ["YKS"], acceptsContact: true },
+  }));
   const ids = { Post: post.id, Thread: thread.id, Person: teacher.id, Teacher: teacher.id };
   return { user: role === "teacher" ? teacher : student, ids };
 }
