@@ -1,5 +1,5 @@
 import type { Unread } from "@gunbegun/domain/api/activity";
-import { sql } from "drizzle-orm";
+import { sql, type SQLWrapper } from "drizzle-orm";
 
 import { perDatabase } from "../../db/per-database";
 import { found } from "../../http/api-error";
@@ -10,20 +10,24 @@ import { friendRequestCount } from "../people/friend-requests";
 
 import { selectUnreadActivity } from "./activity";
 
+/** With its constants as parameters, PostgreSQL would plan the query anew for every call. */
+const spelledOut = (part: SQLWrapper) => sql`${part}`.inlineParams();
+
 function prepare({ db, settings, viewer: { role, tracks } }: Call, name: string) {
   const viewer = { id: sql.placeholder("viewerId"), role, tracks };
   const asker: Asker = { db, settings, viewer, now: sql.placeholder("now") };
-  const unread = selectUnreadActivity(asker).as("unread");
+  const { messages, contactRequests } = inboxCounts(asker);
   return db
     .select({
       activity: sql<number>`count(*)::int`,
       worryId: sql<string | null>`(
-        array_agg(${unread.id} order by ${unread.seq} desc) filter (where ${unread.kind} = 'someone_worried')
+        array_agg(id order by seq desc) filter (where kind = 'someone_worried')
       )[1]`,
-      friendRequests: friendRequestCount(asker),
-      ...inboxCounts(asker),
+      friendRequests: spelledOut(friendRequestCount(asker)).mapWith(Number),
+      messages: spelledOut(messages).mapWith(Number),
+      contactRequests: spelledOut(contactRequests).mapWith(Number),
     })
-    .from(unread)
+    .from(sql`${spelledOut(selectUnreadActivity(asker))} as unread`)
     .prepare(name);
 }
 
