@@ -16,8 +16,8 @@ export const people = {
   block: {
     action: "Engelle",
     confirm: "{{name}} engellensin mi?",
-    body: "Toplulukta birbirinizi görmezsiniz; arkadaşlığınız biter. Sohbetiniz kapanır ama okuyup şikâyet edebilirsin. Ona bir bildirim gitmez.",
-    done: "Engellendi. Artık birbirinizi görmeyeceksiniz.",
+    body: "Toplulukta birbirinizi görmezsiniz; arkadaşlığınız biter. Sohbetiniz kapanır ama okuyup şikâyet edebilirsin. Paylaşımlarına yazdığı yorumlar durur; onları silebilirsin. Ona bir bildirim gitmez.",
+    done: "Engellendi. Artık sana ulaşamaz.",
     title: "Engellediklerin",
     undo: "Engeli kaldır",
     undone: "Engel kaldırıldı.",
