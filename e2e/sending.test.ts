@@ -109,7 +109,10 @@ test("typing on after Send keeps only the new words in the box", async ({ page, 
   const gate = new EventEmitter();
   const opened = once(gate, "open");
   await field(page, "Yorumun").fill("Bir.");
-  await page.route("**/comments", (route) => opened.then(() => route.continue()), { times: 1 });
+  await page.route("**/comments", async (route) => {
+    if (route.request().method() === "POST") await opened;
+    await route.continue();
+  });
   await button(page, "Gönder").click();
   await field(page, "Yorumun").fill("Bir. İki.");
   gate.emit("open");
