@@ -1,5 +1,5 @@
 import type { Day } from "../days";
-import { newTask, type Stamp, type Task } from "../plan/task";
+import { hasMetTarget, newTask, type Stamp, type Task } from "../plan/task";
 import { isFocusing, type Timer } from "../timer/timer";
 
 import type { Quote } from "./quote";
@@ -29,6 +29,9 @@ export const findStep = (dayTasks: readonly Task[], quote: Quote): Task | undefi
 
 export const isCareStep = (task: Task): boolean =>
   task.quoteId !== undefined && task.roundMinutes === undefined;
+
+/** No round is left to start for it. */
+export const needsOnlyTick = (task: Task): boolean => hasMetTarget(task) || isCareStep(task);
 
 export function stepState(task: Task | undefined, timer: Timer): StepState {
   if (!task) return "waiting";

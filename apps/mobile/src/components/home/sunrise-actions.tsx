@@ -1,5 +1,4 @@
-import { hasMetTarget } from "@gunbegun/domain/plan/task";
-import { isCareStep } from "@gunbegun/domain/quote/step";
+import { needsOnlyTick } from "@gunbegun/domain/quote/step";
 import { dueBreak, type TimerEvent } from "@gunbegun/domain/timer/timer";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -19,7 +18,7 @@ export function SunriseActions() {
   const settings = useStored(settingsShelf);
   const minutes = timer && settings && dueBreak(timer, settings);
   const next = useHome()?.next;
-  const task = next && !hasMetTarget(next) && !isCareStep(next) ? next : undefined;
+  const task = next && !needsOnlyTick(next) ? next : undefined;
 
   function toTimer(event: TimerEvent) {
     void sendToTimer(event);

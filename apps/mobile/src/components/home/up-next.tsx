@@ -1,5 +1,5 @@
-import { hasMetTarget, type Task } from "@gunbegun/domain/plan/task";
-import { isCareStep } from "@gunbegun/domain/quote/step";
+import type { Task } from "@gunbegun/domain/plan/task";
+import { needsOnlyTick } from "@gunbegun/domain/quote/step";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -44,7 +44,7 @@ export function NextTask({ task }: { task: Task }) {
   return (
     <>
       <TaskLine key={task.id} task={task} />
-      {hasMetTarget(task) || isCareStep(task) ? (
+      {needsOnlyTick(task) ? (
         <Button icon="checkmark" label={t("home.next.tick")} onPress={() => tickTask(task)} />
       ) : (
         <Button icon="play" label={t("home.start")} onPress={() => startTask(task)} />
