@@ -15,7 +15,7 @@ async function openAt(page, time) {
 }
 
 async function expectCalm(page) {
-  await expect(text(page, "Bugün adım yok")).toBeVisible();
+  await expect(text(page, "Bugün ders çalışmak yok")).toBeVisible();
   await expect(
     button(page, /^(Hadi başla|Ben de varım|Yaptım|Günü bitir|Dünü bitir|Bugüne al.*)$/),
   ).toHaveCount(0);

@@ -136,7 +136,7 @@ test("a moderator approves a teacher by their application, and can take it back"
   const own = await otherPhone(teacher.email);
   await button(own, /Hesabın onay bekliyor/).click();
   await button(own, "Başvurunu yaz").click();
-  await field(own, "Okulun ve sana ulaşma yolu").fill(school);
+  await field(own, "Okulun ve iletişim bilgin").fill(school);
   await checkScreen(own, "application");
   await button(sheet(own), "Kaydet").click();
   await expect(button(own, "Başvurunu düzenle")).toBeVisible();

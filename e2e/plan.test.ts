@@ -149,10 +149,10 @@ test("a routine edited from now on leaves past days as they were", async ({ page
   await chooseDay(page, "14 Ocak");
   await edit(page, "Problem").click();
   await page.getByRole("radio", { name: "Bundan sonra hep" }).click();
-  await button(page, "Tekrarı bitir").click();
+  await button(page, "Tekrarlamayı bitir").click();
   await button(page, "Vazgeç").click();
   await expect(field(page, "Görev")).toHaveValue("Problem");
-  await button(page, "Tekrarı bitir").click();
+  await button(page, "Tekrarlamayı bitir").click();
   await checkScreen(page, "plan-end-routine");
   await button(page, "Evet, bitir").click();
   await expect(text(page, "Görev yok")).toBeVisible();

@@ -160,7 +160,7 @@ test("of 500 exams only the last year's are read, and the trend reads aloud", as
   await page.goto("practice-exams");
   const chart = page.getByRole("img", { name: /^Netlerin/ });
   await expect(chart).toHaveAccessibleName(/ 63,5; .* 74,5; .* 72,5$/);
-  await expect(text(page, /^Netler iner de çıkar da/)).toBeVisible();
+  await expect(text(page, /^Netler bazen iner/)).toBeVisible();
   await checkScreen(page, "exams");
   expect(await page.evaluate(() => window.examReads.size)).toBeLessThanOrEqual(13);
   // Twelve months hold 48 or more of these exams, and only those near the view are mounted.

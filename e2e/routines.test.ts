@@ -77,7 +77,7 @@ test("a task given weekdays twice has one routine, which takes a last day", asyn
 test("routines rest for a holiday, and come back when it is called off", async ({ page }) => {
   await addTask(page, "Tekrar", { weekdays: ["Çarşamba"] });
   await button(page, "Haftalık program").click();
-  await button(page, "Tatil arası").click();
+  await button(page, "Tatil molası").click();
   await button(sheet(page), "11 Ocak 2027").click();
   await button(sheet(page), "24 Ocak 2027").click();
   await checkScreen(page, "plan-rest");
@@ -85,6 +85,6 @@ test("routines rest for a holiday, and come back when it is called off", async (
   await button(page, "Sonraki hafta").click();
   await expect(text(page, "11 Ocak – 24 Ocak")).toBeVisible();
   await expect(tickBox(page, "Tekrar")).toBeHidden();
-  await button(page, "Arayı kaldır").click();
+  await button(page, "Molayı kaldır").click();
   await expect(tickBox(page, "Tekrar")).toBeVisible();
 });

@@ -63,7 +63,7 @@ test("a typo corrected after a lost reply makes no second post", async ({ page, 
   await page.unroute("**/posts");
   await field(page, "Paylaşımın").fill("Türev bitti");
   await button(page, "Paylaş").click();
-  await expect(text(page, /^Bunun önceki hâli yerine ulaşmış/)).toBeVisible();
+  await expect(text(page, /^Yazının önceki hâli bize ulaşmış/)).toBeVisible();
   await expect(field(page, "Paylaşımın")).toHaveValue("Türev bitti");
   expect(await ownPosts(student)).toMatchObject([{ text: "Türev btti" }]);
 });

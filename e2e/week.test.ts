@@ -57,7 +57,7 @@ test("the week stands beside the one before, and earlier weeks are a swipe away"
 
 test("an empty week blames nobody, and the aim is kept", async ({ page }) => {
   await page.goto("week");
-  await expect(text(page, "Bu haftanın resmi seninle başlayacak")).toBeVisible();
+  await expect(text(page, "Haftanın özeti burada birikecek")).toBeVisible();
   await checkScreen(page, "week-empty");
   const aim = field(page, "Haftada kaç gün?");
   await aim.fill("9");

@@ -57,7 +57,7 @@ export function formatWait(seconds: number): string {
   return t("common.hours", { value: Math.ceil(seconds / 3600) });
 }
 
-/** The age of a post: şimdi, 12 dk, 3 sa, then its date. */
+/** The age of a post: az önce, 12 dk, 3 sa, then its date. */
 export function formatAge(time: string, now: Instant): string {
   const age = now - Date.parse(time);
   if (age < MINUTE) return t("common.justNow");

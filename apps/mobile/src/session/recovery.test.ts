@@ -78,7 +78,7 @@ test("a move that fails is told, offers no other way, and goes on at the next st
   phone.storage.throwOnce("write", `${user.id}/diary`);
   await press("Kayıtlarımı geri getir");
   expect(screen.getByText(/kaldığı yerden sürer/)).toBeOnTheScreen();
-  expect(screen.queryByText("Boş başla")).toBeNull();
+  expect(screen.queryByText("Sıfırdan başla")).toBeNull();
 
   await restartApp();
   expect(screen.getByText("Kayıtların geri geldi.")).toBeOnTheScreen();
@@ -92,10 +92,10 @@ test("leaving the offer keeps the records, and only a confirmed choice erases th
   await press("Başka bir adresle gir");
   await signIn(user.email);
   expect(server.callsTo(verifyCode)[0].input.body.heldIds).toEqual([earlier.id]);
-  await press("Boş başla");
+  await press("Sıfırdan başla");
   expect(recordsOf(earlier)).toEqual(records);
 
-  await press("Sil ve boş başla");
+  await press("Sil ve sıfırdan başla");
   expect([status(), recordsOf(earlier)]).toEqual(["signed-in", {}]);
 });
 

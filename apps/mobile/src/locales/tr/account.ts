@@ -15,7 +15,7 @@ export const account = {
     wordWrong: "Silmek istediğinden eminsen kutuya SİL yaz.",
     submit: "Hesabımı kalıcı olarak sil",
     notBegun:
-      "Telefondaki kayıtlar okunamadığı için başlayamadık. Hiçbir şey silinmedi; yeniden dene.",
+      "Telefondaki kayıtlar okunamadığı için silmeye başlayamadık. Hiçbir şey silinmedi; yeniden dene.",
     working: "Hesabın siliniyor",
     pending: "Silme bekliyor",
     pendingBody:
@@ -33,12 +33,12 @@ export const account = {
     body: "{{email}} adresiyle daha önce tuttuğun plan, turlar, denemeler ve günlük bu telefonda.",
     why: "Sunucudaki hesabın yenilenmiş. Bu senin yüzünden değil; telefonundaki hiçbir şey silinmedi.",
     take: "Kayıtlarımı geri getir",
-    erase: "Boş başla",
+    erase: "Sıfırdan başla",
     eraseTitle: "Eski kayıtların silinsin mi?",
     eraseBody:
       "Planın, turların, denemelerin ve günlüğün bu telefondan silinir. Bu işlem geri alınamaz.",
-    eraseConfirm: "Sil ve boş başla",
-    failed: "Telefon işlemi bitiremedi. Biraz yer açıp yeniden dene; kaldığı yerden sürer.",
+    eraseConfirm: "Sil ve sıfırdan başla",
+    failed: "İşlem tamamlanamadı. Telefonunda biraz yer açıp yeniden dene; kaldığı yerden sürer.",
     done: "Kayıtların geri geldi.",
   },
   privacy: {

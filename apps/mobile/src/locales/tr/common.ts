@@ -27,7 +27,7 @@ export const common = {
   hours: "{{value}} saat",
   minutesShort: "{{value}} dk",
   hoursShort: "{{value}} sa",
-  justNow: "şimdi",
+  justNow: "az önce",
   tabs: {
     Home: "Ana Sayfa",
     Plan: "Plan",

@@ -18,5 +18,5 @@ export const diary = {
     "Bir güne {{limit}} karakter sığıyor; {{over}} karakter kısaltman yeterli. O zamana kadar hepsi taslak olarak duruyor.",
   delete: "Bu günü sil",
   deleteTitle: "Bu gün silinsin mi?",
-  deleteBody: "Yazdıkların ve seçtiğin ruh hâli silinir. Bu geri alınamaz.",
+  deleteBody: "Yazdıkların ve seçtiğin ruh hâli silinir. Bu işlem geri alınamaz.",
 } as const;

@@ -1,24 +1,24 @@
 /** One sentence for each way in which a call can fail. */
 export const errors = {
   offline: "Sunucuya ulaşamadık. Bağlantını kontrol eder misin?",
-  invalid_request: "Bu isteği anlayamadık. Yazdıklarını kontrol edip yeniden dene.",
+  invalid_request: "Eksik ya da hatalı bir şey var. Yazdıklarını kontrol edip yeniden dene.",
   invalid_email: "Bu bir e-posta adresine benzemiyor. Örnek: ad@example.com",
   text_empty: "Önce bir şeyler yaz.",
   text_too_long: "Yazdığın biraz uzun olmuş. Kısaltıp yeniden dene.",
   too_many_lines: "Yazdığın çok fazla satır tutuyor. Birkaçını birleştirip yeniden dene.",
   abusive_text:
-    "Bu haliyle birini incitebilir. Burada küfür, tehdit ve cinsel sözlere yer yok. Başka sözlerle anlatır mısın?",
+    "Bu hâliyle birini incitebilir. Burada küfür, tehdit ve cinsel sözlere yer yok. Başka türlü anlatır mısın?",
   contact_details:
     "Güvenliğin için burada telefon, adres, e-posta ya da başka bir uygulamadaki hesap paylaşılmıyor. O kısmı çıkarman yeterli.",
   name_not_allowed: "Bu ad burada kullanılamıyor. Başka bir ad seçer misin?",
-  code_wrong: "Kod doğru değil. E-postandaki altı rakamı kontrol et.",
+  code_wrong: "Kod doğru değil. E-postandaki altı haneli kodu kontrol et.",
   own_friend_code: "Bu senin kendi kodun. Arkadaşının kodunu yaz.",
   unauthorized: "Oturumun doğrulanamadı. Yeniden dene.",
   session_ended: "Oturumun sona erdi. Yeniden giriş yap; kayıtların telefonunda duruyor.",
   account_deleted: "Bu hesap silinmiş.",
   onboarding_required: "Önce profilini tamamlaman gerekiyor.",
   forbidden: "Bunu bu hesapla yapamazsın.",
-  suspended: "Hesabın askıya alındı. Okuyabilirsin ama şimdilik paylaşım yapamazsın.",
+  suspended: "Hesabın askıya alındı. Okuyabilirsin ama şimdilik yazamazsın.",
   community_off: "Topluluk bu sınav için şu an kapalı.",
   contact_not_accepted: "Bu öğretmen şu an iletişim isteği almıyor.",
   student_asks_first: "Öğretmenler öğrencilere istek gönderemez; ilk adımı öğrenci atar.",

@@ -23,7 +23,7 @@ export const feed = {
     body: "Günün sözü, planın ve sayacın her zamanki gibi seninle.",
   },
   sentBefore:
-    "Bunun önceki hâli yerine ulaşmış; bu hâli gönderilmedi. Yine de göndermek istersen önce eskisine bir bak.",
+    "Yazının önceki hâli bize ulaşmış; bu hâli gönderilmedi. Yine de göndermek istersen önce eskisine bir bak.",
   keptOffline: "Çevrimdışısın. Yazdığın burada bekler; bağlantı gelince gönderebilirsin.",
   post: {
     title: "Paylaşım",

@@ -14,7 +14,7 @@ export const home = {
   },
   nextExam: {
     title: "Önünde yeni bir sınav var mı?",
-    body: "Acelesi yok. Cevabın ne olursa olsun, yürüdüğün yol profilinde duruyor.",
+    body: "Acelesi yok. Yanıtın ne olursa olsun, yürüdüğün yol profilinde duruyor.",
     yes: "Tarihini seçeyim",
     no: "Şimdilik yok",
   },
@@ -23,7 +23,7 @@ export const home = {
     step: "Adımı attın.",
     round: "Günün ilk turu tamam.",
     first: "Bu, yolundaki ilk güneş.",
-    count: "Yolunda {{suns}}. güneş.",
+    count: "Bu, yolundaki {{suns}}. güneş.",
     break: "{{minutes}} dakika mola",
     next: "Sıradaki: {{title}}",
   },
@@ -81,7 +81,7 @@ export const home = {
       body: "Bugünlük bu kadar. Yarın yeni bir söz, yeni bir adım var.",
     },
     night: { title: "Şimdi dinlenebilirsin", body: "Yeni günün adımı sabah da burada olacak." },
-    exam: { title: "Bugün adım yok", body: "Bu günlerde senden hiçbir şey beklemiyoruz." },
+    exam: { title: "Bugün ders çalışmak yok", body: "Bu günlerde kendine iyi bakman yeter." },
   },
   quiet: {
     title: "Bir mola iyi gelebilir",

@@ -30,7 +30,7 @@ export const moderation = {
     removeName: "Adı kaldır",
     publish: "Sorun yok, yayına al",
     acknowledge: "Gördüm",
-    stillOpen: "Görüldü. Şikâyetler kararını bekliyor.",
+    stillOpen: "Görüldü. Şikâyetler senin kararını bekliyor.",
     alsoRemoveName: "Adını ve tanıtım yazısını da kaldır",
     suspendDeleted:
       "Aynı posta kutusuyla açtığı hesaplar askıya alınır; bir yıl içinde açacakları da askıda açılır. Saklanan yazılar şimdi silinir.",
@@ -52,7 +52,7 @@ export const moderation = {
     list: "Gösterilen öğretmenler",
     statuses: { pending: "Bekleyenler", approved: "Onaylılar" },
     empty: { pending: "Onay bekleyen öğretmen yok", approved: "Onaylı öğretmen yok" },
-    application: "Okulu ve ulaşma yolu",
+    application: "Okulu ve iletişim bilgisi",
     noApplication: "Henüz yazmamış. E-postayla sorabilirsin.",
     withdraw: "Onayı geri al",
     approve: "Onayla",

@@ -16,7 +16,7 @@ export const people = {
   block: {
     action: "Engelle",
     confirm: "{{name}} engellensin mi?",
-    body: "Toplulukta birbirinizi görmezsiniz; arkadaşlığınız biter. Sohbetiniz kapanır ama okuyup şikâyet edebilirsin. Paylaşımlarına yazdığı yorumlar durur; onları silebilirsin. Ona bir bildirim gitmez.",
+    body: "Toplulukta birbirinizi görmezsiniz; arkadaşlığınız biter. Sohbetiniz kapanır ama eski mesajları okuyup şikâyet edebilirsin. Paylaşımlarına yazdığı yorumlar durur; onları silebilirsin. Ona bir bildirim gitmez.",
     done: "Engellendi. Artık sana ulaşamaz.",
     title: "Engellediklerin",
     undo: "Engeli kaldır",
@@ -33,7 +33,7 @@ export const people = {
     codeHint: "Kodunu yalnızca tanıdığın kişilere ver.",
     share: "Kodu paylaş",
     shareText: "{{app}} arkadaş kodum: {{code}}",
-    shareFailed: "Paylaşım açılamadı. Kodu seçip kopyalayabilirsin.",
+    shareFailed: "Paylaşılamadı. Kodu seçip kopyalayabilirsin.",
     renew: "Kodu yenile",
     renewBody: "Eski kodun artık çalışmaz. Arkadaşların listende kalır.",
     renewed: "Yeni kodun hazır.",

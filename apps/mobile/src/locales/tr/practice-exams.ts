@@ -13,17 +13,17 @@ export const practiceExams = {
   row: "{{name}}: {{right}} doğru, {{wrong}} yanlış, {{net}} net",
   empty: {
     title: "Burada henüz denemen yok",
-    body: "Çözdüğün denemenin doğru ve yanlışlarını yaz. Netlerin yalnızca kendi eski denemelerinin yanında durur.",
+    body: "Çözdüğün denemenin doğru ve yanlışlarını yaz. Netlerin kimseyle değil, yalnızca önceki denemelerinle karşılaştırılır.",
   },
   unanswered: {
     short: "Net girilmedi",
-    body: "Süren yazıldı. Doğru ve yanlışlarını hazır olduğunda girebilirsin.",
+    body: "Süre kaydedildi. Doğru ve yanlışlarını hazır olduğunda girebilirsin.",
     enter: "Netlerini gir",
   },
   trend: {
-    average: "son üç denemen: {{net}}",
-    first: "Başlangıç noktan bu. Sıradaki denemenle çizgin başlayacak.",
-    lower: "Netler iner de çıkar da. Tek bir deneme seni anlatmaz.",
+    average: "son üçünün ortalaması: {{net}}",
+    first: "Başlangıç noktan bu. Sıradaki denemenle grafiğin oluşacak.",
+    lower: "Netler bazen iner, bazen çıkar. Tek bir deneme seni anlatmaz.",
     spoken: "Netlerin, eskiden yeniye: {{points}}",
     hint: "Bir testin seyrini görmek için satırına dokun.",
   },
@@ -43,7 +43,7 @@ export const practiceExams = {
     day: "Deneme günü",
     minutes: "Süre (dakika)",
     minutesHint: "Bu süre çalışmana eklenir. Tur ya da kronometreyle zaten saydıysan 0 yaz.",
-    timedHint: "Süreyi zamanlayıcı tuttu; bir kez sayılır.",
+    timedHint: "Süreyi sayaç tuttu; bir kez sayılır.",
     rule: "{{wrongs}} yanlış 1 doğruyu götürür",
     refused: {
       "too-many": "Bu testte {{questions}} soru var. Doğru ve yanlışın toplamı bunu geçemez.",

@@ -1,11 +1,8 @@
-import { THEME_NAMES } from "@gunbegun/domain/quote/theme-names";
-
 export const quote = {
   today: "Günün sözü · {{theme}}",
-  themes: THEME_NAMES,
   save: "Sözü kaydet",
   unsave: "Kaydedilenlerden çıkar",
-  unsaved: "Söz kaydedilenlerden çıktı.",
+  unsaved: "Söz kaydedilenlerden çıkarıldı.",
   note: {
     breathing: "Birlikte nefes alalım",
     sleep: "Uyku için öneriler",
@@ -26,7 +23,7 @@ export const quote = {
     start: "Küçük adımı başlat",
     again: "Yeniden aç",
     notToday: "Bugün değil",
-    putAway: "Adım bugünlük kenarda.",
+    putAway: "Küçük adımı bugünlük kenara koyduk.",
     subject: "Ders seç",
     subjectIs: "Ders: {{subject}}",
     whichSubject: "Hangi ders için?",

@@ -14,7 +14,7 @@ export const reminders = {
   },
   exact: {
     title: "Tur bitince tam vaktinde haber verelim mi?",
-    body: "Telefonun, pil için bildirimi birkaç dakika geciktirebiliyor. Açılacak sayfada “Alarmlar ve hatırlatıcılar” iznini verirsen gecikmez.",
+    body: "Telefonun, pil tasarrufu için bildirimi birkaç dakika geciktirebiliyor. Açılacak sayfada “Alarmlar ve hatırlatıcılar” iznini verirsen gecikmez.",
     accept: "İzin ver",
     decline: "Gerek yok",
   },

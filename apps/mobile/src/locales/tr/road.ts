@@ -42,7 +42,7 @@ export const road = {
       hours: "{{value}} saat emek verdin.",
       questions: "{{value}} soruyu geride bıraktın.",
     },
-    dismiss: "Durağın haberini kaldır",
+    dismiss: "Durak haberini kapat",
   },
   day: {
     title: "Yolunda bir gün",
@@ -74,7 +74,7 @@ export const road = {
   rhythm: {
     title: "Bu hafta",
     aim: "Hedef: {{aim}} gün",
-    open: "Haftanın resmini aç. Çalıştığın günler: {{days}}",
+    open: "Haftanın özetini aç. Çalıştığın günler: {{days}}",
     noDays: "henüz yok",
   },
   topics: {
@@ -98,7 +98,7 @@ export const road = {
     bySubject: "Derslere göre",
     noMinutes: "süre yok",
     unit: "dakika",
-    freshTitle: "Bu haftanın resmi seninle başlayacak",
+    freshTitle: "Haftanın özeti burada birikecek",
     freshBody: "Bir tur bitirdiğinde ya da bir görevi işaretlediğinde burada görürsün.",
     quietTitle: "Sakin bir haftaymış",
     quietBody: "O hafta kayıtlı çalışma yok. Çalıştıysan Plan’dan şimdi de ekleyebilirsin.",
@@ -111,7 +111,7 @@ export const road = {
   lookBack: {
     title: "Bir hafta daha geride",
     open: "Haftana bak",
-    dismiss: "Haftanın özetini kaldır",
+    dismiss: "Haftanın özetini kapat",
   },
   share: {
     title: "Haftanı paylaş",

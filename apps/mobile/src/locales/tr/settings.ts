@@ -45,7 +45,7 @@ export const settings = {
       "Uygulamada ters giden şeylerin teknik dökümü. İçinde yazdığın hiçbir şey yok; sen paylaşmadıkça telefonundan çıkmaz.",
     empty: "Kayıtlı bir hata yok",
     share: "Kaydı paylaş",
-    notShared: "Paylaşım açılamadı. Metni seçip kopyalayabilirsin.",
+    notShared: "Paylaşılamadı. Metni seçip kopyalayabilirsin.",
   },
   account: {
     title: "Hesap",

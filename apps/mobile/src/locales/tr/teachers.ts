@@ -42,7 +42,7 @@ export const teachers = {
     title: "Başvurun",
     write: "Başvurunu yaz",
     edit: "Başvurunu düzenle",
-    field: "Okulun ve sana ulaşma yolu",
+    field: "Okulun ve iletişim bilgin",
     placeholder: "Okulunun adı, ili ve telefonu ya da kurum e-postan",
     hint: "Bunu ve e-posta adresini yalnızca moderatörler görür.",
     saved: "Başvurun kaydedildi.",

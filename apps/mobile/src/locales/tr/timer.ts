@@ -1,6 +1,6 @@
 export const timer = {
   title: "Pomodoro",
-  mode: "Zamanlayıcı",
+  mode: "Sayaç türü",
   modes: { rounds: "Tur", stopwatch: "Kronometre", exam: "Deneme" },
   phase: "Aşama",
   phases: { focus: "Odak", short: "Kısa mola", long: "Uzun mola" },
@@ -31,9 +31,9 @@ export const timer = {
     untimed: "Eline sağlık. Süre tuttuğunda ya da soru saydığında dersleriyle burada görürsün.",
     empty: "Bugün henüz başlamadın; acelesi yok. Bir tur çalıştığında burada görürsün.",
   },
-  busy: "Süren bir turun var. Bu görev planında seni bekliyor.",
+  busy: "Devam eden bir turun var. Bu görev planında seni bekliyor.",
   finished: {
-    title: { round: "Tur bitti, eline sağlık", stopwatch: "Süren yazıldı, eline sağlık" },
+    title: { round: "Tur bitti, eline sağlık", stopwatch: "Süre kaydedildi, eline sağlık" },
     today: "Bugün {{rounds}} tur, {{minutes}} dakika çalıştın.",
     earlier: "Bu tur {{day}} gününe yazıldı: {{rounds}} tur, {{minutes}} dakika.",
     tick: "Görevi tamamla",
@@ -45,7 +45,7 @@ export const timer = {
     none: "Görevsiz çalış",
     empty: "Bugün açık görevin yok. Görevsiz çalıştığın turlar da sayılır.",
     yesterday: "Dünden",
-    done: "Tamamlandı",
+    done: "Bitti",
     rounds: "{{done}} tur",
   },
   settings: {
@@ -54,7 +54,7 @@ export const timer = {
     shortMin: "Kısa mola (dakika)",
     longMin: "Uzun mola (dakika)",
     roundsBeforeLong: "Uzun molaya kaç tur",
-    nextRound: "Süren tur değişmez; yeni süreler sıradakinde başlar.",
+    nextRound: "Devam eden tur değişmez; yeni süreler sıradakinde başlar.",
     ownLength:
       "Bu görevin turu {{minutes}} dakika. Odak süresini değiştirirsen senin seçtiğin geçerli olur.",
   },

@@ -1,6 +1,6 @@
 export const transfer = {
   title: "Yeni telefona taşı",
-  hint: "Planını ve çalışmalarını bir dosyayla götür.",
+  hint: "Planını ve çalışmalarını bir dosyayla taşı.",
   about:
     "Planın, turların, soru sayıların, denemelerin, güneşlerin ve kaydettiğin sözler tek bir dosyayla taşınır. Dosya sunucumuzdan geçmez.",
   notInIt: "Günlüğün ve ruh hâlin dosyaya girmez; onlar yazıldıkları telefonda kalır.",
@@ -12,7 +12,7 @@ export const transfer = {
   },
   kinds: {
     tasks: "{{value}} görev",
-    routines: "{{value}} rutin",
+    routines: "{{value}} tekrarlanan görev",
     rounds: "{{value}} tur",
     exams: "{{value}} deneme",
     closings: "{{value}} bitirilmiş gün",
@@ -20,14 +20,14 @@ export const transfer = {
   },
   save: {
     title: "Eski telefonunda",
-    body: "Dosyayı kaydet ya da kendine gönder. Şifreli değil; eline geçen planını okuyabilir.",
+    body: "Dosyayı kaydet ya da kendine gönder. Şifreli değil; dosyayı açan herkes planını görebilir.",
     action: "Dosyayı kaydet",
     nothing: "Bu telefonda henüz taşınacak bir kayıt yok.",
     failed: "Dosya hazırlanamadı. Kayıtların yerinde; biraz yer açıp yeniden dene.",
   },
   open: {
     title: "Yeni telefonunda",
-    body: "Dosyayı bu telefona indir ve seç. Burada olan kayıtların silinmez.",
+    body: "Dosyayı bu telefona indir ve seç. Buradaki kayıtların silinmez.",
     choose: "Dosyayı aç",
     previewTitle: "Bunlar eklensin mi?",
     previewBody: "Dosya {{date}} günü kaydedilmiş. Bu telefondaki kayıtların silinmez.",

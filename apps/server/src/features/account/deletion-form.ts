@@ -16,7 +16,7 @@ const formSchema = z.object({ email: text, code: text, confirm: text });
 
 const PROBLEMS: Partial<Record<ErrorCode, string>> = {
   invalid_email: "Bu bir e-posta adresine benzemiyor. Yazdığını kontrol eder misin?",
-  code_wrong: "Kod doğru değil. E-postandaki altı haneyi kontrol et.",
+  code_wrong: "Kod doğru değil. E-postandaki altı haneli kodu kontrol et.",
   code_expired: "Bu kodun süresi dolmuş. Yeni bir kod iste.",
   mail_failed: "E-postayı şu an gönderemedik. Birkaç dakika sonra yeniden dene.",
 };

@@ -54,7 +54,7 @@ ${problem ? `<p id="problem" role="alert">${problem}</p>` : ""}`;
 export const addressPage = (form: Form = {}) =>
   layout(
     "Hesabını sil",
-    `<p>Hesabınla birlikte gönderilerin, yorumların, beğenilerin, arkadaşlıkların ve mesajların kalıcı olarak silinir.</p>
+    `<p>Hesabınla birlikte paylaşımların, yorumların, beğenilerin, arkadaşlıkların ve mesajların kalıcı olarak silinir.</p>
 <p>Günlüğün ve planın bizde değil, yalnızca telefonunda. Hesabın telefonunda açıksa uygulama internete bağlandığında, çıkış yaptıysan aynı adresle yeniden girdiğinde onlar da silinir.</p>
 <p><strong>${AFTER_DELETION.title}</strong></p>
 ${AFTER_DELETION.points.map((point) => `<p>${point}</p>`).join("\n")}

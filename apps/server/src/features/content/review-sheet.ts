@@ -111,7 +111,7 @@ const careSections = ({ guidance, supportContacts }: Content) => [
   ),
   section(
     "Kendine zarar verme ifadeleri",
-    "Gönderi, yorum, not ya da mesajında bunlardan birini veya bir benzerini yazan kişi hemen Destek ekranını görür. Yazısı engellenmez; gönderi ve yorumlar moderatöre de iletilir. Günlük hiç taranmaz. Liste her ifadeyi yakalayamaz; eksik gördüklerinizi lütfen ekleyin.",
+    "Paylaşım, yorum, not ya da mesajında bunlardan birini veya bir benzerini yazan kişi hemen Destek ekranını görür. Yazısı engellenmez; paylaşım ve yorumlar moderatöre de iletilir. Günlük hiç taranmaz. Liste her ifadeyi yakalayamaz; eksik gördüklerinizi lütfen ekleyin.",
     ["Tür", "Örnekler"],
     [
       ...SELF_HARM_WORDING.map(({ title, wordings }) => [
@@ -168,7 +168,7 @@ export const reviewSheet = (content: Content): string => `<!doctype html>
 <style>${STYLE}</style>
 <h1>${APP_NAME} içerik inceleme formu</h1>
 <p class="notice">Uygulamayla gelen metinleri bir yapay zekâ modeli yazdı. ${reviewState(content)}</p>
-<p>Okurlar, YKS ya da LGS'ye hazırlanan 13–19 yaşındaki öğrenciler. Utandırabilecek, kaygıyı artırabilecek ya da yanlış yönlendirebilecek her şeyi lütfen işaretleyin.</p>
+<p>Okurlar, YKS ya da LGS’ye hazırlanan 13–19 yaşındaki öğrenciler. Utandırabilecek, kaygıyı artırabilecek ya da yanlış yönlendirebilecek her şeyi lütfen işaretleyin.</p>
 ${[...careSections(content), ...TRACKS.map((track) => noteSection(content, track)), ...studySections(content)].join("\n")}
 <h2>İnceleyen</h2>
 <p>Ad soyad: ____________________ Unvan: ____________________ Tarih: __________ İmza: __________</p>

@@ -47,7 +47,7 @@ const hasNewApplicant = ({ db }: Scope) =>
 async function mailFor(scope: Scope, to: WaitingMail["to"], urgent: boolean): Promise<WaitingMail> {
   const { reports, needsSupport, teachers } = await countWaiting(scope, to.id);
   const counts = [
-    ["Desteğe ihtiyacı olabilecek", needsSupport],
+    ["Desteğe ihtiyacı olabilecekler", needsSupport],
     ["Diğer şikâyetler", reports - needsSupport],
     ["Öğretmen başvuruları", teachers],
   ] as const;
