@@ -37,7 +37,7 @@ const config = live("@/stores/config-store");
 
 /** The product's rule, written out again: the day's number modulo the quotes in effect. */
 async function quoteOnHome(day) {
-  const { quotes } = await config.loadConfig();
+  const { quotes } = config.withBundled(await config.configShelf.load());
   const rotation = quotes.filter(({ from = day, until = day }) => from <= day && day <= until);
   return rotation[(Date.parse(day) / DAY) % rotation.length].text;
 }

@@ -1,7 +1,7 @@
 import { examOf } from "@gunbegun/domain/countdown";
-import { addDays, dayAt } from "@gunbegun/domain/days";
+import { addDays, dayAt, type Day } from "@gunbegun/domain/days";
 import { EMPTY_HISTORY, reminderChanges, type Reminder } from "@gunbegun/domain/reminders/history";
-import { occasions, type Occasion } from "@gunbegun/domain/reminders/reminders";
+import { occasions, type Occasion, type ReminderFacts } from "@gunbegun/domain/reminders/reminders";
 import { isClosed } from "@gunbegun/domain/road/closing";
 import { replaceEqualDeep } from "@tanstack/react-query";
 
@@ -16,11 +16,18 @@ import {
 } from "@/services/notifications";
 import { createQueue } from "@/services/queue";
 import { wallClock } from "@/services/wall-clock";
-import { sessionShelf } from "@/stores/account/session-store";
-import { configShelf, loadConfig } from "@/stores/config-store";
+import { currentUser, sessionShelf } from "@/stores/account/session-store";
+import { configShelf, withBundled } from "@/stores/config-store";
 import { reminderHistoryShelf } from "@/stores/reminders-store";
 import { settingsShelf } from "@/stores/settings/settings-store";
-import { closingShelf, loadStudy, taskShelf } from "@/stores/study-store";
+import {
+  closingShelf,
+  loadStudy,
+  peekStudy,
+  roundShelf,
+  routineShelf,
+  taskShelf,
+} from "@/stores/study-store";
 import { timerShelf } from "@/stores/timer-store";
 
 type Options = {
@@ -44,26 +51,43 @@ function wordsFor(occasion: Occasion, isLastMorning: boolean): Pick<Reminder, "t
   return { title: t(`reminders.${key}.title`), body: t(`reminders.${key}.body`) };
 }
 
+function closableDays(): Day[] {
+  const today = dayAt(Date.now());
+  return [addDays(today, -1), today];
+}
+
+/** All that the reminders take from the records, or `undefined` while any of it is unread. */
+function peekFacts(): Omit<ReminderFacts, "now" | "wallClock"> | undefined {
+  const days = closableDays();
+  const [user, settings, timer] = [currentUser(), settingsShelf.peek(), timerShelf.peek()];
+  const study = peekStudy(days);
+  if (!user || !settings || !timer || !study) return undefined;
+  const config = withBundled(configShelf.peek());
+  return {
+    settings: { quoteTime: settings.quoteTime, eveningTime: settings.eveningTime },
+    quotes: config.quotes,
+    notes: config.notes,
+    exam: user.role === "teacher" ? null : examOf(user, config),
+    closedDays: days.filter((day) => isClosed(study, day)),
+    timer,
+  };
+}
+
 /** Rejects when a record cannot be read, so that what is scheduled then stays as it is. */
 async function wantedReminders(): Promise<Reminder[]> {
   const session = await sessionShelf.load();
   if (!session) throw new Error("The session could not be read");
   if (session.status !== "signed-in" || (await notificationAccess()) !== "granted") return [];
 
-  const today = dayAt(Date.now());
-  const closable = [addDays(today, -1), today];
-  const [settings, timer, study, config] = await Promise.all([
+  await Promise.all([
     settingsShelf.load(),
     timerShelf.load(),
-    loadStudy(closable),
-    loadConfig(),
+    configShelf.load(),
+    loadStudy(closableDays()),
   ]);
-  if (!settings || !timer || !study) throw new Error("The reminders' records could not be read");
-  const closedDays = closable.filter((day) => isClosed(study, day));
-  const { quotes, notes } = config;
-  const exam = session.user.role === "teacher" ? null : examOf(session.user, config);
-  const now = Date.now();
-  const all = occasions({ now, wallClock, settings, quotes, notes, exam, closedDays, timer });
+  const facts = peekFacts();
+  if (!facts) throw new Error("The reminders' records could not be read");
+  const all = occasions({ ...facts, now: Date.now(), wallClock });
   const lastMorning = all.findLast(({ kind }) => kind === "quote");
   return all.map((occasion) => ({
     id: occasion.id,
@@ -116,7 +140,15 @@ export async function clearReminders(): Promise<void> {
 
 /** Reconciles after each change of what reminders depend on. Returns the way to stop. */
 export function followRecords(): () => void {
-  const shelves = [sessionShelf, settingsShelf, timerShelf, closingShelf, taskShelf, configShelf];
-  const stops = shelves.map(({ store }) => store.subscribe(() => void keepReminders()));
+  let known = peekFacts();
+  function look() {
+    const facts = replaceEqualDeep(known, peekFacts());
+    if (facts === known) return;
+    known = facts;
+    void keepReminders();
+  }
+  const closingDependsOn = [closingShelf, taskShelf, routineShelf, roundShelf];
+  const shelves = [sessionShelf, settingsShelf, timerShelf, configShelf, ...closingDependsOn];
+  const stops = shelves.map(({ store }) => store.subscribe(look));
   return () => stops.forEach((stop) => stop());
 }

@@ -33,8 +33,6 @@ export const withBundled = (changes: Partial<Config> | undefined): Config => ({
   ...(needsUpdate(changes) && { community: NO_COMMUNITY }),
 });
 
-export const loadConfig = async (): Promise<Config> => withBundled(await configShelf.load());
-
 export function rememberConfig(config: Partial<Config>): Promise<boolean> {
   // What is equal comes back as the bundled object itself.
   const fields = Object.entries(replaceEqualDeep(BUNDLED_CONFIG, config));

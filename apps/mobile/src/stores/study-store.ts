@@ -76,7 +76,9 @@ const loadMonths = (months: readonly Month[]) =>
     ),
   ]);
 
-function peekMonths(months: readonly Month[]): Study | undefined {
+/** The records of the months that hold `days`, or `undefined` while any of them is unread. */
+export function peekStudy(days: readonly Day[]): Study | undefined {
+  const months = monthsOf(days);
   const tasks = joinParts(months.map((month) => taskShelf.peek(month)));
   const rounds = joinParts(months.map((month) => roundShelf.peek(month)));
   const exams = joinParts(months.map((month) => examShelf.peek(month)));
@@ -89,9 +91,8 @@ function peekMonths(months: readonly Month[]): Study | undefined {
 
 /** The records of the months that hold `days`, or `undefined` when they could not be read. */
 export async function loadStudy(days: readonly Day[]): Promise<Study | undefined> {
-  const months = monthsOf(days);
-  await loadMonths(months);
-  return peekMonths(months);
+  await loadMonths(monthsOf(days));
+  return peekStudy(days);
 }
 
 /** Every month that holds a task, a round or a mock exam, in order. */
@@ -123,7 +124,7 @@ export async function rewriteStudy(
   const months = monthsOf(days);
   await Promise.all([loadMonths(months), loadTotals(months)]);
   // As they are now: while the slowest part was read, the others or the account may have changed.
-  const before = peekMonths(months);
+  const before = peekStudy(days);
   if (!before || !hasTotals(months)) return false;
 
   const study = { ...before, ...change(before) };

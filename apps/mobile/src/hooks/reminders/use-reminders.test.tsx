@@ -11,6 +11,7 @@ import {
   signInAs,
   wait,
 } from "@test/app";
+import { plan, taskOn } from "@test/study";
 
 const MINUTE = 60_000;
 
@@ -107,6 +108,30 @@ test("the times follow Settings, and a closed day has no evening reminder", asyn
 
   await press(/^Akşam hatırlat/, "switch");
   expect(times("evening")).toEqual([]);
+});
+
+test("work on the plan troubles the system only when it opens a closed day again", async () => {
+  const today = "2027-01-06";
+  await openApp();
+  await act(() =>
+    live("@/stores/settings/settings-store").changeSettings({ eveningTime: "21:00" }),
+  );
+  await wait();
+  const listings = jest.spyOn(phone.notifications.scheduled, "values");
+  const task = taskOn(today, "Paragraf");
+  await act(() => plan.planTask(task));
+  await act(() => plan.tickTask(task));
+  await act(() => live("@/stores/study-store").loadStudy(["2026-03-01"]));
+  await wait();
+  expect(listings).not.toHaveBeenCalled();
+
+  await act(() => visits.markDayClosed(today));
+  await wait();
+  expect(listings).toHaveBeenCalled();
+  expect(phone.notifications.scheduled.has(`evening/${today}`)).toBe(false);
+  await act(() => plan.planTask(taskOn(today, "Problem")));
+  await wait();
+  expect(phone.notifications.scheduled.has(`evening/${today}`)).toBe(true);
 });
 
 test("signing out leaves no notification", async () => {
