@@ -24,5 +24,7 @@ export const SUBJECTS: Record<Track, readonly string[]> = {
 
 export const ALL_SUBJECTS = [...new Set(TRACKS.flatMap((track) => SUBJECTS[track]))];
 
+export const EXAM_KIND = "Deneme";
+
 /** Study that belongs to no one subject. A task can name one in place of its subject. */
-export const STUDY_KINDS = ["Dershane", "Etüt", "Deneme"] as const;
+export const STUDY_KINDS = ["Dershane", "Etüt", EXAM_KIND] as const;

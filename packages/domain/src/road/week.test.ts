@@ -63,6 +63,21 @@ test("study without a subject goes by its own name", () => {
   expect(week).toMatchObject({ minutes: 395, questions: 95 });
 });
 
+test("mock exams and tasks of that kind are one line, within a week and beside the one before", () => {
+  const study = log({
+    tasks: [
+      task("2027-01-05", { subject: "Deneme", extraMinutes: 60 }),
+      task("2027-01-12", { subject: "Deneme" }),
+    ],
+    exams: [exam("2027-01-10"), exam("2027-01-17")],
+  });
+  const [first, second] = ["2027-01-04", "2027-01-11"].map((day) =>
+    summariseWeek(study, day, LATER),
+  );
+  expect(lines(first.topics)).toEqual([["Deneme", 225, 52]]);
+  expect(pairTopics(second, first)).toMatchObject([{ name: "TYT", minutes: 165, before: 225 }]);
+});
+
 test("beyond five titles, the smaller ones share a line", () => {
   const tasks = [..."ABCDEFG"].map((title, index) =>
     task("2027-01-04", { title, extraMinutes: 70 - 10 * index }),

@@ -2,6 +2,7 @@ import { addDays, mondayOf, weekdayOf, weekOf, type Day } from "../days";
 import type { PracticeExam } from "../practice-exams/exam";
 import type { Range } from "../range";
 import { fold } from "../text";
+import { EXAM_KIND } from "../tracks";
 
 import {
   effortsOf,
@@ -37,6 +38,11 @@ export type WeekSummary = {
 };
 
 const OTHER: Topic = { kind: "other", name: "" };
+const ANY_EXAM: Topic = { kind: "subject", name: EXAM_KIND };
+
+/** Mock exams share one line with the tasks of that kind, in every week. */
+const keyOf = ({ kind, name }: Topic): string =>
+  kind === "exam" ? keyOf(ANY_EXAM) : `${kind} ${fold(name)}`;
 
 function topicOf({ subject, source }: Pick<Effort, "subject" | "source">): Topic {
   if (subject !== null) return { kind: "subject", name: subject };
@@ -49,16 +55,16 @@ function topicOf({ subject, source }: Pick<Effort, "subject" | "source">): Topic
 
 function byTopic(parts: readonly Omit<TopicTotal, "key">[]): TopicTotal[] {
   const totals = new Map<string, TopicTotal>();
-  for (const part of parts) {
-    const key = `${part.kind} ${fold(part.name)}`;
+  for (const part of parts.filter(({ minutes, questions }) => minutes + questions > 0)) {
+    const key = keyOf(part);
     const total = totals.get(key) ?? { ...part, key, minutes: 0, questions: 0 };
     total.minutes += part.minutes;
     total.questions += part.questions;
-    totals.set(key, total);
+    // The line keeps a paper's name only while it holds nothing else.
+    const isMixed = total.kind === "exam" && total.name !== part.name;
+    totals.set(key, isMixed ? { ...total, ...ANY_EXAM } : total);
   }
-  return [...totals.values()]
-    .filter(({ minutes, questions }) => minutes + questions > 0)
-    .sort((a, b) => b.minutes - a.minutes || b.questions - a.questions);
+  return [...totals.values()].sort((a, b) => b.minutes - a.minutes || b.questions - a.questions);
 }
 
 function topicsOf(log: StudyLog): TopicTotal[] {
