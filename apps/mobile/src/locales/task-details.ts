@@ -1,4 +1,4 @@
-import { questionsOf, type Task } from "@gunbegun/domain/plan/task";
+import { isLeftWork, questionsOf, type Task } from "@gunbegun/domain/plan/task";
 
 import { t } from "./.";
 import { formatMinutes } from "./format";
@@ -29,7 +29,7 @@ export const taskDetails = (task: Task): string =>
     describeRounds(task),
     task.done && task.extraMinutes && formatMinutes(task.extraMinutes),
     task.routineId && t("plan.task.repeats"),
-    task.letGo && !task.done && t("plan.task.letGo"),
+    task.letGo && !task.done && t(isLeftWork(task) ? "plan.task.movedOn" : "plan.task.letGo"),
   ]
     .filter(Boolean)
     .join(" · ");

@@ -22,7 +22,7 @@ import {
   makeRoutineOf,
   type RoutineChange,
 } from "@gunbegun/domain/plan/routine-edits";
-import type { Task, TaskRef } from "@gunbegun/domain/plan/task";
+import { isAllDone, type Task, type TaskRef } from "@gunbegun/domain/plan/task";
 import type { Quote } from "@gunbegun/domain/quote/quote";
 import { findStep, stepTask } from "@gunbegun/domain/quote/step";
 import * as z from "zod/mini";
@@ -56,7 +56,7 @@ export const editTask = (ref: TaskRef, patch: TaskPatch) => editTasks([ref], pat
 export const tickTask = (ref: TaskRef, done = true) =>
   changeStudy([ref.date], (plan) => {
     const ticked = patchTask(plan, ref, () => ({ done }));
-    if (done && tasksOn(ticked, ref.date).every((task) => task.done)) haptics.success();
+    if (done && isAllDone(tasksOn(ticked, ref.date))) haptics.success();
     return ticked;
   });
 

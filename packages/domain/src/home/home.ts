@@ -2,7 +2,7 @@ import { isRestOver, nothingPresses, type Exam } from "../countdown";
 import { addDays, partOfDay, type Day } from "../days";
 import { hasLowStretch, type Mood } from "../diary";
 import { CARRY_OVER_DAYS, leftovers, tasksOn } from "../plan/plan";
-import { isOpen, nextTask, progressOf, type Progress, type Task } from "../plan/task";
+import { isAllDone, isOpen, nextTask, progressOf, type Progress, type Task } from "../plan/task";
 import type { Quote } from "../quote/quote";
 import { findGentleStart, findStep, stepState } from "../quote/step";
 import { isClosed, wasEverClosed, type Closable } from "../road/closing";
@@ -69,7 +69,7 @@ const isOwn = (task: Task): boolean => task.quoteId === undefined;
 
 function findDayToClose(today: DayFacts, yesterday: DayFacts, hour: number): Day | null {
   const part = partOfDay(hour);
-  const isPlanDone = today.tasks.some(isOwn) && today.tasks.every((task) => task.done);
+  const isPlanDone = today.tasks.some(isOwn) && isAllDone(today.tasks);
   const isTime = part === "evening" || isPlanDone || today.wasEverClosed;
   if (isTime && !today.isClosed) return today.day;
 

@@ -13,7 +13,7 @@ import {
   tasksOn,
   type Plan,
 } from "./plan";
-import { newTask, questionsOf, type Task } from "./task";
+import { newTask, progressOf, questionsOf, type Task } from "./task";
 
 const TODAY = "2027-01-06";
 
@@ -72,6 +72,16 @@ test("a task that is carried over leaves its questions on their day, and keeps t
   expect(tasksOn(plan, TODAY)).toMatchObject([{ solved: BEGUN.solved, pomodoroDone: 0 }]);
   expect(leftovers(plan, TOMORROW)).toEqual([]);
   expect(questionsByDay(patchTask(plan, CARRIED, () => ({ done: true })))).toEqual([[28], [12]]);
+});
+
+test("the day that a task has left has the same percentage, with or without its questions", () => {
+  const percentAfterMoving = (moved: Task, ...others: Task[]) =>
+    progressOf(tasksOn(moveTask(planOf(moved, ...others), moved, TOMORROW), TODAY))?.percent;
+  for (const moved of [BEGUN, { ...BEGUN, solved: undefined }]) {
+    expect(percentAfterMoving(moved, { ...A, done: true })).toBe(100);
+    expect(percentAfterMoving(moved, { ...A, done: true }, { ...B, letGo: true })).toBe(50);
+    expect(percentAfterMoving(moved)).toBeUndefined();
+  }
 });
 
 test.for([40, 28, 20, undefined])("moving back is exact with a target of %s", (questionTarget) => {

@@ -86,6 +86,10 @@ export const newTask = (fields: TaskFields, date: Day, { id, now }: Stamp): Task
 
 export const isOpen = (task: Task): boolean => !task.done && !task.letGo;
 
+/** The questions that a task left on its day when it moved on: see `left-work.ts`. */
+export const isLeftWork = ({ id, date, done, letGo }: Task): boolean =>
+  letGo === true && !done && id.includes(`@${date}`);
+
 /** The count that the student gave, or else the target once the task is ticked. */
 export const questionsOf = ({ solved, done, questionTarget = 0 }: Task): number =>
   solved?.count ?? (done ? questionTarget : 0);
@@ -106,9 +110,13 @@ export function nextTask(tasks: readonly Task[]): Task | undefined {
 
 export type Progress = { done: number; total: number; percent: number };
 
-/** A day without tasks has no progress, rather than 0%. */
-export function progressOf(tasks: readonly Task[]): Progress | null {
+/** A task that has moved is no longer its old day's. A day without tasks has no progress, not 0%. */
+export function progressOf(rows: readonly Task[]): Progress | null {
+  const tasks = rows.filter((row) => !isLeftWork(row));
   if (tasks.length === 0) return null;
   const done = tasks.filter((task) => task.done).length;
   return { done, total: tasks.length, percent: Math.round((100 * done) / tasks.length) };
 }
+
+export const isAllDone = (rows: readonly Task[]): boolean =>
+  rows.every((row) => row.done || isLeftWork(row));

@@ -1,4 +1,10 @@
-import { hasQuestions, isOpen, questionsOf, type Task } from "@gunbegun/domain/plan/task";
+import {
+  hasQuestions,
+  isLeftWork,
+  isOpen,
+  questionsOf,
+  type Task,
+} from "@gunbegun/domain/plan/task";
 import { isCareStep } from "@gunbegun/domain/quote/step";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +13,7 @@ import { shallow } from "zustand/shallow";
 
 import { Card } from "@/components/ui/card";
 import { Checkbox } from "@/components/ui/checkbox";
+import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { SwipeToDelete } from "@/components/ui/swipe-to-delete";
 import { Text } from "@/components/ui/text";
@@ -61,7 +68,13 @@ function Row({ task, onOpen, onSort }: Props) {
   return (
     <SwipeToDelete onDelete={() => deleteWithUndo(task)}>
       <Card bare tone={subjectTone(task.subject)} className="flex-row items-center px-1">
-        <Checkbox label={title} checked={done} onChange={(value) => void tickTask(task, value)} />
+        {isLeftWork(task) ? (
+          <View className="w-11 items-center">
+            <Icon name="arrow-forward" color="quiet" />
+          </View>
+        ) : (
+          <Checkbox label={title} checked={done} onChange={(value) => void tickTask(task, value)} />
+        )}
         <Touchable
           aria-label={[t("plan.task.edit", { title }), details].filter(Boolean).join(", ")}
           accessibilityActions={[{ name: "delete", label: t("common.delete") }]}

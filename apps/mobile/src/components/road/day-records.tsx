@@ -1,4 +1,4 @@
-import type { Task } from "@gunbegun/domain/plan/task";
+import { isLeftWork, type Task } from "@gunbegun/domain/plan/task";
 import { hasAnswers, type PracticeExam } from "@gunbegun/domain/practice-exams/exam";
 import { netOfExam } from "@gunbegun/domain/practice-exams/nets";
 import { useNavigation } from "@react-navigation/native";
@@ -19,12 +19,16 @@ function TaskLine({ task }: { task: Task }) {
   const details = taskDetails(task);
   return (
     <View accessible className="flex-row items-center gap-3 px-4 py-3">
-      <View role="img" aria-label={task.done ? t("road.day.done") : t("road.day.notDone")}>
-        <Icon
-          name={task.done ? "checkmark-circle" : "ellipse-outline"}
-          color={task.done ? "ink" : "outline"}
-        />
-      </View>
+      {isLeftWork(task) ? (
+        <Icon name="arrow-forward" color="quiet" />
+      ) : (
+        <View role="img" aria-label={task.done ? t("road.day.done") : t("road.day.notDone")}>
+          <Icon
+            name={task.done ? "checkmark-circle" : "ellipse-outline"}
+            color={task.done ? "ink" : "outline"}
+          />
+        </View>
+      )}
       <View className="flex-1">
         <Text color={task.done ? "ink" : "quiet"}>{task.title}</Text>
         {details ? (

@@ -25,6 +25,7 @@ export const plan = {
     roundsOfTarget: "{{value}} / {{target}} tur",
     repeats: "Tekrarlanıyor",
     letGo: "Bırakıldı",
+    movedOn: "Kalanı taşındı",
     deleted: "Silindi: {{title}}",
   },
   questions: {

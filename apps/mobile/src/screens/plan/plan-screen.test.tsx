@@ -1,6 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { fill, openApp, phone, press, restartApp, server, wait } from "@test/app";
+import { plan, taskOn } from "@test/study";
 
 const listed = () =>
   screen
@@ -29,6 +30,18 @@ test("a tick shows before the storage answers, and draws no other row or day", a
   expect(screen.getByText("%33")).toBeOnTheScreen();
   expect(rows.mock.calls).toMatchObject([[{ title: "B", done: true }]]);
   expect(days).not.toHaveBeenCalled();
+});
+
+test("the questions of a task that has moved stay on their day, and are nothing left to do", async () => {
+  await openApp({ path: "plan" });
+  const begun = { ...taskOn("2027-01-06", "A"), solved: { count: 28 } };
+  await act(() => plan.planTask(begun));
+  await add("B");
+  await press("B", "checkbox");
+  await act(() => plan.rescheduleTasks([begun], "2027-01-07"));
+  expect(screen.getByText("%100")).toBeOnTheScreen();
+  expect(screen.getByText(/28 soru.*Kalanı taşındı/)).toBeOnTheScreen();
+  expect(listed()).toEqual(["B"]);
 });
 
 test("a screen reader deletes and reorders without a gesture", async () => {
