@@ -1,5 +1,6 @@
 import { monthOf, type Month } from "../days";
-import type { Task } from "../plan/task";
+import { isLeftBy } from "../plan/left-work";
+import { isLeftWork, type Task } from "../plan/task";
 import type { DatedQuote } from "../quote/quote";
 import type { Closable } from "../road/closing";
 import type { StudyLog } from "../road/study-log";
@@ -37,13 +38,24 @@ function workedOn(held: readonly Task[], offered: readonly Task[]): Task[] {
   });
 }
 
+/** The other phone carried a task over. Here it is still on that day, with the same questions. */
+const isHeldWork = (record: Task, held: readonly Task[]): boolean =>
+  isLeftWork(record) &&
+  held.some(
+    (task) =>
+      task.date === record.date && task.solved && isLeftBy(record, { ...task, done: false }),
+  );
+
 /**
  * What a file brings to a phone: the records that the phone lacks. One that it has stays as it is,
  * wherever it was moved. Only a file that is later than any that the phone has seen also brings
  * the work done on a task, for a student who went on using the old phone for a while.
  */
 export function newsOf(file: Records, phone: Records, isLaterFile: boolean): Records {
-  const tasks = lacking(phone.tasks, lacking(phone.tasks, file.tasks, byId), byStepOrId);
+  const unknown = lacking(phone.tasks, file.tasks, byId).filter(
+    (task) => !isHeldWork(task, phone.tasks),
+  );
+  const tasks = lacking(phone.tasks, unknown, byStepOrId);
   return {
     tasks: isLaterFile ? [...tasks, ...workedOn(phone.tasks, file.tasks)] : tasks,
     routines: lacking(phone.routines, file.routines, byId),

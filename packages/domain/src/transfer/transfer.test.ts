@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 
+import { moveTask } from "../plan/plan";
 import { newTask } from "../plan/task";
 
 import { readFile, writeFile } from "./file";
@@ -47,6 +48,17 @@ describe("merging", () => {
     const later = withTasks(task("a", work), task("b", work));
     const phone = withTasks(task("a", { title: "A" }), task("b", { pomodoroDone: 1 }));
     expect(newsOf(later, phone, true).tasks).toEqual([task("a", { title: "A", ...work })]);
+  });
+
+  test("counts no questions twice when the other phone has carried their task over", () => {
+    const begun = task("a", { solved: { count: 28 } });
+    const later = { ...NONE, ...moveTask(withTasks(begun), begun, "2027-01-07") };
+    for (const held of [begun, { ...begun, done: true }]) {
+      expect(newsOf(later, withTasks(held), true).tasks).toEqual([]);
+    }
+    expect(newsOf(later, withTasks(task("a")), true).tasks).toMatchObject([
+      { solved: { count: 28 } },
+    ]);
   });
 
   test("gives a day no second step", () => {

@@ -7,6 +7,8 @@ import { Text } from "@/components/ui/text";
 import { useFileOpening } from "@/hooks/transfer/use-transfer";
 import { formatFullDate } from "@/locales/format";
 
+import { FileButton } from "./file-button";
+
 const COUNTED = ["tasks", "routines", "rounds", "exams", "closings", "savedQuotes"] as const;
 
 /** The button that opens a file, what went wrong with it, and the sheet that asks before adding. */
@@ -15,18 +17,13 @@ export function OpenFile() {
   const { choose, isChoosing, message, preview, add, isAdding, cancel } = useFileOpening();
   return (
     <>
-      <Button
-        variant="outline"
+      <FileButton
         icon="folder-open-outline"
         label={t("transfer.open.choose")}
         busy={isChoosing}
         onPress={choose}
+        message={message}
       />
-      {message && (
-        <Text role="alert" aria-live="polite" variant="detail">
-          {message}
-        </Text>
-      )}
       {preview && (
         <Sheet
           title={t("transfer.open.previewTitle")}

@@ -30,7 +30,8 @@ export const transfer = {
     body: "Dosyayı bu telefona indir ve seç. Buradaki kayıtların silinmez.",
     choose: "Dosyayı aç",
     previewTitle: "Bunlar eklensin mi?",
-    previewBody: "Dosya {{date}} günü kaydedilmiş. Bu telefondaki kayıtların silinmez.",
+    previewBody:
+      "Dosya {{date}} günü kaydedilmiş. Bu telefondaki kayıtların silinmez. Burada sildiğin bir kayıt dosyada varsa geri gelir.",
     add: "Kayıtları ekle",
     done: "Kayıtların bu telefona geldi.",
     outcomes: {

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 
 import { MAX_FILE_BYTES } from "@gunbegun/domain/transfer/file";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { fill, openApp, phone, press, restartApp, server, signInAs, wait } from "@test/app";
 import { plan, taskOn } from "@test/study";
@@ -78,6 +78,18 @@ test("a file goes through the share sheet and the picker whole, without the diar
 
   await openFile(text);
   sees(/her şey zaten bu telefonda/);
+});
+
+test("a record that was deleted here comes back only after the preview has said so", async () => {
+  await oldPhone();
+  const { text } = await saveFile();
+  const before = carried();
+  await act(() => plan.deleteTask(before["tasks/2027-01"].find((task) => !task.routineId)));
+  await openFile(text);
+  sees("1 görev");
+  sees(/sildiğin bir kayıt dosyada varsa geri gelir/);
+  await press("Kayıtları ekle");
+  expect(carried()["tasks/2027-01"]).toHaveLength(before["tasks/2027-01"].length);
 });
 
 test.each(readdirSync(join(TEST, "transfer-samples")))("the file of %s opens", async (name) => {

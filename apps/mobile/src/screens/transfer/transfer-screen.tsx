@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { FileButton } from "@/components/transfer/file-button";
 import { OpenFile } from "@/components/transfer/open-file";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Body, StackScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -20,18 +20,13 @@ export function TransferScreen() {
             {t("transfer.save.title")}
           </Text>
           <Text color="quiet">{t("transfer.save.body")}</Text>
-          <Button
-            variant="outline"
+          <FileButton
             icon="share-outline"
             label={t("transfer.save.action")}
             busy={isPending}
             onPress={save}
+            message={problem}
           />
-          {problem && (
-            <Text role="alert" aria-live="polite" variant="detail">
-              {problem}
-            </Text>
-          )}
         </Card>
         <Card tone="blue" className="gap-3">
           <Text role="heading" aria-level={2} variant="section">
