@@ -57,7 +57,7 @@ test("quotes are saved, browsed by day and theme, and lend their step", async ({
   await page.clock.install({ time: istanbul(`${today} 08:00`) });
   await enter(page, (await demo.newAccount()).email);
   await button(page, "Sözü kaydet").click();
-  await button(page, "Geçmiş ve kaydettiğin sözler").click();
+  await button(page, "Geçmiş sözler ve kaydettiklerin").click();
   await expect(text(page, quoteOn(yesterday).text)).toBeVisible();
   await expect(text(page, quoteOn(addDays(today, 1)).text)).toBeHidden();
   await checkScreen(page, "quotes");

@@ -76,7 +76,7 @@ test("several deletions come back one by one, and the undo covers no control", a
 
 test("a double tap unsaves one quote, which can be undone", async ({ page, demo }) => {
   await enter(page, (await demo.newAccount()).email);
-  await button(page, "Geçmiş ve kaydettiğin sözler").click();
+  await button(page, "Geçmiş sözler ve kaydettiklerin").click();
   for (let saved = 0; saved < 2; saved++) await button(page, "Sözü kaydet").first().click();
   await page.getByRole("radio", { name: "Kaydettiklerin" }).click();
   const hearts = button(page, "Kaydedilenlerden çıkar");

@@ -19,19 +19,22 @@ type GlanceProps = {
   label: string;
   value: string;
   detail?: string;
+  /** For a label that half of the row would break in two. */
+  isLong?: boolean;
   onPress?: () => void;
   children?: ReactNode;
 };
 
-function Glance({ tone, label, value, detail, onPress, children }: GlanceProps) {
+function Glance({ tone, label, value, detail, isLong, onPress, children }: GlanceProps) {
   // Side by side at the usual text size, one under the other at a large one.
   const isWide = useWindowDimensions().fontScale > 1.3 || children;
+  const basis = isLong ? "basis-[11.75rem]" : "basis-[8rem]";
   return (
     <Card
       bare
       tone={tone}
       onPress={onPress}
-      className={`shrink grow flex-row flex-wrap items-center gap-2 px-3.5 py-2.5 ${isWide ? "basis-full" : "basis-[8.5rem]"}`}
+      className={`shrink grow flex-row flex-wrap items-center gap-2 px-3.5 py-2.5 ${isWide ? "basis-full" : basis}`}
     >
       <View className="shrink grow">
         <Text variant="detail" color="quiet">
@@ -67,7 +70,7 @@ export function CountdownGlance() {
     );
   }
   const value = days === 0 ? t("home.countdown.exam") : t("home.countdown.left", { days });
-  return <Glance tone="blue" label={label} value={value} />;
+  return <Glance tone="blue" label={label} value={value} isLong={exam.estimated} />;
 }
 
 /** `undefined` while the plan is being read, and `null` for a day without tasks. */

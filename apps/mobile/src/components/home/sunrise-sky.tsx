@@ -3,7 +3,7 @@ import type { Sunrise } from "@gunbegun/domain/home/sunrise";
 import type { Sun } from "@gunbegun/domain/road/sun";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Sky } from "@/components/quote/sky";
@@ -20,6 +20,9 @@ export function SunriseSky({ sun, sunrise }: Props) {
   const navigation = useNavigation();
   const part = useClock(({ hour }) => partOfDay(hour));
   const suns = useRoadTotal()?.suns;
+  // Without the count's card a tall phone has much sky to fill, so the sun grows with it.
+  const hasRoom =
+    useWindowDimensions().height >= 760 && sunrise?.task?.questionTarget === undefined;
   const lines = [
     sunrise && t(sunrise.isStep ? "home.sunrise.step" : "home.sunrise.round"),
     suns && (suns === 1 ? t("home.sunrise.first") : t("home.sunrise.count", { suns })),
@@ -28,7 +31,7 @@ export function SunriseSky({ sun, sunrise }: Props) {
     <Sky
       part={part}
       ground="page"
-      scale={1.6}
+      scale={hasRoom ? 2.4 : 1.6}
       sun={sun}
       risesFrom={0}
       style={{ flexGrow: 1, paddingTop: useSafeAreaInsets().top }}

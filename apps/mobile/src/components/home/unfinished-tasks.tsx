@@ -91,13 +91,21 @@ export function UnfinishedTasks({
   day: Day;
   isToday: boolean;
 }) {
+  const { t } = useTranslation();
   const [ids] = useState(() =>
     tasksOn(plan, day)
       .filter(isOpen)
       .map(({ id }) => id),
   );
-  return ids.map((id) => {
+  if (ids.length === 0) return null;
+  const rows = ids.map((id) => {
     const task = findTask(plan, { id, date: day }) ?? findTask(plan, { id, date: addDays(day, 1) });
     return task && <TaskRow key={id} task={task} day={day} isToday={isToday} />;
   });
+  return (
+    <View className="gap-2">
+      <Text variant="label">{t("home.close.stillOpen")}</Text>
+      {rows}
+    </View>
+  );
 }

@@ -7,9 +7,9 @@ import { subjectTone } from "@/constants/subjects";
 import { useTone } from "@/hooks/use-theme";
 
 /** With large text the figures go under the test's name, and stay in their columns. */
-export const TABLE_ROW = "flex-row flex-wrap items-center justify-end gap-x-2 px-4";
-export const FIGURES = "flex-row items-center gap-2";
-export const COLUMN = "w-[3.25rem] max-w-[76px]";
+export const TABLE_ROW = "flex-row flex-wrap items-center justify-end gap-x-1 px-4";
+export const FIGURES = "flex-row items-center gap-1";
+export const COLUMN = "w-[3rem] max-w-[76px]";
 
 export function TableHead({ align }: { align: "text-center" | "text-right" }) {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ type NameProps = { test: Pick<TestResult, "name" | "subject">; detail?: string }
 export function TestName({ test, detail }: NameProps) {
   const { fill } = useTone(subjectTone(test.subject));
   return (
-    <View className="min-w-0 shrink grow basis-[4.5rem] flex-row items-center gap-2">
+    <View className="min-w-0 shrink grow basis-[5.75rem] flex-row items-center gap-2">
       <View className="h-2 w-2 rounded-full" style={{ backgroundColor: fill }} />
       <View className="min-w-0 flex-1">
         <Text>{test.name}</Text>

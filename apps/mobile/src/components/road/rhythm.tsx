@@ -29,14 +29,19 @@ export function Rhythm() {
     <Section
       title={t("road.rhythm.title")}
       aside={
-        <View className="shrink flex-row flex-wrap gap-x-3">
+        <View className="shrink flex-row flex-wrap gap-x-1">
           <Text variant="detail" color="quiet">
             {describeDays(week.daysStudied, aim)}
           </Text>
           {week.questions > 0 && (
-            <Text variant="detail" color="quiet">
-              {describeAmounts({ questions: week.questions })}
-            </Text>
+            <>
+              <Text aria-hidden variant="detail" color="quiet">
+                ·
+              </Text>
+              <Text variant="detail" color="quiet">
+                {describeAmounts({ questions: week.questions })}
+              </Text>
+            </>
           )}
         </View>
       }

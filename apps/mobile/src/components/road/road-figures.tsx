@@ -11,7 +11,7 @@ const LEAST_HOURS = 2;
 
 function Figure({ value, unit }: { value: number; unit: string }) {
   return (
-    <View accessible role="img" aria-label={`${formatCount(value)} ${unit}`} className="min-w-20">
+    <View accessible role="img" aria-label={`${formatCount(value)} ${unit}`} className="min-w-16">
       <Text variant="title">{formatCount(value)}</Text>
       <Text variant="detail" color="quiet">
         {unit}
@@ -26,7 +26,7 @@ export function RoadFigures({ total: { suns, minutes, questions } }: { total: To
   const hours = Math.floor(minutes / 60);
   if (suns + minutes + questions === 0) return <Text color="quiet">{t("road.noSunYet")}</Text>;
   return (
-    <View className="flex-row flex-wrap gap-x-6 gap-y-2">
+    <View className="flex-row flex-wrap gap-x-5 gap-y-2">
       {suns > 0 && <Figure value={suns} unit={t("road.units.suns")} />}
       {hours >= LEAST_HOURS && <Figure value={hours} unit={t("road.units.hours")} />}
       {hours < LEAST_HOURS && minutes > 0 && (

@@ -49,7 +49,12 @@ function RoundCount({ task: { done, pomodoroDone, pomodoroTarget } }: { task: Ta
   const { t } = useTranslation();
   if (done) return <Pill tone="green" icon="checkmark" label={t("timer.task.done")} />;
   if (pomodoroTarget > 0)
-    return <Pill tone="amber" label={`${pomodoroDone} / ${pomodoroTarget}`} />;
+    return (
+      <Pill
+        tone="amber"
+        label={t("plan.task.roundsOfTarget", { value: pomodoroDone, target: pomodoroTarget })}
+      />
+    );
   return (
     pomodoroDone > 0 && <Pill tone="amber" label={t("timer.task.rounds", { done: pomodoroDone })} />
   );

@@ -39,7 +39,7 @@ function Bar({ timer, words }: { timer: Timer; words: string }) {
   const { run, forgotten } = timer;
   const toggle = isTicking(timer) ? "pause" : "start";
   return (
-    <View className="mx-3 my-2 flex-row items-center rounded-2xl bg-ink pr-1">
+    <View className="mx-4 my-2 flex-row items-center rounded-2xl bg-ink pr-1">
       <Touchable
         onPress={() => navigation.navigate("Pomodoro")}
         className="min-h-11 flex-1 flex-row items-center gap-2 pl-3"

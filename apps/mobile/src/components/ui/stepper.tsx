@@ -28,7 +28,7 @@ export function Stepper({ label, range, value, onChange }: Props) {
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text aria-hidden className="shrink">
+        <Text aria-hidden className="shrink grow basis-[6rem]">
           {label}
         </Text>
         <View className="flex-row items-center rounded-xl border border-outline bg-card">

@@ -58,6 +58,7 @@ export const home = {
     moodToday: "Bugün nasıldı?",
     moodYesterday: "Dün nasıldı?",
     line: "Aklında ne kaldı?",
+    stillOpen: "Planında kalanlar",
     toTomorrow: "Yarına aktar",
     toToday: "Bugüne aktar",
     letGo: "Bırak",

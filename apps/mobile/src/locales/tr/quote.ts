@@ -31,7 +31,7 @@ export const quote = {
   },
   archive: {
     title: "Sözler",
-    open: "Geçmiş ve kaydettiğin sözler",
+    open: "Geçmiş sözler ve kaydettiklerin",
     past: "Son 90 gün",
     saved: "Kaydettiklerin",
     allThemes: "Tümü",

@@ -109,7 +109,7 @@ export const road = {
     aimHint: "Güneşi doğan her gün sayılır. Dinlendiğin günler hiçbir şeyi bozmaz.",
   },
   lookBack: {
-    title: "Bir hafta daha geride",
+    title: "Haftan nasıl geçti?",
     open: "Haftana bak",
     dismiss: "Haftanın özetini kapat",
   },

@@ -5,7 +5,7 @@ export const timer = {
   phase: "Aşama",
   phases: { focus: "Odak", short: "Kısa mola", long: "Uzun mola" },
   round: "Tur {{round}}/{{rounds}}",
-  resting: "Kalk, su iç, uzağa bak",
+  resting: "Mola: kalk, su iç",
   paused: "Duraklatıldı",
   start: "Başlat",
   pause: "Duraklat",

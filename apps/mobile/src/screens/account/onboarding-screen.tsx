@@ -99,13 +99,14 @@ export function OnboardingScreen() {
           busy={isPending}
           onPress={submit}
         />
-        <View className="flex-row flex-wrap items-center justify-between">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <SupportButton />
           <Button
             small
             variant="ghost"
             label={t("account.entry.onboarding.otherAccount")}
             onPress={signOut}
+            className="-mx-4"
           />
         </View>
       </Body>
