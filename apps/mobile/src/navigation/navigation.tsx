@@ -47,12 +47,16 @@ function ServerSync({ isSignedIn }: { isSignedIn: boolean }) {
   return null;
 }
 
+function Toasts() {
+  // What was said while the app was starting had no host yet.
+  useEffect(handOverToast, []);
+  return <ToastHost />;
+}
+
 /** The screens, and all that they stand on: the keyboard, the server's data, toasts. */
 export function Navigation({ status, user }: { status: Status; user: User | null }) {
   const theme = navigationTheme(useScheme());
   useClockKeeping();
-  // What was said while the app was starting had no host yet.
-  useEffect(handOverToast, []);
   // What one student removed is not offered to the next.
   useEffect(() => dropUndoOffers, [user?.id]);
   return (
@@ -76,8 +80,8 @@ export function Navigation({ status, user }: { status: Status; user: User | null
           <Later>
             <ServerSync isSignedIn={user !== null} />
             <UpdateBanner />
+            <Toasts />
           </Later>
-          <ToastHost />
         </TodayContext>
       </QueryClientProvider>
     </KeyboardProvider>

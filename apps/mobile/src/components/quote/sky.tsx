@@ -44,12 +44,12 @@ export function Sky({ part, ground, scale = 1, style, children, ...sun }: Props)
     <View className="overflow-hidden" style={[{ backgroundColor: top }, style]}>
       <LinearGradient colors={[top, horizon]} style={StyleSheet.absoluteFill} />
       <View aria-hidden className="pointer-events-none absolute inset-0 justify-end">
-        <RisingSun {...sun} scale={scale} />
-        <View className="-mb-px">
-          <Later>
+        <Later>
+          <RisingSun {...sun} scale={scale} />
+          <View className="-mb-px">
             <Hills far={hill} near={colors[ground]} scale={scale} />
-          </Later>
-        </View>
+          </View>
+        </Later>
       </View>
       <View className="grow" style={{ paddingBottom: HORIZON * scale }}>
         {children}

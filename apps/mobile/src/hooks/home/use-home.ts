@@ -9,7 +9,17 @@ import { useStudy } from "@/hooks/use-study";
 import { useClock } from "@/stores/clock-store";
 import { diaryShelf } from "@/stores/diary-store";
 import { noteVisit, visitsShelf } from "@/stores/home/visits-store";
+import { loadStudy } from "@/stores/study-store";
 import { timerShelf } from "@/stores/timer-store";
+
+/** Has the phone read Home's records while the navigator loads, so that Home is drawn only once. */
+export function readAheadForHome(): void {
+  const { today } = useClock.getState();
+  void loadStudy(daysBehindHome(today));
+  void timerShelf.load();
+  void visitsShelf.load();
+  for (const day of moodWindow(today)) void diaryShelf.load(day);
+}
 
 /** `undefined` until the phone's records have been read. The quote and countdown don't wait. */
 export function useHome(): HomeView | undefined {

@@ -22,28 +22,75 @@ import { teachers } from "./teachers";
 import { timer } from "./timer";
 import { transfer } from "./transfer";
 
+/** Imports run at their first use, so each area's strings wait until one of them is shown. */
 export const tr = {
-  account,
-  activity,
-  chat,
-  circle,
-  common,
-  diary,
-  errors,
-  feed,
-  home,
-  library,
-  moderation,
-  music,
-  people,
-  plan,
-  practiceExams,
-  quote,
-  reminders,
-  road,
-  settings,
-  support,
-  teachers,
-  timer,
-  transfer,
+  get account() {
+    return account;
+  },
+  get activity() {
+    return activity;
+  },
+  get chat() {
+    return chat;
+  },
+  get circle() {
+    return circle;
+  },
+  get common() {
+    return common;
+  },
+  get diary() {
+    return diary;
+  },
+  get errors() {
+    return errors;
+  },
+  get feed() {
+    return feed;
+  },
+  get home() {
+    return home;
+  },
+  get library() {
+    return library;
+  },
+  get moderation() {
+    return moderation;
+  },
+  get music() {
+    return music;
+  },
+  get people() {
+    return people;
+  },
+  get plan() {
+    return plan;
+  },
+  get practiceExams() {
+    return practiceExams;
+  },
+  get quote() {
+    return quote;
+  },
+  get reminders() {
+    return reminders;
+  },
+  get road() {
+    return road;
+  },
+  get settings() {
+    return settings;
+  },
+  get support() {
+    return support;
+  },
+  get teachers() {
+    return teachers;
+  },
+  get timer() {
+    return timer;
+  },
+  get transfer() {
+    return transfer;
+  },
 };

@@ -5,6 +5,7 @@ import { DateLine, useGreeting } from "@/components/home/home-head";
 import { TodaysQuote } from "@/components/quote/todays-quote";
 import { TabHeader } from "@/components/ui/screen";
 import { useUser } from "@/hooks/account/use-user";
+import { readAheadForHome } from "@/hooks/home/use-home";
 import { useDayNote } from "@/hooks/quote/use-day-note";
 import { afterPaint } from "@/services/first-paint";
 import { hideSplash } from "@/services/splash";
@@ -16,9 +17,13 @@ import { hideSplash } from "@/services/splash";
 export function Opening({ onShown }: { onShown: () => void }) {
   const greeting = useGreeting();
   const hasNote = useDayNote() !== null;
+  const isStudent = useUser().role !== "teacher";
   // A note or a teacher's shortcuts would push the quote down as it is being read.
-  const quoteLeads = useUser().role !== "teacher" && !hasNote;
-  const report = useEffectEvent(onShown);
+  const quoteLeads = isStudent && !hasNote;
+  const report = useEffectEvent(() => {
+    if (isStudent) readAheadForHome();
+    onShown();
+  });
   useEffect(() => {
     hideSplash();
     afterPaint(() => report());
