@@ -33,6 +33,8 @@ const project = (platform, ignored = []) => ({
   ],
   moduleNameMapper: {
     "(\\.css|/styled-controls)$": "<rootDir>/test/native/stylesheet.ts",
+    // Jest would follow tsconfig.json, which leads to the types.
+    "^react-native-svg/src/.*$": "<rootDir>/../../node_modules/$0",
     "^@content/(.*)$": "<rootDir>/../../content/$1",
   },
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],

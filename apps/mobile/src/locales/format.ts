@@ -9,19 +9,22 @@ import {
   type Instant,
   type Weekday,
 } from "@gunbegun/domain/days";
-import type { Day as DayIndex, Month as MonthIndex } from "date-fns";
-import { tr } from "date-fns/locale/tr";
 
 import { t } from ".";
 
-/** 1 is Ocak. */
-export const monthName = (month: number): string => tr.localize.month((month - 1) as MonthIndex);
+const MONTHS = "Ocak Şubat Mart Nisan Mayıs Haziran Temmuz Ağustos Eylül Ekim Kasım Aralık".split(
+  " ",
+);
+const WEEKDAYS = {
+  wide: ["Pazartesi", "Salı", "Çarşamba", "Perşembe", "Cuma", "Cumartesi", "Pazar"],
+  abbreviated: ["Pzt", "Sal", "Çar", "Per", "Cum", "Cmt", "Paz"],
+};
 
-/** date-fns shortens Cumartesi to "Cts", where Turkish calendars print "Cmt". */
-export function weekdayName(weekday: Weekday, width: "abbreviated" | "wide" = "wide"): string {
-  const name = tr.localize.day((weekday % 7) as DayIndex, { width });
-  return name === "Cts" ? "Cmt" : name;
-}
+/** 1 is Ocak. */
+export const monthName = (month: number): string => MONTHS[month - 1] ?? "";
+
+export const weekdayName = (weekday: Weekday, width: keyof typeof WEEKDAYS = "wide"): string =>
+  WEEKDAYS[width][weekday - 1] ?? "";
 
 /** 6 Ocak */
 export const formatDay = (day: Day): string =>

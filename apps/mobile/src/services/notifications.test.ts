@@ -5,7 +5,7 @@ import { live, phone, restartModules } from "@test/app";
 import { wallClock } from "./wall-clock";
 
 const notifications = live("@/services/notifications");
-const library = () => jest.requireMock("expo-notifications");
+const library = () => jest.requireMock("@/services/notifications-library");
 
 const ROUND = { id: "round/1", kind: "round", at: 1_800_000_000_000, title: "Tur", body: "Bitti" };
 

@@ -1,6 +1,11 @@
 import { SECOND } from "@gunbegun/domain/days";
 import type { Pending, Reminder } from "@gunbegun/domain/reminders/history";
 import { REMINDER_KINDS, type ReminderKind } from "@gunbegun/domain/reminders/reminders";
+import { Platform } from "react-native";
+
+import { t } from "@/locales";
+import type { NotificationAccess } from "@/types/notifications";
+
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
@@ -18,11 +23,7 @@ import {
   setNotificationChannelAsync,
   setNotificationHandler,
   type NotificationResponse,
-} from "expo-notifications";
-import { Platform } from "react-native";
-
-import { t } from "@/locales";
-import type { NotificationAccess } from "@/types/notifications";
+} from "./notifications-library";
 
 const PERMISSION_PATIENCE = 15 * SECOND;
 

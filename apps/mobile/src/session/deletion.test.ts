@@ -112,8 +112,11 @@ test("a phone that dies at each write in turn has either not begun, or finishes"
 const breaking = (name, method) => (fault) =>
   jest.spyOn(jest.requireMock(name), method).mockImplementation(fault);
 const STEPS = {
-  "cancelling notifications": breaking("expo-notifications", "cancelScheduledNotificationAsync"),
-  "emptying the tray": breaking("expo-notifications", "dismissAllNotificationsAsync"),
+  "cancelling notifications": breaking(
+    "@/services/notifications-library",
+    "cancelScheduledNotificationAsync",
+  ),
+  "emptying the tray": breaking("@/services/notifications-library", "dismissAllNotificationsAsync"),
   "erasing music": (fault) => jest.spyOn(mockMusic, "remove").mockImplementation(fault),
   "clearing the tokens": breaking("expo-secure-store", "deleteItemAsync"),
 };

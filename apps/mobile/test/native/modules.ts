@@ -13,6 +13,16 @@ const actual = (name: string): object => jest.requireActual(name);
 
 /** Stands in for each module that needs a real phone. Every run of the app gets them anew. */
 export const STAND_INS: Record<string, () => unknown> = {
+  "@/components/ui/keyboard-library": () => actual("react-native-keyboard-controller/jest"),
+  "@/services/notifications-library": () => ({
+    ...actual("expo-notifications/build/Notifications.types"),
+    ...actual("expo-notifications/build/NotificationChannelManager.types"),
+    ...actual("expo-notifications/build/NotificationPermissions.types"),
+    ...phone.notifications.open(),
+    setNotificationHandler: jest.fn(),
+    dismissNotificationAsync: resolves(),
+    dismissAllNotificationsAsync: resolves(),
+  }),
   // An icon is a letter of a font, which would be read as part of its button's name.
   "@expo/vector-icons/Ionicons": () => asDefault(() => null),
   "@react-native-async-storage/async-storage": () => asDefault(phone.storage.open()),
@@ -51,15 +61,6 @@ export const STAND_INS: Record<string, () => unknown> = {
     openURL: (url: string) => phone.openUrl(url),
     openSettings: resolves(),
   }),
-  "expo-notifications": () => ({
-    ...actual("expo-notifications/build/Notifications.types"),
-    ...actual("expo-notifications/build/NotificationChannelManager.types"),
-    ...actual("expo-notifications/build/NotificationPermissions.types"),
-    ...phone.notifications.open(),
-    setNotificationHandler: jest.fn(),
-    dismissNotificationAsync: resolves(),
-    dismissAllNotificationsAsync: resolves(),
-  }),
   "expo-secure-store": () => ({
     getItemAsync: async (key: string) => phone.keychain.get(key) ?? null,
     setItemAsync: async (key: string, text: string) => void phone.keychain.set(key, text),
@@ -74,7 +75,6 @@ export const STAND_INS: Record<string, () => unknown> = {
     isTaskRegisteredAsync: resolves(false),
   }),
   "expo-web-browser": () => ({ openBrowserAsync: (url: string) => phone.openUrl(url) }),
-  "react-native-keyboard-controller": () => actual("react-native-keyboard-controller/jest"),
   "react-native-safe-area-context": () =>
     jest.requireActual("react-native-safe-area-context/jest/mock").default,
   "react-native-screens": () => ({ ...actual("react-native-screens"), enableScreens: jest.fn() }),

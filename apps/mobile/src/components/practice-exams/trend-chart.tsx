@@ -1,8 +1,8 @@
 import type { Trend } from "@gunbegun/domain/practice-exams/nets";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Circle, Line } from "react-native-svg";
 
+import { Circle, Line, Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
 import { useTone } from "@/hooks/use-theme";
 import { formatDay } from "@/locales/format";

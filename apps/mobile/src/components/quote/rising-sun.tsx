@@ -1,7 +1,7 @@
 import { useEffect, useId, useState } from "react";
 import { AccessibilityInfo, Animated, Easing, Platform } from "react-native";
-import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 
+import { Circle, Defs, RadialGradient, Stop, Svg } from "@/components/ui/svg";
 import { useColors } from "@/hooks/use-theme";
 
 const SUNRISE_MS = 1000;

@@ -2,9 +2,9 @@ import type { PartOfDay } from "@gunbegun/domain/days";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import Svg, { Path } from "react-native-svg";
 
 import { Later } from "@/components/ui/later";
+import { Path, Svg } from "@/components/ui/svg";
 import { SKIES } from "@/constants/skies";
 import type { ColorRole } from "@/constants/theme";
 import { useColors, useScheme } from "@/hooks/use-theme";

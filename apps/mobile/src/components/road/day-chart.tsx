@@ -3,9 +3,9 @@ import type { DaySummary } from "@gunbegun/domain/road/study-log";
 import type { WeekSummary } from "@gunbegun/domain/road/week";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Rect } from "react-native-svg";
 
 import { Card } from "@/components/ui/card";
+import { Rect, Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/hooks/use-theme";
 import { weekdayName } from "@/locales/format";

@@ -1,9 +1,9 @@
 import type { TopicPair } from "@gunbegun/domain/road/week";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Rect } from "react-native-svg";
 
 import { Card } from "@/components/ui/card";
+import { Rect, Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
 import { useColors, useTone } from "@/hooks/use-theme";

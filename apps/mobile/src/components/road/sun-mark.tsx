@@ -1,7 +1,7 @@
 import type { Sun } from "@gunbegun/domain/road/sun";
 import { View } from "react-native";
-import Svg, { Circle, Path } from "react-native-svg";
 
+import { Circle, Path, Svg } from "@/components/ui/svg";
 import { useColors } from "@/hooks/use-theme";
 
 type Props = {

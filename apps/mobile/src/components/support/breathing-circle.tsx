@@ -9,8 +9,8 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
-import Svg, { Circle } from "react-native-svg";
 
+import { Circle, Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
 import { useTone } from "@/hooks/use-theme";
 import { haptics } from "@/services/haptics";

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from "react";
 import type { ScrollViewProps } from "react-native";
+
 import {
   KeyboardAwareScrollView,
   KeyboardEvents,
   type KeyboardAwareScrollViewRef,
-} from "react-native-keyboard-controller";
+} from "./keyboard-library";
 
 /** Room under a field for its error, and for the buttons that stand on the keyboard. */
 const CLEARANCE = 120;

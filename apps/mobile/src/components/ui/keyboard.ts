@@ -1,7 +1,7 @@
 import { useLayoutEffect } from "react";
 import { Keyboard, Platform, TextInput } from "react-native";
 
-export { KeyboardAvoidingView, KeyboardProvider } from "react-native-keyboard-controller";
+export { KeyboardAvoidingView, KeyboardProvider } from "./keyboard-library";
 
 /** A modal reports that it is shown a little before its window gets the focus. */
 const WINDOW_FOCUS_MS = 150;

@@ -67,8 +67,7 @@ test("a field is brought into view once the keyboard has come, and not before", 
   Object.assign(native.ScrollView.prototype, { assureFocusedInputVisible: reveal });
   const [scroll] = hosts("RCTScrollView");
   expect(scroll.props.enabled).toBe(false);
-  const { calls } = jest.requireMock("react-native-keyboard-controller").KeyboardEvents.addListener
-    .mock;
+  const { calls } = jest.requireMock("./keyboard-library").KeyboardEvents.addListener.mock;
   await act(async () => calls.findLast(([event]) => event === "keyboardDidShow")[1]());
   expect(scroll.props.enabled).toBe(true);
   expect(reveal).toHaveBeenCalledTimes(1);

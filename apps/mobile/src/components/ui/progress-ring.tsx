@@ -1,8 +1,9 @@
 import { View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
 
 import type { Tone } from "@/constants/theme";
 import { useColors, useTone } from "@/hooks/use-theme";
+
+import { Circle, Svg } from "./svg";
 
 type Props = {
   /** From 0 to 1. */
