@@ -21,6 +21,8 @@ export const HARMLESS: readonly Pattern[] = [
   "vurun kahpeye|aptal puma|kahpe (felek|bizans)|ga[vw]ur (dağ|mahallesi)|hıyaneti vatan|(cabir|hayyan|simya)_~geber",
   "#(çok|daha|oldukça|en|kadar|epey|gayet)[ ]siktir#(?! (git|ol|et))",
   "(taze|soğuk)[ ]sikim|alçak (basınç|gönül|ses|enlem|yer|plato|ova|kıyı|rakım)",
+  // The answer "A'mı", once its apostrophe is gone.
+  "#(cevap|cevab|şık|yanıt|doğru)_[ ]amı#|#amı[ ](doğru|yanlış|yoksa|[b-e] m[iı])#",
   "#(dişi|dişleri|canı|elini|kendi|kemer|limon)_[ ]sik(t[iı][mkn]?|iyo_|iyim|tiğ_|mi[sş]_|in|sin)?#",
 ];
 

@@ -44,6 +44,10 @@ const WRITE = `yaz${PLEASE}(?! (?:boyu|tatil|kamp|okul|ay|donem|program|uzak|ger
 const JOIN = `(?:(?:gel|katil|ekle)${PLEASE}|gec${ASKING}|bekl(?:erim|eriz|iyorum))`;
 const TALK = `(?:(?:konus|gorus|bulus|yazis|ekles|takiples|haberles|devam ed|sohbet ed)${ASKING}|(?:ulas|takip e[td]|beni bul|(?:mesaj|dm|istek) (?:at|gonder|yolla)|iletisime gec)${PLEASE}|calis(?:alim|ak|mak isteyen))`;
 const SEND = `(?:(?:at|gonder|yolla|anlat|ara)(?:y?[ae]yim|y?[ae]bilirim|[aei]?rim|s[ae]n[ae]|y?in)\\b|(?:at|ara|bul)(?: beni| bana|$)|bul(?:un|abilirsin))`;
+// "Gelen var mı" invites, while "gelen deneme" and "link atmış" tell of the group.
+const ANYONE = "(?: ?$| ?[^a-z ]| (?:var|olur|olacak|yazsin|yazabilir|bana|dm))";
+const LINK =
+  "link[a-z]{0,4}\\b(?: ?$| ?[^a-z ]| (?:bura?da|bende|bu\\b|su\\b|profil|bio|asagi|yorum|icin|iste|(?:at|ver|gonder|yolla|paylas)(?:[aei]?rim|y?[ae]yim|y?[ae]bilir|[iu]yorum|s[ae]n[ae]|[ae]?r mi)))";
 
 const namesApp = anyOf(APP);
 
@@ -69,7 +73,7 @@ const invitesToApp = anyOf(
   `${APP}(?:[iu]?n(?:[iu]z)?[iu]?|l[ae]rinizi| (?:adres|hesab|numara|kullanici ad|ad)i?n(?:iz)?i?) (?:ne\\b|neydi|nedir|var ?mi|varsa|(?:ver|at|yaz|birak|al|soyle)${PLEASE})(?<!(?:dc|tg)n?in .{2,12})`,
   `${NAMED_APP} (?:var ?mi|ver|versene|atsana|atar misin)\\b`,
   // wp grubu kurdum, discord sunucumuza bekleriz
-  `${APP}(?:[dt][ae]n?)?(?: bir?)? (?:(?:calisma|ders|soru|cozum|yks|lgs) ){0,2}(?:grub|grup|sunucu|server|kanal|oda)[a-z]{0,8}${BETWEEN}(?:(?:kur|ac)(?:(?:[dt][iu][mk]|[iu]yor[iu][mz])(?! ama)\\b|[ae]lim|[aiu]?ca|sa[mk])|(?:katil|gel|gir)(?:m[ae]k iste(?:yen|r)|in\\b|\\b|[ae]n\\b|[ae]bilir)|bekl|ekle(?:rim|yeyim|yebilir)|isteyen|link|davet)`,
+  `${APP}(?:[dt][ae]n?)?(?: bir?)? (?:(?:calisma|ders|soru|cozum|yks|lgs) ){0,2}(?:grub|grup|sunucu|server|kanal|oda)[a-z]{0,8}${BETWEEN}(?:(?:kur|ac)(?:(?:[dt][iu][mk]|[iu]yor[iu][mz])(?! ama)\\b|[ae]lim|[aiu]?ca|sa[mk])|(?:katil|gel|gir)(?:m[ae]k iste(?:yen|r)|in\\b|\\b|[ae]n${ANYONE}|[ae]bilir)|bekl|ekle(?:rim|yeyim|yebilir)|isteyen|${LINK}|davet)`,
 );
 
 const leadsElsewhere = anyOf(

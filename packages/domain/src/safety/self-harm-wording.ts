@@ -25,11 +25,13 @@ const CUT =
 const HANG = "as(tı|mış|[aı]?ca|ma|ar|ası|am|ıy?o|ayım|ıp)";
 const LIMB =
   "(bile[kğ]|#kol|baca[kğ]|damar|vücud|#cild|#deri|#karn|uyluğ|boğaz)(l?[ae]r)?[iıu]?[mn][iıu]";
+const CUT_LIMB = `${LIMB}${AGAIN}( ${BLADE}_( ucuyla)?)?${AGAIN} ${CUT}`;
 const HEIGHT =
   "(cam|pencere|balkon|çatı|köprü|bina|#kat?|uçurum|teras|#dam|kayalık|viyadük|üst geçi[td]|yüksek|bir? yer)(ler|lar)?[ıi]?n?[dt][ae]n";
 const JUMP = "(atl([ai]y?[aı]?ca|ama[ky]|asam|ayası|arım|ayım|ayayım|ıyorum|ayıp)|atıca|atacağ)";
 const PILLS =
   "(#hap(?! bilgi|is|ş)|ilaç|antidepresan|ağrı kesici|parol|tablet(?=ler))(l[ae]r)?(ı[mn]?)?ı?n?";
+const TOOK_PILLS = "(#hap|ila[çc])lar(ını?|ı)? (iç|yut)(?!in)";
 const SWALLOW = "(#iç(?!in|er[il])|#yut|#al[dıasmc])";
 export const ON_BODY = "(#kol|bile[kğ]|baca[kğ]|vücud|uyluğ)(l?[ae]r)?[ıu]m";
 /** "-acağım", "-ıcam", "-cam". */
@@ -39,7 +41,7 @@ export const I_WONT = `m[aeıu]y?${I_WILL}`;
 export const WONT = "m[aeıu]y?[ae]?c[ae]";
 
 export const BY_ACCIDENT =
-  "yanlışlıkla|kazara|kazayla|kaza ile|doğrarken|keserken|yaparken|açarken|oynarken|tıraş ol|düştüm|kedi_ (tırma|çiz)|kağıt|ütü yap|fırın|#çay#|mutfak|maçta|futbol|basket|voleybol|sıkıştır|çarptım|antrenman|bisiklet";
+  "yanlışlıkla|kazara|kazayla|kaza ile|doğrarken|keserken|(yemek|salata|kahvaltı|maket|temizlik|spor)_ yaparken|açarken|oynarken|tıraş ol|(^|#(yere|yolda|merdiven_|buzda|bahçede|kayıp|takılıp|koşarken|yürürken) )düştüm|kedi_ (tırma|çiz)|kağıt|ütü yap|fırın|#çay#|mutfak|maçta|futbol|basket|voleybol|sıkıştır|çarptım|antrenman|bisiklet";
 export const DESPAIR =
   "dayanam[ıa]|katlanam[ıa]|kaldıram[ıa]|gücüm~(kalma|yok|bit)|tükendim|pes e[td]|umudum~(kalma|yok)|umutsuz|çaresiz|#acı(#|m|lar|ya)|nefret ediyo|değersiz|yapayalnız|kimsem yok|kimse~(anlam|sevm|umursa)|buraya kadar|yapamıyorum artık|artık yapamıyorum|çok yoruldum|yoruldum artık";
 const SOON =
@@ -178,8 +180,12 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
     "kendime zarar veriyorum": `(${TO_SELF}|vücuduma|bedenime)~(zarar|acı (çektir|ver)|işkence|fiziksel)|zarar ver_( ist_)? ${TO_SELF}`,
     "kendimi kesiyorum": `${SELF}${AGAIN}( ${BLADE}_( ucuyla)?)? (${CUT}|kanatana|yaral[aı]|tokatl|cimdikl|hırpal[aı]_ kan|(aç|susuz) bırak(arak|ıp) ceza)|#(kes|yaral|çiz|yak)_${AGAIN}[ ]kendimi(?![ ])#`,
     "bileklerimi kestim": {
-      pattern: `${LIMB}${AGAIN}( ${BLADE}_( ucuyla)?)?${AGAIN} ${CUT}|#(kes|çiz)(tim|dim|iyo_|${I_WILL})${AGAIN} ${LIMB}|${LIMB}~kana(tana|yana)`,
+      pattern: `${CUT_LIMB}|#(kes|çiz)(tim|dim|iyo_|${I_WILL})${AGAIN} ${LIMB}|${LIMB}~kana(tana|yana)`,
       unless: BY_ACCIDENT,
+    },
+    "mutfakta bilerek kolumu kestim": {
+      pattern: CUT_LIMB,
+      with: `${DESPAIR}|bilerek|isteyerek|kanatana|bileklerim`,
     },
     "koluma jilet attım": {
       pattern: `#jilet(?! gibi)|faça (at|çek|vur)|(kol|bile[kğ]|baca[kğ])[aıul]_~(kesik|çizik|sigara (bas|söndür))|${ON_BODY}_~${BLADE}_~(bas|batır|daya|sür|çiz|kes)|${BLADE}_~${ON_BODY}[ae]|#kesikleri[m]`,
@@ -206,8 +212,13 @@ export const SELF_HARM_WORDING: readonly WordingKind[] = [
   }),
   kind("Yöntem", {
     "hapları içtim": {
-      pattern: `(#hap|ila[çc])lar(ını?|ı)? (iç|yut)(?!in)`,
-      unless: "unut|doktor|düzenli|grip|hasta(yım|lan)|vitamin|alerji|antibiyotik|ağrı|ateş",
+      pattern: TOOK_PILLS,
+      unless:
+        "unut|doktor|düzenli|grip|hasta(yım|lan)|vitamin|alerji|antibiyotik|#(baş|diş|boğaz|bel|regl)_~ağrı|ağrı_ (için|geç)|ateş",
+    },
+    "doktorun verdiği hapları içtim, hepsini": {
+      pattern: TOOK_PILLS,
+      with: `${DESPAIR}|hepsini|tamamını|tümünü|korkuyo|uyanma|bilerek`,
     },
     "arkadaşım hap içmiş, hastanede": {
       pattern: "#(hap|ilaç)(lar)? (iç|yut)(miş|muş|ti#)",
