@@ -22,14 +22,19 @@ const GROUPS: [RegExp, readonly Weekday[]][] = [
 const MONTHS = "ocak subat mart nisan mayis haziran temmuz agustos eylul ekim kasim aralik".split(
   " ",
 );
+const MONTH = `(?:${MONTHS.join("|")})`;
 const NEAR_DAYS = ["bugun", "yarin"];
+
+/** "11-17 Ocak" names a stretch, and neither of its ends. */
+export const DATE_RANGE = new RegExp(`\\d\\d?(?: ${MONTH})? ?[-–] ?\\d\\d? ${MONTH}\\b`);
 
 const PHRASE = new RegExp(
   [
+    DATE_RANGE.source,
     /her ?(?:gun|sabah|aksam|gece)\b|hafta ?(?:ici|sonu|sonlari)\b|[pc]\.tesi/.source,
     /pazartesiden cumaya(?: kadar)?/.source,
     /\d\d?[./]\d\d?[./]\d{4}/.source,
-    `\\d\\d? (?:${MONTHS.join("|")})\\b(?! 1\\d{3})(?: 20\\d\\d\\b)?`,
+    `\\d\\d? ${MONTH}\\b(?! 1\\d{3})(?: 20\\d\\d\\b)?`,
     /[a-z]+|\d+/.source,
   ].join("|"),
   "g",
@@ -38,9 +43,12 @@ const FILLER = /^(ve|ile|her|gunu|gunleri|sabahi|aksami|arasi|haric)$/;
 const GAP = /^[\s,./&+()–—-]*$/;
 /** "Cuma günkü sınav" and "Salı'ya kadar" tell of a day, and plan nothing for it. */
 const ONLY_MENTIONED = /^(['’]| (gunku|gunune|gunun|kadar|icin)\b)/;
+/** In "Cumartesi denemesinin analizi", the day says which exam. */
+const OF_AN_EXAM =
+  /^ ((denemesi|sinavi)(n(in|[ae]|d[ae]ki)\b| (analiz|yanlis|cozum))|(yapilan|girilen) (deneme|sinav))/;
 /** "31 Mart olayı" is a topic. */
 const EVENT =
-  /^ (olay|vak['’]?a|ayaklanma|isyan|darbe|muhtira|karar|devrim|ihtilal|harekat|zafer|bayram|an(t)?lasma)(s?i|l[ae]ri)/;
+  /^ (olay|vak['’]?a|ayaklanma|isyan|darbe|muhtira|karar|devrim|ihtilal|harekat|zafer|bayram|an(t)?lasma|konu|cumhuriyet)(s?i|su|l[ae]ri)/;
 /** In "bugün işlenen konular" and "yarın işlenecek konu", the day belongs to the verb. */
 const PARTICIPLE =
   /^ [a-z]{2,}(?:(?:[iu][ln]|[ae]n)[ae]n(?:l[ae]r[a-z]*)?|[ae]c[ae]k|(?:d|[cpst]t)[iu](?:g|kl)[a-z]+) [a-z]/;
@@ -50,6 +58,7 @@ type Word = When & { text: string; start: number; end: number };
 /** A date without a year is the nearest one that is at most a month behind. */
 function dateIn(text: string, today: Day): Day | undefined {
   if (NEAR_DAYS.includes(text)) return addDays(today, NEAR_DAYS.indexOf(text));
+  if (DATE_RANGE.test(text)) return undefined;
   const [day = "", name = "", year] = text.split(/[ ./]/);
   const month = MONTHS.indexOf(name) + 1 || Number(name);
   if (!month) return undefined;
@@ -89,9 +98,10 @@ function runsIn(folded: string, today: Day): Word[][] {
     if (run) run.push(word);
     else runs.push([word]);
   }
-  return runs.filter(
-    (run) => run.some(isDay) && !ONLY_MENTIONED.test(folded.slice(run.at(-1)?.end)),
-  );
+  return runs.filter((run) => {
+    const after = folded.slice(run.at(-1)?.end);
+    return run.some(isDay) && !ONLY_MENTIONED.test(after) && !OF_AN_EXAM.test(after);
+  });
 }
 
 function whenOf(run: readonly Word[], folded: string): When {

@@ -67,6 +67,21 @@ test.for([
   ["Bugün öğrendiklerini her akşam yaz", "1234567|Bugün öğrendiklerini yaz"],
   ["Yarın matematiği bitir", "2027-01-07|matematiği bitir"],
   ["Perşembe yarın: limit", "2027-01-07|limit"],
+  ["2. dereceden denklemler 30 soru", "|2. dereceden denklemler 30 soru"],
+  ["1. Dünya Savaşı tekrar", "|1. Dünya Savaşı tekrar"],
+  ["2. Mahmut dönemi", "|2. Mahmut dönemi"],
+  ["3. test", "|3. test"],
+  ["Her gün 20 paragraf (pazar hariç)", "123456|20 paragraf"],
+  ["hafta içi mat, çarşamba hariç", "1245|mat"],
+  ["11-17 Ocak haftası", "|11-17 Ocak haftası|heading"],
+  ["11 - 17 Ocak", "|11 - 17 Ocak|heading"],
+  ["28 Aralık - 3 Ocak", "|28 Aralık - 3 Ocak|heading"],
+  ["Program (11-17 Ocak)", "|Program (11-17 Ocak)|heading"],
+  ["Cumartesi denemesi analizi", "|Cumartesi denemesi analizi"],
+  ["Salı: pazar denemesinin yanlışları", "2|pazar denemesinin yanlışları"],
+  ["Cuma günü yapılan denemenin analizi", "|Cuma günü yapılan denemenin analizi"],
+  ["29 Ekim cumhuriyetin ilanı", "|29 Ekim cumhuriyetin ilanı"],
+  ["19 Mayıs konusu tekrar", "|19 Mayıs konusu tekrar"],
   ["Pazar: Dinlenme 😴", "7|Dinlenme 😴|rest"],
   ["HAFTALIK PROGRAM", "|HAFTALIK PROGRAM|heading"],
 ])("%j is read as %j", ([line, entry]) => {
@@ -98,6 +113,15 @@ test.for([
     "Salı\n1.40 paragraf\n2. Optik\nCuma\n1.Mol\n2.20 problem",
     ["2|40 paragraf", "2|Optik", "5|Mol", "5|20 problem"],
   ],
+  ["1.5 saat mat\n2.30 Saat fizik", ["|1.5 saat mat", "|2.30 Saat fizik"]],
+  ["1. Test çöz\n2. Deneme", ["|Test çöz", "|Deneme"]],
+  ["1. Ders: Mat\n2. Ders: Fizik", ["|1. Ders: Mat", "|2. Ders: Fizik"]],
+  [
+    "Pzt: Mat\nFizik\nKimya\nSalı: Türkçe\nTarih",
+    ["1|Mat", "1|Fizik", "1|Kimya", "2|Türkçe", "2|Tarih"],
+  ],
+  ["Pazartesi\nmat\nSalı: fizik\nkimya", ["1|mat", "2|fizik", "2|kimya"]],
+  ["11-17 Ocak\n40 paragraf", ["|11-17 Ocak|heading", "|40 paragraf"]],
   ["1-2 test çöz\n2-3 sayfa oku", ["|1-2 test çöz", "|2-3 sayfa oku"]],
   ["1.10.2027 limit\n2.10.2027 mol", ["2027-10-01|limit", "2027-10-02|mol"]],
 ] as const)("the list %j is read as %j", ([text, entries]) => {
@@ -114,7 +138,17 @@ test("a heading with a remark still heads, and its remark is shown", () => {
 });
 
 test("a line may go on with another day", () => {
-  expect(brief("Pzt: türev, Salı: optik")).toEqual(["1|türev", "2|optik"]);
+  for (const line of [
+    "Pzt: türev, Salı: optik",
+    "Pazartesi türev, Salı optik",
+    "Pzt - türev / Salı - optik",
+  ]) {
+    expect(brief(line)).toEqual(["1|türev", "2|optik"]);
+  }
+  expect(brief("Hafta içi 20 paragraf, hafta sonu 40 paragraf")).toEqual([
+    "12345|20 paragraf",
+    "67|40 paragraf",
+  ]);
 });
 
 test("a line that is too long is kept whole, and too many lines are refused whole", () => {

@@ -2,7 +2,7 @@ import { daysFrom, weekdayOf, WEEKDAYS, type Day } from "../days";
 import { cleanLine, cleanText, fold, isBlank, TEXT_LIMITS, textProblem } from "../text";
 import type { Track } from "../tracks";
 
-import { findNamedDays, type When } from "./named-days";
+import { DATE_RANGE, findNamedDays, type NamedDays, type When } from "./named-days";
 import { addTask, tasksOn, type Plan } from "./plan";
 import { endBeforeExam, fromNowOn, newRoutine, versionOn } from "./routine";
 import { addRoutine } from "./routine-edits";
@@ -27,20 +27,28 @@ const CHAT_STAMP = /^\[[\d\s.,:/]{8,24}\] [^:]{1,40}: /;
 const EMPHASIS = /[*_~`]+/g;
 const BULLETS = /^(?:\[[ xX]?\]|\d\uFE0F?\u20E3|[^\p{L}\p{N}("“'%])+/u;
 const NUMBERING = /^(?:\(?\d\d?\s?(?:[.-]?\)|\.(?!\d)|[-–](?!\d|[A-Z] ))|[a-h]\))\s*/;
-/** "1-40 soru" and "1.40 soru", but no date or full hour. */
-const TIGHT_NUMBERING = /^\d\d?(?:[-–](?=\d)|\.(?=[1-9]))(?!\d+[./-]\d{4})/;
-const JOINERS = " :;,.|=>→–—-";
+/** "1-40 soru" and "1.40 soru", but no date, full hour or "1.5 saat". */
+const TIGHT_NUMBERING =
+  /^\d\d?(?:[-–](?=\d)|\.(?=[1-9])(?!(?:5|\d\d) ?sa(?:at|\b)))(?!\d+[./-]\d{4})/i;
+const JOINERS = " :;,./|=>→–—-";
 const REST = /^(dinlenme|dinlen|tatil|serbest|bos|izin|off|mola)( gunu?| zaman)?\W*$/;
 const HEADING =
   /:$|\bprogram(i|in|im|imiz)?\W*$|^(not ?:|merhaba|selam|gunaydin|kolay gelsin|iyi calismalar|basarilar)/;
 
-function withoutNumbering(line: string): string {
+/** After these, as in "12. sınıf" and "2. dereceden", the number is the line's own. */
+const ORDERED =
+  /^(sinif|unite|bolum|donem|gun\b|hafta\b(?! (ici|son))|ders ?:|derece|dunya savas|balkan savas|mesrutiyet|inonu|mahmu[td]|selim|mura[td]|mehme[td]|abdulhami[td])/;
+/** "3. test" is the third one, unless the line is the third of a list. */
+const MAYBE_ORDERED = /^(test|deneme|ders)/;
+
+function withoutNumbering(line: string, isCounted: boolean): string {
+  if (isCounted && TIGHT_NUMBERING.test(line)) return line.replace(TIGHT_NUMBERING, "");
   const rest = line.replace(NUMBERING, "");
-  // In "12. sınıf" and "3. ünite" the number is the line's own.
   const isOrdinal =
     /^\d+\./.test(line) &&
-    /^(sinif|unite|bolum|donem|gun\b|hafta\b(?! (ici|son)))/.test(fold(rest));
-  return isOrdinal ? line : rest.replace(BULLETS, "");
+    (ORDERED.test(fold(rest)) || (!isCounted && MAYBE_ORDERED.test(fold(rest))));
+  const isRange = !isCounted && fold(line).search(DATE_RANGE) === 0;
+  return isOrdinal || isRange ? line : rest.replace(BULLETS, "");
 }
 
 /** The lines whose numbers run 1, 2, 3, by their index. "1-2 test" above "2-3 sayfa" is no such run. */
@@ -65,8 +73,7 @@ function readLines(raws: readonly string[]): Line[] {
   const bare = written.map((line) => line.replace(EMPHASIS, "").replace(BULLETS, ""));
   const counted = countedLines(bare);
   return bare.map((line, index) => {
-    const isTight = counted.has(index) && TIGHT_NUMBERING.test(line);
-    const text = isTight ? line.replace(TIGHT_NUMBERING, "") : withoutNumbering(line);
+    const text = withoutNumbering(line, counted.has(index));
     // A star before a space is a bullet, and one before a word is bold type.
     const start = (written[index] ?? "").replace(/^[*_~`]+(?! )/, "");
     const bullet = /^[-–—•·*]/.test(start) ? "bullet" : BULLETS.test(start) ? "picture" : "";
@@ -90,21 +97,56 @@ type Part = { line: string; mark: string; title: string; when?: When; leads?: bo
 const isHeading = ({ title, when }: Part): boolean =>
   when !== undefined && /^(\([^()]*\)|[^a-z]*|programi?)$/.test(fold(title));
 
-/** A line is one task, unless it goes on with another day: "Pzt: türev, Salı: optik". */
+const isException = (line: string, { start, end }: NamedDays): boolean =>
+  fold(line.slice(start, end)).includes("haric");
+
+/** Where a line goes on with another day: "Pzt: türev, Salı: optik" or "Pzt türev, Salı optik". */
+function headsOf(line: string, [first, ...others]: readonly NamedDays[]): NamedDays[] {
+  if (!first) return [];
+  const isNextItem = (days: NamedDays) =>
+    first.start === 0 &&
+    /[,;/|] ?$/.test(line.slice(0, days.start)) &&
+    tidy(line.slice(days.end)) !== "" &&
+    !isException(line, days);
+  return [first, ...others.filter((days) => line.charAt(days.end) === ":" || isNextItem(days))];
+}
+
+/** A line is one task, unless it goes on with another day. */
 function partsOf({ text: line, mark }: Line, today: Day): Part[] {
   if (line === "") return [];
   const found = line.length > LONGEST_READ ? [] : findNamedDays(line, today);
-  const [first] = found;
-  if (!first) return [{ line, mark, title: line }];
-  const heads = [first, ...found.slice(1).filter(({ end }) => line.charAt(end) === ":")];
-  return heads.map(({ start, end, ...when }, index) => {
+  const heads = headsOf(line, found);
+  if (heads.length === 0) return [{ line, mark, title: line }];
+  return heads.map(({ start, end, ...named }, index) => {
     const before = index === 0 ? line.slice(0, start) : "";
-    const after = line.slice(end, heads[index + 1]?.start);
+    const stop = heads[index + 1]?.start ?? line.length;
+    // An exception may follow the task: "Her gün 20 paragraf (pazar hariç)".
+    const except = found.find(
+      (days) => end <= days.start && days.end <= stop && !named.date && isException(line, days),
+    );
+    const after = line.slice(end, except?.start ?? stop) + line.slice(except?.end ?? stop, stop);
+    const weekdays = named.weekdays.filter((day) => !except || except.weekdays.includes(day));
     // The days may have opened a bracket of their own: "her gün (pazar hariç)".
     const isOpen = line.slice(start, end).includes("(");
     const title = tidy(`${before} ${isOpen ? after.replace(")", "") : after}`);
-    return { line, mark, title, when, leads: before === "" };
+    return { line, mark, title, when: { ...named, weekdays }, leads: before === "" };
   });
+}
+
+const opensDay = (part?: Part): boolean =>
+  part?.leads === true && part.mark === "" && part.when?.weekdays.length === 1;
+
+/** Whether a day's tasks run on in plain lines, up to the next day: "Pzt: mat", "fizik", "Salı: …". */
+const daysRunOn = (parts: readonly Part[]): boolean =>
+  parts.some(
+    ({ mark, when }, index) =>
+      mark === "" && !when && opensDay(parts[index - 1]) && parts.slice(index).some(opensDay),
+  );
+
+/** A greeting, a note, or the programme's own name, such as "11-17 Ocak haftası". */
+function isAboutProgramme(folded: string): boolean {
+  const rest = folded.replace(DATE_RANGE, "");
+  return HEADING.test(rest) || (rest !== folded && /^[^a-z]*(haftasi|arasi)?\W*$/.test(rest));
 }
 
 function entryOf(title: string, when: When, track: Track): Entry {
@@ -113,7 +155,9 @@ function entryOf(title: string, when: When, track: Track): Entry {
     return { ...when, fields: { title, subject: null, pomodoroTarget: 0 }, doubt: "too_long" };
   const fields = { title, pomodoroTarget: 0, ...readTitle(title, track) };
   if (REST.test(fold(title))) return { ...when, fields, doubt: "rest" };
-  return HEADING.test(fold(title)) ? { ...when, fields, doubt: "heading" } : { ...when, fields };
+  return isAboutProgramme(fold(title))
+    ? { ...when, fields, doubt: "heading" }
+    : { ...when, fields };
 }
 
 /** The same task under several days is one routine. */
@@ -153,6 +197,7 @@ export function readProgramme(text: string, track: Track, today: Day): Entry[] |
   const parts = readLines(lines).flatMap((line) => partsOf(line, today));
   if (parts.length > PROGRAMME_LINES) return null;
   const entries: Entry[] = [];
+  const runsOn = daysRunOn(parts);
   let heading = NO_DAYS;
   /** The lines that the current one is listed under, the nearest last. */
   let above: Part[] = [];
@@ -162,6 +207,7 @@ export function readProgramme(text: string, track: Track, today: Day): Entry[] |
       if (level >= 0) above = above.slice(0, level);
       entries.push(entryOf(part.title, part.when ?? above.at(-1)?.when ?? heading, track));
       if (part.leads) above.push(part);
+      if (opensDay(part) && (runsOn || heading !== NO_DAYS)) heading = part.when ?? heading;
       continue;
     }
     above = [];

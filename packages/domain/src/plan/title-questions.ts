@@ -16,6 +16,11 @@ const PAGE = /^(sayfa|s|sf|syf)$/;
 const NUMBERED = /^(test|deneme|unite|bolum|konu|foy|fasikul|no|sinif|kitap)$/;
 /** As in "40 yeni nesil matematik sorusu". */
 const MOST_WORDS_BETWEEN = 4;
+/** "10'da" is a time. */
+const AT = /^[dt][ae]n?$/;
+/** A larger count is round. "345" is a publisher. */
+const LARGEST_ODD_COUNT = 200;
+const LAST_CLASS = 12;
 
 const ONES = ["bir", "iki", "uc", "dort", "bes", "alti", "yedi", "sekiz", "dokuz"];
 const TENS = ["on", "yirmi", "otuz", "kirk", "elli", "altmis", "yetmis", "seksen", "doksan"];
@@ -25,10 +30,14 @@ const SPELLED = new RegExp(
   "g",
 );
 
+/** Folded, "ön hazırlık" and "konu altı" hold a ten and a six. */
+const NO_NUMBER = /\bon (?=hazirlik|calisma|tekrar|bilgi)|(?<=\bkonu )alti\b/g;
+
 /** "yirmi beş" becomes "25". */
 const withDigits = (words: readonly string[]): string[] =>
   words
     .join(" ")
+    .replace(NO_NUMBER, "")
     .replace(SPELLED, (all, hundreds = "bir", hundred, tens, ones) => {
       const value =
         (hundred ? 100 * (ONES.indexOf(hundreds) + 1) : 0) +
@@ -53,6 +62,18 @@ function amountOf(word: string): number {
 const isRange = (from: number, to: number): boolean =>
   from < to && (to - from <= 3 || (from % 5 === 0 && to <= 3 * from));
 
+/** "9-10" and "14-15" are hours of the day. */
+function isHourSlot(word: string): boolean {
+  const [from = 0, to] = word.split(/[-–]/).map(Number);
+  return from >= 7 && from < 24 && to === from + 1;
+}
+
+/** The word before a number. In "3 sayfa 20 soru", the pages have their number already. */
+function labelAt(words: readonly string[], index: number): string {
+  const label = words[index - 1] ?? "";
+  return !isNumber(words[index - 2]) || namesSubject(label) || EXERCISE.test(label) ? label : "";
+}
+
 /** Parts a count from the number or the time before its dash: "Test 3 - 40 soru". */
 function partAtDash(word: string, index: number, words: readonly string[]): string[] {
   const spaced = /^(.*\d)(?: [-–] ?|[-–] )(.+)$/.exec(word);
@@ -73,23 +94,24 @@ function countAt(words: readonly string[], index: number): number {
   const amount = amountOf(words[index] ?? "");
   if (amount === 0) return 0;
   const [next = "", afterNext = ""] = words.slice(index + 1, index + 3);
-  // In "3 sayfa 20 soru", the pages have their number already.
-  const label = isNumber(words[index - 2]) ? "" : (words[index - 1] ?? "");
+  const label = labelAt(words, index);
   if (PAGE.test(label)) return 0;
   if (QUESTION.test(next)) {
     // "Test 5 soru çözümü" and "Mat 2 soru çözümü" number a test and a course.
     const isName = afterNext.startsWith("cozumu") && (NUMBERED.test(label) || amount < 5);
     return isName || NOT_QUESTIONS.test(afterNext) ? 0 : amount;
   }
-  if (NUMBERED.test(label)) return 0;
+  if (NUMBERED.test(label) || AT.test(next) || isHourSlot(words[index] ?? "")) return 0;
+  if (amount > LARGEST_ODD_COUNT && amount % 10 !== 0) return 0;
 
   const following = words.slice(index + 1, index + 2 + MOST_WORDS_BETWEEN);
   const stop = following.findIndex(
     (word) => isNumber(word) || OTHER_UNIT.test(word) || word.startsWith("soru"),
   );
   const stopWord = following[stop] ?? "";
-  // In "4 işlem soru çözümü" the number belongs to the topic.
-  const isCounted = stopWord === "sorusu" || PIECES.test(next) || amount >= 10;
+  // In "4 işlem soru çözümü" the number belongs to the topic, and in "11 kimya" it is a class.
+  const isCounted =
+    stopWord === "sorusu" || PIECES.test(next) || amount === 10 || amount > LAST_CLASS;
   if (QUESTION.test(stopWord)) {
     return isCounted && !NOT_QUESTIONS.test(words[index + stop + 2] ?? "") ? amount : 0;
   }

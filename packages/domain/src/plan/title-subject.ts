@@ -37,6 +37,9 @@ const KINDS: Record<(typeof STUDY_KINDS)[number], RegExp> = {
   Deneme: /^deneme/,
 };
 
+/** In "kim yazdı", it is no chemistry. */
+const WHO = /\bkim (?=ne\b|[a-z]+(d[iu]|m[iu]s|yor)\b)/;
+
 /** Where the LGS keeps what the YKS has as a subject of its own. */
 const IN_LGS: Record<string, string> = {
   Geometri: "Matematik",
@@ -55,7 +58,7 @@ export const namesSubject = (word: string): boolean => matches(NAMES, [word]).le
 
 /** A title that names two subjects has none, since its work cannot be split between them. */
 export function readSubject(words: readonly string[], track: Track): string | null {
-  const joined = words.join(" ").replace("dil bilgisi", "dilbilgisi");
+  const joined = words.join(" ").replace("dil bilgisi", "dilbilgisi").replace(WHO, "");
   for (const table of [NAMES, TOPICS]) {
     const named = matches(table, joined.split(" "))
       .map((subject) => (track === "LGS" ? (IN_LGS[subject] ?? subject) : subject))

@@ -21,6 +21,7 @@ test.for([
   ["üç soru çöz", null, 3],
   ["mat 50", "Matematik", 50],
   ["40 mat", "Matematik", 40],
+  ["kim testi 20 soru", "Kimya", 20],
   ["geo 15 soru", "Geometri", 15],
   ["cografya 20 soru", "Coğrafya", 20],
   ["İNGİLİZCE 80 soruluk test", "İngilizce", 80],
@@ -67,6 +68,13 @@ test.for([
   ["Test 3 - 20-30 soru", 20],
   ["kimya 20 - 30 soru", 20],
   ["8-10 soru", 8],
+  ["9-10 soru", 9],
+  ["9-10 paragraf 20 soru", 20],
+  ["345 paragraf 20 soru", 20],
+  ["300 matematik sorusu", 300],
+  ["paragraf 20 problem 20", 40],
+  ["mat 40 fizik 20", 60],
+  ["Deneme yanlışları 20 soru", 20],
   ["100 soru: 50 mat, 50 türkçe", 100],
   ["100 soru - 50 mat, 50 türkçe", 100],
   ["100 soru: 50 mat, 30 türkçe", 100],
@@ -122,14 +130,28 @@ test.for([
   "Bir paragraf yaz",
   "14:30 soru çözümü",
   "5000 soru",
+  "345 paragraf 2 test",
+  "345 mat soru çöz",
+  "saat 10'da soru çöz",
+  "14-15 paragraf",
+  "15-16 mat",
+  "11 kimya soru çözümü",
+  "12 mat soru çöz",
+  "ön hazırlık soru çöz",
+  "konu altı soru çöz",
+  "TYT denemesi 120 soru",
 ])("%j has no target", (title) => {
   expect(readTitle(title, "YKS").questionTarget).toBeUndefined();
 });
 
-test.for(["Sınav tarihini öğren", "Fiziksel aktivite", "Dinlen", "Dinleme yap", "Matara al"])(
-  "%j has no subject",
-  (title) => expect(readTitle(title, "YKS").subject).toBeNull(),
-);
+test.for([
+  "Sınav tarihini öğren",
+  "Fiziksel aktivite",
+  "Dinlen",
+  "Dinleme yap",
+  "Matara al",
+  "Eserleri kim yazdı",
+])("%j has no subject", (title) => expect(readTitle(title, "YKS").subject).toBeNull());
 
 test.for([
   ["fen 20 soru", "Fen Bilimleri"],

@@ -1,5 +1,5 @@
 import { fold, TEXT_LIMITS } from "../text";
-import type { Track } from "../tracks";
+import { EXAM_KIND, type Track } from "../tracks";
 
 import type { TaskFields } from "./task";
 import { readQuestionTarget } from "./title-questions";
@@ -8,10 +8,16 @@ import { wordsOf } from "./title-words";
 
 export type TitleReading = Pick<TaskFields, "subject" | "questionTarget">;
 
+/** The fewest questions of a whole paper. The mock exam's own record counts those. */
+const WHOLE_PAPER = 80;
+
 /** What a title says, in any letter case and with or without Turkish letters. */
 export function readTitle(title: string, track: Track): TitleReading {
   const text = fold(title.slice(0, 2 * TEXT_LIMITS.taskTitle));
-  return { subject: readSubject(wordsOf(text), track), questionTarget: readQuestionTarget(text) };
+  const subject = readSubject(wordsOf(text), track);
+  const target = readQuestionTarget(text);
+  const isPaper = subject === EXAM_KIND && target !== undefined && target >= WHOLE_PAPER;
+  return { subject, questionTarget: isPaper ? undefined : target };
 }
 
 /**
