@@ -26,15 +26,8 @@ export default {
       "3xl": "24px",
       full: "9999px",
     },
-    fontSize: {
-      title: ["1.875rem", "2.25rem"],
-      quote: ["1.375rem", "1.8125rem"],
-      section: ["1.125rem", "1.5rem"],
-      body: ["1rem", "1.375rem"],
-      label: ["0.875rem", "1.1875rem"],
-      detail: ["0.8125rem", "1.125rem"],
-      caption: ["0.75rem", "1rem"],
-    },
+    // For fields. The sizes of all other text are in `components/ui/text.tsx`.
+    fontSize: { body: ["1rem", "1.375rem"] },
     extend: { maxWidth: { phone: "480px" } },
   },
 } satisfies Config;

@@ -1,48 +1,63 @@
-import { Text as NativeText, type TextProps } from "react-native";
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from "react-native";
+
+import { PALETTES, type Palette } from "@/constants/theme";
+import { useScheme } from "@/hooks/use-theme";
 
 import { LiveText } from "./live-text";
+import { typeSize } from "./type-size";
 
 /**
- * Each variant's classes, and how far it follows the phone's text size. Large type grows less, as
- * the system's own does, so that long Turkish words stay whole. The `web:` sizes say the same.
+ * `growth` is how far it follows the phone's text size. Large type grows less, as the system's own
+ * does, so that long Turkish words stay whole.
  */
-const VARIANTS = {
-  clock: ["text-[56px] font-bold leading-[64px]", 1],
-  title: ["text-title font-bold web:text-[min(1.875rem,36px)] web:leading-[1.2]", 1.2],
-  quote: ["text-quote font-bold web:text-[min(1.375rem,33px)] web:leading-[1.32]", 1.5],
-  section: ["text-section font-bold web:text-[min(1.125rem,32px)] web:leading-[1.33]", 1.8],
-  strong: ["text-body font-semibold"],
-  body: ["text-body"],
-  label: ["text-label font-semibold"],
-  detail: ["text-detail"],
-  caption: ["text-caption font-medium"],
-  /** For five or seven labels that share one line. */
-  fixed: ["text-[12px] font-medium leading-[16px]", 1],
-} as const;
+function type(size: number, line: number, fontWeight?: TextStyle["fontWeight"], growth?: number) {
+  const font = { fontSize: typeSize(size, growth), lineHeight: typeSize(line, growth), fontWeight };
+  return { ...StyleSheet.create({ font }), growth };
+}
 
-const COLORS = {
-  ink: "text-ink",
-  quiet: "text-quiet",
-  inverse: "text-inverse",
-  "on-accent": "text-on-accent",
-  danger: "text-danger",
-  /** The colour comes through `style`. */
-  none: "",
+const VARIANTS = {
+  clock: type(56, 64, "700", 1),
+  title: type(30, 36, "700", 1.2),
+  quote: type(22, 29, "700", 1.5),
+  section: type(18, 24, "700", 1.8),
+  strong: type(16, 22, "600"),
+  body: type(16, 22),
+  label: type(14, 19, "600"),
+  detail: type(13, 18),
+  caption: type(12, 16, "500"),
+  /** For five or seven labels that share one line. */
+  fixed: type(12, 16, "500", 1),
 };
 
-export type TextColor = keyof typeof COLORS;
+const inks = (palette: Palette) =>
+  StyleSheet.create({
+    ink: { color: palette.ink },
+    quiet: { color: palette.quiet },
+    inverse: { color: palette.inverse },
+    "on-accent": { color: palette["on-accent"] },
+    danger: { color: palette.danger },
+    /** The colour comes through `style`. */
+    none: {},
+  });
+
+const INKS = { light: inks(PALETTES.light), dark: inks(PALETTES.dark) };
+
+export type TextColor = keyof typeof INKS.light;
 
 type Props = TextProps & { variant?: keyof typeof VARIANTS; color?: TextColor };
 
-export function Text({ variant = "body", color = "ink", className = "", ...props }: Props) {
-  const [classes, growth] = VARIANTS[variant];
+/** Its type and colour are plain styles, since NativeWind works classes out anew for each element. */
+export function Text({ variant = "body", color = "ink", style, ...props }: Props) {
+  const { font, growth } = VARIANTS[variant];
+  const ink = INKS[useScheme()][color];
   const Base = props["aria-live"] || props.role === "status" ? LiveText : NativeText;
   return (
     <Base
       aria-level={props.role === "heading" ? 1 : undefined}
       maxFontSizeMultiplier={growth}
-      className={`${classes} ${COLORS[color]} ${className}`}
+      style={[font, ink, style]}
       {...props}
+      cssInterop={props.className !== undefined}
     />
   );
 }
