@@ -23,8 +23,8 @@ export const STAND_INS: Record<string, () => unknown> = {
     dismissNotificationAsync: resolves(),
     dismissAllNotificationsAsync: resolves(),
   }),
-  // An icon is a letter of a font, which would be read as part of its button's name.
-  "@expo/vector-icons/Ionicons": () => asDefault(() => null),
+  // The icons' font never comes, since its letters would be read as part of a button's name.
+  "@expo/vector-icons/Ionicons": () => asDefault({ loadFont: () => new Promise(() => undefined) }),
   "@react-native-async-storage/async-storage": () => asDefault(phone.storage.open()),
   "@shopify/flash-list/dist/recyclerview/utils/measureLayout": () => ({
     ...actual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
