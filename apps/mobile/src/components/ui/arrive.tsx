@@ -1,34 +1,34 @@
-import { useEffect, useState, type ReactNode } from "react";
-import { AccessibilityInfo, Animated, Easing, type ViewStyle } from "react-native";
+import { useState } from "react";
+import { AccessibilityInfo, Animated, Easing } from "react-native";
 
 import { MOTION_MS } from "@/constants/theme";
 
-export type ArriveProps = {
-  /** Where it comes from, in pixels, and how large it is there. */
-  from: { x?: number; y?: number; scale?: number };
-  style?: ViewStyle;
-  children: ReactNode;
-};
+import { AT_REST, useMoves, type ArriveProps, type Pose } from "./pose";
 
-/** Moves into its place when it is mounted. Under reduced motion it is simply there. */
-export function Arrive({ from: { x = 0, y = 0, scale = 1 }, style, children }: ArriveProps) {
-  const [progress] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((isStill) =>
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: isStill ? 0 : MOTION_MS,
+const PARTS = ["x", "y", "scale", "opacity"] as const;
+
+const valuesOf = ({ x, y, scale, opacity }: Pose) => ({
+  x: new Animated.Value(x),
+  y: new Animated.Value(y),
+  scale: new Animated.Value(scale),
+  opacity: new Animated.Value(opacity),
+});
+
+/** Moves into its place, and on when that changes. Under reduced motion it is simply there. */
+export function Arrive({ from, to, duration = MOTION_MS, style, children }: ArriveProps) {
+  const [values] = useState(() => valuesOf({ ...AT_REST, ...from }));
+  useMoves({ from, to }, async (start, end) => {
+    const isStill = await AccessibilityInfo.isReduceMotionEnabled();
+    for (const part of PARTS.filter((each) => start[each] !== end[each])) {
+      Animated.timing(values[part], {
+        toValue: end[part],
+        duration: isStill ? 0 : duration,
         easing: Easing.out(Easing.cubic),
         useNativeDriver: true,
-      }).start(),
-    );
-  }, [progress]);
-  const between = (...outputRange: number[]) =>
-    progress.interpolate({ inputRange: [0, 1], outputRange });
-  const transform = [
-    { translateX: between(x, 0) },
-    { translateY: between(y, 0) },
-    { scale: between(scale, 1) },
-  ];
-  return <Animated.View style={[style, { transform }]}>{children}</Animated.View>;
+      }).start();
+    }
+  });
+  const { x, y, scale, opacity } = values;
+  const transform = [{ translateX: x }, { translateY: y }, { scale }];
+  return <Animated.View style={[style, { transform, opacity }]}>{children}</Animated.View>;
 }
