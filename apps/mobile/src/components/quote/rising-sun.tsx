@@ -1,6 +1,7 @@
-import { useEffect, useId, useState } from "react";
-import { AccessibilityInfo, Animated, Easing, Platform } from "react-native";
+import { FULL_SUN } from "@gunbegun/domain/road/sun";
+import { useId } from "react";
 
+import { Arrive } from "@/components/ui/arrive";
 import { Circle, Defs, RadialGradient, Stop, Svg } from "@/components/ui/svg";
 import { useColors } from "@/hooks/use-theme";
 
@@ -10,7 +11,6 @@ const DISC = 17;
 const RAYS = 24;
 /** How far the sun's middle stands above the bottom of the sky, at each of its heights. */
 const LIFTS = [0, 24, 40, 52];
-const HEIGHTS = [0, 1, 2, 3];
 
 export type SunPlace = {
   /** From 0, only a glow, to 3. `undefined` while the records are read. */
@@ -24,36 +24,18 @@ type Props = { sun: number; risesFrom?: number; scale: number };
 function Sun({ sun, risesFrom = sun, scale }: Props) {
   const { accent } = useColors();
   const glow = useId();
-  const [height] = useState(() => new Animated.Value(risesFrom));
-
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((isStill) =>
-      Animated.timing(height, {
-        toValue: sun,
-        duration: isStill ? 0 : SUNRISE_MS,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: Platform.OS !== "web",
-      }).start(),
-    );
-    // A browser animates by the wall clock, which must not be able to leave the sun halfway.
-    const arrival = setTimeout(() => height.setValue(sun), 2 * SUNRISE_MS);
-    return () => clearTimeout(arrival);
-  }, [height, sun]);
-
   const size = GLOW * scale;
   const box = { width: size, height: size, viewBox: `${-GLOW / 2} ${-GLOW / 2} ${GLOW} ${GLOW}` };
-  const at = (outputRange: number[]) => height.interpolate({ inputRange: HEIGHTS, outputRange });
+  const lift = (height: number) => ({ y: -(LIFTS[height] ?? 0) * scale });
+  const shine = (height: number) => ({ opacity: height === FULL_SUN ? 1 : 0 });
   // Twelve short, wide dashes of a circle's outline are the rays.
   const rayGap = (2 * Math.PI * RAYS) / 12 - 2;
   return (
-    <Animated.View
-      style={{
-        position: "absolute",
-        bottom: -size / 2,
-        left: "76%",
-        marginLeft: -size / 2,
-        transform: [{ translateY: at(LIFTS.map((lift) => -lift * scale)) }],
-      }}
+    <Arrive
+      from={lift(risesFrom)}
+      to={lift(sun)}
+      duration={SUNRISE_MS}
+      style={{ position: "absolute", bottom: -size / 2, left: "76%", marginLeft: -size / 2 }}
     >
       <Svg {...box}>
         <Defs>
@@ -66,7 +48,12 @@ function Sun({ sun, risesFrom = sun, scale }: Props) {
         <Circle r={GLOW / 2} fill={`url(#${glow})`} />
         <Circle r={DISC} fill={accent} />
       </Svg>
-      <Animated.View style={{ position: "absolute", opacity: at([0, 0, 0, 1]) }}>
+      <Arrive
+        from={shine(risesFrom)}
+        to={shine(sun)}
+        duration={SUNRISE_MS}
+        style={{ position: "absolute" }}
+      >
         <Svg {...box}>
           <Circle
             r={RAYS}
@@ -76,8 +63,8 @@ function Sun({ sun, risesFrom = sun, scale }: Props) {
             strokeDasharray={[2, rayGap]}
           />
         </Svg>
-      </Animated.View>
-    </Animated.View>
+      </Arrive>
+    </Arrive>
   );
 }
 
