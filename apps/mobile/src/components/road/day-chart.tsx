@@ -5,9 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
-import { Rect, Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
-import { useColors } from "@/hooks/use-theme";
 import { weekdayName } from "@/locales/format";
 import { useToday } from "@/stores/clock-store";
 
@@ -19,16 +17,14 @@ const SHORTEST_BAR = 4;
 // With a floor under the scale, five minutes do not tower like five hours.
 const SMALLEST_SCALE = 60;
 
-function bar(minutes: number, scale: number) {
-  const height = minutes === 0 ? 0 : Math.max(SHORTEST_BAR, (HEIGHT * minutes) / scale);
-  return { y: HEIGHT - height, height, rx: 3 };
-}
+const bar = (minutes: number, scale: number) => ({
+  height: minutes === 0 ? 0 : Math.max(SHORTEST_BAR, (HEIGHT * minutes) / scale),
+});
 
 /** Without a scale, a week has no minutes and only its suns are drawn. */
 type ColumnProps = { summary: DaySummary; before: number; scale: number | undefined };
 
 function Column({ summary: { day, sun, minutes, questions }, before, scale }: ColumnProps) {
-  const colors = useColors();
   const isOpen = day >= useToday();
   const bars = describeBars(weekdayName(weekdayOf(day)), { minutes, questions }, before);
   return (
@@ -40,11 +36,12 @@ function Column({ summary: { day, sun, minutes, questions }, before, scale }: Co
     >
       <SunMark sun={sun} isOpen={isOpen} />
       {scale !== undefined && (
-        <View className="w-full items-center border-b border-line">
-          <Svg width={24} height={HEIGHT}>
-            <Rect x={0} width={7} fill={colors.outline} {...bar(before, scale)} />
-            <Rect x={9} width={15} fill={colors.accent} {...bar(minutes, scale)} />
-          </Svg>
+        <View
+          className="w-full flex-row items-end justify-center gap-0.5 border-b border-line"
+          style={{ height: HEIGHT + 1 }}
+        >
+          <View className="w-[7px] rounded-[3px] bg-outline" style={bar(before, scale)} />
+          <View className="w-[15px] rounded-[3px] bg-accent" style={bar(minutes, scale)} />
         </View>
       )}
       <Text variant="fixed" color="quiet">

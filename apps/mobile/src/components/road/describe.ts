@@ -1,9 +1,10 @@
+import type { RoadDay } from "@gunbegun/domain/road/road";
 import type { DaySummary } from "@gunbegun/domain/road/study-log";
 import type { Sun } from "@gunbegun/domain/road/sun";
 import type { Topic, WeekSummary } from "@gunbegun/domain/road/week";
 
 import { t } from "@/locales";
-import { formatMinutes } from "@/locales/format";
+import { formatFullDate, formatMinutes } from "@/locales/format";
 
 export const SUN_NAMES = ["none", "low", "high", "full"] as const;
 
@@ -31,6 +32,20 @@ export function describeAmounts(amounts: Amounts): string {
 export function describeSun(sun: Sun, isOpen: boolean): string {
   if (sun !== 0) return t(`road.sun.${SUN_NAMES[sun]}`);
   return isOpen ? t("road.openDay") : t("road.restDay");
+}
+
+/** What a day of the road says to a screen reader. */
+export function describeRoadDay(
+  { day, sun, isExam, hasMilestone }: RoadDay,
+  isOpen: boolean,
+): string {
+  const parts = [
+    formatFullDate(day),
+    isExam && t("road.examDay"),
+    (sun > 0 || !isExam) && describeSun(sun, isOpen),
+    hasMilestone && t("road.milestone.here"),
+  ];
+  return parts.filter(Boolean).join(", ");
 }
 
 export const topicName = ({ kind, name }: Topic): string =>

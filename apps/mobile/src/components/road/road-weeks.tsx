@@ -1,16 +1,14 @@
+import type { Day } from "@gunbegun/domain/days";
 import type { RoadDay, Stretch } from "@gunbegun/domain/road/road";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useTone } from "@/hooks/use-theme";
-import { formatFullDate } from "@/locales/format";
 import { useToday } from "@/stores/clock-store";
 
-import { describeSun } from "./describe";
+import { describeRoadDay } from "./describe";
 import { SunMark } from "./sun-mark";
 
 type Look = {
@@ -19,17 +17,28 @@ type Look = {
   isNumbered?: boolean;
 };
 
-function Mark({ day, sun, isExam, hasMilestone, isRead, isNumbered }: RoadDay & Look) {
-  const today = useToday();
-  return (
+type CellProps = RoadDay & Look & { today: Day; onOpen: (day: Day) => void };
+
+const columns = (count: number) => `${(100 * count) / 7}%` as const;
+
+const styles = StyleSheet.create({
+  cell: { width: columns(1), alignItems: "center", justifyContent: "center" },
+  sunless: { height: 32, justifyContent: "center" },
+});
+
+/** A day that has come opens its page. A screenful holds over sixty, so each is a few views. */
+function Cell({ isRead, isNumbered, today, onOpen, ...roadDay }: CellProps) {
+  const { day, sun, isExam, hasMilestone } = roadDay;
+  const showsExam = isExam && sun === 0;
+  const mark = (
     <>
-      <View className="h-8 w-8 items-center justify-center">
-        {isExam && sun === 0 ? (
-          <Icon name="school" size={20} tone="blue" />
-        ) : (
-          isRead && <SunMark sun={sun} isOpen={day >= today} />
-        )}
-      </View>
+      {isRead && !showsExam ? (
+        <SunMark sun={sun} isOpen={day >= today} />
+      ) : (
+        <View style={styles.sunless} cssInterop={false}>
+          {showsExam && <Icon name="school" size={20} tone="blue" />}
+        </View>
+      )}
       {isNumbered && (
         <Text variant="fixed" color={day === today ? "ink" : "quiet"}>
           {Number(day.slice(8))}
@@ -42,73 +51,55 @@ function Mark({ day, sun, isExam, hasMilestone, isRead, isNumbered }: RoadDay & 
       )}
     </>
   );
-}
-
-const CELL = "min-h-11 flex-1 items-center justify-center rounded-2xl border py-0.5";
-
-/** A day that has come opens its page. */
-function Cell(props: RoadDay & Look) {
-  const { day, sun, isExam, hasMilestone } = props;
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const today = useToday();
   if (day > today) {
     return (
-      <View aria-hidden className={`${CELL} border-transparent`}>
-        <Mark {...props} />
+      <View aria-hidden style={styles.cell} cssInterop={false}>
+        {mark}
       </View>
     );
   }
-  const label = [
-    formatFullDate(day),
-    isExam && t("road.examDay"),
-    (sun > 0 || !isExam) && describeSun(sun, day === today),
-    hasMilestone && t("road.milestone.here"),
-  ];
   return (
     <Touchable
-      aria-label={label.filter(Boolean).join(", ")}
-      onPress={() => navigation.navigate("RoadDay", { day })}
-      className={`${CELL} ${day === today ? "border-ink" : "border-transparent"}`}
+      aria-label={describeRoadDay(roadDay, day === today)}
+      onPress={() => onOpen(day)}
+      style={styles.cell}
+      className={day === today ? "rounded-2xl border border-ink" : ""}
     >
-      <Mark {...props} />
+      {mark}
     </Touchable>
   );
 }
 
 /** The part of a week that has been walked lies on a band, which a day of rest does not break. */
-function Band({ week }: { week: Stretch["weeks"][number] }) {
-  const today = useToday();
-  const { fill } = useTone("amber");
-  const walked = week.filter((each) => each && each.day <= today).length;
-  if (walked === 0) return null;
+function Band({ from, days }: { from: number; days: number }) {
   return (
     <View
-      className="absolute inset-y-0 rounded-2xl opacity-10"
-      style={{
-        left: `${(100 * week.findIndex(Boolean)) / 7}%`,
-        width: `${(100 * walked) / 7}%`,
-        backgroundColor: fill,
-      }}
+      className="absolute inset-y-0 rounded-2xl bg-accent opacity-10"
+      style={{ left: columns(from), width: columns(days) }}
     />
   );
 }
 
 export function RoadWeeks({ weeks, ...look }: Pick<Stretch, "weeks"> & Look) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const open = (day: Day) => navigation.navigate("RoadDay", { day });
   return (
     <View className="gap-1">
-      {weeks.map((week, row) => (
-        <View key={row} className="flex-row">
-          <Band week={week} />
-          {week.map((day, column) =>
-            day ? (
-              <Cell key={column} {...day} {...look} />
-            ) : (
-              <View key={column} className={`${CELL} border-transparent`} />
-            ),
-          )}
-        </View>
-      ))}
+      {weeks.map((week, row) => {
+        const from = week.findIndex(Boolean);
+        const walked = week.filter((each) => each && each.day <= today).length;
+        return (
+          <View key={row} className={`flex-row ${look.isNumbered ? "h-[54px]" : "h-11"}`}>
+            {walked > 0 && <Band from={from} days={walked} />}
+            {from > 0 && <View style={{ width: columns(from) }} />}
+            {week.map(
+              (day, column) =>
+                day && <Cell key={column} {...day} {...look} today={today} onOpen={open} />,
+            )}
+          </View>
+        );
+      })}
     </View>
   );
 }

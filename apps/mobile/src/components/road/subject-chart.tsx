@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
-import { Rect, Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
 import { useColors, useTone } from "@/hooks/use-theme";
@@ -13,11 +12,8 @@ import { describeAmounts, describeBars, topicName } from "./describe";
 
 function Bar({ share, height, color }: { share: number; height: number; color: string }) {
   if (share === 0) return null;
-  return (
-    <Svg width="100%" height={height}>
-      <Rect width={`${Math.max(2, 100 * share)}%`} height={height} rx={height / 2} fill={color} />
-    </Svg>
-  );
+  const width = `${Math.max(2, 100 * share)}%` as const;
+  return <View style={{ width, height, borderRadius: height / 2, backgroundColor: color }} />;
 }
 
 function TopicBars({ topic, scale }: { topic: TopicPair; scale: number }) {

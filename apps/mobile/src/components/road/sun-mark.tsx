@@ -1,7 +1,7 @@
 import type { Sun } from "@gunbegun/domain/road/sun";
 import { View } from "react-native";
 
-import { Circle, Path, Svg } from "@/components/ui/svg";
+import { Path, Svg } from "@/components/ui/svg";
 import { useColors } from "@/hooks/use-theme";
 
 type Props = {
@@ -11,28 +11,35 @@ type Props = {
   size?: number;
 };
 
-const HALF_SUN = "M7.5 19a8.5 8.5 0 0 1 17 0z";
-const HORIZON = "M5 22.5h22";
-const RAYS =
-  "M16 2v3M16 27v3M2 16h3M27 16h3M6.1 6.1l2.1 2.1M23.8 23.8l2.1 2.1M6.1 25.9l2.1-2.1M23.8 8.2l2.1-2.1";
+/** The drawings are made for a square of this size. */
+const BOX = 32;
+
+// Each is one path, filled and outlined, since a phone makes a view of every shape.
+const HALF_SUN = "M8.57 18a7.5 7.5 0 0 1 14.86 0zM5 22.5h22";
+const RAYED_SUN =
+  "M9 16a7 7 0 0 1 14 0a7 7 0 0 1-14 0zM16 2v3M16 27v3M2 16h3M27 16h3M6.1 6.1l2.1 2.1M23.8 23.8l2.1 2.1M6.1 25.9l2.1-2.1M23.8 8.2l2.1-2.1";
 
 /** A day's sun in small. Decoration: the control or the text beside it says the same. */
-export function SunMark({ sun, isOpen, size = 32 }: Props) {
+export function SunMark({ sun, isOpen, size = BOX }: Props) {
   const { accent, outline } = useColors();
-  const centre = { cx: 16, cy: 16 };
-  const line = { stroke: accent, strokeWidth: 2, strokeLinecap: "round" } as const;
-  return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 32 32">
-        {sun === 0 && isOpen && (
-          <Circle {...centre} r={7.5} fill="none" stroke={outline} strokeOpacity={0.55} />
-        )}
-        {sun === 0 && !isOpen && <Circle {...centre} r={2} fill={outline} />}
-        {sun === 1 && <Path d={HALF_SUN} fill={accent} />}
-        {sun === 1 && <Path d={HORIZON} {...line} />}
-        {sun > 1 && <Circle {...centre} r={8} fill={accent} />}
-        {sun === 3 && <Path d={RAYS} {...line} />}
+  if (sun === 1 || sun === 3) {
+    return (
+      <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${BOX} ${BOX}`}>
+        <Path
+          d={sun === 1 ? HALF_SUN : RAYED_SUN}
+          fill={accent}
+          stroke={accent}
+          strokeWidth={2}
+          strokeLinecap="round"
+        />
       </Svg>
-    </View>
-  );
+    );
+  }
+  const width = sun === 0 && !isOpen ? size / 8 : size / 2;
+  const circle = { width, height: width, borderRadius: width, margin: (size - width) / 2 };
+  const paint =
+    sun === 0 && isOpen
+      ? { borderWidth: 1, borderColor: outline, opacity: 0.55 }
+      : { backgroundColor: sun === 0 ? outline : accent };
+  return <View style={[circle, paint]} cssInterop={false} />;
 }

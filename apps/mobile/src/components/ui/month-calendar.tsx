@@ -10,7 +10,7 @@ import { monthName } from "@/locales/format";
 import { CalendarDay, WeekdayNames, type DayMark } from "./calendar-day";
 import { Pager } from "./pager";
 
-type Marks = Readonly<Record<Day, DayMark>>;
+type Marks = Readonly<Record<Day, DayMark | undefined>>;
 
 type Props = {
   month: Month;
