@@ -19,7 +19,7 @@ async function expectCalm(page) {
   await expect(
     button(page, /^(Hadi başla|Ben de varım|Yaptım|Günü bitir|Dünü bitir|Bugüne al.*)$/),
   ).toHaveCount(0);
-  await expect(text(page, /^Hedef:|^\d \/ \d gün/)).toHaveCount(0);
+  await expect(text(page, /^Hedef:|^%0|^\d \/ \d gün/)).toHaveCount(0);
 }
 
 test("a YKS student's Home, from the last week to the question of a next exam", async ({
@@ -37,6 +37,10 @@ test("a YKS student's Home, from the last week to the question of a next exam", 
 
   await openAt(page, "2027-06-18 20:00");
   await expectCalm(page);
+  await openTab(page, "Plan");
+  await expect(text(page, "Görev yok")).toBeVisible();
+  await expect(text(page, "Türev")).toBeHidden();
+  await openTab(page, "Ana Sayfa");
   await tickBox(page, eveList[0].text).click();
   await checkScreen(page, "home-eve");
   await page.reload();

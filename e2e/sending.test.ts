@@ -1,8 +1,9 @@
 import { EventEmitter, once } from "node:events";
 
-import { listMyPosts } from "@gunbegun/domain/api/account/profile";
+import { listMyPosts, updateMe } from "@gunbegun/domain/api/account/profile";
 import { declineContactRequest, listContactRequests } from "@gunbegun/domain/api/chat";
 import { createComment, listComments } from "@gunbegun/domain/api/feed";
+import type { Route } from "@playwright/test";
 
 import { button, enter, field, goBack, openTab, sheet, text } from "./support/app";
 import { checkScreen } from "./support/checks";
@@ -81,6 +82,34 @@ test("a deletion whose replies are lost is seen to have worked", async ({ page, 
   await button(page, "Paylaşımı sil").click();
   await button(sheet(page), "Sil").click();
   await expect(text(page, "Paylaşımın silindi.")).toBeVisible();
+});
+
+test("a failed deletion of a post on a former track is not called done", async ({ page, demo }) => {
+  const student = await demo.newAccount({ track: "LGS" });
+  await publish(student, unique("Eskiden"));
+  await student.api.call(updateMe, { body: { track: "YKS" } });
+  await enter(page, student.email);
+  await page.route("**/posts/*", (route) =>
+    route.request().method() === "DELETE" ? route.fulfill({ status: 500 }) : route.fallback(),
+  );
+  await openTab(page, "Profil");
+  await button(page, "Paylaşımı sil").click();
+  await button(sheet(page), "Sil").click();
+  await expect(button(page, "Yeniden dene")).toBeVisible();
+  await expect(text(page, "Paylaşımın silindi.")).toBeHidden();
+});
+
+test("a refusal that comes after the composer was left is still said", async ({ page, demo }) => {
+  const student = await demo.newAccount();
+  await write(page, student, "Bir şey daha");
+  await publish(student, unique("Az önce"));
+  const sending = new Promise<Route>((hold) => void page.route("**/posts", hold));
+  await button(page, "Paylaş").click();
+  const held = await sending;
+  await goBack(page);
+  await expect(field(page, "Paylaşımın")).toHaveCount(0);
+  await held.continue();
+  await expect(text(page, /^Az önce paylaşım yaptın/)).toBeVisible();
 });
 
 test("a contact request that was declined meanwhile is not called sent", async ({ page, demo }) => {

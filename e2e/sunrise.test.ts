@@ -1,6 +1,16 @@
 import { MINUTE } from "@gunbegun/domain/days";
 
-import { button, enter, field, goBack, openTab, stored, text } from "./support/app";
+import {
+  button,
+  enter,
+  field,
+  goBack,
+  leaveSunrise,
+  openTab,
+  sheet,
+  stored,
+  text,
+} from "./support/app";
 import { checkScreen } from "./support/checks";
 import { expect, test } from "./support/fixtures";
 import { istanbul } from "./support/phone";
@@ -47,6 +57,7 @@ test("the step's round ends in a sunrise, once, with its count, its break and th
   await goBack(page);
   await expect(text(page, "%50")).toBeVisible();
   await expect(sunrise(page)).toBeHidden();
+  await expect(text(page, "Tur bitti, eline sağlık")).toBeHidden();
 });
 
 test("a plain tick only raises the sun, and a round that ended with the app closed is greeted", async ({
@@ -76,4 +87,43 @@ test("a plain tick only raises the sun, and a round that ended with the app clos
   await page.reload();
   await expect(text(page, "%50")).toBeVisible();
   await expect(sunrise(page)).toBeHidden();
+});
+
+test("the sunrise waits for an open sheet, and its news is not repeated", async ({
+  page,
+  demo,
+}) => {
+  await page.clock.install({ time: istanbul(`${STUDY_DAY} 16:00`) });
+  await enter(page, (await demo.newAccount()).email);
+  await button(page, "Hadi başla").click();
+  await button(page, "Başlat").click();
+  await goBack(page);
+  await button(page, "Sözü paylaş").click();
+  await page.clock.fastForward(25 * MINUTE);
+  await expect.poll(() => stored(page, "rounds")).toHaveLength(1);
+  await expect(page).not.toHaveURL(/sunrise/);
+  await button(sheet(page), "Kapat").click();
+  await leaveSunrise(page);
+  await expect(text(page, "%100")).toBeVisible();
+  await expect(text(page, "Tur bitti, eline sağlık")).toBeHidden();
+});
+
+test("a step that is put away keeps the questions that were solved on it", async ({
+  page,
+  demo,
+}) => {
+  const day = dayWith(({ step }) => step.questions !== undefined);
+  await page.clock.install({ time: istanbul(`${day} 16:00`) });
+  await enter(page, (await demo.newAccount()).email);
+  await button(page, "Hadi başla").click();
+  await goBack(page);
+  await openTab(page, "Plan");
+  await button(page, /^Soru sayısı: /).click();
+  await field(page, "Kaç soru çözdün?").fill("2");
+  await button(page, "Kaydet").click();
+  await openTab(page, "Ana Sayfa");
+  await button(page, "Bugün değil").click();
+  await expect
+    .poll(() => stored(page, "tasks"))
+    .toMatchObject([{ letGo: true, solved: { count: 2 } }]);
 });

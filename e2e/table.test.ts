@@ -114,6 +114,21 @@ test("a seat leaves Home when it ends, and when its owner blocks", async ({ page
   await expect(text(page, /Örnek Ece/)).toHaveCount(0, SOON);
 });
 
+test("the circle's sheet does not come back with the connection", async ({
+  page,
+  context,
+  demo,
+}) => {
+  await enter(page, (await demo.newAccount()).email);
+  await text(page, /kişi “varım” dedi$/).click();
+  await expect(sheet(page)).toBeVisible();
+  await context.setOffline(true);
+  await expect(sheet(page)).toHaveCount(0);
+  await context.setOffline(false);
+  await expect(button(page, "Ben de varım")).toBeVisible();
+  await expect(sheet(page)).toHaveCount(0);
+});
+
 test("Home's card counts all 25 friends who are in, and opens the rest", async ({ page, demo }) => {
   const student = await demo.newAccount();
   for (let made = 0; made < 25; made++) {

@@ -1,9 +1,12 @@
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSubmit, type Mutation } from "@/queries/mutation";
 import { ApiError, failureCode, isPassing } from "@/services/api/api-error";
+import { describeFailure } from "@/services/failure";
+import { showToast } from "@/services/toast";
 import { clearSentDraft, draftShelf, renewDraftKey, type Draft } from "@/stores/draft-store";
 
 import { useDraft } from "./use-draft";
@@ -17,8 +20,8 @@ type Options<Input, Reply> = {
 };
 
 /**
- * Text that others will read, from its draft to the server. A refusal stands beside the field and
- * a passing failure gets the retry toast; either way the draft stays.
+ * Text that others will read, from its draft to the server. A refusal stands beside the field,
+ * or in a toast once that is gone, and a passing failure gets the retry toast. The draft stays.
  */
 export function useDraftSending<Input, Reply>(
   mutation: Mutation<Input, Reply>,
@@ -28,6 +31,11 @@ export function useDraftSending<Input, Reply>(
   const navigation = useNavigation();
   const { draft, text, isReady, setText } = useDraft(place);
   const { error, reason, report } = useFieldError(text);
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
 
   // From the shelf, since the retry toast can outlive this screen.
   function read() {
@@ -47,7 +55,9 @@ export function useDraftSending<Input, Reply>(
     const code = failureCode(failure);
     // An earlier attempt did arrive: with other text, or it has been deleted since.
     if (code === "key_reused" || code === "not_found") void renewDraftKey(place);
-    report(code === "key_reused" ? t("feed.sentBefore") : failure);
+    const words = code === "key_reused" ? t("feed.sentBefore") : undefined;
+    if (isShown.current) report(words ?? failure);
+    else showToast(words ?? describeFailure(failure));
     return true;
   }
 

@@ -1,6 +1,7 @@
 import { getMe, listMyPosts } from "@gunbegun/domain/api/account/profile";
 import { getUnread } from "@gunbegun/domain/api/activity";
 import { getToday } from "@gunbegun/domain/api/circle";
+import type { Endpoint } from "@gunbegun/domain/api/endpoint";
 import {
   createComment,
   createPost,
@@ -9,7 +10,6 @@ import {
   getFeed,
   getPost,
   listComments,
-  type Comment,
   type FeedFilter,
 } from "@gunbegun/domain/api/feed";
 import type { Page } from "@gunbegun/domain/api/fields";
@@ -95,18 +95,27 @@ const checkedBy = (
     }),
 });
 
-const isPostGone = (id: string): Promise<boolean> =>
-  call(getPost, { params: { id } }).then(
+/** Reads the lists on screen again, and gives the ids in each. A list that fails keeps its own. */
+async function listedIds(list: Endpoint): Promise<string[][]> {
+  const open = { queryKey: keyOf(list), type: "active" } as const;
+  await queryClient.refetchQueries(open);
+  return queryClient
+    .getQueriesData<InfiniteData<Page<{ id: string }>>>(open)
+    .map(([, data]) => (data?.pages ?? []).flatMap(({ items }) => items.map(({ id }) => id)));
+}
+
+async function isPostGone(id: string): Promise<boolean> {
+  const isMissing = await call(getPost, { params: { id } }).then(
     () => false,
     (error: unknown) => failureCode(error) === "not_found",
   );
+  // A post that is hidden, or on a track that its author has left, opens no more but is still listed.
+  return isMissing && !(await listedIds(listMyPosts)).flat().includes(id);
+}
 
 async function isCommentGone(id: string): Promise<boolean> {
-  const open = { queryKey: keyOf(listComments), type: "active" } as const;
-  await queryClient.refetchQueries(open);
-  const lists = queryClient.getQueriesData<InfiniteData<Page<Comment>>>(open);
-  const held = lists.flatMap(([, data]) => data?.pages ?? []).flatMap((page) => page.items);
-  return lists.length > 0 && held.every((comment) => comment.id !== id);
+  const lists = await listedIds(listComments);
+  return lists.length > 0 && !lists.flat().includes(id);
 }
 
 export const postMutation = mutationOf(createPost, {

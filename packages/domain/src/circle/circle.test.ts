@@ -60,7 +60,9 @@ test.each([
   [{ cheers: [{}], unreadMessages: 1 }, "messages"],
   [{ unreadMessages: 1, friends: [{}] }, "friend"],
   [{ friends: [{}], isSeated: true }, "seated"],
+  [{ isResting: true, friends: [{}], cheers: [{}] }, "cheer"],
+  [{ isResting: true, friends: [{}], others: 9 }, undefined],
 ])("with %j Home shows %s", (facts, kind) => {
   const quiet = { friends: [], cheers: [], others: 0, unreadMessages: 0 };
-  expect(liveliest({ ...quiet, checkedIn: false, isSeated: false, ...facts }).kind).toBe(kind);
+  expect(liveliest({ ...quiet, checkedIn: false, isSeated: false, ...facts })?.kind).toBe(kind);
 });

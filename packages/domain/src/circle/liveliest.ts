@@ -10,22 +10,24 @@ export type Liveliest =
   | { kind: "cheer"; cheer: Cheer };
 
 type Facts = Pick<Today, "cheers" | "checkedIn"> &
-  Company & { isSeated: boolean; unreadMessages: number };
+  Company & { isSeated: boolean; unreadMessages: number; isResting: boolean };
 
-/** Around an exam Home asks for no study, so its card then shows only what was sent to the student. */
-export const hasWordFor = ({ cheers }: Pick<Today, "cheers">, unreadMessages: number): boolean =>
-  cheers.length > 0 || unreadMessages > 0;
+function sentToStudent({ unreadMessages, cheers: [cheer] }: Facts): Liveliest | null {
+  if (unreadMessages > 0) return { kind: "messages" };
+  return cheer ? { kind: "cheer", cheer } : null;
+}
 
 /** The one thing that Home's card shows. A crowd of strangers waits until the student is in. */
-export function liveliest(facts: Facts): Liveliest {
+export function liveliest(facts: Facts): Liveliest | null {
+  // Around an exam Home asks for no study.
+  if (facts.isResting) return sentToStudent(facts);
   // They come with the longest stay first. The shortest round that can be joined asks the least.
   const friend =
     facts.friends.filter(({ minutesLeft }) => minutesLeft * MINUTE > JOINABLE.min).at(-1) ??
     facts.friends[0];
-  const [cheer] = facts.cheers;
   if (facts.isSeated) return { kind: "seated" };
   if (friend) return { kind: "friend", friend };
-  if (facts.unreadMessages > 0) return { kind: "messages" };
-  if (cheer) return { kind: "cheer", cheer };
-  return { kind: facts.checkedIn && facts.others > 0 ? "table" : "check-in" };
+  return (
+    sentToStudent(facts) ?? { kind: facts.checkedIn && facts.others > 0 ? "table" : "check-in" }
+  );
 }

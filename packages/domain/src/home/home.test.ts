@@ -115,6 +115,11 @@ test.each([
     { main: "return" },
   ],
   ["back, and begun", { tasks: [done, A], visits: { lastQuoteDate: ago(9) } }, { main: "task" }],
+  [
+    "back when the exam is over, with nothing to catch up on",
+    { exam: examOn(ago(9)), visits: { lastQuoteDate: ago(9) } },
+    { main: "step" },
+  ],
   ["the exam's eve", { exam: examOn(ago(-1)) }, { main: "rest" }],
   [
     "exam day",

@@ -4,7 +4,7 @@ import { hasLowStretch, type Mood } from "../diary";
 import { CARRY_OVER_DAYS, leftovers, tasksOn } from "../plan/plan";
 import { isAllDone, isOpen, nextTask, progressOf, type Progress, type Task } from "../plan/task";
 import type { Quote } from "../quote/quote";
-import { findGentleStart, findStep, stepState } from "../quote/step";
+import { findGentleStart, findStep, isStepAhead, stepState } from "../quote/step";
 import { isClosed, wasEverClosed, type Closable } from "../road/closing";
 import { summariseDay, type DaySummary } from "../road/study-log";
 import type { Sun } from "../road/sun";
@@ -96,7 +96,7 @@ export function viewHome(facts: HomeFacts): HomeView {
   const stepTask = findStep(today.tasks, facts.quote);
   const state = stepState(stepTask, timer);
   const isPutAway = isResting || today.isClosed || visits.stepPutAwayOn === today.day;
-  const stepWaits = !isPutAway && (state === "waiting" || state === "planned");
+  const stepWaits = !isPutAway && isStepAhead(state);
 
   const isLate = isNight && !isResting && !yesterday.isClosed;
   const lateTasks = isLate ? yesterday.tasks.filter(isOwn).filter(isOpen) : [];
@@ -108,7 +108,7 @@ export function viewHome(facts: HomeFacts): HomeView {
   const candidates: [MainAction, boolean][] = [
     ["round", isFocusing(timer)],
     ["rest", isOver],
-    ["return", isReturn && !lived.hasBegun],
+    ["return", isReturn && !lived.hasBegun && !isRestOver(exam, today.day)],
     ["step", stepWaits && !lived.hasBegun],
     ["task", next !== undefined && next.date <= lived.day],
     ["close", dayToClose === lived.day],

@@ -1,4 +1,4 @@
-import type { Day } from "../days";
+import { addDays, partOfDay, type Day } from "../days";
 import { parseInRange, type Range } from "../range";
 
 import { hasAnswers, type ExamPaper, type PracticeExam, type TestResult } from "./exam";
@@ -97,3 +97,15 @@ export const findUnanswered = (
   { paper, day }: Pick<ExamDraft, "paper" | "day">,
 ): PracticeExam | undefined =>
   exams.find((exam) => exam.day === day && kindOf(exam) === kindOf(paper) && !hasAnswers(exam));
+
+/** Until noon a new form is for last night's timed exam, if that still waits for its nets. */
+export function dayOfNewExam(
+  exams: readonly PracticeExam[],
+  paper: ExamDraft["paper"],
+  { today, hour }: { today: Day; hour: number },
+): Day {
+  const yesterday = addDays(today, -1);
+  const waitsOn = (day: Day) => findUnanswered(exams, { paper, day }) !== undefined;
+  const isEarly = ["night", "morning"].includes(partOfDay(hour));
+  return isEarly && waitsOn(yesterday) && !waitsOn(today) ? yesterday : today;
+}

@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 
 import PAPERS from "../../../../content/papers.json";
 
-import { draftOf, findUnanswered, isBoxFull, readDraft } from "./draft";
+import { dayOfNewExam, draftOf, findUnanswered, isBoxFull, readDraft } from "./draft";
 import { studyOfExam } from "./exam";
 import { findPaper, kindsOf, papersOfKind, sittingsOf } from "./exam-papers";
 import { netOf, netOfExam, newestFirst, trendOf, viewExams } from "./nets";
@@ -107,6 +107,11 @@ describe("the form", () => {
     const [timed, answered] = [examOn(DAY, TYT, {}), examOn(DAY, TYT, WORKED)];
     expect(findUnanswered([answered, timed], { paper: TYT, day: DAY })).toBe(timed);
     expect(findUnanswered([timed], { paper: TYT, day: "2027-01-04" })).toBeUndefined();
+
+    const nextDay = (exams, hour) => dayOfNewExam(exams, TYT, { today: "2027-01-04", hour });
+    expect([0, 11, 12].map((hour) => nextDay([timed], hour))).toEqual([DAY, DAY, "2027-01-04"]);
+    expect(nextDay([answered], 0)).toBe("2027-01-04");
+    expect(nextDay([timed, { ...timed, day: "2027-01-04" }], 11)).toBe("2027-01-04");
   });
 });
 
@@ -145,5 +150,10 @@ test("the return to mistakes is for the test with the most, and is found again",
   const task = reviewTask(exam, "Üç yanlışına dön", "2027-01-04", 0);
   expect(task).toMatchObject({ subject: "Türkçe", roundMinutes: 15 });
   expect(findReview({ tasks: [task], routines: [] }, exam, "2027-01-04")).toBe(task);
+  expect(findReview({ tasks: [task], routines: [] }, exam, "2027-01-05")).toBeUndefined();
+  for (const date of ["2027-01-02", "2027-01-03", "2027-01-09"]) {
+    const moved = { ...task, date };
+    expect(findReview({ tasks: [moved], routines: [] }, exam, "2027-01-03")).toBe(moved);
+  }
   expect(testToReview(examOn(DAY, TYT, { Türkçe: "40 0" }))).toBeUndefined();
 });

@@ -1,5 +1,5 @@
-import type { Day, Instant } from "../days";
-import { findTask, type Plan } from "../plan/plan";
+import { addDays, type Day, type Instant } from "../days";
+import type { Plan } from "../plan/plan";
 import { newTask, type Task } from "../plan/task";
 
 import type { PracticeExam, TestResult } from "./exam";
@@ -12,14 +12,18 @@ export const testToReview = ({ tests }: PracticeExam): TestResult | undefined =>
   tests.filter(({ wrong }) => wrong > 0).sort((a, b) => b.wrong - a.wrong)[0];
 
 // The id is known beforehand, so a second tap plans no second task.
-const reviewRef = (exam: PracticeExam, date: Day) => ({ id: `${exam.id}:${date}`, date });
+const reviewId = (exam: PracticeExam, day: Day): string => `${exam.id}:${day}`;
 
-export const findReview = (plan: Plan, exam: PracticeExam, day: Day): Task | undefined =>
-  findTask(plan, reviewRef(exam, day));
+/** The review that is still ahead or was planned today, on whichever day it has been moved to. */
+export const findReview = ({ tasks }: Plan, exam: PracticeExam, today: Day): Task | undefined =>
+  tasks.find(
+    ({ id, date }) =>
+      id === reviewId(exam, addDays(today, 1)) || (date >= today && id.startsWith(`${exam.id}:`)),
+  );
 
 /** A return to the exam's mistakes, done in one short round. */
 export function reviewTask(exam: PracticeExam, title: string, day: Day, now: Instant): Task {
   const fields = { title, subject: testToReview(exam)?.subject ?? null, pomodoroTarget: 1 };
-  const task = newTask(fields, day, { id: reviewRef(exam, day).id, now });
+  const task = newTask(fields, day, { id: reviewId(exam, day), now });
   return { ...task, roundMinutes: REVIEW_MINUTES };
 }

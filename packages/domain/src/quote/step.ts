@@ -1,5 +1,5 @@
 import type { Day } from "../days";
-import { hasMetTarget, newTask, type Stamp, type Task } from "../plan/task";
+import { hasMetTarget, newTask, questionsOf, type Stamp, type Task } from "../plan/task";
 import { isFocusing, type Timer } from "../timer/timer";
 
 import type { Quote } from "./quote";
@@ -38,6 +38,12 @@ export function stepState(task: Task | undefined, timer: Timer): StepState {
   if (task.done) return "done";
   return isFocusing(timer) && timer.task?.id === task.id ? "running" : "planned";
 }
+
+export const isStepAhead = (state: StepState): state is "waiting" | "planned" =>
+  state === "waiting" || state === "planned";
+
+/** A step that is put away stays in the plan only for the work that was done on it. */
+export const holdsWork = (step: Task): boolean => questionsOf(step) + step.pomodoroDone > 0;
 
 /** The five-minute start of a student who is back, if it is already in the day's plan. */
 export const findGentleStart = (dayTasks: readonly Task[]): Task | undefined =>

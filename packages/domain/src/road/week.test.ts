@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { exam, log, round, task } from "./records.test-data";
-import { pairTopics, summariseWeek, weekToLookBackOn } from "./week";
+import { pairTopics, summariseWeek, topicsToShare, weekToLookBackOn } from "./week";
 
 const LATER = "2027-02-01";
 
@@ -35,6 +35,18 @@ test("a Saturday that is ticked on Wednesday counts from Saturday", () => {
   const on = (today) => summariseWeek(early, "2027-01-04", today);
   expect(on("2027-01-06")).toMatchObject({ daysStudied: 0, minutes: 0, questions: 0, topics: [] });
   expect(on("2027-01-09")).toMatchObject({ daysStudied: 1, minutes: 120, questions: 40 });
+});
+
+test("a week that is shared names no task", () => {
+  const tasks = [
+    task("2027-01-04", { title: "Kaygı listesi", extraMinutes: 20 }),
+    task("2027-01-05", { title: "Mektup", extraMinutes: 10 }),
+    task("2027-01-05", { subject: "Kimya", extraMinutes: 40 }),
+  ];
+  expect(lines(topicsToShare(summariseWeek(log({ tasks }), "2027-01-04", LATER)))).toEqual([
+    ["Kimya", 40, 0],
+    ["other", 30, 0],
+  ]);
 });
 
 test("study without a subject goes by its own name", () => {

@@ -67,6 +67,13 @@ function byTopic(parts: readonly Omit<TopicTotal, "key">[]): TopicTotal[] {
   return [...totals.values()].sort((a, b) => b.minutes - a.minutes || b.questions - a.questions);
 }
 
+const asOther = (topics: readonly TopicTotal[], isUnnamed: (topic: TopicTotal) => boolean) =>
+  byTopic(topics.map((topic) => (isUnnamed(topic) ? { ...topic, ...OTHER } : topic)));
+
+/** For another's eyes: a task's title is the student's own words, and may be private. */
+export const topicsToShare = ({ topics }: WeekSummary): TopicTotal[] =>
+  asOther(topics, ({ kind }) => kind === "task");
+
 function topicsOf(log: StudyLog): TopicTotal[] {
   const all = byTopic(
     effortsOf(log).map(({ minutes, questions, ...effort }) => ({
@@ -76,7 +83,7 @@ function topicsOf(log: StudyLog): TopicTotal[] {
     })),
   );
   const minor = all.filter(({ kind }) => kind === "task").slice(MOST_TITLES);
-  return byTopic(all.map((topic) => (minor.includes(topic) ? { ...topic, ...OTHER } : topic)));
+  return asOther(all, (topic) => minor.includes(topic));
 }
 
 /** Monday to Sunday of the week that holds `day`. Days after `today` are empty until they come. */

@@ -1,5 +1,6 @@
 import type { Today } from "@gunbegun/domain/api/circle";
-import { hasWordFor, liveliest } from "@gunbegun/domain/circle/liveliest";
+import { liveliest, type Liveliest } from "@gunbegun/domain/circle/liveliest";
+import type { Company } from "@gunbegun/domain/circle/table";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,6 +11,7 @@ import { useUser } from "@/hooks/account/use-user";
 import { useUnread } from "@/hooks/activity/use-unread";
 import { useOwnCircle } from "@/hooks/circle/use-circle";
 import { useCompany } from "@/hooks/circle/use-table";
+import { useIsResting } from "@/hooks/home/use-exam";
 import { useIsSeated } from "@/queries/circle";
 
 import { CheckIn } from "./check-in";
@@ -20,15 +22,14 @@ import { DayQuestion } from "./day-question";
 import { SayButton } from "./say-button";
 import { FriendAtTable, OthersAtTable, OwnSeat } from "./table-rows";
 
-type Props = { circle: Today; unreadMessages: number; onPress: () => void };
+type Props = { circle: Today; company: Company; shown: Liveliest; unreadMessages: number };
 
-function LiveliestRow({ circle, unreadMessages, onPress }: Props) {
+function LiveliestRow({ onPress, ...props }: Props & { onPress: () => void }) {
+  const { circle, company, shown, unreadMessages } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const company = useCompany(circle.table);
-  const isSeated = useIsSeated(useUser().track);
-  const shown = liveliest({ ...circle, ...company, isSeated, unreadMessages });
-  const checkIn = !circle.checkedIn && <SayButton what="check-in" isSaid={false} />;
+  const isResting = useIsResting();
+  const checkIn = !circle.checkedIn && !isResting && <SayButton what="check-in" isSaid={false} />;
   switch (shown.kind) {
     case "seated":
       return <OwnSeat company={company} onPress={onPress} />;
@@ -65,20 +66,32 @@ function LiveliestRow({ circle, unreadMessages, onPress }: Props) {
   }
 }
 
+/** The sheet goes with the card, so that it does not come back by itself with the connection. */
+function CircleCard(props: Props) {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <Card bare tone="violet" className="px-4 py-3">
+      <LiveliestRow {...props} onPress={() => setOpen(true)} />
+      {isOpen && <CircleSheet circle={props.circle} onClose={() => setOpen(false)} />}
+    </Card>
+  );
+}
+
+function StudentCircle({ circle }: { circle: Today }) {
+  const company = useCompany(circle.table);
+  const isSeated = useIsSeated(useUser().track);
+  const isResting = useIsResting();
+  const unreadMessages = useUnread().messages;
+  const shown = liveliest({ ...circle, ...company, isSeated, isResting, unreadMessages });
+  return shown && <CircleCard {...{ circle, company, shown, unreadMessages }} />;
+}
+
 /**
  * Home's one community card, which opens the rest in a sheet. A teacher gets the day's question.
  * It draws nothing offline, with the community off, and until the server has answered.
  */
-export function HomeCircle({ isResting }: { isResting?: boolean }) {
+export function HomeCircle() {
   const circle = useOwnCircle();
-  const { messages } = useUnread();
-  const [isOpen, setOpen] = useState(false);
   if (useUser().role === "teacher") return <DayQuestion />;
-  if (!circle || (isResting && !hasWordFor(circle, messages))) return null;
-  return (
-    <Card bare tone="violet" className="px-4 py-3">
-      <LiveliestRow circle={circle} unreadMessages={messages} onPress={() => setOpen(true)} />
-      {isOpen && <CircleSheet circle={circle} onClose={() => setOpen(false)} />}
-    </Card>
-  );
+  return circle ? <StudentCircle circle={circle} /> : null;
 }

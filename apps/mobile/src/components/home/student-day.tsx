@@ -15,6 +15,7 @@ import { Rhythm } from "@/components/road/rhythm";
 import { NewPhoneCard } from "@/components/transfer/new-phone-card";
 import { Later } from "@/components/ui/later";
 import { useClosing } from "@/hooks/home/use-closing";
+import { useIsResting } from "@/hooks/home/use-exam";
 import { useHome } from "@/hooks/home/use-home";
 import { useSunrise } from "@/hooks/home/use-sunrise";
 import { useDayNote } from "@/hooks/quote/use-day-note";
@@ -35,12 +36,14 @@ export function StudentDay() {
   const note = useDayNote();
   const home = useHome();
   const { openDay, setOpenDay, finish, offer, closedDay, dismissOffer } = useClosing();
-  useSunrise(openDay !== null);
-  const isResting = home?.rest === "exam";
+  useSunrise();
+  const isResting = useIsResting();
+  // Around the exam, a plan that has not been begun is not held up to the student.
+  const showsPlan = !isResting || Boolean(home?.progress?.done);
   const glances = (
     <View className="flex-row flex-wrap gap-3">
       <CountdownGlance />
-      <ProgressGlance progress={home?.progress} />
+      {showsPlan && <ProgressGlance progress={home?.progress} />}
     </View>
   );
   return (
@@ -61,7 +64,7 @@ export function StudentDay() {
       )}
       <Later>
         <WorryRow />
-        {home && <HomeCircle isResting={isResting} />}
+        {home && <HomeCircle />}
         {home?.step === "done" && <DoneStep />}
         <MilestoneCard />
         <LookBackCard />

@@ -7,7 +7,7 @@ import { TeacherShortcuts } from "@/components/teachers/teacher-shortcuts";
 
 import { CountdownGlance } from "./glance-cards";
 
-/** A teacher's Home leads with what waits for them. They keep no road, so the sun is scenery. */
+/** A teacher's Home leads with what waits for them. The sun here is scenery. */
 export function TeacherDay() {
   return (
     <>

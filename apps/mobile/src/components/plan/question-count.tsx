@@ -12,14 +12,10 @@ import { editTask } from "@/stores/plan-store";
 
 const MISTAKES_RANGE = { ...QUESTIONS_RANGE, step: 1 };
 
-type Props = {
-  task: Task;
-  /** In place of "Kaç soru çözdün?", where several tasks are listed. */
-  label?: string;
-};
+type Props = { task: Task };
 
 /** How many questions were solved, with the wrong and the blank for those who want them. */
-export function SolvedFields({ task, label, form }: Props & { form: SolvedForm }) {
+export function SolvedFields({ task, form }: Props & { form: SolvedForm }) {
   const { t } = useTranslation();
   const [showsMistakes, setShowsMistakes] = useState(
     Boolean(task.solved?.wrong ?? task.solved?.blank),
@@ -29,7 +25,7 @@ export function SolvedFields({ task, label, form }: Props & { form: SolvedForm }
   return (
     <View className="gap-2">
       <Stepper
-        label={label ?? t("plan.questions.ask")}
+        label={t("plan.questions.ask")}
         range={QUESTIONS_RANGE}
         value={typed.count}
         onChange={(count) => change({ count })}
@@ -67,7 +63,7 @@ export function SolvedFields({ task, label, form }: Props & { form: SolvedForm }
 }
 
 /** A task's count, saved as it changes. It neither needs the tick nor gives it. */
-export function QuestionCount({ task, label }: Props) {
+export function QuestionCount({ task }: Props) {
   const form = useSolved(task, (solved) => void editTask(task, { solved }));
-  return <SolvedFields task={task} label={label} form={form} />;
+  return <SolvedFields task={task} form={form} />;
 }

@@ -26,7 +26,7 @@ export function ReviewOffer({ exam, test }: { exam: PracticeExam; test: TestResu
   const tomorrow = addDays(today, 1);
   const study = useStudy([today, tomorrow]);
   if (!study) return null;
-  const planned = findReview(study, exam, today) ?? findReview(study, exam, tomorrow);
+  const planned = findReview(study, exam, today);
   const when = formatNearDay(planned?.date ?? tomorrow, today);
   const title = t(`practiceExams.review.${test.wrong < REVIEW_MISTAKES ? "titleForFew" : "title"}`);
 

@@ -1,4 +1,5 @@
 import type { DatedQuote } from "@gunbegun/domain/quote/quote";
+import { isStepAhead } from "@gunbegun/domain/quote/step";
 import { THEME_NAMES } from "@gunbegun/domain/quote/theme-names";
 import { useTranslation } from "react-i18next";
 
@@ -23,9 +24,7 @@ export function QuoteCard({ day, quote }: DatedQuote) {
       <Text variant="section">{quote.text}</Text>
       {quote.author ? <Text color="quiet">{quote.author}</Text> : null}
       <StepText step={quote.step} state={state} />
-      {(state === "waiting" || state === "planned") && (
-        <Button small variant="outline" className="self-start" {...action} />
-      )}
+      {isStepAhead(state) && <Button small variant="outline" className="self-start" {...action} />}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { Step } from "@gunbegun/domain/quote/quote";
-import type { StepState } from "@gunbegun/domain/quote/step";
+import { isStepAhead, type StepState } from "@gunbegun/domain/quote/step";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,7 +9,7 @@ type Props = { step: Step; state: StepState; leads?: boolean; className?: string
 
 export function StepText({ step, state, leads, className }: Props) {
   const { t } = useTranslation();
-  const isAhead = state === "waiting" || state === "planned";
+  const isAhead = isStepAhead(state);
   return (
     <View className={className}>
       <Text variant="detail" color="quiet">

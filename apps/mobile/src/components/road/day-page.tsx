@@ -1,4 +1,5 @@
 import type { Day } from "@gunbegun/domain/days";
+import { tasksOn } from "@gunbegun/domain/plan/plan";
 import { quoteFor } from "@gunbegun/domain/quote/quote";
 import type { Road } from "@gunbegun/domain/road/road";
 import { logOf, summariseDay, type DaySummary } from "@gunbegun/domain/road/study-log";
@@ -62,10 +63,10 @@ export function DayPage({ day }: { day: Day }) {
           {road && <DayMilestones road={road} day={day} />}
         </View>
       </Card>
-      {log && (
+      {study && log && (
         <>
           <DayExams exams={log.exams} />
-          <DayTasks tasks={log.tasks} />
+          <DayTasks tasks={tasksOn(study, day)} />
           <DayRounds day={day} log={log} />
         </>
       )}

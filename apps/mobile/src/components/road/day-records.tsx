@@ -47,11 +47,9 @@ export function DayTasks({ tasks }: { tasks: readonly Task[] }) {
   return (
     <Section title={t("road.day.tasks")}>
       <RowGroup>
-        {[...tasks]
-          .sort((a, b) => a.order - b.order)
-          .map((task) => (
-            <TaskLine key={task.id} task={task} />
-          ))}
+        {tasks.map((task) => (
+          <TaskLine key={task.id} task={task} />
+        ))}
       </RowGroup>
     </Section>
   );

@@ -1,7 +1,7 @@
 import { APP_NAME } from "@gunbegun/domain/brand";
 import { hasAnswers, type PracticeExam } from "@gunbegun/domain/practice-exams/exam";
 import { netOfExam } from "@gunbegun/domain/practice-exams/nets";
-import type { WeekSummary } from "@gunbegun/domain/road/week";
+import { topicsToShare, type WeekSummary } from "@gunbegun/domain/road/week";
 
 import { formatNet } from "@/components/practice-exams/format-net";
 import { t } from "@/locales";
@@ -21,7 +21,7 @@ export function weekText(title: string, week: WeekSummary, withNets: boolean): s
   const nets = withNets ? week.exams.filter(hasAnswers).map(netsOf) : [];
   const paragraphs = [
     [t("road.share.heading", { week: title }), describeWeek(week)],
-    week.topics.map((topic) => `${topicName(topic)}: ${describeAmounts(topic)}`),
+    topicsToShare(week).map((topic) => `${topicName(topic)}: ${describeAmounts(topic)}`),
     nets.length > 0 ? [t("road.share.nets"), ...nets] : [],
     [APP_NAME],
   ];

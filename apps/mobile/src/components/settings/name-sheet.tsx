@@ -1,20 +1,24 @@
 import { TEXT_LIMITS } from "@gunbegun/domain/text";
 import { useTranslation } from "react-i18next";
 
+import { FormSheet } from "@/components/app/form-sheet";
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
-import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useNameForm } from "@/hooks/account/use-name-form";
 
 export function NameSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { name, type, error, submit, isPending } = useNameForm(onClose);
+  const { name, type, error, submit, isPending, isDirty } = useNameForm(onClose);
   return (
-    <Sheet
+    <FormSheet
       title={t("account.entry.onboarding.name")}
       onClose={onClose}
-      footer={<Button label={t("common.save")} busy={isPending} onPress={submit} />}
+      isDirty={isDirty}
+      error={null}
+      buttons={
+        <Button label={t("common.save")} busy={isPending} onPress={submit} className="grow" />
+      }
     >
       <Field
         hideLabel
@@ -31,6 +35,6 @@ export function NameSheet({ onClose }: { onClose: () => void }) {
       <Text variant="detail" color="quiet">
         {t("account.entry.onboarding.nameHint")}
       </Text>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -18,7 +18,10 @@ export function ProfileSection() {
   const exam = useExamDate();
   const [sheet, setSheet] = useState<"name" | "date" | null>(null);
   const close = () => setSheet(null);
-  const { change, pending } = useProfileChange(close);
+  // A slow reply must not close a name that is being typed by then.
+  const { change, pending } = useProfileChange(() =>
+    setSheet((open) => (open === "date" ? null : open)),
+  );
   const contactHint = user.teacherStatus === "approved" ? "contactHint" : "contactPending";
   return (
     <Section title={t("settings.profile.title")}>

@@ -2,9 +2,9 @@ import { useEffect, useState, type ComponentProps, type ReactNode } from "react"
 import { useTranslation } from "react-i18next";
 import { Modal, Platform, Pressable, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { create } from "zustand";
 
 import { useScheme } from "@/hooks/use-theme";
+import { countSheet, useSheetCount } from "@/services/open-sheets";
 
 import { Arrive } from "./arrive";
 import { FormScroll } from "./form-scroll";
@@ -31,17 +31,6 @@ const ORIENTATIONS: ComponentProps<typeof Modal>["supportedOrientations"] = [
   "portrait",
   "landscape",
 ];
-
-/** Longer than a phone takes to put a modal away. */
-const CLOSING_MS = 500;
-
-/** How many sheets are open, or still on their way out. */
-const useSheetCount = create(() => 0);
-
-function countSheet(): () => void {
-  useSheetCount.setState((open) => open + 1);
-  return () => void setTimeout(() => useSheetCount.setState((open) => open - 1), CLOSING_MS);
-}
 
 /** Open for as long as it is rendered. A sheet that opens another renders it among its children. */
 export function Sheet({ title, onClose, children, footer }: Props) {

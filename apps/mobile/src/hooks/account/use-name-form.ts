@@ -10,7 +10,8 @@ import { useUser } from "./use-user";
 
 export function useNameForm(onSaved: () => void) {
   const { t } = useTranslation();
-  const [name, setName] = useState(useUser().displayName);
+  const saved = useUser().displayName;
+  const [name, setName] = useState(saved);
   const { error, report } = useFieldError(name);
 
   function read() {
@@ -20,5 +21,5 @@ export function useNameForm(onSaved: () => void) {
   }
 
   const { submit, isPending } = useProfileForm(read, onSaved);
-  return { name, type: setName, error, submit, isPending };
+  return { name, type: setName, error, submit, isPending, isDirty: name !== saved };
 }

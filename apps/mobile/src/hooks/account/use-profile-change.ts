@@ -16,12 +16,11 @@ function useConnectionCheck(): () => boolean {
   };
 }
 
-export function useProfileChange(onDone?: () => void) {
+export function useProfileChange(onDone: () => void) {
   const canSend = useConnectionCheck();
-  const { run, isPending, pending } = useAction(profileMutation, { onDone: () => onDone?.() });
+  const { run, pending } = useAction(profileMutation, { onDone: () => onDone() });
   return {
     change: (body: ProfileChange) => void (canSend() && run({ body })),
-    isPending,
     /** The change on its way, so that a control answers a tap at once on a slow connection. */
     pending: pending?.body,
   };

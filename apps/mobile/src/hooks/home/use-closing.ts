@@ -22,10 +22,9 @@ export function useClosing() {
   const mood = useStored(diaryShelf, day)?.mood ?? null;
   const isCommunityOn = useCommunityIsOn();
 
-  function finish() {
-    if (!openDay) return;
+  async function finish() {
+    if (!openDay || !(await markDayClosed(openDay))) return;
     haptics.success();
-    void markDayClosed(openDay);
     setClosed({ day: openDay, on: today });
     setOpenDay(null);
   }

@@ -11,6 +11,7 @@ import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useShallow } from "zustand/shallow";
 
+import { useIsResting } from "@/hooks/home/use-exam";
 import { useStudy } from "@/hooks/use-study";
 import { useToday } from "@/stores/clock-store";
 
@@ -59,7 +60,8 @@ export function usePlannedDays(days: readonly Day[]): Day[] {
 
 export function useLeftovers(today: Day): Task[] {
   const study = useStudy([addDays(today, -CARRY_OVER_DAYS), today]);
-  return study ? leftovers(study, today) : [];
+  const isResting = useIsResting();
+  return study && !isResting ? leftovers(study, today) : [];
 }
 
 export function useSuggestions(typed: string): Task[] {

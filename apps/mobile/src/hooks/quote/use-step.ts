@@ -1,7 +1,7 @@
 import { tasksOn } from "@gunbegun/domain/plan/plan";
 import type { Task } from "@gunbegun/domain/plan/task";
 import type { Quote } from "@gunbegun/domain/quote/quote";
-import { findStep, stepState } from "@gunbegun/domain/quote/step";
+import { findStep, holdsWork, stepState } from "@gunbegun/domain/quote/step";
 import { useTranslation } from "react-i18next";
 
 import { useStart } from "@/hooks/home/use-start";
@@ -32,7 +32,7 @@ export function useStep(quote: Quote) {
 
   /** A step that was only planned leaves the plan too, so that it holds no percentage down. */
   async function putAway() {
-    if (task) await deleteTask(task);
+    if (task) await (holdsWork(task) ? editTask(task, { letGo: true }) : deleteTask(task));
     await putStepAway(today);
     offerUndo(t("quote.step.putAway"), () =>
       Promise.all([putStepAway(undefined), task && restoreTask(task)]),

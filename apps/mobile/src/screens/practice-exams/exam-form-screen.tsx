@@ -1,5 +1,5 @@
-import type { Day } from "@gunbegun/domain/days";
-import { draftOf } from "@gunbegun/domain/practice-exams/draft";
+import { addDays, type Day } from "@gunbegun/domain/days";
+import { dayOfNewExam, draftOf } from "@gunbegun/domain/practice-exams/draft";
 import type { ExamRef, PracticeExam } from "@gunbegun/domain/practice-exams/exam";
 import { findPaper, kindsOf } from "@gunbegun/domain/practice-exams/exam-papers";
 import type { StaticScreenProps } from "@react-navigation/native";
@@ -11,15 +11,18 @@ import { Notice, Spinner } from "@/components/ui/notice";
 import { StackScreen } from "@/components/ui/screen";
 import { usePapers } from "@/hooks/practice-exams/use-papers";
 import { useStudy } from "@/hooks/use-study";
-import { useToday } from "@/stores/clock-store";
+import { useClock } from "@/stores/clock-store";
 
 function NewExam({ paperId = "" }: { paperId?: string }) {
   const papers = usePapers();
-  const day = useToday();
+  const [opened] = useState(useClock());
+  const study = useStudy([addDays(opened.today, -1), opened.today]);
   const [paper] = useState(() =>
     [paperId, ...kindsOf(papers)].map((id) => findPaper(papers, id)).find(Boolean),
   );
-  return paper && <ExamForm first={{ paper, day, answers: {} }} />;
+  if (!paper || !study) return <Spinner />;
+  const day = dayOfNewExam(study.exams, paper, opened);
+  return <ExamForm first={{ paper, day, answers: {} }} />;
 }
 
 function StoredExam({ id, day }: ExamRef) {

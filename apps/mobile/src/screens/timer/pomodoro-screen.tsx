@@ -23,6 +23,7 @@ import { Body, StackScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useSunrise } from "@/hooks/home/use-sunrise";
 import { useExamEnding } from "@/hooks/timer/use-exam-ending";
+import { useNewsSeen } from "@/hooks/timer/use-news-seen";
 import { useTimer } from "@/hooks/timer/use-timer";
 import { useTodaysQuote } from "@/hooks/use-config";
 import { useStored } from "@/hooks/use-stored";
@@ -69,7 +70,8 @@ export function PomodoroScreen() {
   const state = useTimer();
   const settings = useStored(settingsShelf);
   const [isSetting, setSetting] = useState(false);
-  useSunrise(isSetting);
+  useSunrise();
+  useNewsSeen();
   return (
     <StackScreen
       title={t("timer.title")}
