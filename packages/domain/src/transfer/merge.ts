@@ -1,9 +1,11 @@
 import { monthOf, type Month } from "../days";
 import { isLeftBy } from "../plan/left-work";
+import { occurrence, type Routine } from "../plan/routine";
 import { isLeftWork, type Task } from "../plan/task";
 import type { DatedQuote } from "../quote/quote";
 import type { Closable } from "../road/closing";
 import type { StudyLog } from "../road/study-log";
+import type { Round } from "../timer/round";
 
 /** All that a student can carry to a new phone. The diary and moods are not among it. */
 export type Records = Closable & { savedQuotes: readonly DatedQuote[] };
@@ -13,8 +15,9 @@ type KeyOf<T> = (item: T) => string | number;
 const byId = ({ id }: { id: string }) => id;
 const byDay = ({ day }: { day: string }) => day;
 const byQuote = ({ quote }: DatedQuote) => quote.id;
-/** A day has one step, though each phone gave it an id of its own. */
-const byStepOrId = (task: Task) => (task.quoteId === undefined ? task.id : `step ${task.date}`);
+/** A day has a quote's step once, though each phone gave it an id of its own. */
+const byStepOrId = (task: Task) =>
+  task.quoteId === undefined ? task.id : `step ${task.quoteId} ${task.date}`;
 
 const indexBy = <T>(items: readonly T[], keyOf: KeyOf<T>) =>
   new Map(items.map((item) => [keyOf(item), item]));
@@ -46,6 +49,26 @@ const isHeldWork = (record: Task, held: readonly Task[]): boolean =>
       task.date === record.date && task.solved && isLeftBy(record, { ...task, done: false }),
   );
 
+/** The phone's routines without the days that arrive moved, which would else share their ids. */
+function withoutMovedDays(file: Records, phone: Records, arriving: readonly Task[]): Routine[] {
+  const [offered, ids] = [indexBy(file.routines, byId), new Set(arriving.map(byId))];
+  return phone.routines.flatMap((routine) => {
+    const skipped = offered.get(routine.id)?.skipped ?? [];
+    const moved = skipped.filter((day) => ids.has(occurrence(routine, day)?.id ?? ""));
+    return moved.length > 0 ? [{ ...routine, skipped: [...routine.skipped, ...moved] }] : [];
+  });
+}
+
+/** The rounds that the phone lacks. One on a step that both phones planned goes to the phone's. */
+function newRounds(file: Records, phone: Records): Round[] {
+  const [offered, held] = [indexBy(file.tasks, byId), indexBy(phone.tasks, byStepOrId)];
+  return lacking(phone.rounds, file.rounds, byId).map((round) => {
+    const task = offered.get(round.taskId ?? "");
+    const own = task && held.get(byStepOrId(task));
+    return own ? { ...round, taskId: own.id } : round;
+  });
+}
+
 /**
  * What a file brings to a phone: the records that the phone lacks. One that it has stays as it is,
  * wherever it was moved. Only a file that is later than any that the phone has seen also brings
@@ -58,8 +81,11 @@ export function newsOf(file: Records, phone: Records, isLaterFile: boolean): Rec
   const tasks = lacking(phone.tasks, unknown, byStepOrId);
   return {
     tasks: isLaterFile ? [...tasks, ...workedOn(phone.tasks, file.tasks)] : tasks,
-    routines: lacking(phone.routines, file.routines, byId),
-    rounds: lacking(phone.rounds, file.rounds, byId),
+    routines: [
+      ...lacking(phone.routines, file.routines, byId),
+      ...withoutMovedDays(file, phone, tasks),
+    ],
+    rounds: newRounds(file, phone),
     exams: lacking(phone.exams, file.exams, byId),
     closings: lacking(phone.closings, file.closings, byDay),
     savedQuotes: lacking(phone.savedQuotes, file.savedQuotes, byQuote),

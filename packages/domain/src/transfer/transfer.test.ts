@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 
-import { moveTask } from "../plan/plan";
+import { moveTask, tasksOn } from "../plan/plan";
+import { newRoutine } from "../plan/routine";
 import { newTask } from "../plan/task";
 
 import { readFile, writeFile } from "./file";
@@ -59,6 +60,24 @@ describe("merging", () => {
     expect(newsOf(later, withTasks(task("a")), true).tasks).toMatchObject([
       { solved: { count: 28 } },
     ]);
+  });
+
+  test("takes a routine's day off when the other phone has moved it", () => {
+    const schedule = { from: "2027-01-04", until: null, weekdays: [3] };
+    const phone = { ...NONE, routines: [newRoutine(task("a"), schedule, { id: "r", now: 0 })] };
+    const later = { ...NONE, ...moveTask(phone, tasksOn(phone, "2027-01-06")[0], "2027-01-07") };
+    const merged = { ...NONE, ...withNews(phone, newsOf(later, phone, true)) };
+    expect(["2027-01-06", "2027-01-07"].map((day) => tasksOn(merged, day).length)).toEqual([0, 1]);
+    expect(isEmpty(newsOf(later, merged, true))).toBe(true);
+  });
+
+  test("gives a step's round to the phone's own step, and keeps another quote's step", () => {
+    const steps = withTasks(task("old", { quoteId: 1 }), task("moved", { quoteId: 2 }));
+    const later = { ...steps, rounds: [{ id: "x", taskId: "old" }] };
+    expect(newsOf(later, withTasks(task("new", { quoteId: 1 })), true)).toMatchObject({
+      tasks: [{ id: "moved" }],
+      rounds: [{ taskId: "new" }],
+    });
   });
 
   test("gives a day no second step", () => {
