@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { cleanFriendCode, tracksOf, isCommunityOn, openTracksOf } from "./community";
+import { tracksOf, isCommunityOn, openTracksOf } from "./community";
 
 const both = { track: "LGS", teacherTracks: ["YKS", "LGS"] };
 
@@ -11,10 +11,6 @@ test("only a moderator or an approved teacher has two tracks", () => {
   expect(
     tracksOf({ role: "moderator", teacherStatus: "none", track: "LGS", teacherTracks: [] }),
   ).toEqual(["YKS", "LGS"]);
-});
-
-test("a friend code is read as people type it", () => {
-  expect(cleanFriendCode(" ab3ş-7k 9ü\n")).toBe("AB3S7K9U");
 });
 
 test("the community is on for someone while one of their tracks has it on", () => {

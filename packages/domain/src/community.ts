@@ -94,14 +94,3 @@ export const openTracksOf = (tracks: readonly Track[], switches: CommunitySwitch
 /** The community is on for someone while any one of their `tracks` has it on. */
 export const isCommunityOn = (tracks: readonly Track[], switches: CommunitySwitches): boolean =>
   openTracksOf(tracks, switches).length > 0;
-
-/** Without the look-alikes 0, O, 1, I and L, since a code is read aloud and copied by hand. */
-export const FRIEND_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
-export const FRIEND_CODE_LENGTH = 8;
-
-/** A friend code as it is stored, from one typed with spaces, a dash or in lower case. */
-export const cleanFriendCode = (raw: string): string =>
-  raw
-    .normalize("NFKD")
-    .toUpperCase()
-    .replace(/[^0-9A-Z]/g, "");

@@ -45,7 +45,7 @@ export const reportSchema = z.object({
   id: z.string(),
   targetType: targetTypeSchema,
   targetId: z.string(),
-  /** `null` when the self-harm list raised it. */
+  /** `null` when the self-harm or the abuse list raised it. */
   reporterId: z.nullable(z.string()),
   reason: reasonSchema,
   state: z.enum(REPORT_STATES),

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { cleanFriendCode } from "../community";
+import { cleanFriendCode } from "../people/friend-code";
 
 import { endpoint } from "./endpoint";
 import { idParams, idSchema, pageOf, pageQuery, personSchema, userIdParams } from "./fields";

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { findFriendCode, showFriendCode } from "./friend-code";
+import { cleanFriendCode, findFriendCode, showFriendCode } from "./friend-code";
 
 test.each([
   "K7PM2XQ9",
@@ -15,4 +15,8 @@ test.each([
 
 test.each(["", "K7PM2XQ", "K7PM-2XQ99", "kodunu atar mısın"])("finds none in %j", (typed) => {
   expect(findFriendCode(typed)).toBeNull();
+});
+
+test("a friend code is read as people type it", () => {
+  expect(cleanFriendCode(" ab3ş-7k 9ü\n")).toBe("AB3S7K9U");
 });

@@ -1,6 +1,9 @@
 import { APP_NAME } from "@gunbegun/domain/brand";
-import { FRIEND_CODE_LENGTH } from "@gunbegun/domain/community";
-import { findFriendCode, showFriendCode } from "@gunbegun/domain/people/friend-code";
+import {
+  findFriendCode,
+  FRIEND_CODE_LENGTH,
+  showFriendCode,
+} from "@gunbegun/domain/people/friend-code";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 

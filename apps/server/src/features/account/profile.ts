@@ -3,8 +3,9 @@ import { isDeepStrictEqual } from "node:util";
 
 import { examDateFor, guessNextYear } from "@gunbegun/domain/account/exam-date";
 import type { Onboarding, ProfileChange, User } from "@gunbegun/domain/api/account/profile";
-import { FRIEND_CODE_ALPHABET, FRIEND_CODE_LENGTH, tracksOf } from "@gunbegun/domain/community";
+import { tracksOf } from "@gunbegun/domain/community";
 import type { Day } from "@gunbegun/domain/days";
+import { FRIEND_CODE_ALPHABET, FRIEND_CODE_LENGTH } from "@gunbegun/domain/people/friend-code";
 import { badgeFor, RANKS } from "@gunbegun/domain/people/points";
 import type { Track } from "@gunbegun/domain/tracks";
 import { eq, sql } from "drizzle-orm";
