@@ -1,5 +1,4 @@
-import { addDays, dayAt, type Day } from "@gunbegun/domain/days";
-import { CARRY_OVER_DAYS } from "@gunbegun/domain/plan/plan";
+import { addDays, monthOf, type Day } from "@gunbegun/domain/days";
 import {
   addRound,
   changeRound,
@@ -11,26 +10,30 @@ import {
 
 import { newId } from "@/services/stamp";
 
-import { changeStudy } from "./study-store";
+import { changeStudy, inTurn, rewriteStudy, taskShelf } from "./study-store";
 
 // Each action resolves to `false` when the records could not be read; a form then stays open.
 
-/** Where a round's task can be: on its day or the next, carried over, or moved to today. */
-const daysAround = ({ day }: Round): Day[] => [
-  addDays(day, -1),
-  day,
-  addDays(day, CARRY_OVER_DAYS),
-  dayAt(Date.now()),
-];
+/** The round's day and its task's, to whichever later month that has been moved. */
+async function daysBehind({ day, taskId }: Round): Promise<Day[]> {
+  const months = (taskId !== null && (await taskShelf.parts())) || [];
+  for (const month of months.filter((each) => each >= monthOf(addDays(day, -1)))) {
+    const task = (await taskShelf.glance(month))?.find(({ id }) => id === taskId);
+    if (task) return [day, task.date];
+  }
+  return [day];
+}
 
 export const editRound = (round: Round, change: RoundChange) =>
   changeStudy([round.day], (study) => changeRound(study, round.id, change));
 
 export const deleteRound = (round: Round) =>
-  changeStudy(daysAround(round), (study) => removeRound(study, round.id));
+  inTurn(async () =>
+    rewriteStudy(await daysBehind(round), (study) => removeRound(study, round.id)),
+  );
 
 export const restoreRound = (round: Round) =>
-  changeStudy(daysAround(round), (study) => addRound(study, round));
+  inTurn(async () => rewriteStudy(await daysBehind(round), (study) => addRound(study, round)));
 
 export const logRound = (day: Day, fields: Required<RoundChange>) =>
   changeStudy([day], (study) => addRound(study, roundByHand(newId(), day, fields)));

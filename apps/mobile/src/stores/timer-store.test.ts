@@ -185,7 +185,7 @@ test("a removed round leaves its task's count, also in the month to which the ta
   const rounds = live("@/stores/round-store");
   const task = await startRound("2027-01-31 09:00");
   await reopen("2027-01-31 09:25");
-  await plan.rescheduleTasks([task], "2027-02-01");
+  await plan.rescheduleTasks([task], "2027-03-15");
   const [round] = (await readStudy()).rounds;
   await rounds.deleteRound(round);
   expect(await readStudy()).toMatchObject({ rounds: [], tasks: [{ pomodoroDone: 0 }] });

@@ -3,7 +3,7 @@ import { cleanLine, fold } from "../text";
 
 import { isLeftBy, rejoinWork, splitWork } from "./left-work";
 import { occurrence, type Routine } from "./routine";
-import { isOpen, type Task, type TaskRef } from "./task";
+import { isOffered, isOpen, type Task, type TaskRef } from "./task";
 
 /** The stored tasks of some months, and every routine. Each change returns a new plan. */
 export type Plan = { tasks: readonly Task[]; routines: readonly Routine[] };
@@ -112,8 +112,7 @@ export function suggestTasks(tasks: readonly Task[], typed: string, count: numbe
   for (const task of [...tasks].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1))) {
     if (byTitle.size === count) break;
     const title = fold(task.title);
-    const isOwn = task.roundMinutes === undefined && task.quoteId === undefined;
-    if (isOwn && title !== wanted && title.includes(wanted) && !byTitle.has(title)) {
+    if (!isOffered(task) && title !== wanted && title.includes(wanted) && !byTitle.has(title)) {
       byTitle.set(title, task);
     }
   }

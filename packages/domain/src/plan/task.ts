@@ -86,6 +86,10 @@ export const newTask = (fields: TaskFields, date: Day, { id, now }: Stamp): Task
 
 export const isOpen = (task: Task): boolean => !task.done && !task.letGo;
 
+/** A step, a gentle start or a return to mistakes: the app wrote it, and its round ticks it. */
+export const isOffered = (task: Task): boolean =>
+  task.quoteId !== undefined || task.roundMinutes !== undefined;
+
 /** The questions that a task left on its day when it moved on: see `left-work.ts`. */
 export const isLeftWork = ({ id, date, done, letGo }: Task): boolean =>
   letGo === true && !done && id.includes(`@${date}`);

@@ -24,6 +24,7 @@ test.each([
   ["a task is added and ticked", { tasks: [done, open, task("new", { done: true })] }, false],
   ["an open task is ticked", { tasks: [done, { ...open, done: true }] }, false],
   ["a round is completed", { rounds: [round] }, false],
+  ["a mock exam is sat", { exams: [{ day: DAY, minutes: 165, tests: [] }] }, false],
 ])("when %s after closing, the day is closed: %j → %s", (_, change, expected) => {
   const study = { ...close(studyOf([done, open])), ...change };
   expect(isClosed(study, DAY)).toBe(expected);

@@ -9,7 +9,7 @@ import { summariseDay, type StudyLog } from "./study-log";
 /** A day that was closed, and how it stood then. The record stays when the day opens again. */
 export const closingSchema = z.object({
   day: daySchema,
-  /** Ticked tasks and completed rounds. */
+  /** Ticked tasks, completed rounds and mock exams. */
   finished: z.int(),
   openTaskIds: z.array(z.string()),
 });
@@ -19,9 +19,9 @@ export type Closing = z.infer<typeof closingSchema>;
 export type Closable = Plan & StudyLog & { closings: readonly Closing[] };
 
 function standingOf(study: Closable, day: Day): Closing {
-  const { tasksDone, rounds } = summariseDay(study, day);
+  const { tasksDone, rounds, exams } = summariseDay(study, day);
   const open = tasksOn(study, day).filter(isOpen);
-  return { day, finished: tasksDone + rounds, openTaskIds: open.map(({ id }) => id) };
+  return { day, finished: tasksDone + rounds + exams, openTaskIds: open.map(({ id }) => id) };
 }
 
 const closingOf = ({ closings }: Closable, day: Day): Closing | undefined =>

@@ -117,6 +117,17 @@ describe("a mock exam on the timer", () => {
     expect(records.exams).toMatchObject([{ minutes: 140 }]);
   });
 
+  test("whose first session is sat twice is two exams", () => {
+    const { records } = play(recordsOf(), ...sit(75), 75, ...sit(75), 75);
+    expect(records.exams).toMatchObject([{ minutes: 75 }, { minutes: 75 }]);
+  });
+
+  test("that is finished within a minute is none", () => {
+    const { records, timer } = play(recordsOf(), ...sit(155), { type: "finish" });
+    expect(records).toMatchObject({ exams: [], rounds: [] });
+    expect(timer).toMatchObject({ run: null, finishedExam: null });
+  });
+
   test("that is given up leaves its minutes, and no exam", () => {
     const { records } = play(recordsOf(), ...sit(155), 30, { type: "reset" });
     expect(records).toMatchObject({ exams: [], rounds: [{ minutes: 30, completed: false }] });

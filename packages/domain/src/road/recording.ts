@@ -5,14 +5,9 @@ import { putExam, type PracticeExam, type Sitting } from "../practice-exams/exam
 import { addRound } from "../timer/round";
 import type { EndedRun, Outcome, Timer } from "../timer/timer";
 
-import { summariseDay, type StudyLog } from "./study-log";
+import { hasStudy, summariseDay, type StudyLog } from "./study-log";
 
 type Records = Plan & StudyLog;
-
-function hasStudy(log: StudyLog, day: Day): boolean {
-  const { sun, minutes } = summariseDay(log, day);
-  return sun > 0 || minutes > 0;
-}
 
 /** The day that study begun at `startedAt` counts for. Students work past midnight. */
 export function studyDay(log: StudyLog, startedAt: Instant, task?: Task | null): Day {
@@ -20,7 +15,8 @@ export function studyDay(log: StudyLog, startedAt: Instant, task?: Task | null):
   const yesterday = addDays(today, -1);
   if (partOfDay(hourAt(startedAt)) !== "night") return today;
   if (task?.date === yesterday || task?.date === today) return task.date;
-  return hasStudy(log, yesterday) && !hasStudy(log, today) ? yesterday : today;
+  const studied = (day: Day) => hasStudy(summariseDay(log, day));
+  return studied(yesterday) && !studied(today) ? yesterday : today;
 }
 
 /** The tasks that a round can be linked to. At night, yesterday's come first. */
@@ -35,7 +31,10 @@ export function daysBehindRun({ startedAt, task }: EndedRun): Day[] {
   return [addDays(day, -1), day, ...(task ? [task.date] : [])];
 }
 
-/** A paper's second session joins the exam that its first began that day. */
+/**
+ * A paper's second session joins the exam that its first began that day. An exam does not name its
+ * sessions, so one of just this session's length is taken for the same session, sat before.
+ */
 function examOf(log: StudyLog, run: EndedRun, { paper, minutes }: Sitting): PracticeExam {
   const day = studyDay(log, run.startedAt);
   const begun = log.exams.find(
@@ -43,6 +42,7 @@ function examOf(log: StudyLog, run: EndedRun, { paper, minutes }: Sitting): Prac
       exam.day === day &&
       exam.paperId === paper.paperId &&
       minutes < paper.minutes &&
+      exam.minutes !== minutes &&
       exam.minutes + minutes <= paper.minutes,
   );
   if (begun) return { ...begun, minutes: begun.minutes + run.minutes };

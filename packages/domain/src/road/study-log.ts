@@ -75,3 +75,5 @@ export function summariseDay(log: StudyLog, day: Day): DaySummary {
     questions: sum(efforts, ({ questions }) => questions),
   };
 }
+
+export const hasStudy = ({ sun, minutes }: DaySummary): boolean => sun > 0 || minutes > 0;

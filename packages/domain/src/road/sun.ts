@@ -1,5 +1,5 @@
 import type { Day } from "../days";
-import type { Task } from "../plan/task";
+import { isOffered, type Task } from "../plan/task";
 import { isDoneByRounds, type Round } from "../timer/round";
 
 import type { StudyLog } from "./study-log";
@@ -12,8 +12,7 @@ export const FULL_SUN = 3;
 
 /** A step and its round are one piece of work, so the round rises for both. */
 function rises(task: Task, completed: readonly Round[]): boolean {
-  const isStep = task.quoteId !== undefined || task.roundMinutes !== undefined;
-  if (!isStep) return task.done;
+  if (!isOffered(task)) return task.done;
   return (task.done || isDoneByRounds(task)) && !completed.some(({ taskId }) => taskId === task.id);
 }
 

@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 
 import { daySchema, startOfDay, type Day } from "../days";
 import { patchTask, type Plan } from "../plan/plan";
-import type { Task } from "../plan/task";
+import { isOffered, type Task } from "../plan/task";
 import type { Range } from "../range";
 
 /** Timed study that is over: the data model's PomodoroSession. */
@@ -27,8 +27,7 @@ type Records = Plan & { rounds: readonly Round[] };
 
 /** A step, and any other task with a round of its own length, needs no tick beside that round. */
 export const isDoneByRounds = (task: Task): boolean =>
-  (task.quoteId !== undefined || task.roundMinutes !== undefined) &&
-  task.pomodoroDone >= Math.max(1, task.pomodoroTarget);
+  isOffered(task) && task.pomodoroDone >= Math.max(1, task.pomodoroTarget);
 
 function countFor(task: Task, change: 1 | -1): Partial<Task> {
   const pomodoroDone = Math.max(0, task.pomodoroDone + change);

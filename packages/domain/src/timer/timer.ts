@@ -172,7 +172,9 @@ function endRun(timer: Timer, completed: boolean, settings: TimerSettings, now: 
     return minutes > 0 ? completing(rest, whole) : { timer: rest };
   }
   if (!completed) return { timer: rest, ended };
-  if (mode.kind === "exam") return { timer: rest, ended, sitting: mode.sitting };
+  if (mode.kind === "exam") {
+    return minutes > 0 ? { timer: rest, ended, sitting: mode.sitting } : { timer: rest };
+  }
   return completing({ ...rest, ...afterRound(timer, settings) }, ended);
 }
 
