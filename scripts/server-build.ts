@@ -18,7 +18,6 @@ export async function buildServer(outfile = SERVER_BUNDLE): Promise<void> {
     format: "esm",
     target: "node20",
     charset: "utf8",
-    keepNames: true,
     external: Object.keys(manifest.dependencies),
     // The CommonJS libraries inside call `require` for Node's own modules.
     banner: {

@@ -3,7 +3,7 @@ import type { Role, UserStatus } from "@gunbegun/domain/community";
 import type { Content } from "@gunbegun/domain/content";
 import type { Instant } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
-import type { Placeholder } from "drizzle-orm";
+import type { SQLWrapper } from "drizzle-orm";
 import type { Server, Socket } from "socket.io";
 
 import type { Database } from "./db/database";
@@ -54,8 +54,8 @@ export interface Call extends Scope {
   idempotency?: Idempotency;
 }
 
-/** What the conditions of a query read of a call. A prepared query has placeholders in it. */
+/** What the conditions of a query read of a call. A prepared query has expressions in it. */
 export interface Asker extends Pick<Scope, "db" | "settings"> {
-  now: Instant | Placeholder;
-  viewer: Pick<Viewer, "role" | "tracks"> & { id: string | Placeholder };
+  now: Instant | SQLWrapper;
+  viewer: Pick<Viewer, "role" | "tracks"> & { id: string | SQLWrapper };
 }

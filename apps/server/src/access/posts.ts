@@ -8,7 +8,7 @@ import { openTracks } from "./permissions";
 import { notBlocked, type UserKey } from "./relations";
 
 /** A call's viewer or, in a prepared query, what stands for one. */
-type PostViewer = { id: UserKey; role: Role | SQLWrapper };
+export type PostViewer = { id: UserKey; role: Role | SQLWrapper };
 
 export const isVisible = eq(posts.visibility, "visible");
 

@@ -6,7 +6,6 @@ import {
   eq,
   inArray,
   or,
-  type Placeholder,
   type SQL,
   sql,
   type SQLWrapper,
@@ -18,8 +17,8 @@ import { blocks, friendships, users } from "../db/schema";
 /** A user's id, or the column, placeholder or expression that holds one. */
 export type UserKey = string | SQLWrapper;
 
-/** Whom a query is built for: a call's viewer or, in a prepared query, a placeholder. */
-export type Reader = { db: Database; viewer: { id: string | Placeholder } };
+/** Whom a query is built for: a call's viewer or, in a prepared query, what stands for one. */
+export type Reader = { db: Database; viewer: { id: UserKey } };
 
 /** A subquery of those whom the viewer has blocked, and those who have blocked the viewer. */
 export const blockedIds = (viewer: UserKey): SQL => sql`(

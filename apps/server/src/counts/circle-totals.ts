@@ -1,9 +1,10 @@
 import { type Day, dayAt } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
-import { and, eq, type Placeholder, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 
 import { isVisible } from "../access/posts";
 import { blockedIds, type Reader } from "../access/relations";
+import { placeholders, prepared } from "../db/prepared";
 import { checkIns, circleTotals, posts } from "../db/schema";
 import type { Scope } from "../scope";
 
@@ -11,22 +12,22 @@ type Circle = { day: Day; track: Track };
 
 type Changes = Partial<Record<"checkIns" | "steps" | "answers", number>>;
 
-export async function addToTotals(
-  { db }: Scope,
-  { day, track }: Circle,
-  { checkIns = 0, steps = 0, answers = 0 }: Changes,
-): Promise<void> {
-  await db
+const add = prepared("add_to_totals", (db) =>
+  db
     .insert(circleTotals)
-    .values({ day, track, checkIns, steps, answers })
+    .values(placeholders("day", "track", "checkIns", "steps", "answers"))
     .onConflictDoUpdate({
       target: [circleTotals.day, circleTotals.track],
       set: {
-        checkIns: sql`${circleTotals.checkIns} + ${checkIns}`,
-        steps: sql`${circleTotals.steps} + ${steps}`,
-        answers: sql`${circleTotals.answers} + ${answers}`,
+        checkIns: sql`${circleTotals.checkIns} + excluded.check_ins`,
+        steps: sql`${circleTotals.steps} + excluded.steps`,
+        answers: sql`${circleTotals.answers} + excluded.answers`,
       },
-    });
+    }),
+);
+
+export async function addToTotals({ db }: Scope, { day, track }: Circle, changes: Changes) {
+  await add(db, { day, track, checkIns: 0, steps: 0, answers: 0, ...changes });
 }
 
 /** Counts a post in or out, if it is a visible answer. The totals of past days are not kept. */
@@ -40,7 +41,7 @@ export async function countAnswer(
 }
 
 /** With whether the viewer is in, and how many of the answers a block keeps from them. */
-export function selectTotals({ db, viewer }: Reader, day: Placeholder, track: Placeholder) {
+export function selectTotals({ db, viewer }: Reader, day: SQL, track: Track) {
   const ownCheckIn = and(
     eq(checkIns.userId, viewer.id),
     eq(checkIns.day, day),

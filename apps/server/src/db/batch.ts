@@ -1,8 +1,15 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import DataLoader from "dataloader";
 import { sql } from "drizzle-orm";
 
 /** Small enough that a busy process keeps several of the database's cores at work. */
 const MAX_BATCH = 16;
+
+/** In milliseconds, so that a run on a connection that hangs holds up no other. */
+const LONGEST_WAIT = 50;
+
+type FieldType = "text" | "uuid" | "bigint" | "date" | "timestamptz";
 
 /** The parts of a query that answers many lookups, with one row for each, in their order. */
 export const LOOKUPS = {
@@ -13,17 +20,34 @@ export const LOOKUPS = {
 };
 
 /** A field of the object that a lookup was given. */
-export const asked = (field: string, type: "text" | "uuid" | "bigint" | "date" = "text") =>
+export const asked = (field: string, type: FieldType = "text") =>
   sql.raw(`(asked.fields ->> '${field}')::${type}`);
 
 /**
- * Gathers the lookups of one turn of the event loop into one run of a query made of `LOOKUPS`.
- * It starts after the last of them was asked, and nothing is kept, so no answer is stale.
+ * A field of the batch's last lookup, such as the time. What depends on no other field is worked
+ * out once for the whole batch. The subquery hides the value, so that one plan serves them all.
+ */
+export const askedLast = (field: string, type: FieldType) =>
+  sql`(select ${sql.placeholder(field)}::${sql.raw(type)})`;
+
+/**
+ * Gathers lookups into one run of a query made of `LOOKUPS`: those of one turn of the event loop,
+ * and those that come while the last run lasts. So the busier the database, the less a lookup costs.
+ * A run starts after the last of them was asked, and nothing is kept, so no answer is stale.
  */
 export function batched<Row>(query: { execute(values: { batch: string }): Promise<Row[]> }) {
-  const loader = new DataLoader(
-    (lookups: readonly object[]) => query.execute({ batch: JSON.stringify(lookups) }),
-    { cache: false, maxBatchSize: MAX_BATCH, batchScheduleFn: setImmediate },
-  );
+  let running: Promise<unknown> = Promise.resolve();
+
+  function run(lookups: readonly object[]) {
+    const rows = query.execute({ ...lookups.at(-1), batch: JSON.stringify(lookups) });
+    running = Promise.race([Promise.allSettled([rows]), sleep(LONGEST_WAIT)]);
+    return rows;
+  }
+
+  const loader = new DataLoader(run, {
+    cache: false,
+    maxBatchSize: MAX_BATCH,
+    batchScheduleFn: (dispatch) => void running.then(() => setImmediate(dispatch)),
+  });
   return (lookup: object): Promise<Row> => loader.load(lookup);
 }

@@ -1,11 +1,11 @@
-import { SECOND } from "@gunbegun/domain/days";
+import { MINUTE, SECOND } from "@gunbegun/domain/days";
 import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { Client, Pool, type PoolClient } from "pg";
 
 import { OperatorError } from "../operator-error";
 
-import type { OpenDatabase } from "./database";
+import type { Database, OpenDatabase } from "./database";
 import { migrate, type SchemaVersion } from "./migrate";
 
 /** Where a socket event that is too large for NOTIFY waits, for a minute at most. */
@@ -19,7 +19,10 @@ const CREATE_RELAY_TABLE = `
     payload bytea
   )`;
 
-const POOL_SIZE = 20;
+const NAMING = { casing: "snake_case" } as const;
+const POOL_SIZE = 10;
+/** A new connection has to plan every prepared query again. */
+const IDLE_TIMEOUT = 10 * MINUTE;
 const CONNECT_TIMEOUT = 5 * SECOND;
 
 // A query that a lost connection cuts short fails on its own, and its caller reports that.
@@ -31,10 +34,26 @@ export async function openPostgres(url: string, upTo?: SchemaVersion): Promise<O
     connectionString: url,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT,
+    idleTimeoutMillis: IDLE_TIMEOUT,
     keepAlive: true,
   });
   dropLostConnections(pool);
-  return { db: drizzle(pool, { casing: "snake_case" }), pool, close: () => pool.end() };
+  const db = Object.assign(drizzle(pool, NAMING), { transaction: transactionsOn(pool) });
+  return { db, pool, close: () => pool.end() };
+}
+
+/**
+ * Drizzle's own transactions wrap the connection anew each time, which would lose the queries that
+ * were prepared on it. And they never hand back a connection on which BEGIN failed.
+ */
+function transactionsOn(pool: Pool): Database["transaction"] {
+  const wrapped = new WeakMap<PoolClient, Database>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const db = wrapped.get(client) ?? drizzle(client, NAMING);
+    wrapped.set(client, db);
+    return db.transaction(work, config).finally(() => client.release());
+  };
 }
 
 /** Processes that start together take turns. The lock ends with its connection. */
@@ -63,8 +82,8 @@ async function connect(url: string): Promise<Client> {
 }
 
 /**
- * An `error` event that nobody hears ends the process. And Drizzle never hands back a connection
- * on which BEGIN failed, so without this each restart of PostgreSQL could shrink the pool for good.
+ * An `error` event that nobody hears ends the process. And a lost connection that its borrower
+ * keeps would shrink the pool for good.
  */
 function dropLostConnections(pool: Pool): void {
   const lent = new WeakSet<PoolClient>();

@@ -1,6 +1,8 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import { friendIds } from "../access/relations";
+import { spelledOut } from "../db/nested";
+import { prepared } from "../db/prepared";
 import { users } from "../db/schema";
 import type { Scope } from "../scope";
 
@@ -12,12 +14,20 @@ export function announce({ io }: Scope, userIds: string[], event: "circle:update
   if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(event);
 }
 
-/** Teachers are left out: even the timing would tell them when a student sits down. */
-export async function announceToFriends(scope: Scope, userId: string): Promise<void> {
-  const friends = await scope.db
+const findStudentFriends = prepared("student_friends", (db) =>
+  db
     .select({ id: users.id })
     .from(users)
-    .where(and(inArray(users.id, friendIds(userId)), eq(users.role, "student")));
+    .where(
+      spelledOut(
+        sql`${users.id} = any(array${friendIds(sql.placeholder("userId"))}) and ${eq(users.role, "student")}`,
+      ),
+    ),
+);
+
+/** Teachers are left out: even the timing would tell them when a student sits down. */
+export async function announceToFriends(scope: Scope, userId: string): Promise<void> {
+  const friends = await findStudentFriends(scope.db, { userId });
   announce(
     scope,
     friends.map(({ id }) => id),

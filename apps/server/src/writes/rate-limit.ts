@@ -2,6 +2,7 @@ import { RATE_LIMITS, type RateLimit, type RateLimitName } from "@gunbegun/domai
 import { addDays, dayAt, type Instant, SECOND, startOfDay } from "@gunbegun/domain/days";
 import { and, eq, gt, gte, lte, sql } from "drizzle-orm";
 
+import { placeholders, prepared } from "../db/prepared";
 import { rateLimits } from "../db/schema";
 import { ApiError, found } from "../http/api-error";
 import type { Scope } from "../scope";
@@ -26,23 +27,27 @@ const rowOf = ({ subject, name }: { subject: string; name: string }) =>
 const refusal = (name: RateLimitName, until: Date, now: Instant) =>
   new ApiError(name, { retryAfter: Math.ceil((until.getTime() - now) / SECOND) });
 
+const countUse = prepared("count_use", (db) => {
+  const over = lte(rateLimits.expiresAt, sql.placeholder("now"));
+  return db
+    .insert(rateLimits)
+    .values({ ...placeholders("subject", "name", "expiresAt"), count: 1 })
+    .onConflictDoUpdate({
+      target: [rateLimits.subject, rateLimits.name],
+      set: {
+        count: sql`case when ${over} then 1 else ${rateLimits.count} + 1 end`,
+        expiresAt: sql`case when ${over} then excluded.expires_at else ${rateLimits.expiresAt} end`,
+      },
+    })
+    .returning();
+});
+
 /** Counts one use or refuses it. In a transaction, a use that fails later is not counted. */
 export async function spend({ db, now }: Scope, ...use: Use) {
   const [name] = use;
-  const over = lte(rateLimits.expiresAt, new Date(now));
+  const window = { now: new Date(now), expiresAt: windowEnd(RATE_LIMITS[name], now) };
   for (const { max, ...key } of countersOf(...use)) {
-    const { count, expiresAt } = await db
-      .insert(rateLimits)
-      .values({ ...key, count: 1, expiresAt: windowEnd(RATE_LIMITS[name], now) })
-      .onConflictDoUpdate({
-        target: [rateLimits.subject, rateLimits.name],
-        set: {
-          count: sql`case when ${over} then 1 else ${rateLimits.count} + 1 end`,
-          expiresAt: sql`case when ${over} then excluded.expires_at else ${rateLimits.expiresAt} end`,
-        },
-      })
-      .returning()
-      .then(found);
+    const { count, expiresAt } = found(await countUse(db, { ...key, ...window }));
     if (count > max) throw refusal(name, expiresAt, now);
   }
 }

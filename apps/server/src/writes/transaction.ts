@@ -1,6 +1,7 @@
 import { and, eq, not, sql } from "drizzle-orm";
 
 import { DEADLOCK, errorCodeOf, FOREIGN_KEY_VIOLATION } from "../db/error-code";
+import { prepared } from "../db/prepared";
 import { accounts } from "../db/schema";
 import { ApiError } from "../http/api-error";
 import type { Call, Records, Scope } from "../scope";
@@ -27,13 +28,17 @@ export async function transact<S extends Records, Result>(
   }
 }
 
-/** Makes one account's writes take turns, and lets none start once its deletion has begun. */
-export async function lockAccount({ db }: Scope, accountId: string): Promise<void> {
-  const [account] = await db
+const lockLiveAccount = prepared("lock_account", (db) =>
+  db
     .select({ id: accounts.id })
     .from(accounts)
-    .where(and(eq(accounts.id, accountId), not(accounts.deleting)))
-    .for("no key update");
+    .where(and(eq(accounts.id, sql.placeholder("accountId")), not(accounts.deleting)))
+    .for("no key update"),
+);
+
+/** Makes one account's writes take turns, and lets none start once its deletion has begun. */
+export async function lockAccount({ db }: Scope, accountId: string): Promise<void> {
+  const [account] = await lockLiveAccount(db, { accountId });
   if (!account) throw new ApiError("account_deleted");
 }
 

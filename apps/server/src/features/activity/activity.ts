@@ -107,7 +107,7 @@ export const listActivity = async (call: Call, cursor: Cursor) =>
 
 export const selectUnreadActivity = (call: Asker) =>
   call.db
-    .select({ id: activities.id, seq: activities.seq, kind: activities.kind })
+    .select({ id: activities.id, kind: activities.kind })
     .from(activities)
     .leftJoin(posts, eq(posts.id, activities.postId))
     .leftJoin(comments, eq(comments.id, activities.commentId))

@@ -1,8 +1,8 @@
 import type { Unread } from "@gunbegun/domain/api/activity";
-import { sql, type SQLWrapper } from "drizzle-orm";
 
+import { asked, batched, LOOKUPS } from "../../db/batch";
+import { rowsOf, spelledOut } from "../../db/nested";
 import { perDatabase } from "../../db/per-database";
-import { found } from "../../http/api-error";
 import type { Asker, Call } from "../../scope";
 import { inboxCounts } from "../chat/inbox";
 import { countWaiting } from "../moderation/queue";
@@ -10,29 +10,27 @@ import { friendRequestCount } from "../people/friend-requests";
 
 import { selectUnreadActivity } from "./activity";
 
-/** With its constants as parameters, PostgreSQL would plan the query anew for every call. */
-const spelledOut = (part: SQLWrapper) => sql`${part}`.inlineParams();
-
 function prepare({ db, settings, viewer: { role, tracks } }: Call, name: string) {
-  const viewer = { id: sql.placeholder("viewerId"), role, tracks };
-  const asker: Asker = { db, settings, viewer, now: sql.placeholder("now") };
+  const viewer = { id: asked("id", "uuid"), role, tracks };
+  const asker: Asker = { db, settings, viewer, now: asked("now", "bigint") };
   const { messages, contactRequests } = inboxCounts(asker);
-  return db
-    .select({
-      activity: sql<number>`count(*)::int`,
-      worryId: sql<string | null>`(
-        array_agg(id order by seq desc) filter (where kind = 'someone_worried')
-      )[1]`,
-      friendRequests: spelledOut(friendRequestCount(asker)).mapWith(Number),
-      messages: spelledOut(messages).mapWith(Number),
-      contactRequests: spelledOut(contactRequests).mapWith(Number),
-    })
-    .from(sql`${spelledOut(selectUnreadActivity(asker))} as unread`)
-    .prepare(name);
+  return batched(
+    db
+      .select({
+        activity: rowsOf(selectUnreadActivity(asker)),
+        friendRequests: spelledOut(friendRequestCount(asker)).mapWith(Number),
+        messages: spelledOut(messages).mapWith(Number),
+        contactRequests: spelledOut(contactRequests).mapWith(Number),
+      })
+      .from(LOOKUPS.table)
+      .where(LOOKUPS.few)
+      .orderBy(LOOKUPS.order)
+      .prepare(name),
+  );
 }
 
 /** Every Home asks this, so it is one query, built and planned once for each kind of viewer. */
-const queriesOf = perDatabase(() => new Map<string, ReturnType<typeof prepare>>());
+const lookupsOf = perDatabase(() => new Map<string, ReturnType<typeof prepare>>());
 
 export async function countUnread(call: Call): Promise<Unread> {
   const { db, now, settings, viewer } = call;
@@ -42,12 +40,13 @@ export async function countUnread(call: Call): Promise<Unread> {
     ...viewer.tracks,
     ...Object.values(settings.community),
   ].join();
-  const query = queriesOf(db).get(name) ?? prepare(call, name);
-  queriesOf(db).set(name, query);
-  const { worryId, ...counts } = found(await query.execute({ viewerId: viewer.id, now }));
+  const lookup = lookupsOf(db).get(name) ?? prepare(call, name);
+  lookupsOf(db).set(name, lookup);
+  const { activity, ...counts } = await lookup({ id: viewer.id, now });
   return {
     ...counts,
-    worryId: worryId ?? undefined,
+    activity: activity.length,
+    worryId: activity.find(({ kind }) => kind === "someone_worried")?.id,
     ...(viewer.role === "moderator" && { moderation: await countWaiting(call, viewer.id) }),
   };
 }

@@ -6,6 +6,7 @@ import { MESSAGE_PAGE_SIZE } from "@gunbegun/domain/community";
 import { and, desc, eq, sql } from "drizzle-orm";
 
 import { activeTeacher } from "../../access/relations";
+import { placeholders, prepared } from "../../db/prepared";
 import { contactRequests, messages, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, toPage } from "../../http/paging";
@@ -16,7 +17,7 @@ import { spend } from "../../writes/rate-limit";
 import { write } from "../../writes/transaction";
 import { supportFor } from "../feed/post-view";
 
-import { lockThread, ownThread, type Thread, toMessage } from "./thread";
+import { lockThread, ownThread, toMessage } from "./thread";
 
 export async function listMessages(
   call: Call,
@@ -37,12 +38,13 @@ export async function listMessages(
 /** Saved first and announced after, so what was acknowledged or announced is never lost. */
 export async function sendMessage(call: Call, draft: NewMessage): Promise<Message> {
   const { requestId, text, clientId = randomUUID() } = draft;
+  const sending = { requestId, text, clientId, senderId: call.viewer.id };
   const { message, audience } = await write(call, async (call) => {
     const thread = await lockThread(call, requestId);
-    const earlier = await findSent(call, requestId, clientId);
+    const [earlier] = await findSent(call.db, sending);
     if (earlier && earlier.text !== text) throw new ApiError("key_reused");
     if (earlier) return { message: toMessage(earlier), audience: [] };
-    const saved = await append(call, thread, clientId, text);
+    const saved = await append(call, sending);
     await queueIfNeeded(
       call,
       { targetType: "message", targetId: saved.id, text },
@@ -55,42 +57,48 @@ export async function sendMessage(call: Call, draft: NewMessage): Promise<Messag
   return { ...message, ...supportFor(text) };
 }
 
-async function findSent({ db, viewer }: Call, requestId: string, clientId: string) {
-  const [message] = await db
+const findSent = prepared("find_sent", (db) => {
+  const { senderId, requestId, clientId } = placeholders("senderId", "requestId", "clientId");
+  return db
     .select()
     .from(messages)
     .where(
       and(
-        eq(messages.senderId, viewer.id),
+        eq(messages.senderId, senderId),
         eq(messages.requestId, requestId),
         eq(messages.clientId, clientId),
       ),
     );
-  return message;
-}
+});
 
-async function append(call: Call, thread: Thread, clientId: string, text: string) {
-  const { db, now, viewer } = call;
-  const isOpen =
-    thread.state === "accepted" &&
-    (await db.$count(users, and(eq(users.id, thread.teacherId), activeTeacher()))) > 0;
-  if (!isOpen) throw new ApiError("thread_closed");
-  await spend(call, "message_limit", viewer.id);
-  const seq = thread.lastMessageSeq + 1;
-  await db
+/** Takes the thread's next number and moves it to the top, if its teacher can still be written to. */
+const advanceThread = prepared("advance_thread", (db) =>
+  db
     .update(contactRequests)
-    .set({ lastMessageSeq: seq, seq: sql`default` })
-    .where(eq(contactRequests.id, thread.id));
-  return db
+    .set({ lastMessageSeq: sql`${contactRequests.lastMessageSeq} + 1`, seq: sql`default` })
+    .from(users)
+    .where(
+      and(
+        eq(contactRequests.id, sql.placeholder("requestId")),
+        eq(contactRequests.state, "accepted"),
+        eq(users.id, contactRequests.teacherId),
+        activeTeacher(),
+      ),
+    )
+    .returning({ seq: contactRequests.lastMessageSeq }),
+);
+
+const insertMessage = prepared("insert_message", (db) =>
+  db
     .insert(messages)
-    .values({
-      requestId: thread.id,
-      seq,
-      senderId: viewer.id,
-      clientId,
-      text,
-      createdAt: new Date(now),
-    })
-    .returning()
-    .then(found);
+    .values(placeholders("requestId", "seq", "senderId", "clientId", "text", "createdAt"))
+    .returning(),
+);
+
+async function append(call: Call, message: Required<NewMessage> & { senderId: string }) {
+  const [place] = await advanceThread(call.db, message);
+  if (!place) throw new ApiError("thread_closed");
+  await spend(call, "message_limit", call.viewer.id);
+  const createdAt = new Date(call.now);
+  return insertMessage(call.db, { ...message, ...place, createdAt }).then(found);
 }

@@ -1,11 +1,12 @@
 import type { ContactRequest, ContactState, Message } from "@gunbegun/domain/api/chat";
 import { CONTACT_REQUEST_LIFETIME, openTracksOf } from "@gunbegun/domain/community";
 import { TRACKS } from "@gunbegun/domain/tracks";
-import { and, eq, gt, inArray, ne, not, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, ne, not, or, type Placeholder, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import { personColumns, toPerson } from "../../access/person";
 import { between, type UserKey } from "../../access/relations";
+import { placeholders, prepared } from "../../db/prepared";
 import { contactRequests, messages, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import { userRoom } from "../../notify/rooms";
@@ -35,30 +36,36 @@ export const isLive = (scope: Scope) => or(isPending(scope), eq(contactRequests.
 export const threadsWith = ({ viewer }: Call, otherId: string) =>
   between(contactRequests.studentId, contactRequests.teacherId, viewer.id, otherId);
 
-export const viewerIsParty = ({ viewer }: Asker) =>
-  or(eq(contactRequests.studentId, viewer.id), eq(contactRequests.teacherId, viewer.id));
+export const isParty = (userId: UserKey) =>
+  or(eq(contactRequests.studentId, userId), eq(contactRequests.teacherId, userId));
+
+/** As one text, so that a prepared query can take them. */
+const openTracksIn = ({ settings }: Asker) => openTracksOf(TRACKS, settings.community).join();
+
+const threadsOf = (userId: UserKey, tracks: string | Placeholder) =>
+  and(isParty(userId), sql`${contactRequests.track} = any(string_to_array(${tracks}, ','))`);
 
 /**
  * The threads that the viewer may open. A block only closes one, so that it can still be read and
  * reported. A moderator has no more of them than anyone else.
  */
-export const ownThreads = (call: Asker) =>
-  and(
-    viewerIsParty(call),
-    inArray(contactRequests.track, openTracksOf(TRACKS, call.settings.community)),
-  );
+export const ownThreads = (call: Asker) => threadsOf(call.viewer.id, openTracksIn(call));
 
 export const ownThread = (call: Call, id: string) =>
   and(eq(contactRequests.id, id), ownThreads(call));
 
-/** Whatever changes a thread or adds to it holds this lock. */
-export const lockThread = (call: Call, id: string): Promise<Thread> =>
-  call.db
+const lockOwnThread = prepared("lock_thread", (db) => {
+  const { id, viewerId, tracks } = placeholders("id", "viewerId", "tracks");
+  return db
     .select()
     .from(contactRequests)
-    .where(ownThread(call, id))
-    .for("no key update")
-    .then(found);
+    .where(and(eq(contactRequests.id, id), threadsOf(viewerId, tracks)))
+    .for("no key update");
+});
+
+/** Whatever changes a thread or adds to it holds this lock. */
+export const lockThread = (call: Call, id: string): Promise<Thread> =>
+  lockOwnThread(call.db, { id, viewerId: call.viewer.id, tracks: openTracksIn(call) }).then(found);
 
 /** Relates `messages` to `contactRequests`: what the other side wrote and the reader has not seen. */
 export const unreadBy = (readerId: UserKey) =>

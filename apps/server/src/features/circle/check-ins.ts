@@ -1,10 +1,22 @@
 import { dayAt } from "@gunbegun/domain/days";
-import { eq, lt, lte } from "drizzle-orm";
+import { eq, lt, lte, sql } from "drizzle-orm";
 
 import { chooseTrack } from "../../access/permissions";
 import { addToTotals } from "../../counts/circle-totals";
+import { placeholders, prepared } from "../../db/prepared";
 import { checkIns, circleTotals, seats } from "../../db/schema";
 import type { Call, Scope } from "../../scope";
+
+const findCheckIn = prepared("find_check_in", (db) =>
+  db
+    .select()
+    .from(checkIns)
+    .where(eq(checkIns.userId, sql.placeholder("userId"))),
+);
+
+const insertCheckIn = prepared("insert_check_in", (db) =>
+  db.insert(checkIns).values(placeholders("userId", "day", "track", "tookStep")),
+);
 
 async function removeCheckIn(scope: Scope, userId: string) {
   const removed = await scope.db.delete(checkIns).where(eq(checkIns.userId, userId)).returning();
@@ -16,13 +28,13 @@ async function removeCheckIn(scope: Scope, userId: string) {
 export async function setCheckIn(call: Call, tookStep?: boolean): Promise<void> {
   const { db, viewer } = call;
   const circle = { day: dayAt(call.now), track: chooseTrack(call) };
-  const [earlier] = await db.select().from(checkIns).where(eq(checkIns.userId, viewer.id));
+  const [earlier] = await findCheckIn(db, { userId: viewer.id });
   const isIn = earlier?.day === circle.day && earlier.track === circle.track;
   const tookBefore = isIn && earlier.tookStep;
   // Taking the step back is no way of saying "I am in".
   if (isIn ? tookBefore === (tookStep ?? tookBefore) : tookStep === false) return;
   if (earlier) await removeCheckIn(call, viewer.id);
-  await db.insert(checkIns).values({ ...circle, userId: viewer.id, tookStep });
+  await insertCheckIn(db, { ...circle, userId: viewer.id, tookStep: tookStep ?? false });
   await addToTotals(call, circle, { checkIns: 1, steps: Number(tookStep ?? false) });
 }
 

@@ -1,6 +1,6 @@
 import { deleteMe, updateMe } from "@gunbegun/domain/api/account/profile";
 import { getUnread, listActivity, markActivityRead } from "@gunbegun/domain/api/activity";
-import { checkIn, getToday, sendCheer, undoCheckIn } from "@gunbegun/domain/api/circle";
+import { checkIn, getToday, sendCheer, takeSeat, undoCheckIn } from "@gunbegun/domain/api/circle";
 import { deleteComment, deletePost, likePost, unlikePost } from "@gunbegun/domain/api/feed";
 import { dismissReport, hideReported } from "@gunbegun/domain/api/moderation";
 import { blockUser, listFriends, unblockUser } from "@gunbegun/domain/api/people";
@@ -106,6 +106,29 @@ onEachDatabase(() => {
       await after(author.call(deletePost, on(second)));
       await after(author.call(deleteMe));
       expect(counts).toEqual([2, 3, 2, 1, 2, 2, 1]);
+    });
+
+    test("those who ask together each get what they would alone", async ({ world }) => {
+      const [first, second] = [await world.teacher(), await world.teacher()];
+      const [blocker, friend, stranger] = await world.crowd(3);
+      const readers = [blocker, friend, stranger, first, await world.join({ track: "LGS" })];
+      const answers = [];
+      for (const author of [first, second, friend, stranger])
+        answers.push(await world.post(author, { quoteId: world.todaysQuoteId() }));
+      await world.befriend(blocker, friend);
+      await friend.call(takeSeat, { body: { minutes: 25 } });
+      await friend.call(sendCheer, cheer(blocker));
+      await friend.call(likePost, on(answers[3]));
+      for (const other of [second, stranger]) await blocker.call(blockUser, onUser(other));
+
+      const read = (reader) => Promise.all([reader.call(getToday), reader.call(getUnread)]);
+      const alone = [];
+      for (const reader of readers) alone.push(await read(reader));
+      expect(await Promise.all(readers.map(read))).toEqual(alone);
+      expect(alone.slice(0, 2).map(([today]) => today.answers)).toMatchObject([
+        [{ id: answers[0].id }, { id: answers[2].id }],
+        [{ id: answers[1].id }, { id: answers[3].id, liked: true }],
+      ]);
     });
 
     test("a friend gets one cheer a day", async ({ world }) => {

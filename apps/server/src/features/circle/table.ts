@@ -1,60 +1,60 @@
 import type { Table } from "@gunbegun/domain/api/circle";
 import { MINUTE } from "@gunbegun/domain/days";
 import type { Track } from "@gunbegun/domain/tracks";
-import { and, count, desc, eq, gt, sql } from "drizzle-orm";
+import { and, desc, eq, gt, type SQL, sql } from "drizzle-orm";
 
 import { chooseTrack } from "../../access/permissions";
-import { friendIds } from "../../access/relations";
-import { perDatabase } from "../../db/per-database";
+import { friendIds, type Reader } from "../../access/relations";
+import { spelledOut } from "../../db/nested";
+import { placeholders, prepared } from "../../db/prepared";
 import { seats, users } from "../../db/schema";
-import type { Call } from "../../scope";
+import type { Call, Viewer } from "../../scope";
 
 import { setCheckIn } from "./check-ins";
 
-const queriesOf = perDatabase((db) => {
-  const viewerId = sql.placeholder("viewerId");
-  const taken = and(
-    eq(seats.track, sql.placeholder("track")),
-    gt(seats.endsAt, sql`${sql.placeholder("now")}::timestamptz`),
-  );
+/** How many are seated, and those of them whom the viewer knows: their friends and themselves. */
+export function selectTable({ db, viewer }: Reader, now: SQL, track: Track) {
+  const taken = and(eq(seats.track, track), gt(seats.endsAt, now));
+  const knownIds = sql`${friendIds(viewer.id)} union all select ${viewer.id}`;
   return {
-    count: db.select({ count: count() }).from(seats).where(taken).prepare("table_count"),
+    count: spelledOut(db.$count(seats, taken)).mapWith(Number),
     // A block ends a friendship, so nobody who is blocked is among these.
     known: db
       .select({ id: users.id, displayName: users.displayName, endsAt: seats.endsAt })
       .from(seats)
       .innerJoin(users, eq(users.id, seats.userId))
-      .where(
-        and(taken, sql`${seats.userId} = any(array${friendIds(viewerId)} || ${viewerId}::uuid)`),
-      )
-      .orderBy(desc(seats.endsAt), users.id)
-      .prepare("table_known"),
+      // "is true" keeps the search on the few ids. The morning's plan is made on an empty table,
+      // where going through every seat that is taken looks as cheap.
+      .where(sql`${seats.userId} = any(array(${knownIds})) and ${taken} is true`)
+      .orderBy(desc(seats.endsAt), users.id),
   };
-});
+}
 
-export async function readTable({ db, now, viewer }: Call, track: Track): Promise<Table> {
-  const queries = queriesOf(db);
-  const values = { viewerId: viewer.id, track, now: new Date(now).toISOString() };
-  const [[taken], known] = await Promise.all([
-    queries.count.execute(values),
-    queries.known.execute(values),
-  ]);
+type KnownSeats = Awaited<ReturnType<typeof selectTable>["known"]>;
+
+export function toTable(viewer: Viewer, count: number, known: KnownSeats): Table {
   const friends = viewer.role === "student" ? known.filter(({ id }) => id !== viewer.id) : [];
   return {
-    // The two are read apart, and someone may have sat down in between.
-    count: Math.max(taken?.count ?? 0, known.length),
+    count,
     seated: known.some(({ id }) => id === viewer.id),
     friends: friends.map((friend) => ({ ...friend, endsAt: friend.endsAt.toISOString() })),
   };
 }
 
+const putSeat = prepared("put_seat", (db) =>
+  db
+    .insert(seats)
+    .values(placeholders("userId", "track", "endsAt"))
+    .onConflictDoUpdate({
+      target: seats.userId,
+      set: { track: sql`excluded.track`, endsAt: sql`excluded.ends_at` },
+    }),
+);
+
 /** Takes the place of the viewer's earlier seat. Whoever sits down is in. */
 export async function takeSeat(call: Call, minutes: number): Promise<void> {
-  const seat = { track: chooseTrack(call), endsAt: new Date(call.now + minutes * MINUTE) };
-  await call.db
-    .insert(seats)
-    .values({ ...seat, userId: call.viewer.id })
-    .onConflictDoUpdate({ target: seats.userId, set: seat });
+  const endsAt = new Date(call.now + minutes * MINUTE);
+  await putSeat(call.db, { userId: call.viewer.id, track: chooseTrack(call), endsAt });
   // Last, since it locks the track's totals until the transaction ends.
   await setCheckIn(call);
 }

@@ -1,71 +1,66 @@
 import type { Today } from "@gunbegun/domain/api/circle";
-import { ANSWERS_ON_HOME, PAGE_SIZE } from "@gunbegun/domain/community";
-import { dayAt } from "@gunbegun/domain/days";
+import { PAGE_SIZE } from "@gunbegun/domain/community";
+import { type Day, dayAt } from "@gunbegun/domain/days";
 import { quoteFor } from "@gunbegun/domain/quote/quote";
 import type { Track } from "@gunbegun/domain/tracks";
-import { and, desc, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { chooseTrack } from "../../access/permissions";
-import { isVisible, shownTo } from "../../access/posts";
-import { activeTeacher, notBlocked } from "../../access/relations";
+import { notBlocked } from "../../access/relations";
 import { selectTotals } from "../../counts/circle-totals";
+import { asked, askedLast, batched, LOOKUPS } from "../../db/batch";
+import type { Database } from "../../db/database";
+import { rowsOf } from "../../db/nested";
 import { perDatabase } from "../../db/per-database";
-import { checkIns, cheers, posts } from "../../db/schema";
+import { checkIns, cheers } from "../../db/schema";
 import { announceToFriends } from "../../notify/announce";
 import type { Call } from "../../scope";
 import { write } from "../../writes/transaction";
-import { authors, selectPosts, toPost } from "../feed/post-view";
 import { selectFriends, toFriend } from "../people/friends";
 
+import { selectAnswers, toAnswers } from "./answers";
 import { leaveCircle, setCheckIn } from "./check-ins";
 import { selectCheers, toCheer } from "./cheers";
-import { leaveSeat, readTable, takeSeat } from "./table";
+import { leaveSeat, selectTable, takeSeat, toTable } from "./table";
 
-/** The whole school asks these at eight, so they are built and planned once. */
-const queriesOf = perDatabase((db) => {
-  const reader = { db, viewer: { id: sql.placeholder("viewerId") } };
-  const viewerId = reader.viewer.id;
-  const [day, track] = [sql.placeholder("day"), sql.placeholder("track")];
-  const answering = and(
-    eq(posts.answerDay, day),
-    eq(posts.track, track),
-    isVisible,
-    shownTo({ id: viewerId, role: sql.placeholder("role") }),
-  );
-  const latest = (condition: SQL | undefined, count: number) =>
-    selectPosts(reader, and(answering, condition)).orderBy(desc(posts.seq)).limit(count);
+/** The whole school asks this at eight, so it is one query for all on a track who ask together. */
+function prepare(db: Database, track: Track) {
+  const reader = { db, viewer: { id: asked("id", "uuid"), role: asked("role") } };
+  const day = askedLast("day", "date");
   const received = and(
-    eq(cheers.toId, viewerId),
+    eq(cheers.toId, reader.viewer.id),
     eq(cheers.day, day),
-    notBlocked(viewerId, cheers.fromId),
+    notBlocked(reader.viewer.id, cheers.fromId),
   );
-  return {
-    totals: selectTotals(reader, day, track).prepare("today_totals"),
-    friends: selectFriends(reader, day, eq(checkIns.track, track)).prepare("today_friends"),
-    teachersAnswer: latest(activeTeacher(authors), 1).prepare("today_teachers_answer"),
-    answers: latest(undefined, ANSWERS_ON_HOME).prepare("today_answers"),
-    cheers: selectCheers(reader, received).prepare("today_cheers"),
-  };
-});
+  const answers = selectAnswers(reader, day, track);
+  const table = selectTable(reader, askedLast("now", "timestamptz"), track);
+  return batched(
+    db
+      .select({
+        day: sql<Day>`${day}`,
+        circles: rowsOf(selectTotals(reader, day, track)),
+        friends: rowsOf(selectFriends(reader, day, eq(checkIns.track, track))),
+        teachersAnswers: rowsOf(answers.teachers),
+        answers: rowsOf(answers.anyones),
+        cheers: rowsOf(selectCheers(reader, received)),
+        seatCount: table.count,
+        knownSeats: rowsOf(table.known),
+      })
+      .from(LOOKUPS.table)
+      .where(LOOKUPS.few)
+      .orderBy(LOOKUPS.order)
+      .prepare(`today_${track}`),
+  );
+}
+
+const lookupsOf = perDatabase((db) => ({ YKS: prepare(db, "YKS"), LGS: prepare(db, "LGS") }));
 
 export async function readToday(call: Call, wanted?: Track): Promise<Today> {
-  const queries = queriesOf(call.db);
-  const day = dayAt(call.now);
-  const values = {
-    viewerId: call.viewer.id,
-    role: call.viewer.role,
-    day,
-    track: chooseTrack(call, wanted),
-  };
-  const [[circle], friends, teachers, anyones, cheers, table] = await Promise.all([
-    queries.totals.execute(values),
-    queries.friends.execute(values),
-    queries.teachersAnswer.execute(values),
-    queries.answers.execute(values),
-    queries.cheers.execute(values),
-    readTable(call, values.track),
-  ]);
-  const others = anyones.filter(({ seq }) => seq !== teachers[0]?.seq);
+  const { db, now, viewer } = call;
+  const lookup = lookupsOf(db)[chooseTrack(call, wanted)];
+  const asking = { id: viewer.id, role: viewer.role, day: dayAt(now), now: new Date(now) };
+  const { day, circles, friends, ...found } = await lookup(asking);
+  const [circle] = circles;
   return {
     day,
     quoteId: quoteFor(call.content.quotes, day).id,
@@ -76,10 +71,10 @@ export async function readToday(call: Call, wanted?: Track): Promise<Today> {
     stepCount: circle?.totals.steps ?? 0,
     stepFriendCount: friends.filter(({ tookStep }) => tookStep).length,
     tookStep: circle?.tookStep ?? false,
-    table,
-    answers: [...teachers, ...others].slice(0, ANSWERS_ON_HOME).map(toPost),
+    table: toTable(viewer, found.seatCount, found.knownSeats),
+    answers: toAnswers(found.teachersAnswers, found.answers),
     answerCount: circle ? circle.totals.answers - circle.blocked : 0,
-    cheers: cheers.map(toCheer),
+    cheers: found.cheers.map(toCheer),
   };
 }
 

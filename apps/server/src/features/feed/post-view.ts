@@ -30,7 +30,7 @@ export const selectPosts = ({ db, viewer }: Reader, condition: SQL | undefined) 
     .innerJoin(authors, eq(authors.id, posts.authorId))
     .where(condition);
 
-type PostRow = Awaited<ReturnType<typeof selectPosts>>[number];
+export type PostRow = Awaited<ReturnType<typeof selectPosts>>[number];
 
 export const toPost = ({ post, author, liked }: Omit<PostRow, "seq">): Post => ({
   id: post.id,

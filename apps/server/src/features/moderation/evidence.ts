@@ -6,7 +6,7 @@ import { reportable } from "../../access/posts";
 import { comments, contactRequests, messages, posts, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import type { Call, Scope } from "../../scope";
-import { viewerIsParty } from "../chat/thread";
+import { isParty } from "../chat/thread";
 import { knownUser } from "../people/people";
 
 export type Evidence = { authorId: string; text: string };
@@ -35,7 +35,7 @@ const ofMessage = (call: Call, id: string) =>
     .select({ authorId: messages.senderId, text: messages.text })
     .from(messages)
     .innerJoin(contactRequests, eq(contactRequests.id, messages.requestId))
-    .where(and(eq(messages.id, id), viewerIsParty(call)))
+    .where(and(eq(messages.id, id), isParty(call.viewer.id)))
     .then(found);
 
 /** The name, the bio, and the latest note that the user sent to the reporter. */

@@ -1,6 +1,6 @@
 import type { Friend } from "@gunbegun/domain/api/people";
 import { type Day, dayAt } from "@gunbegun/domain/days";
-import { and, eq, or, type Placeholder, type SQL, sql } from "drizzle-orm";
+import { and, eq, or, type SQL, sql } from "drizzle-orm";
 
 import { personColumns, toPerson } from "../../access/person";
 import { friendshipBetween, type Reader } from "../../access/relations";
@@ -21,11 +21,7 @@ export const otherSide = ({ viewer }: Reader) =>
     sql`case when ${friendships.fromId} = ${viewer.id} then ${friendships.toId} else ${friendships.fromId} end`,
   );
 
-export function selectFriends(
-  reader: Reader,
-  today: Day | Placeholder,
-  condition: SQL | undefined,
-) {
+export function selectFriends(reader: Reader, today: Day | SQL, condition: SQL | undefined) {
   const { db, viewer } = reader;
   return db
     .select({
