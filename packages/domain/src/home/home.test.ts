@@ -213,3 +213,8 @@ test.each([
 ])("after closing (studied %s, mood %s, community %s) comes %s", (counts, mood, isOn, offer) => {
   expect(afterClosing({ sun: Number(counts) }, mood, isOn)).toBe(offer);
 });
+
+test("a return to a mock exam's mistakes is not taken for the five-minute start", () => {
+  const [review, gentle] = [15, 5].map((roundMinutes) => task(`${roundMinutes}`, { roundMinutes }));
+  expect(view({ tasks: [review, gentle] }).gentleStart).toBe(gentle);
+});

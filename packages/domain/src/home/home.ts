@@ -6,7 +6,7 @@ import { isAllDone, isOpen, nextTask, progressOf, type Progress, type Task } fro
 import type { Quote } from "../quote/quote";
 import { findGentleStart, findStep, isStepAhead, stepState } from "../quote/step";
 import { isClosed, wasEverClosed, type Closable } from "../road/closing";
-import { summariseDay, type DaySummary } from "../road/study-log";
+import { hasStudy, summariseDay, type DaySummary } from "../road/study-log";
 import type { Sun } from "../road/sun";
 import { isFocusing, type Timer } from "../timer/timer";
 
@@ -52,12 +52,12 @@ export type HomeView = {
 export const daysBehindHome = (today: Day): Day[] => [addDays(today, -CARRY_OVER_DAYS), today];
 
 function dayFacts({ study }: HomeFacts, day: Day) {
-  const { sun, minutes } = summariseDay(study, day);
+  const summary = summariseDay(study, day);
   return {
     day,
-    sun,
+    sun: summary.sun,
     tasks: tasksOn(study, day),
-    hasBegun: sun > 0 || minutes > 0,
+    hasBegun: hasStudy(summary),
     isClosed: isClosed(study, day),
     wasEverClosed: wasEverClosed(study, day),
   };
@@ -65,11 +65,11 @@ function dayFacts({ study }: HomeFacts, day: Day) {
 
 type DayFacts = ReturnType<typeof dayFacts>;
 
-const isOwn = (task: Task): boolean => task.quoteId === undefined;
+const isBesideStep = (task: Task): boolean => task.quoteId === undefined;
 
 function findDayToClose(today: DayFacts, yesterday: DayFacts, hour: number): Day | null {
   const part = partOfDay(hour);
-  const isPlanDone = today.tasks.some(isOwn) && isAllDone(today.tasks);
+  const isPlanDone = today.tasks.some(isBesideStep) && isAllDone(today.tasks);
   const isTime = part === "evening" || isPlanDone || today.wasEverClosed;
   if (isTime && !today.isClosed) return today.day;
 
@@ -99,7 +99,7 @@ export function viewHome(facts: HomeFacts): HomeView {
   const stepWaits = !isPutAway && isStepAhead(state);
 
   const isLate = isNight && !isResting && !yesterday.isClosed;
-  const lateTasks = isLate ? yesterday.tasks.filter(isOwn).filter(isOpen) : [];
+  const lateTasks = isLate ? yesterday.tasks.filter(isBesideStep).filter(isOpen) : [];
   const todays = today.tasks.filter((task) => task !== stepTask);
   const next = isOver ? undefined : nextTask([...lateTasks, ...todays]);
   const dayToClose = isResting ? null : findDayToClose(today, yesterday, hour);

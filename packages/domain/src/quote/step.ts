@@ -47,4 +47,4 @@ export const holdsWork = (step: Task): boolean => questionsOf(step) + step.pomod
 
 /** The five-minute start of a student who is back, if it is already in the day's plan. */
 export const findGentleStart = (dayTasks: readonly Task[]): Task | undefined =>
-  dayTasks.find((task) => task.roundMinutes !== undefined && task.quoteId === undefined);
+  dayTasks.find((task) => task.roundMinutes === GENTLE_START_MINUTES && task.quoteId === undefined);
