@@ -35,14 +35,15 @@ test("sending fails when the mail server refuses the address, or is down", async
 
 const smtpAt = (url: string) => ({ url, from: { name: "", address: "giris@example.org" } });
 
-test("a code that a slow server was handed counts as sent, and one that it was not does not", async () => {
+test("a mail that a slow server was handed counts as sent, and one that it was not does not", async () => {
   const { mailbox } = await setUp();
   const mailer = smtpMailer(smtpAt(mailbox.url), 2000);
   await Promise.all([
     mailer.sendCode("slow@example.org", "048213"),
+    mailer.send("slow@example.org", { subject: "Bekleyenler var", text: "Merhaba" }),
     expect(mailer.sendCode("stalled@example.org", "048213")).rejects.toThrow("Timeout"),
   ]);
-  expect(mailbox.mails).toMatchObject([{ recipients: ["slow@example.org"] }]);
+  expect(mailbox.mails).toMatchObject(Array(2).fill({ recipients: ["slow@example.org"] }));
 }, 30_000);
 
 test("a mail server is tried without a mail, and a dead one is told without its password", async () => {

@@ -29,30 +29,28 @@ const transportTo = ({ url }: Smtp, patience = PATIENCE) =>
 const isRefusal = (error: unknown) => error instanceof Error && "responseCode" in error;
 
 export function smtpMailer(smtp: Smtp, patience?: number): Mailer {
-  async function send(address: string, mail: Mail, onHandedOver = () => {}) {
+  async function send(address: string, mail: Mail) {
     const transport = transportTo(smtp, patience);
+    let isHandedOver = false;
     transport.use("stream", ({ message }, done) => {
-      message.processFunc((body) => body.once("end", onHandedOver));
+      message.processFunc((body) => body.once("end", () => (isHandedOver = true)));
       done();
     });
-    await transport.sendMail({
-      from: smtp.from,
-      // As an object, the address is never parsed as a list of recipients.
-      to: { name: "", address },
-      headers: { "Auto-Submitted": "auto-generated" },
-      ...mail,
-    });
-  }
-
-  // A slow server delivers what it was handed, though its word of that comes too late. So the code
-  // must work, and count towards the address's limit.
-  async function sendCode(address: string, code: string) {
-    let isHandedOver = false;
-    await send(address, signInMail(code), () => (isHandedOver = true)).catch((error: unknown) => {
+    try {
+      await transport.sendMail({
+        from: smtp.from,
+        // As an object, the address is never parsed as a list of recipients.
+        to: { name: "", address },
+        headers: { "Auto-Submitted": "auto-generated" },
+        ...mail,
+      });
+    } catch (error) {
+      // A slow server delivers what it was handed, though its word of that comes too late. So a
+      // code must work and count towards its limit, and no other mail may be sent again.
       if (!isHandedOver || isRefusal(error)) throw error;
-    });
+    }
   }
-  return { send, sendCode };
+  return { send, sendCode: (address, code) => send(address, signInMail(code)) };
 }
 
 /** Connects and signs in, and sends nothing. Gives what to tell the operator if that fails. */

@@ -116,7 +116,7 @@ export class World {
 
   async newModerator(): Promise<Client> {
     const client = await this.join();
-    await makeModerator(this.db, client.email);
+    await makeModerator(this, client.email);
     return client;
   }
 

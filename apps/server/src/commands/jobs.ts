@@ -40,7 +40,7 @@ async function perform(db: Database, job: Job): Promise<string> {
     case "backup":
       return `Saved ${await backUp(db, job.file)} rows to ${job.file}`;
     case "moderator":
-      await makeModerator(db, job.email);
+      await makeModerator(records, job.email);
       return `${job.email} is now a moderator.`;
   }
 }

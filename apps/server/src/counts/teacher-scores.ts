@@ -2,6 +2,7 @@ import { FEATURED_WINDOW } from "@gunbegun/domain/community";
 import { TRACKS } from "@gunbegun/domain/tracks";
 import { and, count, eq, gt, lte, min, ne, not, or, type SQL } from "drizzle-orm";
 
+import { isVisible } from "../access/posts";
 import { comments, likes, posts, teacherScores } from "../db/schema";
 import { found } from "../http/api-error";
 import type { Scope } from "../scope";
@@ -56,11 +57,7 @@ async function recount(scope: Scope, which: SQL | undefined): Promise<void> {
 /** Likes and comments from other people on the teacher's visible posts in the track, of late. */
 function countResponses({ db, now }: Scope, { teacherId, track }: Score) {
   const since = new Date(now - FEATURED_WINDOW);
-  const teachersPosts = and(
-    eq(posts.authorId, teacherId),
-    eq(posts.track, track),
-    eq(posts.visibility, "visible"),
-  );
+  const teachersPosts = and(eq(posts.authorId, teacherId), eq(posts.track, track), isVisible);
   const liked = db
     .select({ createdAt: likes.createdAt })
     .from(posts)

@@ -14,9 +14,9 @@ function heldQuery() {
   return { runs, started, lookup: batched({ execute }) };
 }
 
-test("lookups that come together are one run, at the time of the last", async () => {
+test("lookups that come together are one run, at the latest of their times", async () => {
   const { runs, started, lookup } = heldQuery();
-  const rows = Promise.all([lookup({ id: 1, now: 10 }), lookup({ id: 2, now: 11 })]);
+  const rows = Promise.all([lookup({ id: 1, now: 11 }), lookup({ id: 2, now: 10 })]);
   await started(1);
   runs[0].end();
   expect(await rows).toEqual(["row 1", "row 2"]);

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
+import type { Instant } from "@gunbegun/domain/days";
 import DataLoader from "dataloader";
 import { sql } from "drizzle-orm";
 
@@ -9,7 +10,7 @@ const MAX_BATCH = 16;
 /** In milliseconds, so that a run on a connection that hangs holds up no other. */
 const LONGEST_WAIT = 50;
 
-type FieldType = "text" | "uuid" | "bigint" | "date" | "timestamptz";
+type FieldType = "text" | "uuid" | "bigint" | "date";
 
 /** The parts of a query that answers many lookups, with one row for each, in their order. */
 export const LOOKUPS = {
@@ -24,11 +25,15 @@ export const asked = (field: string, type: FieldType = "text") =>
   sql.raw(`(asked.fields ->> '${field}')::${type}`);
 
 /**
- * A field of the batch's last lookup, such as the time. What depends on no other field is worked
- * out once for the whole batch. The subquery hides the value, so that one plan serves them all.
+ * A field of the lookup with the latest `now`. What depends on no other field is worked out once
+ * for the whole batch. The subquery hides the value, so that one plan serves them all.
  */
 export const askedLast = (field: string, type: FieldType) =>
   sql`(select ${sql.placeholder(field)}::${sql.raw(type)})`;
+
+type Lookup = object & { now?: Instant };
+
+const later = (one: Lookup, other: Lookup) => ((other.now ?? 0) > (one.now ?? 0) ? other : one);
 
 /**
  * Gathers lookups into one run of a query made of `LOOKUPS`: those of one turn of the event loop,
@@ -38,8 +43,8 @@ export const askedLast = (field: string, type: FieldType) =>
 export function batched<Row>(query: { execute(values: { batch: string }): Promise<Row[]> }) {
   let running: Promise<unknown> = Promise.resolve();
 
-  function run(lookups: readonly object[]) {
-    const rows = query.execute({ ...lookups.at(-1), batch: JSON.stringify(lookups) });
+  function run(lookups: readonly Lookup[]) {
+    const rows = query.execute({ ...lookups.reduce(later), batch: JSON.stringify(lookups) });
     running = Promise.race([Promise.allSettled([rows]), sleep(LONGEST_WAIT)]);
     return rows;
   }
@@ -49,5 +54,5 @@ export function batched<Row>(query: { execute(values: { batch: string }): Promis
     maxBatchSize: MAX_BATCH,
     batchScheduleFn: (dispatch) => void running.then(() => setImmediate(dispatch)),
   });
-  return (lookup: object): Promise<Row> => loader.load(lookup);
+  return <Asked extends Lookup>(lookup: Asked): Promise<Row> => loader.load(lookup);
 }

@@ -1,8 +1,8 @@
 import type { Database } from "./database";
 
 /**
- * Builds a query or a cache on first use, once for each database. In a transaction it is once for
- * each connection, and what is built runs on that connection.
+ * Builds a query or a cache on first use, once for each database. What is built in a transaction
+ * runs on its connection: PostgreSQL's keep it for their next, and the embedded one does not.
  */
 export function perDatabase<Value>(build: (db: Database) => Value): (db: Database) => Value {
   const built = new WeakMap<object, Value>();

@@ -8,10 +8,13 @@ import type { Scope } from "../scope";
 
 import { userRoom } from "./rooms";
 
+/** Nobody for an empty list, which Socket.IO would take for everyone. */
+export const toUsers = ({ io }: Scope, userIds: string[]) =>
+  userIds.length > 0 ? io.to(userIds.map(userRoom)) : undefined;
+
 /** Tells open apps to read something again. Call it once the change is committed. */
-export function announce({ io }: Scope, userIds: string[], event: "circle:update" | "chat:update") {
-  // To no room at all would be to everyone.
-  if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(event);
+export function announce(scope: Scope, userIds: string[], event: "circle:update" | "chat:update") {
+  toUsers(scope, userIds)?.emit(event);
 }
 
 const findStudentFriends = prepared("student_friends", (db) =>

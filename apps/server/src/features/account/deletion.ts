@@ -25,6 +25,7 @@ import { userRoom } from "../../notify/rooms";
 import type { Scope } from "../../scope";
 import { deleteInSteps, inSteps, STEP } from "../../writes/steps";
 import { transact } from "../../writes/transaction";
+import { isParty } from "../chat/thread";
 import { leaveCircle } from "../circle/check-ins";
 import { removeComments } from "../feed/comments";
 import { removeLikes } from "../feed/likes";
@@ -126,7 +127,7 @@ const deleteFriendships: Step = ({ db }, { id }) =>
 
 /** With both sides' messages. */
 const deleteThreads: Step = async (scope, { id }) => {
-  const own = or(eq(contactRequests.studentId, id), eq(contactRequests.teacherId, id));
+  const own = isParty(id);
   for (const thread of await scope.db.select().from(contactRequests).where(own)) {
     await deleteInSteps(scope, messages, eq(messages.requestId, thread.id));
   }

@@ -41,9 +41,9 @@ onEachDatabase(() => {
 
   test("the operator makes a moderator of a user who exists", async ({ world }) => {
     const user = await world.join();
-    await makeModerator(world.db, ` ${user.email.toUpperCase()}`);
+    await makeModerator(world, ` ${user.email.toUpperCase()}`);
     expect(await user.call(getMe)).toMatchObject({ role: "moderator", tracks: ["YKS", "LGS"] });
-    await expect(makeModerator(world.db, "nobody@example.com")).rejects.toThrow("No user has");
+    await expect(makeModerator(world, "nobody@example.com")).rejects.toThrow("No user has");
   });
 
   test("the official date follows corrections and the track, and a typed date stays", async ({

@@ -1,4 +1,6 @@
+import { updateMe } from "@gunbegun/domain/api/account/profile";
 import * as api from "@gunbegun/domain/api/chat";
+import { getPerson } from "@gunbegun/domain/api/people";
 import { updateTeacherSettings } from "@gunbegun/domain/api/teachers";
 import { PAGE_SIZE } from "@gunbegun/domain/community";
 import { DAY, HOUR, MINUTE, SECOND } from "@gunbegun/domain/days";
@@ -7,6 +9,7 @@ import { expect, test } from "vitest";
 import { on } from "../../../test/client";
 import { connect } from "../../../test/socket";
 import { onEachDatabase } from "../../../test/world";
+import { makeModerator } from "../moderation/make-moderator";
 
 import { mailTeachers } from "./mail";
 
@@ -28,6 +31,28 @@ onEachDatabase(() => {
       query: { cursor: first.nextCursor },
     });
     expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(ids);
+  });
+
+  test("a teacher who is made a moderator leaves no thread open", async ({ world }) => {
+    const [[one, other], teacher] = [await world.crowd(2), await world.teacher()];
+    await world.openThread(one, teacher);
+    await world.ask(other, teacher);
+    await makeModerator(world, teacher.email);
+    for (const student of [one, other]) {
+      expect((await student.call(api.listContactRequests)).items).toMatchObject([
+        { state: "closed" },
+      ]);
+    }
+  });
+
+  test("a thread on a track that was switched off does not bar a new one", async ({ world }) => {
+    const [student, teacher] = [await world.join({ track: "LGS" }), await world.teacher()];
+    await teacher.call(updateMe, { body: { tracks: ["YKS", "LGS"] } });
+    await world.openThread(student, teacher);
+    await world.start({}, { community: { YKS: true, LGS: false } });
+    await student.call(updateMe, { body: { track: "YKS" } });
+    expect((await student.call(getPerson, on(teacher))).contactRequestId).toBeNull();
+    expect((await world.ask(student, teacher)).state).toBe("pending");
   });
 
   test("a declined student waits a week for that teacher, and for no other", async ({ world }) => {

@@ -44,7 +44,7 @@ export function inboxCounts(asker: Asker) {
     .innerJoin(messages, unreadBy(viewer.id))
     .where(ownThreads(asker));
   return {
-    messages: sql`${unread}`.mapWith(Number),
+    messages: unread,
     contactRequests: db.$count(contactRequests, and(ownThreads(asker), toAnswer(asker))),
   };
 }

@@ -10,8 +10,8 @@ import { placeholders, prepared } from "../../db/prepared";
 import { contactRequests, messages, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { before, type Cursor, toPage } from "../../http/paging";
+import { toUsers } from "../../notify/announce";
 import { queueIfNeeded } from "../../notify/moderators";
-import { userRoom } from "../../notify/rooms";
 import type { Call } from "../../scope";
 import { spend } from "../../writes/rate-limit";
 import { write } from "../../writes/transaction";
@@ -52,8 +52,7 @@ export async function sendMessage(call: Call, draft: NewMessage): Promise<Messag
     );
     return { message: toMessage(saved), audience: [thread.studentId, thread.teacherId] };
   });
-  // With no room named, Socket.IO would send to everyone.
-  if (audience.length > 0) call.io.to(audience.map(userRoom)).emit("message:new", message);
+  toUsers(call, audience)?.emit("message:new", message);
   return { ...message, ...supportFor(text) };
 }
 

@@ -6,7 +6,7 @@ import { contactRequests, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { notify } from "../../notify/activity";
 import { queueIfNeeded } from "../../notify/moderators";
-import type { Call, Scope } from "../../scope";
+import type { Call, Records } from "../../scope";
 import { createOnce } from "../../writes/idempotency";
 import { spend } from "../../writes/rate-limit";
 import { lockPair, write } from "../../writes/transaction";
@@ -17,7 +17,9 @@ import {
   announceRequest,
   isLive,
   isPending,
+  liveThreadWith,
   lockThread,
+  ownThreads,
   readThread,
   stateOf,
   type Thread,
@@ -75,11 +77,11 @@ async function checkMayAsk(call: Call, teacherId: string): Promise<void> {
     .for("share")
     .then(found);
   if (!teacher.acceptsContact) throw new ApiError("contact_not_accepted");
-  const pending = and(eq(contactRequests.studentId, viewer.id), isPending(call));
+  const pending = and(eq(contactRequests.studentId, viewer.id), ownThreads(call), isPending(call));
   if ((await db.$count(contactRequests, pending)) >= MAX_PENDING_CONTACT_REQUESTS) {
     throw new ApiError("contact_limit");
   }
-  if (await db.$count(contactRequests, and(threadsWith(call, teacherId), isLive(call)))) {
+  if (await db.$count(contactRequests, liveThreadWith(call, teacherId))) {
     throw new ApiError("contact_exists");
   }
   const declinedOfLate = gt(contactRequests.declinedAt, new Date(now - DECLINED_WAIT));
@@ -142,7 +144,7 @@ export async function closeThreadsWith(call: Call, otherId: string): Promise<str
 }
 
 /** For a teacher who is suspended or loses approval. Both sides keep what was written. */
-export async function closeTeachersThreads(scope: Scope, teacherId: string): Promise<void> {
+export async function closeTeachersThreads(scope: Records, teacherId: string): Promise<void> {
   await scope.db
     .update(contactRequests)
     .set({ state: "closed" })

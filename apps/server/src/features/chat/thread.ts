@@ -10,7 +10,7 @@ import { placeholders, prepared } from "../../db/prepared";
 import { contactRequests, messages, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import { userRoom } from "../../notify/rooms";
-import type { Asker, Call, Scope } from "../../scope";
+import type { Asker, Call, Records, Scope } from "../../scope";
 
 export type Thread = typeof contactRequests.$inferSelect;
 
@@ -31,7 +31,8 @@ export const isPending = ({ now }: Pick<Asker, "now">) =>
   );
 
 /** Waiting for an answer, or open. */
-export const isLive = (scope: Scope) => or(isPending(scope), eq(contactRequests.state, "accepted"));
+export const isLive = (scope: Records) =>
+  or(isPending(scope), eq(contactRequests.state, "accepted"));
 
 export const threadsWith = ({ viewer }: Call, otherId: string) =>
   between(contactRequests.studentId, contactRequests.teacherId, viewer.id, otherId);
@@ -53,6 +54,10 @@ export const ownThreads = (call: Asker) => threadsOf(call.viewer.id, openTracksI
 
 export const ownThread = (call: Call, id: string) =>
   and(eq(contactRequests.id, id), ownThreads(call));
+
+/** One that the community switch has put out of reach stands in the way of no new one. */
+export const liveThreadWith = (call: Call, otherId: string) =>
+  and(threadsWith(call, otherId), isLive(call), ownThreads(call));
 
 const lockOwnThread = prepared("lock_thread", (db) => {
   const { id, viewerId, tracks } = placeholders("id", "viewerId", "tracks");

@@ -4,14 +4,17 @@ import { eq, lt, lte, sql } from "drizzle-orm";
 import { chooseTrack } from "../../access/permissions";
 import { addToTotals } from "../../counts/circle-totals";
 import { placeholders, prepared } from "../../db/prepared";
-import { checkIns, circleTotals, seats } from "../../db/schema";
+import { checkIns, circleTotals, seats, users } from "../../db/schema";
+import { ApiError, found } from "../../http/api-error";
 import type { Call, Scope } from "../../scope";
 
-const findCheckIn = prepared("find_check_in", (db) =>
+const lockMember = prepared("lock_member", (db) =>
   db
-    .select()
-    .from(checkIns)
-    .where(eq(checkIns.userId, sql.placeholder("userId"))),
+    .select({ status: users.status, track: users.track, earlier: checkIns })
+    .from(users)
+    .leftJoin(checkIns, eq(checkIns.userId, users.id))
+    .where(eq(users.id, sql.placeholder("userId")))
+    .for("share", { of: users }),
 );
 
 const insertCheckIn = prepared("insert_check_in", (db) =>
@@ -28,7 +31,10 @@ async function removeCheckIn(scope: Scope, userId: string) {
 export async function setCheckIn(call: Call, tookStep?: boolean): Promise<void> {
   const { db, viewer } = call;
   const circle = { day: dayAt(call.now), track: chooseTrack(call) };
-  const [earlier] = await findCheckIn(db, { userId: viewer.id });
+  // A suspension or a change of track may have come since the call was let in.
+  const { earlier, status, track } = found(await lockMember(db, { userId: viewer.id }));
+  if (status === "suspended" && tookStep !== false) throw new ApiError("suspended");
+  if (track !== circle.track) throw new ApiError("not_found");
   const isIn = earlier?.day === circle.day && earlier.track === circle.track;
   const tookBefore = isIn && earlier.tookStep;
   // Taking the step back is no way of saying "I am in".

@@ -20,6 +20,8 @@ import { onEachDatabase } from "../../../test/world";
 import { seats } from "../../db/schema";
 import { sweep } from "../../sweep";
 
+import { sit as sitDown } from "./today";
+
 const sit = (user, minutes = 25) => user.call(takeSeat, { body: { minutes } });
 const tableOf = async (user) => (await user.call(getToday)).table;
 
@@ -97,6 +99,23 @@ onEachDatabase(() => {
       world.now += 1;
       expect(await tableOf(user)).toEqual({ count: 0, seated: false, friends: [] });
       await sweep(world.app.scope());
+      expect(await world.db.$count(seats)).toBe(0);
+    });
+
+    test.for([
+      ["suspended", (world, user) => world.suspend(user)],
+      ["not_found", (_, user) => user.call(updateMe, { body: { track: "LGS" } })],
+    ])("a call that a change overtook gets %s, and no seat", async ([code, change], { world }) => {
+      const user = await world.join();
+      await change(world, user);
+      const viewer = {
+        id: user.id,
+        role: "student",
+        status: "active",
+        track: "YKS",
+        tracks: ["YKS"],
+      };
+      await expect(sitDown({ ...world.app.scope(), viewer }, 25)).rejects.toThrow(code);
       expect(await world.db.$count(seats)).toBe(0);
     });
 

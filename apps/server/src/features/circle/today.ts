@@ -33,7 +33,11 @@ function prepare(db: Database, track: Track) {
     notBlocked(reader.viewer.id, cheers.fromId),
   );
   const answers = selectAnswers(reader, day, track);
-  const table = selectTable(reader, askedLast("now", "timestamptz"), track);
+  const table = selectTable(
+    reader,
+    sql`to_timestamp(${askedLast("now", "bigint")} / 1000.0)`,
+    track,
+  );
   return batched(
     db
       .select({
@@ -58,7 +62,7 @@ const lookupsOf = perDatabase((db) => ({ YKS: prepare(db, "YKS"), LGS: prepare(d
 export async function readToday(call: Call, wanted?: Track): Promise<Today> {
   const { db, now, viewer } = call;
   const lookup = lookupsOf(db)[chooseTrack(call, wanted)];
-  const asking = { id: viewer.id, role: viewer.role, day: dayAt(now), now: new Date(now) };
+  const asking = { id: viewer.id, role: viewer.role, day: dayAt(now), now };
   const { day, circles, friends, ...found } = await lookup(asking);
   const [circle] = circles;
   return {

@@ -1,8 +1,7 @@
-import { eq, or } from "drizzle-orm";
-
 import { contactRequests } from "../../db/schema";
 import { announce, announceToFriends } from "../../notify/announce";
 import type { Scope } from "../../scope";
+import { isParty } from "../chat/thread";
 
 import { usersSharingMailbox } from "./mailbox";
 
@@ -17,7 +16,7 @@ async function announceChangeOf(scope: Scope, userId: string): Promise<void> {
   const threads = await scope.db
     .select({ studentId, teacherId })
     .from(contactRequests)
-    .where(or(eq(studentId, userId), eq(teacherId, userId)));
+    .where(isParty(userId));
   announce(scope, [...new Set(threads.flatMap(Object.values<string>))], "chat:update");
   await announceToFriends(scope, userId);
 }

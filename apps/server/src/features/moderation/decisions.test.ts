@@ -1,12 +1,12 @@
 import { getMe, updateMe } from "@gunbegun/domain/api/account/profile";
 import { getUnread, listActivity } from "@gunbegun/domain/api/activity";
 import * as api from "@gunbegun/domain/api/moderation";
-import { getPerson } from "@gunbegun/domain/api/people";
+import { blockUser, getPerson } from "@gunbegun/domain/api/people";
 import { getTeacherSettings, updateTeacherSettings } from "@gunbegun/domain/api/teachers";
 import { DAY } from "@gunbegun/domain/days";
 import { describe, expect, test } from "vitest";
 
-import { on, times } from "../../../test/client";
+import { on, onUser, times } from "../../../test/client";
 import { onEachDatabase, SELF_HARM } from "../../../test/world";
 import { reports } from "../../db/schema";
 import { STEP } from "../../writes/steps";
@@ -46,6 +46,15 @@ onEachDatabase(() => {
       world.now += DAY;
       await world.worry(readers[0], "user", author);
       expect(await author.news()).toEqual(["someone_worried", "someone_worried"]);
+    });
+
+    test("who is blocked or suspended reaches only the moderators", async ({ world }) => {
+      const [user, blocked, suspended] = await world.crowd(3);
+      await user.call(blockUser, onUser(blocked));
+      await world.suspend(suspended);
+      for (const reader of [blocked, suspended]) await world.worry(reader, "user", user);
+      expect(await user.news()).toEqual([]);
+      expect(await world.queue()).toMatchObject([{ targetId: user.id, worriedCount: 2 }]);
     });
 
     test("can complain too, and only the complaint counts", async ({ world }) => {

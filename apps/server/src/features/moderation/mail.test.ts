@@ -1,3 +1,4 @@
+import { updateMe } from "@gunbegun/domain/api/account/profile";
 import { getUnread } from "@gunbegun/domain/api/activity";
 import { HOUR, MINUTE, SECOND } from "@gunbegun/domain/days";
 import { expect, test } from "vitest";
@@ -49,6 +50,17 @@ onEachDatabase(() => {
     expect(await mailsAfter(world, 2 * HOUR)).toEqual([]);
     await world.worry(readers[1], "user", readers[0]);
     expect(await mailsAfter(world, 0)).toMatchObject([{ subject: urgent.subject }]);
+  });
+
+  test("a report that a repeat makes urgent is mailed at once", async ({ world }) => {
+    const [student, teacher] = [await world.join(), await world.teacher()];
+    await world.report(student, "user", teacher);
+    expect(await mailsAfter(world, 0)).toHaveLength(1);
+    await teacher.call(updateMe, { body: { bio: SELF_HARM } });
+    await world.report(student, "user", teacher);
+    expect(await mailsAfter(world, 0)).toMatchObject([
+      { subject: expect.stringContaining("desteğe ihtiyacı") },
+    ]);
   });
 
   test("a mail that fails is sent later, to each moderator but the one it is about", async ({

@@ -218,7 +218,7 @@ onEachDatabase(() => {
       const all = [];
       for (const tag of ["", "+eski", "+mod"])
         all.push(await world.join({}, `ali${tag}@example.com`));
-      await makeModerator(world.db, all[2].email);
+      await makeModerator(world, all[2].email);
       await world.suspend(all[0]);
       expect(await Promise.all(all.map(statusOf))).toEqual(["suspended", "suspended", "active"]);
       await world.undo("suspend");

@@ -5,6 +5,7 @@ import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { and, eq, gt, not, type SQL, sql } from "drizzle-orm";
 
 import { isVisible } from "../../access/posts";
+import { notBlocked } from "../../access/relations";
 import { activities, posts, reports, users } from "../../db/schema";
 import { ApiError, found } from "../../http/api-error";
 import { notify } from "../../notify/activity";
@@ -96,23 +97,29 @@ async function addTo(
   const withContext = earlier.withContext || later.withContext;
   if (text === earlier.text && withContext === earlier.withContext) return earlier.id;
   await spend(call, "report_limit", call.viewer.id);
+  // Dated anew, since moderators are mailed only of what came after their last mail.
+  const urgency = { needsSupport: true, createdAt: new Date(call.now) };
   await call.db
     .update(reports)
-    .set({ text, withContext, needsSupport: earlier.needsSupport || mentionsSelfHarm(text) })
+    .set({ text, withContext, ...(!earlier.needsSupport && mentionsSelfHarm(text) && urgency) })
     .where(eq(reports.id, earlier.id));
   return earlier.id;
 }
 
 /** Who is worried stays unsaid, and once a day is enough, so that it cannot be used to pester. */
-async function offerSupport(scope: Scope, userId: string): Promise<void> {
+async function offerSupport(call: Call, userId: string): Promise<void> {
+  const { db, now, viewer } = call;
+  const reachable = and(eq(users.id, userId), notBlocked(viewer.id, users.id));
+  // From someone who is blocked or suspended, only the moderators hear of it.
+  if (viewer.status === "suspended" || !(await db.$count(users, reachable))) return;
   const notice = { userId, kind: "someone_worried" } as const;
-  await lockName(scope, `support ${userId}`);
+  await lockName(call, `support ${userId}`);
   const today = and(
     eq(activities.userId, userId),
     eq(activities.kind, notice.kind),
-    gt(activities.createdAt, new Date(scope.now - DAY)),
+    gt(activities.createdAt, new Date(now - DAY)),
   );
-  if (!(await scope.db.$count(activities, today))) await notify(scope, notice);
+  if (!(await db.$count(activities, today))) await notify(call, notice);
 }
 
 /** Counts those who still have an account, or one person could report, leave and come back. */

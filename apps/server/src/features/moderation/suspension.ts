@@ -16,7 +16,6 @@ const MAILBOX_REMEMBERED = 365 * DAY;
 /** Only the operator can take a moderator's role, so that none can lock the others out. */
 async function suspendAccount(scope: Scope, about: Case): Promise<string> {
   const { subjectId: userId } = about;
-  await leaveCircle(scope, userId);
   const { role } = await scope.db
     .update(users)
     .set({ status: "suspended" })
@@ -24,6 +23,8 @@ async function suspendAccount(scope: Scope, about: Case): Promise<string> {
     .returning()
     .then(found);
   if (role === "moderator") throw new ApiError("forbidden");
+  // After the update, which waits for a check-in that is under way and stops any later one.
+  await leaveCircle(scope, userId);
   await closeTeachersThreads(scope, userId);
   await notify(scope, { userId, kind: "suspended" });
   return record(scope, "suspend", about);

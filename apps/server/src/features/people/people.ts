@@ -8,7 +8,7 @@ import { friendshipBetween, notBlocked, onTracks } from "../../access/relations"
 import { comments, contactRequests, friendships, posts, users } from "../../db/schema";
 import { found } from "../../http/api-error";
 import type { Call } from "../../scope";
-import { isLive, threadsWith } from "../chat/thread";
+import { liveThreadWith, threadsWith } from "../chat/thread";
 import { toTeacherProfile } from "../teachers/teachers";
 
 import { isWaitingRequest } from "./waiting-request";
@@ -53,7 +53,7 @@ export async function readPersonCard(call: Call, id: string): Promise<PersonCard
         or(eq(friendships.state, "accepted"), isWaitingRequest),
       ),
     )
-    .leftJoin(contactRequests, and(threadsWith(call, id), isLive(call)))
+    .leftJoin(contactRequests, liveThreadWith(call, id))
     .where(
       and(
         knownUser(call, id),

@@ -7,8 +7,8 @@ import { friendships, users } from "../../db/schema";
  * ask a student, and a teacher who was asked may have lost the mark since.
  */
 export const isWaitingRequest = sql`(${friendships.state} = 'pending' and not exists (
-  select from ${users} as asker, ${users} as asked
-  where asker.id = ${friendships.fromId} and asked.id = ${friendships.toId}
+  select from ${users} as asker, ${users} as recipient
+  where asker.id = ${friendships.fromId} and recipient.id = ${friendships.toId}
     and asker.role = 'teacher'
-    and not (asked.teacher_status = 'approved' and asked.status = 'active')
+    and not (recipient.teacher_status = 'approved' and recipient.status = 'active')
 ))`;
