@@ -1,6 +1,6 @@
 import type { Day } from "@gunbegun/domain/days";
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 
 import { diaryShelf } from "@/stores/diary-store";
 
@@ -10,10 +10,8 @@ const listDays = async (): Promise<Listing> => (await diaryShelf.parts())?.rever
 
 /** The dates that have an entry, newest first, listed again on each return from the editor. */
 export function useDiaryDays() {
-  const isFocused = useIsFocused();
   const [days, setDays] = useState<Listing>("loading");
-  useEffect(() => {
-    if (isFocused) void listDays().then(setDays);
-  }, [isFocused]);
-  return { days, retry: () => void listDays().then(setDays) };
+  const list = useCallback(() => void listDays().then(setDays), []);
+  useFocusEffect(list);
+  return { days, retry: list };
 }

@@ -1,7 +1,7 @@
 import { monthOf, type Day, type Month } from "@gunbegun/domain/days";
 import { newestFirst } from "@gunbegun/domain/practice-exams/nets";
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 
 import { useStoredParts } from "@/hooks/use-stored";
 import { examShelf, joinParts } from "@/stores/study-store";
@@ -13,14 +13,14 @@ const MONTHS_AT_ONCE = 12;
  * as one. With `reach`, also as far back as that day.
  */
 export function useExams(reach?: Day) {
-  const isFocused = useIsFocused();
   const [stored, setStored] = useState<Month[] | "failed">();
   const [wanted, setWanted] = useState(MONTHS_AT_ONCE);
-  const list = () => void examShelf.parts().then((parts) => setStored(parts ?? "failed"));
+  const list = useCallback(
+    () => void examShelf.parts().then((parts) => setStored(parts ?? "failed")),
+    [],
+  );
   // The form may have saved an exam in a month that had none.
-  useEffect(() => {
-    if (isFocused) list();
-  }, [isFocused]);
+  useFocusEffect(list);
 
   const all = [
     ...new Set([...(Array.isArray(stored) ? stored : []), ...(reach ? [monthOf(reach)] : [])]),

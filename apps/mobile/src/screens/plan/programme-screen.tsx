@@ -12,7 +12,7 @@ import { WeekTasks } from "@/components/plan/week-tasks";
 import { weekTitle } from "@/components/road/week-title";
 import { Button } from "@/components/ui/button";
 import { Pager } from "@/components/ui/pager";
-import { Body, StackScreen } from "@/components/ui/screen";
+import { StackScreen } from "@/components/ui/screen";
 import { useRests } from "@/hooks/plan/use-routines";
 import { useToday } from "@/stores/clock-store";
 
@@ -24,40 +24,42 @@ export function ProgrammeScreen({ route }: StaticScreenProps<{ day?: Day } | und
   const [sheet, setSheet] = useState<OpenSheet | "rest" | null>(null);
   const { rests, hasRoutines } = useRests();
   const close = () => setSheet(null);
+  const head = (
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          small
+          variant="outline"
+          icon="clipboard-outline"
+          label={t("plan.programme.paste")}
+          onPress={() => setSheet({ kind: "programme", day: fromNowOn(mondayOf(day), today) })}
+        />
+        {hasRoutines && (
+          <Button
+            small
+            variant="outline"
+            icon="cafe-outline"
+            label={t("plan.rest.title")}
+            onPress={() => setSheet("rest")}
+          />
+        )}
+      </View>
+      {rests.map((rest) => (
+        <RestCard key={rest.from + rest.until} rest={rest} />
+      ))}
+      {/* The list stands outside the pager, since its rows have a swipe of their own. */}
+      <Pager
+        title={weekTitle(day, today)}
+        previousLabel={t("road.week.previous")}
+        nextLabel={t("road.week.next")}
+        onTurn={(direction) => setDay(addDays(day, 7 * direction))}
+      />
+    </>
+  );
   return (
     <StackScreen title={t("plan.week.title")}>
       <GestureHandlerRootView>
-        <Body>
-          <View className="flex-row flex-wrap gap-2">
-            <Button
-              small
-              variant="outline"
-              icon="clipboard-outline"
-              label={t("plan.programme.paste")}
-              onPress={() => setSheet({ kind: "programme", day: fromNowOn(mondayOf(day), today) })}
-            />
-            {hasRoutines && (
-              <Button
-                small
-                variant="outline"
-                icon="cafe-outline"
-                label={t("plan.rest.title")}
-                onPress={() => setSheet("rest")}
-              />
-            )}
-          </View>
-          {rests.map((rest) => (
-            <RestCard key={rest.from + rest.until} rest={rest} />
-          ))}
-          {/* The list stands outside the pager, since its rows have a swipe of their own. */}
-          <Pager
-            title={weekTitle(day, today)}
-            previousLabel={t("road.week.previous")}
-            nextLabel={t("road.week.next")}
-            onTurn={(direction) => setDay(addDays(day, 7 * direction))}
-          />
-          <WeekTasks day={day} onOpen={setSheet} />
-        </Body>
+        <WeekTasks day={day} head={head} onOpen={setSheet} />
       </GestureHandlerRootView>
       {sheet === "rest" ? (
         <RestSheet onClose={close} />
