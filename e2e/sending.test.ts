@@ -6,7 +6,7 @@ import { createComment, listComments } from "@gunbegun/domain/api/feed";
 import type { Route } from "@playwright/test";
 
 import { button, enter, field, goBack, openTab, sheet, text } from "./support/app";
-import { checkScreen } from "./support/checks";
+import { checkScreen, setTextSize, SMALL_PHONE } from "./support/checks";
 import { card, openComposer, publish, unique } from "./support/community";
 import { newTeacher } from "./support/contact";
 import { expect, test } from "./support/fixtures";
@@ -36,6 +36,9 @@ test("abuse is refused kindly, and the draft stays to be reworded", async ({ pag
   await expect(field(page, "Paylaşımın")).toHaveValue("Yine mi türev, siktir git");
   await checkScreen(page, "compose-refused");
   expect(await ownPosts(student)).toEqual([]);
+  await page.setViewportSize(SMALL_PHONE);
+  await setTextSize(page, "200%");
+  await expect(text(page, /birini incitebilir/)).toBeInViewport({ ratio: 1 });
 
   await field(page, "Paylaşımın").fill(`Yine mi türev${"\n".repeat(400)}cok sikildim`);
   await button(page, "Paylaş").click();

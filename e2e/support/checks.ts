@@ -3,10 +3,10 @@ import { expect, type Locator, type Page } from "@playwright/test";
 
 import { PHONE } from "./phone";
 
-const SMALL_PHONE = { width: 320, height: 640 };
+export const SMALL_PHONE = { width: 320, height: 640 };
 
 /** Type is sized in rem and space in pixels, so this enlarges text as a phone's setting does. */
-const setTextSize = (page: Page, size: string) =>
+export const setTextSize = (page: Page, size: string) =>
   page.evaluate((value) => document.documentElement.style.setProperty("font-size", value), size);
 
 async function violations(page: Page): Promise<string[]> {

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { CannotSendNote } from "@/components/app/cannot-send-note";
 import { Button } from "@/components/ui/button";
+import { ErrorText } from "@/components/ui/error-text";
 import { Field } from "@/components/ui/field";
 import { RowGroup, SwitchRow } from "@/components/ui/row";
 import { Body } from "@/components/ui/screen";
@@ -35,6 +36,7 @@ export function Composer({ track, startsAsAnswer }: { track: Track; startsAsAnsw
         </RowGroup>
         <Field
           hideLabel
+          hideError
           multiline
           autoFocus
           label={t("feed.compose.field")}
@@ -48,6 +50,7 @@ export function Composer({ track, startsAsAnswer }: { track: Track; startsAsAnsw
         </Text>
       </Body>
       <View className="gap-2 px-4 pb-4 pt-2">
+        <ErrorText message={field.error} />
         {cannotSend && <CannotSendNote reason={cannotSend} text={field.value} />}
         <Button
           label={t("feed.compose.send")}

@@ -12,6 +12,8 @@ type Props = TextInputProps & {
   /** Keeps the label for screen readers alone, where a heading already says what to type. */
   hideLabel?: boolean;
   error?: string | null;
+  /** Leaves the words of `error` to a place that stays in view, where this may have scrolled away. */
+  hideError?: boolean;
   /** Shows a counter near this length and an error past it. Text is never cut off. */
   limit?: number;
 };
@@ -25,6 +27,7 @@ export function Field({
   label,
   hideLabel,
   error,
+  hideError,
   limit = Infinity,
   className = "",
   ...props
@@ -52,7 +55,7 @@ export function Field({
           {length} / {limit}
         </Text>
       )}
-      <ErrorText message={problem} />
+      <ErrorText message={hideError && error ? null : problem} />
     </View>
   );
 }
