@@ -102,4 +102,10 @@ test("ten years of entries mount only the rows in view", async ({ page }) => {
     await expect(button(page, "9 Ocak 2017, Harika")).toBeInViewport({ timeout: 1000 });
   }).toPass();
   expect(await button(page, /Harika$/).count()).toBeLessThan(40);
+
+  await button(page, "9 Ocak 2017, Harika").click();
+  await expect(editor(page)).toBeVisible();
+  expect(await page.locator("[aria-label$=Harika]").count()).toBeLessThan(40);
+  await goBack(page);
+  await expect(button(page, "9 Ocak 2017, Harika")).toBeInViewport();
 });
