@@ -26,6 +26,13 @@ export const monthName = (month: number): string => MONTHS[month - 1] ?? "";
 export const weekdayName = (weekday: Weekday, width: keyof typeof WEEKDAYS = "wide"): string =>
   WEEKDAYS[width][weekday - 1] ?? "";
 
+/** Pzt, Çar, Cum */
+export function formatWeekdays(weekdays: readonly Weekday[]): string {
+  if (weekdays.length === 7) return t("plan.everyDay");
+  if (weekdays.join("") === "12345") return t("plan.schoolDays");
+  return weekdays.map((weekday) => weekdayName(weekday, "abbreviated")).join(", ");
+}
+
 /** 6 Ocak */
 export const formatDay = (day: Day): string =>
   `${Number(day.slice(8))} ${monthName(Number(day.slice(5, 7)))}`;

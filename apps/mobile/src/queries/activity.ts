@@ -3,6 +3,7 @@ import {
   getUnread,
   listActivity,
   markActivityRead,
+  type ActivityKind,
   type Unread,
 } from "@gunbegun/domain/api/activity";
 import { getToday } from "@gunbegun/domain/api/circle";
@@ -39,9 +40,9 @@ export const useUnreadCounts = (enabled: boolean): Unread | undefined =>
 const markReadMutation = mutationOf(markActivityRead, { stale: [getUnread] });
 
 /** If this fails the bell stays marked, and the next visit tries again. */
-export function useMarkRead(): (upToId: string) => void {
+export function useMarkRead(): (upToId: string, kind?: ActivityKind) => void {
   const { run } = useAction(markReadMutation, { onFailure: () => true });
-  return (upToId) => run({ body: { upToId } });
+  return (upToId, kind) => run({ body: { upToId, kind } });
 }
 
 /** What is shown counts as read. It keeps its "new" mark until the user leaves. */

@@ -74,11 +74,11 @@ export const listActivity = endpoint({
   reply: pageOf(activitySchema),
 });
 
-/** Marks `upToId`, the newest item that was shown, and all before it. */
+/** Marks `upToId`, the newest item that was shown, and all before it: with `kind`, of that kind alone. */
 export const markActivityRead = endpoint({
   method: "POST",
   path: "/me/activity/read",
-  body: z.object({ upToId: idSchema }),
+  body: z.object({ upToId: idSchema, kind: z.optional(z.enum(ACTIVITY_KINDS)) }),
 });
 
 export const getUnread = endpoint({ method: "GET", path: "/me/unread", reply: unreadSchema });

@@ -20,7 +20,7 @@ export function WorryRow() {
         label={t("activity.kinds.someone_worried")}
         detail={t("activity.notAlone")}
         onPress={() => {
-          markRead(worryId);
+          markRead(worryId, "someone_worried");
           navigate("Support", { needsSupport: true });
         }}
       />

@@ -1,4 +1,5 @@
 import type { Today } from "@gunbegun/domain/api/circle";
+import { othersCheckedIn } from "@gunbegun/domain/circle/others";
 import { useTranslation } from "react-i18next";
 
 import { CircleRow } from "./circle-row";
@@ -7,8 +8,8 @@ import { SayButton } from "./say-button";
 /** "Ben de varım", with how many have said it. */
 export function CheckIn({ circle, onPress }: { circle: Today; onPress?: () => void }) {
   const { t } = useTranslation();
-  const { checkedIn, checkInCount, friendCount } = circle;
-  const value = checkInCount - Number(checkedIn);
+  const { checkedIn, friendCount } = circle;
+  const value = othersCheckedIn(circle);
   const alone = t(checkedIn ? "circle.checkIn.onlyYou" : "circle.checkIn.nobody");
   const together = t(`circle.checkIn.${checkedIn ? "youAndOthers" : "others"}`, { value });
   const hint = t(checkedIn ? "circle.checkIn.joined" : "circle.checkIn.whatIsSent");

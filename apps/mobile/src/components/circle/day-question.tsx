@@ -20,11 +20,13 @@ function Answer({ post: { id, author, text } }: { post: Post }) {
   return (
     <Touchable
       onPress={() => navigation.navigate("Post", { id })}
-      className="min-h-11 flex-row items-center gap-2.5"
+      className="min-h-11 shrink grow basis-[11rem] flex-row items-center gap-2.5"
     >
       <Avatar person={author} size={32} />
       <View className="flex-1">
-        <Text numberOfLines={2}>{text}</Text>
+        <Text numberOfLines={2} variant="detail">
+          {text}
+        </Text>
         <Text variant="caption" color="quiet" numberOfLines={1}>
           {by.filter(Boolean).join(" · ")}
         </Text>
@@ -47,14 +49,15 @@ export function DayQuestion() {
         <Pill tone="amber" label={t("circle.talk")} />
       </View>
       <Text variant="section">{quote.question}</Text>
-      {answer && <Answer post={answer} />}
-      <Button
-        small
-        variant="outline"
-        label={t("circle.answer")}
-        onPress={() => navigation.navigate("Compose", { answer: true })}
-        className="self-start"
-      />
+      <View className="flex-row flex-wrap items-center gap-2">
+        {answer && <Answer post={answer} />}
+        <Button
+          small
+          variant="outline"
+          label={t("circle.answer")}
+          onPress={() => navigation.navigate("Compose", { answer: true })}
+        />
+      </View>
     </Card>
   );
 }

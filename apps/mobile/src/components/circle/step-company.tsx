@@ -1,3 +1,4 @@
+import { othersWhoTookStep } from "@gunbegun/domain/circle/others";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -15,8 +16,8 @@ export function StepCompany({ inset, isTaken }: { inset?: boolean; isTaken: bool
   const { t } = useTranslation();
   const circle = useOwnCircle();
   if (!circle) return null;
-  const { tookStep, stepCount, stepFriendCount } = circle;
-  const others = stepCount - Number(tookStep);
+  const { tookStep, stepFriendCount } = circle;
+  const others = othersWhoTookStep(circle);
   if (!isTaken && others === 0) return null;
   const alone = t(tookStep ? "circle.step.onlyYou" : "circle.step.nobody");
   const hint = t(tookStep ? "circle.step.counted" : "circle.step.whatIsSent");

@@ -20,9 +20,9 @@ export function SunriseSky({ sun, sunrise }: Props) {
   const navigation = useNavigation();
   const part = useClock(({ hour }) => partOfDay(hour));
   const suns = useRoadTotal()?.suns;
-  // Without the count's card a tall phone has much sky to fill, so the sun grows with it.
-  const hasRoom =
-    useWindowDimensions().height >= 760 && sunrise?.task?.questionTarget === undefined;
+  // The sun grows with the sky, which a tall phone and a missing count each leave more room for.
+  const isTall = useWindowDimensions().height >= 760;
+  const hasCount = sunrise?.task?.questionTarget !== undefined;
   const lines = [
     sunrise && t(sunrise.isStep ? "home.sunrise.step" : "home.sunrise.round"),
     suns && (suns === 1 ? t("home.sunrise.first") : t("home.sunrise.count", { suns })),
@@ -31,7 +31,7 @@ export function SunriseSky({ sun, sunrise }: Props) {
     <Sky
       part={part}
       ground="page"
-      scale={hasRoom ? 2.4 : 1.6}
+      scale={(isTall ? 1.6 : 1.2) * (hasCount ? 1 : 1.5)}
       sun={sun}
       risesFrom={0}
       style={{ flexGrow: 1, paddingTop: useSafeAreaInsets().top }}

@@ -8,9 +8,8 @@ import { Choice } from "@/components/ui/choice";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { subjectTone } from "@/constants/subjects";
-import { formatWeekdays } from "@/hooks/plan/format-weekdays";
 import type { Programme } from "@/hooks/plan/use-programme";
-import { formatNearDay } from "@/locales/format";
+import { formatNearDay, formatWeekdays } from "@/locales/format";
 import { useToday } from "@/stores/clock-store";
 
 function Line({ line }: { line: Programme["lines"][number] }) {

@@ -9,7 +9,8 @@ import { useTone } from "@/hooks/use-theme";
 /** With large text the figures go under the test's name, and stay in their columns. */
 export const TABLE_ROW = "flex-row flex-wrap items-center justify-end gap-x-1 px-4";
 export const FIGURES = "flex-row items-center gap-1";
-export const COLUMN = "w-[3rem] max-w-[76px]";
+export const COLUMN = "w-[2.75rem] max-w-[68px]";
+const NET_COLUMN = "w-[3.5rem] max-w-[84px]";
 
 export function TableHead({ align }: { align: "text-center" | "text-right" }) {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function TableHead({ align }: { align: "text-center" | "text-right" }) {
           key={column}
           variant="fixed"
           color="quiet"
-          className={`${COLUMN} ${column === "net" ? "text-right" : align}`}
+          className={column === "net" ? `${NET_COLUMN} text-right` : `${COLUMN} ${align}`}
         >
           {t(`practiceExams.columns.${column}`)}
         </Text>
@@ -48,12 +49,13 @@ export function TestName({ test, detail }: NameProps) {
   );
 }
 
+/** The `strong` one is the net, whose column is wider. */
 export function Figure({ children, strong }: { children: string | number; strong?: boolean }) {
   return (
     <Text
       variant={strong ? "strong" : "body"}
       maxFontSizeMultiplier={1.5}
-      className={`${COLUMN} text-right web:text-[min(1rem,24px)]`}
+      className={`${strong ? NET_COLUMN : COLUMN} text-right web:text-[min(1rem,24px)]`}
       style={{ fontVariant: ["tabular-nums"] }}
     >
       {children}

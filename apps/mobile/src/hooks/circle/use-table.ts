@@ -9,17 +9,13 @@ import { useOpenTracks, useUser } from "@/hooks/account/use-user";
 import { useTakeSeat } from "@/queries/circle";
 import { useOnline } from "@/queries/use-server";
 import { haptics } from "@/services/haptics";
+import { every, never } from "@/services/ticks";
 import { showToast } from "@/services/toast";
 import { sendToTimer, timerShelf } from "@/stores/timer-store";
 
 const STEP = 3 * SECOND;
 
-function everyStep(listener: () => void) {
-  const interval = setInterval(listener, STEP);
-  return () => clearInterval(interval);
-}
-
-const never = () => () => undefined;
+const everyStep = every(STEP);
 
 /** Follows the clock only while there is a friend's seat to count down. */
 export function useCompany(table: Table): Company {

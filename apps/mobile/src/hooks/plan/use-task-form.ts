@@ -9,7 +9,7 @@ import { shallow } from "zustand/shallow";
 import { useExamDate } from "@/hooks/account/use-user";
 import { useStored } from "@/hooks/use-stored";
 import { t } from "@/locales";
-import { formatNearDay } from "@/locales/format";
+import { formatNearDay, formatWeekdays } from "@/locales/format";
 import { stamp } from "@/services/stamp";
 import { showToast } from "@/services/toast";
 import { offerUndo } from "@/services/undo";
@@ -24,7 +24,6 @@ import {
 } from "@/stores/plan-store";
 import { routineShelf } from "@/stores/study-store";
 
-import { formatWeekdays } from "./format-weekdays";
 import { useTaskValues } from "./use-task-values";
 
 export type TaskForm = ReturnType<typeof useTaskForm>;

@@ -7,6 +7,7 @@ import { useSyncExternalStore } from "react";
 import { useStored } from "@/hooks/use-stored";
 import { useStudy } from "@/hooks/use-study";
 import { formatClock, formatLongClock } from "@/locales/format";
+import { every, never } from "@/services/ticks";
 import { timerShelf } from "@/stores/timer-store";
 
 /** The timer as it will act, and the task that it counts for. `undefined` until it has been read. */
@@ -18,12 +19,7 @@ export function useTimer(): { timer: Timer; task: Task | undefined } | undefined
   return { timer, task: timer.task ? findTask(study, timer.task) : undefined };
 }
 
-function everyQuarterSecond(listener: () => void) {
-  const interval = setInterval(listener, SECOND / 4);
-  return () => clearInterval(interval);
-}
-
-const never = () => () => undefined;
+const everyQuarterSecond = every(SECOND / 4);
 
 /**
  * The time left, or the time gone on a stopwatch. Renders its caller once a second while the run

@@ -1,4 +1,4 @@
-import type { Activity } from "@gunbegun/domain/api/activity";
+import type { Activity, ActivityKind } from "@gunbegun/domain/api/activity";
 import { mentionsSelfHarm } from "@gunbegun/domain/safety/self-harm";
 import { and, desc, eq, exists, gt, isNull, lte, ne, not, notExists, or, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
@@ -115,7 +115,10 @@ export const selectUnreadActivity = (call: Asker) =>
     .orderBy(desc(activities.seq))
     .limit(UNREAD_CEILING);
 
-export async function markActivityRead({ db, viewer }: Call, upToId: string): Promise<void> {
+export async function markActivityRead(
+  { db, viewer }: Call,
+  { upToId, kind }: { upToId: string; kind?: ActivityKind },
+): Promise<void> {
   const own = eq(activities.userId, viewer.id);
   const newestShown = db
     .select({ seq: activities.seq })
@@ -124,5 +127,12 @@ export async function markActivityRead({ db, viewer }: Call, upToId: string): Pr
   await db
     .update(activities)
     .set({ read: true })
-    .where(and(own, not(activities.read), lte(activities.seq, newestShown)));
+    .where(
+      and(
+        own,
+        kind && eq(activities.kind, kind),
+        not(activities.read),
+        lte(activities.seq, newestShown),
+      ),
+    );
 }

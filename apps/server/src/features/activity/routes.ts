@@ -8,6 +8,6 @@ import { countUnread } from "./unread";
 
 export function activityRoutes(route: Route): void {
   route(api.listActivity, member, (call, { query }) => listActivity(call, query.cursor));
-  route(api.markActivityRead, member, (call, { body }) => markActivityRead(call, body.upToId));
+  route(api.markActivityRead, member, (call, { body }) => markActivityRead(call, body));
   route(api.getUnread, member, countUnread);
 }

@@ -1,5 +1,6 @@
 import { getMe, updateMe } from "@gunbegun/domain/api/account/profile";
-import { getUnread, listActivity } from "@gunbegun/domain/api/activity";
+import { getUnread, listActivity, markActivityRead } from "@gunbegun/domain/api/activity";
+import { likePost } from "@gunbegun/domain/api/feed";
 import * as api from "@gunbegun/domain/api/moderation";
 import { blockUser, getPerson } from "@gunbegun/domain/api/people";
 import { getTeacherSettings, updateTeacherSettings } from "@gunbegun/domain/api/teachers";
@@ -25,6 +26,17 @@ async function posted(world, draft?) {
 
 onEachDatabase(() => {
   describe("a worried reader", () => {
+    test("is marked as read without the news before it", async ({ world }) => {
+      const { author, readers, post } = await posted(world);
+      await readers[0].call(likePost, { params: { id: post.id } });
+      await world.worry(readers[0], "post", post);
+      const { worryId } = await author.call(getUnread);
+      await author.call(markActivityRead, { body: { upToId: worryId, kind: "someone_worried" } });
+      const unread = await author.call(getUnread);
+      expect(unread.activity).toBe(1);
+      expect(unread.worryId).toBeFalsy();
+    });
+
     test("brings the author Support once a day, leads the queue and hides nothing", async ({
       world,
     }) => {
