@@ -10,6 +10,10 @@ import { configShelf } from "@/stores/config-store";
 
 import { Navigation } from "./navigation";
 
+const IS_WEB = Platform.OS === "web";
+/** A browser reloads on any address, where a phone starts on Home. */
+const STARTS_ON_HOME = !IS_WEB || /^\/app\/?$/.test(location.pathname);
+
 /** Waits for the cached config, so that a changed list never flashes the wrong quote. */
 export function Root() {
   const session = useStored(sessionShelf);
@@ -19,8 +23,9 @@ export function Root() {
   if (!session || session.status === "first-launch" || !hasConfig) return null;
 
   const user = userOf(session);
-  // A browser reloads on any address, where a phone starts on Home.
-  const isOpening = !hasPainted && user !== null && Platform.OS !== "web";
+  // A browser draws Home as the navigator mounts. A phone's native screens come a frame later.
+  const isHomeDrawn = IS_WEB ? hasOpened || hasPainted : hasPainted;
+  const isOpening = STARTS_ON_HOME && user !== null && !isHomeDrawn;
   return (
     <UserContext value={user}>
       {isOpening && <Opening onShown={() => setOpened(true)} />}
