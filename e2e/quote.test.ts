@@ -51,6 +51,29 @@ test("the quote is there on a start that has never reached /config", async ({ pa
   expect(await stored(page, "config")).toEqual([]);
 });
 
+test("a start shows the date and the quote before Home, where Home has them", async ({
+  page,
+  demo,
+}) => {
+  await page.clock.setFixedTime(istanbul("2027-01-06 08:00"));
+  await enter(page, (await demo.newAccount()).email);
+  const places = () =>
+    Promise.all(
+      ["6 Ocak Çarşamba", quoteOn("2027-01-06").text].map((words) =>
+        text(page, words).boundingBox(),
+      ),
+    );
+  const onHome = await places();
+
+  // With no next frame, the start stays at its first.
+  await page.addInitScript(() => {
+    Object.defineProperty(window, "requestAnimationFrame", { get: () => () => 0, set: () => {} });
+  });
+  await page.reload();
+  expect(await places()).toEqual(onHome);
+  await expect(page.getByRole("tab")).toHaveCount(0);
+});
+
 test("quotes are saved, browsed by day and theme, and lend their step", async ({ page, demo }) => {
   const yesterday = dayWith(({ step }) => step.kind === "study");
   const today = addDays(yesterday, 1);

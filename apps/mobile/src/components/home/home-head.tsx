@@ -15,7 +15,7 @@ export function useGreeting(): string {
 /** Today's date, with room for a button at the end of its line. */
 export function DateLine({ children }: { children?: ReactNode }) {
   return (
-    <View className="-mb-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+    <View className="-mb-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2">
       <Text variant="detail" color="quiet">
         {formatDayAndWeekday(useToday())}
       </Text>
