@@ -2,7 +2,9 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import type { Instant } from "@gunbegun/domain/days";
 import DataLoader from "dataloader";
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
+
+import type { Database } from "./database";
 
 /** Small enough that a busy process keeps several of the database's cores at work. */
 const MAX_BATCH = 16;
@@ -33,6 +35,8 @@ export const askedLast = (field: string, type: FieldType) =>
 
 type Lookup = object & { now?: Instant };
 
+type Batched<Row> = <Asked extends Lookup>(lookup: Asked) => Promise<Row>;
+
 const later = (one: Lookup, other: Lookup) => ((other.now ?? 0) > (one.now ?? 0) ? other : one);
 
 /**
@@ -40,7 +44,9 @@ const later = (one: Lookup, other: Lookup) => ((other.now ?? 0) > (one.now ?? 0)
  * and those that come while the last run lasts. So the busier the database, the less a lookup costs.
  * A run starts after the last of them was asked, and nothing is kept, so no answer is stale.
  */
-export function batched<Row>(query: { execute(values: { batch: string }): Promise<Row[]> }) {
+export function batched<Row>(query: {
+  execute(values: { batch: string }): Promise<Row[]>;
+}): Batched<Row> {
   let running: Promise<unknown> = Promise.resolve();
 
   function run(lookups: readonly Lookup[]) {
@@ -54,5 +60,16 @@ export function batched<Row>(query: { execute(values: { batch: string }): Promis
     maxBatchSize: MAX_BATCH,
     batchScheduleFn: (dispatch) => void running.then(() => setImmediate(dispatch)),
   });
-  return <Asked extends Lookup>(lookup: Asked): Promise<Row> => loader.load(lookup);
+  return (lookup) => loader.load(lookup);
+}
+
+/** Gives each lookup these columns, which are subqueries on what was `asked`. */
+export function batchedSelect<Columns extends Record<string, SQL>>(
+  db: Database,
+  name: string,
+  columns: Columns,
+) {
+  const select = db.select(columns as Record<string, SQL>).from(LOOKUPS.table);
+  const query = select.where(LOOKUPS.few).orderBy(LOOKUPS.order).prepare(name);
+  return batched(query) as Batched<{ [Name in keyof Columns]: Columns[Name]["_"]["type"] }>;
 }

@@ -1,5 +1,5 @@
-import helmet from "@fastify/helmet";
 import type { FastifyInstance } from "fastify";
+import helmet from "helmet";
 
 import type { Settings } from "../settings";
 
@@ -24,14 +24,15 @@ const CONTENT_POLICY = {
 
 /** On for every server, so that the browser tests run under the policy that students get. */
 export function addSecurityHeaders(app: FastifyInstance, { publicUrl }: Settings): void {
-  app.register(helmet, {
+  // Helmet itself, since Fastify's plugin for it works the policy out anew for every call.
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: publicUrl?.startsWith("https:") ? { includeSubDomains: false } : false,
     xFrameOptions: { action: "deny" },
   });
-  // Replies are private, unless their route sets a rule of its own.
-  app.addHook("onRequest", (_, reply, done) => {
+  app.addHook("onRequest", (request, reply, done) => {
+    // Replies are private, unless their route sets a rule of its own.
     reply.header("cache-control", "no-store");
-    done();
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }

@@ -1,6 +1,6 @@
 import type { Unread } from "@gunbegun/domain/api/activity";
 
-import { asked, batched, LOOKUPS } from "../../db/batch";
+import { asked, batchedSelect } from "../../db/batch";
 import { rowsOf, spelledOut } from "../../db/nested";
 import { perDatabase } from "../../db/per-database";
 import type { Asker, Call } from "../../scope";
@@ -14,19 +14,12 @@ function prepare({ db, settings, viewer: { role, tracks } }: Call, name: string)
   const viewer = { id: asked("id", "uuid"), role, tracks };
   const asker: Asker = { db, settings, viewer, now: asked("now", "bigint") };
   const { messages, contactRequests } = inboxCounts(asker);
-  return batched(
-    db
-      .select({
-        activity: rowsOf(selectUnreadActivity(asker)),
-        friendRequests: spelledOut(friendRequestCount(asker)).mapWith(Number),
-        messages: spelledOut(messages).mapWith(Number),
-        contactRequests: spelledOut(contactRequests).mapWith(Number),
-      })
-      .from(LOOKUPS.table)
-      .where(LOOKUPS.few)
-      .orderBy(LOOKUPS.order)
-      .prepare(name),
-  );
+  return batchedSelect(db, name, {
+    activity: rowsOf(selectUnreadActivity(asker)),
+    friendRequests: spelledOut(friendRequestCount(asker)).mapWith(Number),
+    messages: spelledOut(messages).mapWith(Number),
+    contactRequests: spelledOut(contactRequests).mapWith(Number),
+  });
 }
 
 /** Every Home asks this, so it is one query, built and planned once for each kind of viewer. */

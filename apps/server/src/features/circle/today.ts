@@ -8,7 +8,7 @@ import { and, eq, sql } from "drizzle-orm";
 import { chooseTrack } from "../../access/permissions";
 import { notBlocked } from "../../access/relations";
 import { selectTotals } from "../../counts/circle-totals";
-import { asked, askedLast, batched, LOOKUPS } from "../../db/batch";
+import { asked, askedLast, batchedSelect } from "../../db/batch";
 import type { Database } from "../../db/database";
 import { rowsOf } from "../../db/nested";
 import { perDatabase } from "../../db/per-database";
@@ -38,23 +38,16 @@ function prepare(db: Database, track: Track) {
     sql`to_timestamp(${askedLast("now", "bigint")} / 1000.0)`,
     track,
   );
-  return batched(
-    db
-      .select({
-        day: sql<Day>`${day}`,
-        circles: rowsOf(selectTotals(reader, day, track)),
-        friends: rowsOf(selectFriends(reader, day, eq(checkIns.track, track))),
-        teachersAnswers: rowsOf(answers.teachers),
-        answers: rowsOf(answers.anyones),
-        cheers: rowsOf(selectCheers(reader, received)),
-        seatCount: table.count,
-        knownSeats: rowsOf(table.known),
-      })
-      .from(LOOKUPS.table)
-      .where(LOOKUPS.few)
-      .orderBy(LOOKUPS.order)
-      .prepare(`today_${track}`),
-  );
+  return batchedSelect(db, `today_${track}`, {
+    day: sql<Day>`${day}`,
+    circles: rowsOf(selectTotals(reader, day, track)),
+    friends: rowsOf(selectFriends(reader, day, eq(checkIns.track, track))),
+    teachersAnswers: rowsOf(answers.teachers),
+    answers: rowsOf(answers.anyones),
+    cheers: rowsOf(selectCheers(reader, received)),
+    seatCount: table.count,
+    knownSeats: rowsOf(table.known),
+  });
 }
 
 const lookupsOf = perDatabase((db) => ({ YKS: prepare(db, "YKS"), LGS: prepare(db, "LGS") }));

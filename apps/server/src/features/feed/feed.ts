@@ -6,7 +6,8 @@ import { and, eq, lt, type SQL, sql } from "drizzle-orm";
 import { chooseTrack } from "../../access/permissions";
 import { shownTo } from "../../access/posts";
 import { friendIds } from "../../access/relations";
-import { asked, batched, LOOKUPS } from "../../db/batch";
+import { asked, batchedSelect } from "../../db/batch";
+import { spelledOut } from "../../db/nested";
 import { perDatabase } from "../../db/per-database";
 import { posts, users } from "../../db/schema";
 import { type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
@@ -55,14 +56,9 @@ const pageKeys = (condition: SQL | undefined) => sql`array(
 
 const lookupsOf = perDatabase((db) => {
   const lookup = (name: string, condition: SQL | undefined) =>
-    batched(
-      db
-        .select({ keys: sql<string>`array_to_string(${pageKeys(condition)}, ',')` })
-        .from(LOOKUPS.table)
-        .where(LOOKUPS.few)
-        .orderBy(LOOKUPS.order)
-        .prepare(name),
-    );
+    batchedSelect(db, name, {
+      keys: sql<string>`array_to_string(${spelledOut(pageKeys(condition))}, ',')`,
+    });
   return {
     all: lookup("feed", onPage),
     today: lookup("feed_today", answersToday),

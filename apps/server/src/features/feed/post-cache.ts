@@ -5,6 +5,8 @@ import { LRUCache } from "lru-cache";
 import { personColumns } from "../../access/person";
 import { shownTo } from "../../access/posts";
 import type { UserKey } from "../../access/relations";
+import { asked, batchedSelect } from "../../db/batch";
+import { rowsOf } from "../../db/nested";
 import { perDatabase } from "../../db/per-database";
 import { posts } from "../../db/schema";
 import type { Call } from "../../scope";
@@ -26,28 +28,33 @@ export const cacheKeyFor = (viewer: UserKey) =>
 
 export const readCacheKey = (text: string): CacheKey => ({ seq: parseInt(text, 10), text });
 
-const queryOf = perDatabase((db) => {
-  const viewer = { id: sql.placeholder("id"), role: sql.placeholder("role") };
-  return db
+const lookupOf = perDatabase((db) => {
+  const viewer = { id: asked("id", "uuid"), role: asked("role") };
+  const wanted = db
     .select({ post: posts, author: personColumns(authors), key: cacheKeyFor(viewer.id) })
     .from(posts)
     .innerJoin(authors, eq(authors.id, posts.authorId))
     .where(
       and(
-        eq(posts.track, sql.placeholder("track")),
-        // Behind a subquery, or PostgreSQL would plan anew for each list.
-        sql`${posts.seq} = any(array(select unnest(${sql.placeholder("seqs")}::bigint[])))`,
+        eq(posts.track, asked("track")),
+        sql`${posts.seq} = any(string_to_array(${asked("seqs")}, ',')::bigint[])`,
         shownTo(viewer),
       ),
-    )
-    .prepare("feed_posts");
+    );
+  return batchedSelect(db, "feed_posts", { rows: rowsOf(wanted) });
 });
 
 const cacheOf = perDatabase(() => new LRUCache<string, Buffer>({ max: CACHED_POSTS }));
 
 async function loadPosts({ db, viewer }: Call, track: Track, seqs: number[]) {
-  const rows = seqs.length > 0 ? await queryOf(db).execute({ ...viewer, track, seqs }) : [];
   const loaded = new Map<number, Buffer>();
+  if (seqs.length === 0) return loaded;
+  const { rows } = await lookupOf(db)({
+    id: viewer.id,
+    role: viewer.role,
+    track,
+    seqs: seqs.join(),
+  });
   for (const row of rows) {
     const json = Buffer.from(JSON.stringify(toPost({ ...row, liked: row.key.endsWith(LIKED) })));
     cacheOf(db).set(row.key, json);
