@@ -20,6 +20,7 @@ const hasEmailAddress = anyOf(
   `\\w ?${AT} ?[a-z][a-z0-9-]{1,62} ?${DOT} ?(?:com|net|org|edu|k12)\\b`,
   `\\w ?(?:${AT}| at | et ) ?${MAIL_HOST}\\b`,
   `\\w ?${MAIL_HOST} ?${DOT}? ?com\\b`,
+  "\\w (?:at|et) [a-z][a-z0-9-]{1,62} (?:nokta|dot) (?:com|org|edu|k12)\\b",
   `\\b(?:e-?)?(?:g?mail|posta)(?:im|m| adresim) ?:? ?[a-z]{2,20}(?:[._\\d]\\w| nokta )`,
   `[a-z](?:[._][a-z]{1,20}|\\d{2,4}) ${MAIL_HOST}\\b`,
 );
@@ -57,6 +58,7 @@ const invitesToApp = anyOf(
   `${NAMED_APP}${MY}?${AT_OR_TO}${BETWEEN}(?:${JOIN}|${TALK}|yaz(?:${ASKING})?(?: bana|$|[.,!]))`,
   `${APP}${AT_OR_TO}?(?: bana| beni)? (?:gel|ekle|ekles|konus|ulas|takiples)${PLEASE}(?! ve )`,
   `${NAMED_APP} (?:${WRITE}|dm\\b)|${APP}${MY}[iu] (?:takip e[td]|ekle)${PLEASE}`,
+  `${NAMED_APP} actim,? (?:gel|katil)${PLEASE}|\\btg ?ye gec${ASKING}`,
   // yazın bana instadan
   `\\b(?:yaz|ekle|gel|ulas|bul|konus|takip e[td]|mesaj at)${PLEASE}(?: bana| beni)? ${APP}(?:${FROM}|y?[ae])(?: bana| beni)? ?(?:$|[^a-z ])`,
   // insta: ayse_06, snapim ayse06, ayse_06 instam
@@ -67,7 +69,7 @@ const invitesToApp = anyOf(
   `${NAMED_APP}${MY}? ?: ?[a-z]{3,30}(?: ?$| ?\\n|,? (?:takip|ekle|yaz|bekle))`,
   `${APP}${MY} [a-z.]{3,30},? (?:takip e[td]|ekle|yaz|ulas)${PLEASE}`,
   `${APP}(?:[dt][ae](?:ki)?)? (?:adresim|nickim|kullanici adim|numaram|idm)\\b(?! (?:yok|degis))`,
-  `${NAMED_APP}${MY}?(?: var)?,? ora?da(?:n)?(?: bana)? (?:${WRITE}|${TALK}|${SEND})`,
+  `${NAMED_APP}${MY}?(?: var| kullaniyor?s[ae]n(?:iz)?)?,? ora?da(?:n)?(?: bana)? (?:${WRITE}|${TALK}|${SEND})`,
   `${NAMED_APP} (?:hesabim|profilim|sayfam|kanalim)[ai] (?:bak|goz at|bekl|ugra|abone ol|takip e[td])(?:${ASKING}|erim)`,
   // instan var mı, snapini ver
   `${APP}(?:[iu]?n(?:[iu]z)?[iu]?|l[ae]rinizi| (?:adres|hesab|numara|kullanici ad|ad)i?n(?:iz)?i?) (?:ne\\b|neydi|nedir|var ?mi|varsa|(?:ver|at|yaz|birak|al|soyle)${PLEASE})(?<!(?:dc|tg)n?in .{2,12})`,
@@ -80,7 +82,7 @@ const leadsElsewhere = anyOf(
   "\\b(?:wa\\.me|t\\.me|ig\\.me|m\\.me|telegram\\.me|discord ?\\. ?gg|signal\\.(?:me|group)) ?/",
   "(?:whatsapp|instagram|snapchat|tiktok|facebook|twitter|discord(?:app)?|meet\\.google)\\.com/\\S|zoom\\.us/",
   // numaranı ver, ev adresini at
-  `\\b(?:numara|(?:ev |mail |posta )adresi|konumu)(?:n[iu]|n[iu]z[iu]|larinizi) (?:bana )?(?:ver|at|yaz|birak|al|gonder|soyle)${PLEASE}(?<!(?:soru|sayfa|atom|nun|nin|min) (?:numara|konum).{1,30})`,
+  `\\b(?:numara|(?:ev |mail |posta )adresi|konumu)(?:n[iu]|n[iu]z[iu]|larinizi) (?:bana )?(?:ver|at|yaz|birak|al|gonder|soyle|paylas)${PLEASE}(?<!(?:soru|sayfa|atom|nun|nin|min) (?:numara|konum).{1,30})`,
   "\\b(?:telefon|tel|cep) (?:numaran|non) (?:ne|kac|var mi)",
   // @ayse_06, ayse_06 takip edin, kullanıcı adım ayse.06
   `(?<![\\w)] ?)@[a-z]{2,20}[_.\\d]\\w|@[a-z_][\\w.]{2,30}${BETWEEN}(?:takip e[td]|ekle)${PLEASE}`,
