@@ -16,8 +16,11 @@ const glyphOf = (icon: View) => icon.children.map(({ props }) => props.text).joi
 export function flawsOfLook({ views, requests }: RunningApp, scheme: Scheme): string[] {
   const texts = views.inReach.filter((view) => view.name === "RCTText" && textOf(view));
   const icons = views.all.filter(({ props }) => props.fontFamily === ICON_FONT);
+  // Text and the navigator's pages have plain styles, but the frame gets its colour from a class.
+  const frame = views.all.find(({ props }) => props.role === "main");
   const { page, ink } = PALETTES[scheme];
   const checks: [flaw: string, isRight: boolean][] = [
+    ["classes without effect", isColor(frame?.props.backgroundColor, page)],
     [`no ${scheme} page`, views.inReach.some(({ props }) => isColor(props.backgroundColor, page))],
     [`no ${scheme} ink`, texts.some(({ props }) => isColor(props.color, ink))],
     ["no icon", icons.length > 0 && requests.fonts.includes(ICON_FONT)],
