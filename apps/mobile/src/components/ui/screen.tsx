@@ -1,8 +1,15 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { createContext, use, type ReactNode } from "react";
+import {
+  useIsFocused,
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from "@react-navigation/native";
+import { createContext, use, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createSight, SightContext, useKeepInSight } from "@/hooks/use-sight";
 
 import { FormScroll } from "./form-scroll";
 import { IconButton } from "./icon-button";
@@ -39,14 +46,25 @@ export function TabHeader({ title, actions }: Omit<Props, "children">) {
   );
 }
 
+/** The chosen tab stays in sight under other screens, since a swipe back uncovers it slowly. */
+function WhileChosen() {
+  const { key } = useRoute();
+  useKeepInSight(useNavigationState(({ routes, index }) => routes[index]?.key === key));
+  return null;
+}
+
 /** One of the five tabs, with a large title. Its child is a `Body` or a list. */
 export function TabScreen({ title, actions, children }: Props) {
+  const [sight] = useState(() => createSight());
   return (
-    <View className="flex-1 bg-page">
-      <TabHeader title={title} actions={actions} />
-      <View className="flex-1">{children}</View>
-      <ScreenUndo />
-    </View>
+    <SightContext value={sight}>
+      <WhileChosen />
+      <View className="flex-1 bg-page">
+        <TabHeader title={title} actions={actions} />
+        <View className="flex-1">{children}</View>
+        <ScreenUndo />
+      </View>
+    </SightContext>
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Modal, Platform, Pressable, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useKeepInSight } from "@/hooks/use-sight";
 import { useScheme } from "@/hooks/use-theme";
 import { countSheet, useSheetCount } from "@/services/open-sheets";
 
@@ -39,6 +40,8 @@ export function Sheet({ title, onClose, children, footer }: Props) {
   const { height } = useWindowDimensions();
   const onShow = useModalKeyboard();
   useEffect(countSheet, []);
+  // A reminder can change the tab under an open sheet.
+  useKeepInSight();
   return (
     <Modal
       transparent
