@@ -51,7 +51,9 @@ export type HomeView = {
 /** The first and the last day whose tasks and rounds Home looks at. */
 export const daysBehindHome = (today: Day): Day[] => [addDays(today, -CARRY_OVER_DAYS), today];
 
-function dayFacts({ study }: HomeFacts, day: Day) {
+type PlanFacts = Pick<HomeFacts, "today" | "hour" | "exam" | "quote" | "study">;
+
+function dayFacts({ study }: PlanFacts, day: Day) {
   const summary = summariseDay(study, day);
   return {
     day,
@@ -79,14 +81,12 @@ function findDayToClose(today: DayFacts, yesterday: DayFacts, hour: number): Day
   return wasLived && isOpenStill && (part === "night" || part === "morning") ? yesterday.day : null;
 }
 
-/** Everything that Home shows of the student's day. */
-export function viewHome(facts: HomeFacts): HomeView {
-  const { hour, exam, study, timer, visits } = facts;
+/** Which day the student is living, and what is left of its plan. */
+function planInHand(facts: PlanFacts) {
   const today = dayFacts(facts, facts.today);
   const yesterday = dayFacts(facts, addDays(today.day, -1));
-  const isResting = nothingPresses(exam, today.day);
-  const isReturn = visit(visits, today.day).returnedOn === today.day;
-  const isNight = partOfDay(hour) === "night";
+  const isResting = nothingPresses(facts.exam, today.day);
+  const isNight = partOfDay(facts.hour) === "night";
 
   // Until the night ends, a student who studied yesterday is still living that day.
   const wasUpLate = isNight && !today.hasBegun && (yesterday.hasBegun || yesterday.isClosed);
@@ -94,14 +94,27 @@ export function viewHome(facts: HomeFacts): HomeView {
   const isOver = isResting || lived.isClosed;
 
   const stepTask = findStep(today.tasks, facts.quote);
-  const state = stepState(stepTask, timer);
-  const isPutAway = isResting || today.isClosed || visits.stepPutAwayOn === today.day;
-  const stepWaits = !isPutAway && isStepAhead(state);
-
   const isLate = isNight && !isResting && !yesterday.isClosed;
   const lateTasks = isLate ? yesterday.tasks.filter(isBesideStep).filter(isOpen) : [];
   const todays = today.tasks.filter((task) => task !== stepTask);
   const next = isOver ? undefined : nextTask([...lateTasks, ...todays]);
+  return { today, yesterday, lived, isResting, isNight, isOver, stepTask, lateTasks, next };
+}
+
+/** The task that Home offers next. It needs no more than today's and yesterday's records. */
+export const upNext = (facts: PlanFacts): Task | undefined => planInHand(facts).next;
+
+/** Everything that Home shows of the student's day. */
+export function viewHome(facts: HomeFacts): HomeView {
+  const { hour, exam, study, timer, visits } = facts;
+  const { today, yesterday, lived, isResting, isNight, isOver, stepTask, lateTasks, next } =
+    planInHand(facts);
+  const wasUpLate = lived === yesterday;
+  const isReturn = visit(visits, today.day).returnedOn === today.day;
+
+  const state = stepState(stepTask, timer);
+  const isPutAway = isResting || today.isClosed || visits.stepPutAwayOn === today.day;
+  const stepWaits = !isPutAway && isStepAhead(state);
   const dayToClose = isResting ? null : findDayToClose(today, yesterday, hour);
 
   // Once study has begun, the student's own plan comes before the step.

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { useHome } from "@/hooks/home/use-home";
+import { useUpNext } from "@/hooks/home/use-up-next";
 import { useStored } from "@/hooks/use-stored";
 import { settingsShelf } from "@/stores/settings/settings-store";
 import { sendToTimer, timerShelf } from "@/stores/timer-store";
@@ -17,7 +17,7 @@ export function SunriseActions() {
   const timer = useStored(timerShelf);
   const settings = useStored(settingsShelf);
   const minutes = timer && settings && dueBreak(timer, settings);
-  const next = useHome()?.next;
+  const next = useUpNext();
   const task = next && !needsOnlyTick(next) ? next : undefined;
 
   function toTimer(event: TimerEvent) {
