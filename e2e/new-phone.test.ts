@@ -72,8 +72,7 @@ test("a new phone says why it is empty, and takes the old phone's file", async (
   await checkScreen(phone, "transfer-preview");
   await button(sheet(phone), "Kayıtları ekle").click();
   await expect(sheet(phone)).toBeHidden();
-  // The toast slides in across the way back.
-  await text(phone, "Kayıtların bu telefona geldi.").hover();
+  await expect(text(phone, "Kayıtların bu telefona geldi.")).toBeVisible();
   await goBack(phone);
   await expect(text(phone, "Telefonun yeni mi?")).toHaveCount(0);
   await openTab(phone, "Plan");

@@ -72,3 +72,16 @@ test("a field is brought into view once the keyboard has come, and not before", 
   expect(scroll.props.enabled).toBe(true);
   expect(reveal).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  [false, [220, 1000]],
+  [true, [0, 0]],
+])("with reduced motion %s, a sheet and the sun take %j ms", async (isStill, durations) => {
+  await openApp();
+  native.AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isStill);
+  const timing = jest.spyOn(native.Animated, "timing");
+  await press("Sözü paylaş");
+  await act(() => plan.planTask({ ...taskOn("2027-01-06"), done: true }));
+  await wait();
+  expect(timing.mock.calls.map(([, { duration }]) => duration).slice(-2)).toEqual(durations);
+});
