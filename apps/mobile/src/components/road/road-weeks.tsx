@@ -11,33 +11,31 @@ import { useToday } from "@/stores/clock-store";
 import { describeRoadDay } from "./describe";
 import { SunMark } from "./sun-mark";
 
-type Look = {
-  /** The suns are not drawn before they are known. */
+type Props = Pick<Stretch, "weeks"> & {
+  /** Until then the weeks only keep their room. */
   isRead: boolean;
   isNumbered?: boolean;
 };
 
-type CellProps = RoadDay & Look & { today: Day; onOpen: (day: Day) => void };
+type CellProps = RoadDay & Pick<Props, "isNumbered"> & { today: Day; onOpen: (day: Day) => void };
 
 const columns = (count: number) => `${(100 * count) / 7}%` as const;
 
-const styles = StyleSheet.create({
+const { cell } = StyleSheet.create({
   cell: { width: columns(1), alignItems: "center", justifyContent: "center" },
-  sunless: { height: 32, justifyContent: "center" },
 });
 
 /** A day that has come opens its page. A screenful holds over sixty, so each is a few views. */
-function Cell({ isRead, isNumbered, today, onOpen, ...roadDay }: CellProps) {
+function Cell({ isNumbered, today, onOpen, ...roadDay }: CellProps) {
   const { day, sun, isExam, hasMilestone } = roadDay;
-  const showsExam = isExam && sun === 0;
   const mark = (
     <>
-      {isRead && !showsExam ? (
-        <SunMark sun={sun} isOpen={day >= today} />
-      ) : (
-        <View style={styles.sunless} cssInterop={false}>
-          {showsExam && <Icon name="school" size={20} tone="blue" />}
+      {isExam && sun === 0 ? (
+        <View className="h-8 justify-center">
+          <Icon name="school" size={20} tone="blue" />
         </View>
+      ) : (
+        <SunMark sun={sun} isOpen={day >= today} />
       )}
       {isNumbered && (
         <Text variant="fixed" color={day === today ? "ink" : "quiet"}>
@@ -53,7 +51,7 @@ function Cell({ isRead, isNumbered, today, onOpen, ...roadDay }: CellProps) {
   );
   if (day > today) {
     return (
-      <View aria-hidden style={styles.cell} cssInterop={false}>
+      <View aria-hidden style={cell} cssInterop={false}>
         {mark}
       </View>
     );
@@ -62,7 +60,7 @@ function Cell({ isRead, isNumbered, today, onOpen, ...roadDay }: CellProps) {
     <Touchable
       aria-label={describeRoadDay(roadDay, day === today)}
       onPress={() => onOpen(day)}
-      style={styles.cell}
+      style={cell}
       className={day === today ? "rounded-2xl border border-ink" : ""}
     >
       {mark}
@@ -80,7 +78,7 @@ function Band({ from, days }: { from: number; days: number }) {
   );
 }
 
-export function RoadWeeks({ weeks, ...look }: Pick<Stretch, "weeks"> & Look) {
+export function RoadWeeks({ weeks, isRead, isNumbered }: Props) {
   const navigation = useNavigation();
   const today = useToday();
   const open = (day: Day) => navigation.navigate("RoadDay", { day });
@@ -90,13 +88,22 @@ export function RoadWeeks({ weeks, ...look }: Pick<Stretch, "weeks"> & Look) {
         const from = week.findIndex(Boolean);
         const walked = week.filter((each) => each && each.day <= today).length;
         return (
-          <View key={row} className={`flex-row ${look.isNumbered ? "h-[54px]" : "h-11"}`}>
+          <View key={row} className={`flex-row ${isNumbered ? "h-[54px]" : "h-11"}`}>
             {walked > 0 && <Band from={from} days={walked} />}
             {from > 0 && <View style={{ width: columns(from) }} />}
-            {week.map(
-              (day, column) =>
-                day && <Cell key={column} {...day} {...look} today={today} onOpen={open} />,
-            )}
+            {isRead &&
+              week.map(
+                (day, column) =>
+                  day && (
+                    <Cell
+                      key={column}
+                      {...day}
+                      isNumbered={isNumbered}
+                      today={today}
+                      onOpen={open}
+                    />
+                  ),
+              )}
           </View>
         );
       })}

@@ -7,7 +7,7 @@ const PADDING = { paddingHorizontal: 16, paddingBottom: 96 };
 // The lists here grow at the top when the student refreshes or posts, and should show that.
 const NO_ANCHOR = { disabled: true };
 // As on a phone. The library would draw twice as far ahead in a browser.
-const DRAW_DISTANCE = 250;
+export const DRAW_DISTANCE = 250;
 // It would fill the display two rows at a time, with a layout after each pair.
 const AT_ONCE = { initialDrawBatchSize: 10 };
 

@@ -1,1 +1,1 @@
-export { Circle, Defs, Line, Path, RadialGradient, Rect, Stop, Svg } from "react-native-svg";
+export { Circle, Defs, Line, Path, RadialGradient, Stop, Svg } from "react-native-svg";
