@@ -4,7 +4,7 @@ import { button, enter, field, goBack, openTab, sheet, stored, text } from "./su
 import { checkScreen } from "./support/checks";
 import { expect, test } from "./support/fixtures";
 import { istanbul } from "./support/phone";
-import { addTask, chip, chooseDay, tickBox } from "./support/plan";
+import { addTask, centreOf, chip, chooseDay, tickBox } from "./support/plan";
 import { quoteOn } from "./support/quotes";
 
 const figure = (page: Page, name: string) =>
@@ -166,4 +166,22 @@ test("Home says a milestone once, offers the week on Sunday, and has no aim on t
   await page.clock.setSystemTime(istanbul("2027-07-20 12:00"));
   await page.goto("profile");
   await expect(figure(page, "62 güneş")).toBeVisible();
+});
+
+test("the road opens two weeks back, and keeps its place as earlier months come", async ({
+  page,
+}) => {
+  await loadSample(page);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await button(page, "Sınava kadar bütün yol").click();
+  const december = page.getByRole("heading", { name: "Aralık 2026" });
+  const top = async () => Math.round((await centreOf(december)).y);
+  await expect(december).toBeInViewport();
+  await expect(button(page, /^30 Kasım 2026/)).toBeAttached();
+  const opened = await top();
+  await page.mouse.move(180, 400);
+  for (const distance of [120, 240, 360]) {
+    await page.mouse.wheel(0, -120);
+    await expect.poll(top).toBe(opened + distance);
+  }
 });

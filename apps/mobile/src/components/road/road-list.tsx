@@ -1,17 +1,19 @@
 import { addDays, monthOf } from "@gunbegun/domain/days";
 import { monthsOfRoad, type Road } from "@gunbegun/domain/road/road";
-import { useRef, useState } from "react";
-import { View } from "react-native";
+import { useState } from "react";
+import { FlatList, Platform, View } from "react-native";
 
-import { DRAW_DISTANCE, List } from "@/components/ui/list";
+import { LIST_PADDING } from "@/components/ui/list";
 
 import { RoadEnd, RoadStart } from "./road-ends";
 import { RoadMonth } from "./road-month";
 
 /** The list opens on the month of two weeks ago, so that today has some of the road behind it. */
 const DAYS_BEHIND = 14;
-// A month above grows when its milestones have been read, and must not push today away.
-const ANCHORED = { disabled: false };
+/** Stands for each month that is not mounted. */
+const USUAL_HEIGHT = 380;
+// A month above takes its own height as it is mounted, and must not push the others away.
+const ANCHORED = { minIndexForVisible: 0 };
 
 const START = "start";
 const END = "end";
@@ -27,29 +29,38 @@ function Stage({ road, stage }: { road: Road; stage: string }) {
   );
 }
 
-/** Every month from the first day to the exam. Only those in view are mounted and read. */
+const guessLayout = (_: unknown, index: number) => ({
+  index,
+  length: USUAL_HEIGHT,
+  offset: index * USUAL_HEIGHT,
+});
+
+/**
+ * Every month from the first day to the exam. Only those near the view are mounted and read. It is
+ * no `List`, which takes no guess at heights, and loses its place when it opens far from its start.
+ */
 export function RoadList({ road }: { road: Road }) {
   const months = monthsOfRoad(road);
   const passed = months.indexOf(monthOf(addDays(road.today, -DAYS_BEHIND)));
-  const opening = passed > 0 ? passed + 1 : undefined;
-  const openedAt = useRef<number>(undefined);
-  const [isScrolled, setScrolled] = useState(false);
+  const opening = passed > 0 ? passed + 1 : 0;
+  const [hasSeenStart, setSeenStart] = useState(false);
   return (
-    <List
+    <FlatList
       data={[START, ...months, END]}
-      extraData={road}
       keyExtractor={(stage) => stage}
-      initialScrollIndex={opening}
-      // FlashList guesses heights by type. A new guess for the rows above would lose it its place.
-      getItemType={(_, index) => (opening && index < opening ? "above" : "below")}
-      // The months just out of view can wait until the student scrolls. The first scroll is the list's own.
-      drawDistance={isScrolled ? DRAW_DISTANCE : 0}
-      onScroll={({ nativeEvent: { contentOffset } }) => {
-        if (openedAt.current === undefined) openedAt.current = contentOffset.y;
-        else if (openedAt.current !== contentOffset.y) setScrolled(true);
-      }}
-      maintainVisibleContentPosition={ANCHORED}
       renderItem={({ item }) => <Stage road={road} stage={item} />}
+      getItemLayout={guessLayout}
+      // In a browser, a list that opened further down draws nothing new at its very top.
+      initialScrollIndex={hasSeenStart ? 0 : opening}
+      onScroll={({ nativeEvent }) => {
+        if (Platform.OS === "web" && nativeEvent.contentOffset.y <= 0) setSeenStart(true);
+      }}
+      initialNumToRender={3}
+      // A screenful on each side takes up what the guesses are out by.
+      windowSize={3}
+      maintainVisibleContentPosition={ANCHORED}
+      contentContainerStyle={LIST_PADDING}
+      tabIndex={0}
     />
   );
 }
