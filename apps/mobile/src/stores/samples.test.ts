@@ -4,12 +4,12 @@ import { join } from "node:path";
 import { screen } from "@testing-library/react-native";
 
 import { live, phone, press, restartApp, restartModules, server, wait } from "@test/app";
+import { releasesIn } from "@test/releases";
 
 // What each release left in AsyncStorage, with every value parsed so that it can be read here.
 // A released sample is never edited: a change of format comes with a migration and a new sample.
 const SAMPLES = join(__dirname, "../../test/samples");
-const RELEASES = readdirSync(SAMPLES).map((file) => file.replace(/\.json$/, ""));
-const { version } = require("../../package.json");
+const RELEASES = releasesIn("samples");
 
 const sampleOf = (release) => JSON.parse(readFileSync(join(SAMPLES, `${release}.json`), "utf8"));
 const kindOf = (key) => key.split("/")[2];
@@ -38,10 +38,12 @@ function everyShelf() {
   });
 }
 
-test("this release's sample holds a record of every shelf, in its current version", async () => {
+test("the newest sample holds a record of every shelf, in its current version", async () => {
   await restartModules();
   const kinds = everyShelf().map((shelf) => `${kindOf(shelf.keyOf())} ${shelf.version}`);
-  const sampled = Object.entries(sampleOf(version)).map(([key, { v }]) => `${kindOf(key)} ${v}`);
+  const sampled = Object.entries(sampleOf(RELEASES.at(-1))).map(
+    ([key, { v }]) => `${kindOf(key)} ${v}`,
+  );
   expect([...new Set(sampled)].sort()).toEqual(kinds.sort());
 });
 

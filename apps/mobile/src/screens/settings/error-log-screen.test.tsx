@@ -3,6 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 
 import { live, openApp, phone, press, restartApp, server, wait } from "@test/app";
 
+const { version } = require("../../../package.json");
+
 const SECRET = "Kimseye söylemediğim bir şey";
 
 test("a crash, a server's fault and a full disk are logged once each, without a word of the student's", async () => {
@@ -21,7 +23,7 @@ test("a crash, a server's fault and a full disk are logged once each, without a 
   expect(handle).toHaveBeenCalledWith(crash, true);
 
   await restartApp({ path: "settings" });
-  expect(screen.getByText("Günbegün 0.2.0")).toBeOnTheScreen();
+  expect(screen.getByText(`Günbegün ${version}`)).toBeOnTheScreen();
   const share = jest.spyOn(jest.requireActual("react-native").Share, "share").mockResolvedValue({});
   await press("Hata kaydı");
   await press("Kaydı paylaş");

@@ -1,10 +1,11 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 
 import { MAX_FILE_BYTES } from "@gunbegun/domain/transfer/file";
 import { act, screen } from "@testing-library/react-native";
 
 import { fill, openApp, phone, press, restartApp, server, signInAs, wait } from "@test/app";
+import { releasesIn } from "@test/releases";
 import { plan, taskOn } from "@test/study";
 
 // Both libraries' own JavaScript runs. Only their native halves, as Expo mocks them, are watched.
@@ -12,7 +13,6 @@ jest.unmock("expo-sharing");
 
 const TEST = join(__dirname, "../../../test");
 const read = (path) => readFileSync(join(TEST, path), "utf8");
-const { version } = require("../../../package.json");
 
 const files = () => jest.requireMock("expo-file-system");
 const nativeSharing = () =>
@@ -28,7 +28,7 @@ const carried = () =>
   );
 
 /** Opens the screen on a phone that holds what a release's sample holds for its student. */
-async function oldPhone(release = version) {
+async function oldPhone(release = releasesIn("samples").at(-1)) {
   const { id } = await signInAs();
   const sample = JSON.parse(read(`samples/${release}.json`));
   const owner = sample["gunbegun/phone/session/"].data.user.id;
@@ -92,9 +92,9 @@ test("a record that was deleted here comes back only after the preview has said 
   expect(carried()["tasks/2027-01"]).toHaveLength(before["tasks/2027-01"].length);
 });
 
-test.each(readdirSync(join(TEST, "transfer-samples")))("the file of %s opens", async (name) => {
+test.each(releasesIn("transfer-samples"))("the file of %s opens", async (name) => {
   await newPhone();
-  await openFile(read(`transfer-samples/${name}`));
+  await openFile(read(`transfer-samples/${name}.json`));
   await press("Kayıtları ekle");
   const kinds = new Set(Object.keys(carried()).map((key) => key.split("/")[0]));
   expect(kinds.size).toBe(6);
@@ -102,7 +102,8 @@ test.each(readdirSync(join(TEST, "transfer-samples")))("the file of %s opens", a
   expect(screen.getByRole("checkbox", { name: /^Kelime tekrarı/ })).toBeChecked();
 });
 
-const SAMPLE = () => JSON.parse(read(`transfer-samples/${version}.json`));
+const SAMPLE = () =>
+  JSON.parse(read(`transfer-samples/${releasesIn("transfer-samples").at(-1)}.json`));
 const withKind = (kind, record) =>
   JSON.stringify({ ...SAMPLE(), records: { ...SAMPLE().records, [kind]: record } });
 

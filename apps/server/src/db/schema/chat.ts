@@ -1,5 +1,6 @@
 import { CONTACT_STATES } from "@gunbegun/domain/api/chat";
 import { TRACKS } from "@gunbegun/domain/tracks";
+import { sql } from "drizzle-orm";
 import { index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { userRef } from "./accounts";
@@ -27,6 +28,9 @@ export const contactRequests = pgTable(
   (t) => [
     index("contact_requests_student").on(t.studentId),
     index("contact_requests_teacher").on(t.teacherId),
+    index("contact_requests_waiting")
+      .on(t.createdAt)
+      .where(sql`${t.state} = 'pending'`),
   ],
 );
 
@@ -47,5 +51,6 @@ export const messages = pgTable(
   (t) => [
     uniqueIndex("messages_order").on(t.requestId, t.seq),
     uniqueIndex("messages_once").on(t.senderId, t.requestId, t.clientId),
+    index("messages_newest").on(t.createdAt),
   ],
 );

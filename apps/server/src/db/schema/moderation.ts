@@ -63,6 +63,9 @@ export const reports = pgTable(
     index("reports_queue")
       .on(t.targetId, placeInQueue(t))
       .where(sql`${t.state} = 'open'`),
+    index("reports_order")
+      .on(placeInQueue(t))
+      .where(sql`${t.state} = 'open'`),
     index("reports_newest")
       .on(t.createdAt)
       .where(sql`${t.state} = 'open'`),

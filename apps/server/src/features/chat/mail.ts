@@ -1,7 +1,7 @@
 import { openTracksOf } from "@gunbegun/domain/community";
 import { DAY, MINUTE } from "@gunbegun/domain/days";
 import { TRACKS } from "@gunbegun/domain/tracks";
-import { and, eq, exists, gt, inArray, lte, or } from "drizzle-orm";
+import { and, between, eq, gt, inArray } from "drizzle-orm";
 
 import { activeTeacher } from "../../access/relations";
 import { accounts, contactRequests, messages, users } from "../../db/schema";
@@ -12,6 +12,8 @@ import { isPending, unreadBy } from "./thread";
 
 /** A teacher who is in the conversation reads a message sooner than this, and needs no mail. */
 const MESSAGE_PATIENCE = 10 * MINUTE;
+/** A mail is due within a day, so older messages need not be looked through every minute. */
+const STALE_AFTER = 3 * DAY;
 
 const MAIL = {
   subject: "bir öğrenci yanıtını bekliyor",
@@ -25,32 +27,33 @@ const MAIL = {
 /** Tells each teacher of a request or a message that waits and that no mail has told of yet. */
 export async function mailTeachers(scope: Scope): Promise<void> {
   const { db, now, settings } = scope;
-  const newRequest = and(isPending(scope), gt(contactRequests.createdAt, lastMailed));
-  const newMessage = db
-    .select({ id: messages.id })
-    .from(messages)
-    .where(
-      and(
-        unreadBy(users.id),
-        gt(messages.createdAt, lastMailed),
-        lte(messages.createdAt, new Date(now - MESSAGE_PATIENCE)),
-      ),
-    );
-  const waiting = db
-    .select({ id: contactRequests.id })
+  const { teacherId, track } = contactRequests;
+  const requests = db
+    .select({ teacherId, track, since: contactRequests.createdAt })
     .from(contactRequests)
+    .where(isPending(scope));
+  const unread = db
+    .select({ teacherId, track, since: messages.createdAt })
+    .from(messages)
+    .innerJoin(contactRequests, and(unreadBy(teacherId), eq(contactRequests.state, "accepted")))
+    .where(
+      between(messages.createdAt, new Date(now - STALE_AFTER), new Date(now - MESSAGE_PATIENCE)),
+    );
+  const waiting = requests.unionAll(unread).as("waiting");
+  const due = await db
+    .selectDistinctOn([accounts.id], { to: accounts })
+    .from(waiting)
+    .innerJoin(users, eq(users.id, waiting.teacherId))
+    .innerJoin(accounts, eq(accounts.id, users.id))
     .where(
       and(
-        eq(contactRequests.teacherId, users.id),
-        inArray(contactRequests.track, openTracksOf(TRACKS, settings.community)),
-        or(newRequest, and(eq(contactRequests.state, "accepted"), exists(newMessage))),
+        inArray(waiting.track, openTracksOf(TRACKS, settings.community)),
+        gt(waiting.since, lastMailed),
+        activeTeacher(),
+        eq(users.wantsMail, true),
+        mayBeMailed(scope),
       ),
     );
-  const due = await db
-    .select({ to: accounts })
-    .from(users)
-    .innerJoin(accounts, eq(accounts.id, users.id))
-    .where(and(activeTeacher(), eq(users.wantsMail, true), mayBeMailed(scope), exists(waiting)));
   await sendWaitingMails(
     scope,
     due.map(({ to }) => ({ to, ...MAIL })),

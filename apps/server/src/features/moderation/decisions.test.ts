@@ -1,9 +1,12 @@
+import { randomUUID } from "node:crypto";
+
 import { getMe, updateMe } from "@gunbegun/domain/api/account/profile";
 import { getUnread, listActivity, markActivityRead } from "@gunbegun/domain/api/activity";
 import { likePost } from "@gunbegun/domain/api/feed";
 import * as api from "@gunbegun/domain/api/moderation";
 import { blockUser, getPerson } from "@gunbegun/domain/api/people";
 import { getTeacherSettings, updateTeacherSettings } from "@gunbegun/domain/api/teachers";
+import { PAGE_SIZE } from "@gunbegun/domain/community";
 import { DAY } from "@gunbegun/domain/days";
 import { describe, expect, test } from "vitest";
 
@@ -121,6 +124,23 @@ onEachDatabase(() => {
     expect(await world.queue()).toEqual([]);
     await world.undo("dismiss");
     expect(await world.queue()).toMatchObject([{ reportCount: count }]);
+  });
+
+  test("a target with many reports stands once in the queue, and hides no other", async ({
+    world,
+  }) => {
+    const { author, moderator } = await posted(world);
+    const [crowded, ...rest] = times(PAGE_SIZE + 6, () => randomUUID());
+    const inOrder = [...times(150, () => crowded), ...rest, ...times(150, () => crowded), rest[0]];
+    const report = { targetType: "post", authorId: author.id, text: "Metin", reason: "spam" };
+    await world.db
+      .insert(reports)
+      .values(inOrder.map((targetId) => ({ ...report, targetId, createdAt: new Date(world.now) })));
+    const first = await moderator.call(api.listReports);
+    const second = await moderator.call(api.listReports, { query: { cursor: first.nextCursor } });
+    const listed = [...first.items, ...second.items].map(({ targetId }) => targetId);
+    expect(listed).toEqual([crowded, ...rest]);
+    expect(second.nextCursor).toBeNull();
   });
 
   test("a user is told of a hidden post or comment, a suspension, and their undoing", async ({

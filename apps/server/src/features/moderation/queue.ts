@@ -1,16 +1,17 @@
 import type { Person } from "@gunbegun/domain/api/fields";
 import type { QueueItem } from "@gunbegun/domain/api/moderation";
-import { and, count, countDistinct, eq, inArray, min, sql } from "drizzle-orm";
+import { and, count, countDistinct, eq, inArray, sql } from "drizzle-orm";
 
 import { toPerson } from "../../access/person";
 import type { UserKey } from "../../access/relations";
 import { comments, messages, placeInQueue, posts, reports, users } from "../../db/schema";
 import { found } from "../../http/api-error";
-import { after, type Cursor, PAGE_AND_ONE, toPage } from "../../http/paging";
+import type { Cursor } from "../../http/paging";
 import type { Call, Records, Scope } from "../../scope";
 
 import { joinEvidence, messagesBefore } from "./evidence";
 import { type FirstReport, firstReportsOn } from "./first-reports";
+import { targetsInOrder } from "./queue-order";
 import { isComplaint, isConcern, isListedAbuse, isOpen, type ReportRow, toReport } from "./reports";
 import { describeSharedMailbox } from "./shared-mailbox";
 
@@ -68,16 +69,8 @@ type Target = Awaited<ReturnType<typeof selectTargets>>[number];
 
 /** Each target once, under its foremost report. */
 export async function listQueue(call: Call, cursor: Cursor) {
-  const place = min(placeInQueue(reports));
-  const rows = await call.db
-    .select({ targetId: reports.targetId, seq: place.mapWith(Number) })
-    .from(reports)
-    .where(waitsFor(call.viewer.id))
-    .groupBy(reports.targetId)
-    .having(after(place, cursor))
-    .orderBy(place)
-    .limit(PAGE_AND_ONE);
-  const { items: targetIds, nextCursor } = toPage(rows, ({ targetId }) => targetId);
+  const waiting = waitsFor(call.viewer.id);
+  const { items: targetIds, nextCursor } = await targetsInOrder(call, waiting, cursor);
   const firstReports = await firstReportsOn(call, targetIds);
   const tallies = await selectTallies(call, targetIds);
   const foremost = targetIds.flatMap(
