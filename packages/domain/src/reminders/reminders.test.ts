@@ -120,7 +120,8 @@ describe("the round's alert", () => {
   test("is the same just before and just after the timer notices the end", () => {
     const alert = [{ id: `round/${END}`, kind: "round", at: END, ends: "focus" }];
     expect(planned("round", { timer: running })).toEqual(alert);
-    expect(planned("round", { timer: ended, now: END + 200 })).toEqual(alert);
+    for (const timer of [ended, after(ended, "dismiss", END + 200)])
+      expect(planned("round", { timer, now: END + 200 })).toEqual(alert);
   });
 
   test("does not come back with a clock that is set back", () => {

@@ -100,10 +100,11 @@ function evenings(facts: ReminderFacts): Occasion[] {
  * The timer often notices the end before the system has shown the alert. A run that ran out leaves
  * its end in `touchedAt`, so its alert stays wanted until the student does something else.
  */
-function roundEnd({ mode, run, phase, touchedAt, justCompleted }: Timer): Occasion[] {
+function roundEnd({ mode, run, phase, touchedAt }: Timer): Occasion[] {
   const at = run ? run.endsAt : touchedAt;
   if (!at || mode.kind === "stopwatch") return [];
-  const isFocus = run ? phase === "focus" : justCompleted !== null;
+  // Once a run has ended, the phase is already the next one.
+  const isFocus = run ? phase === "focus" : phase !== "focus";
   const ends = mode.kind === "exam" ? "exam" : isFocus ? "focus" : "break";
   return [{ id: `round/${at}`, kind: "round", at, ends }];
 }
