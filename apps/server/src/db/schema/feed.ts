@@ -28,7 +28,8 @@ export const posts = pgTable(
   },
   (t) => [
     index("posts_feed").on(t.track, t.seq),
-    index("posts_author").on(t.authorId, t.seq),
+    // With all that the friends' feed asks of a post, so that it reads only those that it shows.
+    index("posts_author").on(t.authorId, t.seq, t.track, t.visibility),
     index("posts_answers")
       .on(t.answerDay, t.track, t.seq)
       .where(sql`${t.answerDay} is not null`),

@@ -37,11 +37,12 @@ const onPage = and(
 const answersToday = and(onPage, eq(posts.answerDay, asked("day", "date")));
 
 // Each friend's latest, so that quiet friends don't cost a walk through the whole track.
-const byFriends = sql`${posts.id} = any(array(
-  select latest.id from ${friendIds(viewer.id)} as friend (id), lateral (
-    select ${posts.id} from ${posts} where ${posts.authorId} = friend.id and ${onPage}
+const byFriends = sql`${posts.track} = ${asked("track")} and ${posts.seq} = any(array(
+  select latest.seq from ${friendIds(viewer.id)} as friend (id), lateral (
+    select ${posts.seq} from ${posts} where ${posts.authorId} = friend.id and ${onPage}
     order by ${posts.seq} desc limit ${pageLimit}
   ) as latest
+  order by latest.seq desc limit ${pageLimit}
 ))`;
 
 const pageKeys = (condition: SQL | undefined) => sql`array(

@@ -1,3 +1,0 @@
-CREATE INDEX "contact_requests_waiting" ON "contact_requests" USING btree ("created_at") WHERE "contact_requests"."state" = 'pending';--> statement-breakpoint
-CREATE INDEX "messages_newest" ON "messages" USING btree ("created_at");--> statement-breakpoint
-CREATE INDEX "reports_order" ON "reports" USING btree (("seq" + case when "needs_support" then 0 else 100000000000000 end)) WHERE "reports"."state" = 'open';
