@@ -68,6 +68,8 @@ test("a long thread opens at its end and pages back; a stranger cannot open it",
   await button(page, /55 okunmamış mesajın var/).click();
   await button(page, /55 yeni mesaj/).click();
   await expect(text(page, "Soru 55")).toBeInViewport();
+  // The button moves for as long as the list is still mounting its rows.
+  await expect.poll(() => bubbles(page)).toEqual(sent.slice(5));
   await button(page, "Önceki mesajlar").click();
   await expect.poll(() => bubbles(page)).toEqual(sent);
   await expect(text(page, "Gönderdiğin not")).toBeVisible();
