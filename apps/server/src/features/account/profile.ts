@@ -12,7 +12,7 @@ import { eq, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 
 import { notSuspended } from "../../access/permissions";
-import { perDatabase } from "../../db/per-database";
+import { prepared } from "../../db/prepared";
 import { accounts, users } from "../../db/schema";
 import { ApiError } from "../../http/api-error";
 import { announceToFriends } from "../../notify/announce";
@@ -67,17 +67,16 @@ function toUser({ content }: Scope, row: UserRow, email: string): User {
   };
 }
 
-const profileQuery = perDatabase((db) =>
+const selectProfile = prepared("profile", (db) =>
   db
     .select()
     .from(users)
     .innerJoin(accounts, eq(accounts.id, users.id))
-    .where(eq(users.id, sql.placeholder("accountId")))
-    .prepare("profile"),
+    .where(eq(users.id, sql.placeholder("accountId"))),
 );
 
 export async function findProfile(scope: Scope, accountId: string): Promise<User | null> {
-  const [row] = await profileQuery(scope.db).execute({ accountId });
+  const [row] = await selectProfile(scope.db, { accountId });
   return row ? toUser(scope, row.users, row.accounts.email) : null;
 }
 
